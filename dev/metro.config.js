@@ -1,0 +1,13 @@
+const path = require("node:path");
+
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const nativeWindOptions = require("../nativewind.config");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+// In a browser, expo-sqlite loads SQLite as WebAssembly.
+config.resolver.assetExts.push("wasm");
+
+module.exports = withNativeWind(config, nativeWindOptions);

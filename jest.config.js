@@ -1,0 +1,51 @@
+const sharedConfig = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/(dev/)?dist/"],
+};
+
+// Packages whose React Native entry is untranspiled source or an ES module.
+const transformedPackages = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@reduxjs/toolkit",
+  "react-redux",
+  "immer",
+];
+
+function createNativeProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: "react-native-reanimated/jest/resolver",
+    testMatch: ["<rootDir>/{src,test}/**/*.test.tsx", "<rootDir>/src/api/device/**/*.test.ts"],
+    moduleNameMapper: {
+      ...sharedConfig.moduleNameMapper,
+      "\\.css$": "<rootDir>/test/setup/emptyModule.js",
+    },
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/setup/failOnConsole.ts",
+      "<rootDir>/test/setup/nativeModules.ts",
+    ],
+    transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join("|")})`],
+  };
+}
+
+const unitProject = {
+  ...sharedConfig,
+  displayName: "unit",
+  testMatch: ["<rootDir>/**/*.test.ts"],
+  testPathIgnorePatterns: ["/node_modules/", "<rootDir>/src/api/device/"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup/failOnConsole.ts"],
+};
+
+module.exports = {
+  projects: [unitProject, createNativeProject("ios"), createNativeProject("android")],
+  // The first render of App in a cold run transpiles React Native.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,24 @@
+// Sizes of what the canvas draws, in world units (points at zoom 1).
+export const NODE_DIAMETER = 56;
+export const NODE_RADIUS = NODE_DIAMETER / 2;
+/** The smallest distance between two node centres that the app's own placement produces. */
+export const MIN_NODE_DISTANCE = 80;
+
+/** The one-line name, centred below its node. */
+export const NAME_METRICS = { fontSize: 13, height: 20, paddingX: 4, maxWidth: 128, gap: 6 };
+
+/** The one-line connection label, centred on the midpoint of its edge. */
+export const LABEL_METRICS = { fontSize: 11, height: 22, paddingX: 9, maxWidth: 128 };
+
+const AVERAGE_CHARACTER_WIDTH_EM = 0.58;
+// Code points from here on (CJK, Hangul syllables, emoji) are about 1 em wide.
+const FIRST_WIDE_CODE_POINT = 0x2e80;
+
+/** Estimates the width of a name or a label, padding included, without measuring a view. */
+export function estimateTextWidth(text: string, metrics: typeof LABEL_METRICS): number {
+  let widthEm = 0;
+  for (const character of text) {
+    widthEm += character.charCodeAt(0) >= FIRST_WIDE_CODE_POINT ? 1 : AVERAGE_CHARACTER_WIDTH_EM;
+  }
+  return Math.min(widthEm * metrics.fontSize + 2 * metrics.paddingX, metrics.maxWidth);
+}

@@ -1,0 +1,14 @@
+import type { PersonPair } from "@/types/entities";
+
+/** Returns a key that is equal for (a, b) and (b, a). */
+export function getPairKey({ aId, bId }: PersonPair): string {
+  return aId < bId ? `${aId}|${bId}` : `${bId}|${aId}`;
+}
+
+export function includesPerson(pair: PersonPair, personId: string): boolean {
+  return pair.aId === personId || pair.bId === personId;
+}
+
+export function getOtherPersonId(pair: PersonPair, personId: string): string {
+  return pair.aId === personId ? pair.bId : pair.aId;
+}

@@ -1,0 +1,38 @@
+import { CancellationError, createScheduler } from "./scheduler";
+
+afterEach(() => jest.useRealTimers());
+
+test("shouldYield is false within the time slice", () => {
+  jest.useFakeTimers();
+  const scheduler = createScheduler();
+
+  jest.advanceTimersByTime(11);
+
+  expect(scheduler.shouldYield()).toBe(false);
+});
+
+test("shouldYield is true after 12 ms", () => {
+  jest.useFakeTimers();
+  const scheduler = createScheduler();
+
+  jest.advanceTimersByTime(12);
+
+  expect(scheduler.shouldYield()).toBe(true);
+});
+
+test("yieldControl reports the progress", async () => {
+  const onProgress = jest.fn();
+
+  await createScheduler({ onProgress }).yieldControl(0.25);
+
+  expect(onProgress).toHaveBeenCalledWith(0.25);
+});
+
+test("yieldControl rejects when the signal aborts during the pause", async () => {
+  const controller = new AbortController();
+  const pause = createScheduler({ signal: controller.signal }).yieldControl(0);
+
+  controller.abort();
+
+  await expect(pause).rejects.toThrow(CancellationError);
+});
