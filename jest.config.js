@@ -1,9 +1,4 @@
-const sharedConfig = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
-  modulePathIgnorePatterns: ["<rootDir>/(dev/)?dist/"],
-};
-
-// Packages whose React Native entry is untranspiled source or an ES module.
+// Packages whose entry is untranspiled source or an ES module.
 const transformedPackages = [
   "react-native",
   "@react-native",
@@ -14,7 +9,15 @@ const transformedPackages = [
   "@reduxjs/toolkit",
   "react-redux",
   "immer",
+  "fast-check",
+  "pure-rand",
 ];
+
+const sharedConfig = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+  modulePathIgnorePatterns: ["<rootDir>/(dev/)?dist/"],
+  transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join("|")})`],
+};
 
 function createNativeProject(platform) {
   return {
@@ -32,7 +35,6 @@ function createNativeProject(platform) {
       "<rootDir>/test/setup/failOnConsole.ts",
       "<rootDir>/test/setup/nativeModules.ts",
     ],
-    transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join("|")})`],
   };
 }
 

@@ -1,4 +1,4 @@
-import { compareText, getFirstName, getInitials } from "./names";
+import { getFirstName, getInitials, sortByName } from "./names";
 
 test.each([
   ["Ana Ruiz", "AR"],
@@ -16,6 +16,8 @@ test("getFirstName returns the first word", () => {
   expect(getFirstName("Ana María Ruiz")).toBe("Ana");
 });
 
-test("compareText ignores case and accents", () => {
-  expect(["Zoe", "ben", "Álvaro"].sort(compareText)).toEqual(["Álvaro", "ben", "Zoe"]);
+test("sortByName ignores case and accents", () => {
+  const people = [{ name: "Zoe" }, { name: "ben" }, { name: "Álvaro" }];
+
+  expect(sortByName(people).map(({ name }) => name)).toEqual(["Álvaro", "ben", "Zoe"]);
 });

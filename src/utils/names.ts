@@ -1,10 +1,14 @@
+import { groupBy } from "./collections";
 import { truncateGraphemes } from "./graphemes";
+import { normalizeText } from "./normalizeText";
 
-const collator = new Intl.Collator(undefined, { sensitivity: "base", numeric: true });
-
-/** Orders text as the phone's language does, ignoring case and accents. */
-export function compareText(first: string, second: string): number {
-  return collator.compare(first, second);
+/**
+ * Returns `items` from A to Z, ignoring case and accents. It compares precomputed keys, because on
+ * Android each Intl.Collator comparison is a call into Java.
+ */
+export function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+  const itemsByKey = groupBy(items, (item) => normalizeText(item.name));
+  return [...itemsByKey.keys()].sort().flatMap((key) => itemsByKey.get(key) ?? []);
 }
 
 function splitWords(name: string): string[] {

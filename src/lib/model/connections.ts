@@ -1,4 +1,5 @@
-import type { PersonPair } from "@/types/entities";
+import type { Connection, PersonPair } from "@/types/entities";
+import { addToGroup } from "@/utils/collections";
 
 /** Returns a key that is equal for (a, b) and (b, a). */
 export function getPairKey({ aId, bId }: PersonPair): string {
@@ -11,4 +12,13 @@ export function includesPerson(pair: PersonPair, personId: string): boolean {
 
 export function getOtherPersonId(pair: PersonPair, personId: string): string {
   return pair.aId === personId ? pair.bId : pair.aId;
+}
+
+export function groupConnectionsByPerson(connections: Connection[]): Map<string, Connection[]> {
+  const connectionsByPersonId = new Map<string, Connection[]>();
+  for (const connection of connections) {
+    addToGroup(connectionsByPersonId, connection.aId, connection);
+    addToGroup(connectionsByPersonId, connection.bId, connection);
+  }
+  return connectionsByPersonId;
 }

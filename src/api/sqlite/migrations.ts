@@ -1,0 +1,108 @@
+import { FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
+import { NewerSchemaError } from "@/types/repository";
+
+import type { Database } from "./database";
+import { upsertRows } from "./statements";
+import { relationshipTypesTable, settingsTable } from "./tables";
+
+// "order" and a type's name have no unique index: swapping two values would violate it halfway.
+const INITIAL_SCHEMA = `
+  CREATE TABLE settings (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    schemaVersion INTEGER NOT NULL DEFAULT 0,
+    defaultShowLabels INTEGER NOT NULL,
+    theme TEXT NOT NULL CHECK (theme IN ('system', 'light', 'dark')),
+    lastBackupAt TEXT,
+    isBackupReminderDismissed INTEGER NOT NULL
+  );
+
+  CREATE TABLE relationshipTypes (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    colorHex TEXT NOT NULL,
+    builtIn INTEGER NOT NULL,
+    "order" INTEGER NOT NULL
+  );
+
+  CREATE TABLE networks (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    icon TEXT NOT NULL,
+    "order" INTEGER NOT NULL,
+    createdAt TEXT NOT NULL,
+    showLabels INTEGER NOT NULL,
+    viewportX REAL NOT NULL,
+    viewportY REAL NOT NULL,
+    viewportZoom REAL NOT NULL
+  );
+
+  CREATE TABLE people (
+    id TEXT NOT NULL,
+    networkId TEXT NOT NULL REFERENCES networks (id) ON DELETE CASCADE,
+    name TEXT NOT NULL,
+    workplace TEXT,
+    phone TEXT,
+    address TEXT,
+    notes TEXT,
+    photoUris TEXT NOT NULL,
+    mainPhotoIndex INTEGER NOT NULL,
+    x REAL NOT NULL,
+    y REAL NOT NULL,
+    sourceContactId TEXT,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    PRIMARY KEY (networkId, id)
+  );
+
+  CREATE TABLE connections (
+    id TEXT NOT NULL,
+    networkId TEXT NOT NULL REFERENCES networks (id) ON DELETE CASCADE,
+    aId TEXT NOT NULL,
+    bId TEXT NOT NULL CHECK (bId <> aId),
+    typeId TEXT NOT NULL REFERENCES relationshipTypes (id) DEFERRABLE INITIALLY DEFERRED,
+    strength TEXT NOT NULL CHECK (strength IN ('strong', 'weak')),
+    label TEXT,
+    createdAt TEXT NOT NULL,
+    PRIMARY KEY (networkId, id),
+    FOREIGN KEY (networkId, aId) REFERENCES people (networkId, id) ON DELETE CASCADE,
+    FOREIGN KEY (networkId, bId) REFERENCES people (networkId, id) ON DELETE CASCADE
+  );
+
+  CREATE UNIQUE INDEX connectionsByPair ON connections (networkId, min(aId, bId), max(aId, bId));
+  CREATE INDEX connectionsByPersonA ON connections (networkId, aId);
+  CREATE INDEX connectionsByPersonB ON connections (networkId, bId);
+`;
+
+/** Entry N upgrades schemaVersion N to N + 1. Append new entries; never edit a released one. */
+const MIGRATIONS = [INITIAL_SCHEMA];
+
+async function readSchemaVersion(database: Database): Promise<number> {
+  const tables = await database.getAllAsync("SELECT 1 FROM sqlite_master WHERE name = ?", [
+    settingsTable.name,
+  ]);
+  if (tables.length === 0) return 0;
+  const [{ schemaVersion }] = await database.getAllAsync<{ schemaVersion: number }>(
+    "SELECT schemaVersion FROM settings",
+    [],
+  );
+  return schemaVersion;
+}
+
+async function seedDatabase(database: Database): Promise<void> {
+  await upsertRows(database, settingsTable, [FIRST_LAUNCH_DATASET.settings]);
+  await upsertRows(database, relationshipTypesTable, FIRST_LAUNCH_DATASET.relationshipTypes);
+}
+
+/** Applies the pending migrations in one transaction, so a failure leaves the database unchanged. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const schemaVersion = await readSchemaVersion(database);
+  const latestVersion = MIGRATIONS.length;
+  if (schemaVersion > latestVersion) throw new NewerSchemaError(schemaVersion, latestVersion);
+  if (schemaVersion === latestVersion) return;
+
+  await database.withTransactionAsync(async () => {
+    for (const migration of MIGRATIONS.slice(schemaVersion)) await database.execAsync(migration);
+    if (schemaVersion === 0) await seedDatabase(database);
+    await database.runAsync("UPDATE settings SET schemaVersion = ?", [latestVersion]);
+  });
+}

@@ -1,0 +1,62 @@
+import { createUpsertChangeSet } from "@/lib/model/changeSet";
+import { FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
+import { NewerSchemaError } from "@/types/repository";
+import { buildConnection, buildDataset, buildPerson } from "@test/factories";
+import { openNodeDatabase } from "@test/nodeDatabase";
+
+import { createSqliteRepository } from "./sqliteRepository";
+
+const DATASET = buildDataset({
+  people: [buildPerson("Ana"), buildPerson("Ben")],
+  connections: [buildConnection("ana", "ben")],
+  settings: { theme: "dark" },
+});
+
+function openRepository(database) {
+  return createSqliteRepository(async () => database);
+}
+
+test("reopening a database keeps its data", async () => {
+  const database = openNodeDatabase();
+  await openRepository(database).saveChanges(createUpsertChangeSet(DATASET));
+
+  expect(await openRepository(database).loadDataset()).toEqual(DATASET);
+});
+
+test("a database with a newer schemaVersion is rejected unchanged", async () => {
+  const database = openNodeDatabase();
+  await openRepository(database).loadDataset();
+  await database.execAsync("UPDATE settings SET schemaVersion = 99");
+
+  await expect(openRepository(database).loadDataset()).rejects.toThrow(NewerSchemaError);
+
+  const rows = await database.getAllAsync("SELECT schemaVersion FROM settings", []);
+  expect(rows).toEqual([{ schemaVersion: 99 }]);
+});
+
+test("loadDataset succeeds after a migration was interrupted", async () => {
+  let isDiskFull = true;
+  const database = openNodeDatabase((source) => {
+    if (isDiskFull && source.startsWith("INSERT")) throw new Error("database or disk is full");
+  });
+  const repository = openRepository(database);
+  await expect(repository.loadDataset()).rejects.toThrow("disk is full");
+
+  isDiskFull = false;
+
+  expect(await repository.loadDataset()).toEqual(FIRST_LAUNCH_DATASET);
+});
+
+test("every read and delete of people and connections is filtered by networkId", async () => {
+  const statements = [];
+  const repository = openRepository(openNodeDatabase((source) => statements.push(source)));
+  const changes = createUpsertChangeSet(DATASET);
+  changes.people.deleted = DATASET.people;
+  changes.connections.deleted = DATASET.connections;
+
+  await repository.saveChanges(changes);
+  await repository.loadDataset();
+
+  const queries = statements.filter((source) => /FROM (people|connections)/.test(source));
+  expect(queries).toEqual(Array(4).fill(expect.stringMatching(/WHERE \(?"?networkId/)));
+});

@@ -1,0 +1,70 @@
+import type { Dataset } from "@/types/entities";
+import type { ChangeSet, Repository } from "@/types/repository";
+
+import type { Database } from "./database";
+import { migrateDatabase } from "./migrations";
+import { deleteRows, readNetworkRows, readRows, upsertRows } from "./statements";
+import {
+  connectionsTable,
+  networksTable,
+  peopleTable,
+  relationshipTypesTable,
+  settingsTable,
+} from "./tables";
+
+// Foreign keys are off by default on each SQLite connection. secure_delete zeroes deleted rows.
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA journal_mode = WAL;
+  PRAGMA secure_delete = ON;
+`;
+
+async function readDataset(database: Database): Promise<Dataset> {
+  const [settings] = await readRows(database, settingsTable);
+  const networks = await readRows(database, networksTable);
+  const networkIds = networks.map((network) => network.id);
+  return {
+    settings,
+    networks,
+    relationshipTypes: await readRows(database, relationshipTypesTable),
+    people: await readNetworkRows(database, peopleTable, networkIds),
+    connections: await readNetworkRows(database, connectionsTable, networkIds),
+  };
+}
+
+async function writeChanges(database: Database, changes: ChangeSet): Promise<void> {
+  // Deletes run first: a pair that was disconnected and connected again would violate its index.
+  await deleteRows(database, connectionsTable, changes.connections.deleted);
+  await deleteRows(database, peopleTable, changes.people.deleted);
+  await deleteRows(database, networksTable, changes.networks.deleted);
+  await deleteRows(database, relationshipTypesTable, changes.relationshipTypes.deleted);
+
+  await upsertRows(database, relationshipTypesTable, changes.relationshipTypes.upserted);
+  await upsertRows(database, networksTable, changes.networks.upserted);
+  await upsertRows(database, peopleTable, changes.people.upserted);
+  await upsertRows(database, connectionsTable, changes.connections.upserted);
+  if (changes.settings) await upsertRows(database, settingsTable, [changes.settings]);
+}
+
+export function createSqliteRepository(openDatabase: () => Promise<Database>): Repository {
+  let openedDatabase: Database | undefined;
+
+  async function getDatabase(): Promise<Database> {
+    if (openedDatabase) return openedDatabase;
+    const database = await openDatabase();
+    await database.execAsync(CONNECTION_PRAGMAS);
+    await migrateDatabase(database);
+    openedDatabase = database;
+    return database;
+  }
+
+  return {
+    async loadDataset() {
+      return readDataset(await getDatabase());
+    },
+    async saveChanges(changes) {
+      const database = await getDatabase();
+      await database.withTransactionAsync(() => writeChanges(database, changes));
+    },
+  };
+}

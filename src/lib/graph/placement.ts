@@ -1,0 +1,79 @@
+import type { Point } from "@/types/geometry";
+
+/** The distance between placed neighbours, at which two ordinary names do not touch. */
+const LATTICE_SPACING = 120;
+const ROW_HEIGHT = (LATTICE_SPACING * Math.sqrt(3)) / 2;
+/** A position is free when no node is nearer than this. */
+const CLEARANCE = 104;
+/** Makes a large group taller than it is wide, like the screen. */
+const HORIZONTAL_DISTANCE_WEIGHT = 1.3;
+const MAX_JITTER = 20;
+
+export function addJitter(point: Point, getRandom: () => number): Point {
+  return {
+    x: point.x + (2 * getRandom() - 1) * MAX_JITTER,
+    y: point.y + (2 * getRandom() - 1) * MAX_JITTER,
+  };
+}
+
+function getLatticeOffset(row: number, column: number): Point {
+  const rowShift = row % 2 === 0 ? 0 : 0.5;
+  return { x: (column + rowShift) * LATTICE_SPACING, y: row * ROW_HEIGHT };
+}
+
+function getCellKey(row: number, column: number): string {
+  return `${row},${column}`;
+}
+
+function findBlockedCellKeys(occupiedPositions: Point[], origin: Point): Set<string> {
+  const blockedCellKeys = new Set<string>();
+  for (const position of occupiedPositions) {
+    const x = position.x - origin.x;
+    const y = position.y - origin.y;
+    const nearestRow = Math.round(y / ROW_HEIGHT);
+    const nearestColumn = Math.round(x / LATTICE_SPACING);
+    for (let row = nearestRow - 1; row <= nearestRow + 1; row++) {
+      for (let column = nearestColumn - 1; column <= nearestColumn + 1; column++) {
+        const offset = getLatticeOffset(row, column);
+        if (Math.hypot(offset.x - x, offset.y - y) < CLEARANCE) {
+          blockedCellKeys.add(getCellKey(row, column));
+        }
+      }
+    }
+  }
+  return blockedCellKeys;
+}
+
+function listFreeCells(blockedCellKeys: Set<string>, maxDistance: number) {
+  const cells: { offset: Point; distance: number }[] = [];
+  const maxIndex = Math.ceil(maxDistance / ROW_HEIGHT);
+  for (let row = -maxIndex; row <= maxIndex; row++) {
+    for (let column = -maxIndex; column <= maxIndex; column++) {
+      const offset = getLatticeOffset(row, column);
+      const distance = Math.hypot(offset.x * HORIZONTAL_DISTANCE_WEIGHT, offset.y);
+      if (distance <= maxDistance && !blockedCellKeys.has(getCellKey(row, column))) {
+        cells.push({ offset, distance });
+      }
+    }
+  }
+  return cells;
+}
+
+/** Returns the `count` free points of a hexagonal lattice around `origin`, nearest first. */
+export function findFreePositions(
+  occupiedPositions: Point[],
+  origin: Point,
+  count: number,
+): Point[] {
+  const blockedCellKeys = findBlockedCellKeys(occupiedPositions, origin);
+  let maxDistance = LATTICE_SPACING;
+  let cells = listFreeCells(blockedCellKeys, maxDistance);
+  while (cells.length < count) {
+    maxDistance *= Math.SQRT2;
+    cells = listFreeCells(blockedCellKeys, maxDistance);
+  }
+  return cells
+    .sort((first, second) => first.distance - second.distance)
+    .slice(0, count)
+    .map(({ offset }) => ({ x: origin.x + offset.x, y: origin.y + offset.y }));
+}

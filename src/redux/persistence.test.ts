@@ -1,0 +1,97 @@
+import { buildDataset, buildNetwork, buildPerson } from "@test/factories";
+import { createTestStore } from "@test/testStore";
+
+import { addRecords, deleteNetwork, deletePeople } from "./actions";
+import { requestFit } from "./slices/graphViewSlice";
+import { movePeople } from "./slices/peopleSlice";
+import { selectHasSaveFailed } from "./slices/sessionSlice";
+
+const ANA = buildPerson("Ana", { photoUris: ["photos/ana.jpg"] });
+const DATASET = buildDataset({ people: [ANA, buildPerson("Ben")] });
+const MOVE_ANA = movePeople([{ id: "ana", x: 5, y: 6 }]);
+
+async function createFailingStore() {
+  const store = await createTestStore(DATASET);
+  const { saveChanges } = store.services.repository;
+  const workingImplementation = saveChanges.getMockImplementation();
+  saveChanges.mockRejectedValue(new Error("database or disk is full"));
+  return { ...store, repairStorage: () => saveChanges.mockImplementation(workingImplementation) };
+}
+
+test("one edit writes one row", async () => {
+  const { dispatch, services, flushWrites } = await createTestStore(DATASET);
+
+  dispatch(MOVE_ANA);
+  await flushWrites();
+
+  const unchanged = { upserted: [], deleted: [] };
+  const expectedChanges = {
+    networks: unchanged,
+    people: { upserted: [{ ...ANA, x: 5, y: 6 }], deleted: [] },
+    connections: unchanged,
+    relationshipTypes: unchanged,
+  };
+  expect(services.repository.saveChanges.mock.calls).toEqual([[expectedChanges]]);
+});
+
+test("a change of view state writes nothing", async () => {
+  const { dispatch, services, flushWrites } = await createTestStore(DATASET);
+
+  dispatch(requestFit(["ana"]));
+  await flushWrites();
+
+  expect(services.repository.saveChanges).not.toHaveBeenCalled();
+});
+
+test("a failed write sets hasSaveFailed", async () => {
+  const { dispatch, getState, flushWrites } = await createFailingStore();
+
+  dispatch(MOVE_ANA);
+  await flushWrites();
+
+  expect(selectHasSaveFailed(getState())).toBe(true);
+});
+
+test("the write after a failure includes the failed edit", async () => {
+  const { dispatch, services, flushWrites, repairStorage } = await createFailingStore();
+  dispatch(MOVE_ANA);
+  await flushWrites();
+
+  repairStorage();
+  await flushWrites();
+
+  expect((await services.repository.loadDataset()).people[0]).toMatchObject({ x: 5, y: 6 });
+});
+
+test.each([
+  ["a person", deletePeople(["ana"])],
+  ["a network", deleteNetwork("work")],
+])("deleting %s deletes the photo files", async (_description, action) => {
+  const { dispatch, services, flushWrites } = await createTestStore(DATASET);
+
+  dispatch(action);
+  await flushWrites();
+
+  expect(await services.photoStore.listPhotos()).toEqual([]);
+});
+
+test("a failed write keeps a photo that the database references", async () => {
+  const { dispatch, services, flushWrites } = await createFailingStore();
+
+  dispatch(deletePeople(["ana"]));
+  await flushWrites();
+
+  expect(await services.photoStore.listPhotos()).toEqual(ANA.photoUris);
+});
+
+test("a failed commitAction leaves the state unchanged", async () => {
+  const { dispatch, getDataset } = await createFailingStore();
+  const action = addRecords({ networks: [buildNetwork("Home")] });
+
+  const result = dispatch((_dispatch, _getState, { getPersistence }) =>
+    getPersistence().commitAction(action),
+  );
+
+  await expect(result).rejects.toThrow("disk is full");
+  expect(getDataset()).toEqual(DATASET);
+});

@@ -1,0 +1,54 @@
+import { configureStore, type ThunkAction, type UnknownAction } from "@reduxjs/toolkit";
+
+import type { Dataset } from "@/types/entities";
+import type { AppServices } from "@/types/services";
+
+import { createPersistence, type Persistence } from "./persistence";
+import { rootReducer, type RootState } from "./rootReducer";
+import { selectPhotoPaths } from "./selectors/personSelectors";
+import { connectionsAdapter } from "./slices/connectionsSlice";
+import { networksAdapter } from "./slices/networksSlice";
+import { peopleAdapter } from "./slices/peopleSlice";
+import { relationshipTypesAdapter } from "./slices/relationshipTypesSlice";
+
+interface ThunkServices extends AppServices {
+  getPersistence(): Persistence;
+}
+
+function createAppStore(services: AppServices, dataset: Dataset) {
+  const thunkServices: ThunkServices = { ...services, getPersistence: () => persistence };
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState: {
+      networks: networksAdapter.getInitialState({}, dataset.networks),
+      people: peopleAdapter.getInitialState({}, dataset.people),
+      connections: connectionsAdapter.getInitialState({}, dataset.connections),
+      relationshipTypes: relationshipTypesAdapter.getInitialState({}, dataset.relationshipTypes),
+      settings: dataset.settings,
+    },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: thunkServices },
+        // Both development checks walk the whole state on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  const persistence: Persistence = createPersistence(store, services);
+  return store;
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+export type AppDispatch = AppStore["dispatch"];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>;
+
+/** Loads the stored data into a new store, then deletes the files that earlier runs left behind. */
+export async function loadAppStore(services: AppServices): Promise<AppStore> {
+  const store = createAppStore(services, await services.repository.loadDataset());
+
+  const referencedPaths = selectPhotoPaths(store.getState());
+  const storedPaths = await services.photoStore.listPhotos();
+  await services.photoStore.deletePhotos(storedPaths.filter((path) => !referencedPaths.has(path)));
+  await services.files.clearTemporaryFiles();
+  return store;
+}

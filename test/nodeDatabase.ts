@@ -1,0 +1,38 @@
+import { DatabaseSync } from "node:sqlite";
+
+import type { Database, SqlValue } from "@/api/sqlite/database";
+
+/**
+ * Opens real SQLite behind the interface of expo-sqlite, with foreign keys off as on a phone.
+ * `onStatement` runs before each statement, and can throw to simulate a failed write.
+ */
+export function openNodeDatabase(onStatement?: (source: string) => void): Database {
+  const database = new DatabaseSync(":memory:", { enableForeignKeyConstraints: false });
+
+  async function execAsync(source: string) {
+    onStatement?.(source);
+    database.exec(source);
+  }
+
+  return {
+    execAsync,
+    async runAsync(source, parameters) {
+      onStatement?.(source);
+      return database.prepare(source).run(...parameters);
+    },
+    async getAllAsync<Result>(source: string, parameters: SqlValue[]) {
+      onStatement?.(source);
+      return database.prepare(source).all(...parameters) as Result[];
+    },
+    async withTransactionAsync(task) {
+      await execAsync("BEGIN");
+      try {
+        await task();
+        await execAsync("COMMIT");
+      } catch (error) {
+        database.exec("ROLLBACK");
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,21 @@
+/** Returns a PickedFile whose content is a string or bytes. */
+export function buildPickedFile(name, content) {
+  const bytes = Uint8Array.from(Buffer.from(content));
+  return {
+    name,
+    byteCount: bytes.length,
+    readBytes: jest.fn(async (offset, length) => bytes.slice(offset, offset + length)),
+    releaseFile: jest.fn(async () => {}),
+  };
+}
+
+/** Returns an array that receives the name, MIME type and bytes of each file that is shared. */
+export function recordSharedFiles(services) {
+  const sharedFiles = [];
+  services.files.shareFile.mockImplementation(async ({ name, mimeType, writeContent }) => {
+    const chunks = [];
+    await writeContent((chunk) => chunks.push(Buffer.from(chunk)));
+    sharedFiles.push({ name, mimeType, bytes: Uint8Array.from(Buffer.concat(chunks)) });
+  });
+  return sharedFiles;
+}
