@@ -19,6 +19,12 @@ const sharedConfig = {
   transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join("|")})`],
 };
 
+// jest-expo warns on load about a default of transformIgnorePatterns that sharedConfig replaces.
+const { warn } = console;
+console.warn = (message) => message.includes("transformIgnorePatterns") || warn(message);
+require("jest-expo/jest-preset");
+console.warn = warn;
+
 function createNativeProject(platform) {
   return {
     ...sharedConfig,

@@ -4,6 +4,10 @@ export const NODE_RADIUS = NODE_DIAMETER / 2;
 /** The smallest distance between two node centres that the app's own placement produces. */
 export const MIN_NODE_DISTANCE = 80;
 
+export const EDGE_WIDTH = 2;
+/** The length of each dash, and of each gap, of a weak connection. */
+export const WEAK_EDGE_DASH_LENGTH = 6;
+
 /** The one-line name, centred below its node. */
 export const NAME_METRICS = { fontSize: 13, height: 20, paddingX: 4, maxWidth: 128, gap: 6 };
 

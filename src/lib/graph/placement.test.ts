@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { MIN_NODE_DISTANCE } from "./metrics";
 import { addJitter, findFreePositions } from "./placement";

@@ -1,0 +1,39 @@
+import { fillField, getNetworkRow, tapButton, tapControl } from "../support/actions";
+import { getCenter, performTouchGesture } from "../support/touch";
+
+export async function swipeNetworkRow(page, name) {
+  const from = await getCenter(getNetworkRow(page, name));
+  await performTouchGesture(page, [{ from, to: { x: 5, y: from.y } }]);
+}
+
+export const networkStates = [
+  { name: "networks" },
+  { name: "networks-empty", scenario: "empty" },
+  { name: "networks-extremes", scenario: "extremes" },
+  { name: "networks-swiped", enterState: (page) => swipeNetworkRow(page, "Work") },
+  {
+    name: "networks-delete-confirmation",
+    async enterState(page) {
+      await swipeNetworkRow(page, "Work");
+      await tapButton(page, "Delete Work");
+    },
+  },
+  {
+    name: "network-editor",
+    async enterState(page) {
+      await tapButton(page, "New network");
+      await fillField(page, "Name", "Band");
+      await tapControl(page, "radio", "Guitar");
+    },
+  },
+  {
+    name: "network-editor-errors",
+    async enterState(page) {
+      await tapButton(page, "New network");
+      await fillField(page, "Or type any emoji or character", "ab");
+      await tapButton(page, "Save");
+    },
+  },
+  { name: "start-up-error", scenario: "load-fails" },
+  { name: "start-up-newer-database", scenario: "newer-database" },
+];

@@ -1,0 +1,56 @@
+/** The app shows nothing when a write completes, so a restart waits for this long. */
+const WRITE_DELAY_MS = 1000;
+
+/** Opens the preview on a scenario of dev/, or on the sample networks when none is given. */
+export async function openScenario(page, scenario) {
+  await page.goto(scenario ? `/?scenario=${scenario}` : "/");
+  await page.getByRole("heading").first().waitFor();
+}
+
+export function getControl(page, role, name) {
+  return page.getByRole(role, { name, exact: true });
+}
+
+export async function tapControl(page, role, name) {
+  await getControl(page, role, name).tap();
+}
+
+export async function tapButton(page, name) {
+  await tapControl(page, "button", name);
+}
+
+export async function chooseMenuItem(page, menuButtonName, itemName) {
+  await tapButton(page, menuButtonName);
+  await tapControl(page, "menuitem", itemName);
+}
+
+export async function fillField(page, label, text) {
+  await getControl(page, "textbox", label).fill(text);
+}
+
+export async function fillSearch(page, query) {
+  await page.getByRole("searchbox").fill(query);
+}
+
+export async function openTab(page, name) {
+  await page.getByRole("tab", { name }).tap();
+}
+
+export function getNetworkRow(page, name) {
+  return page.getByRole("button", { name: new RegExp(`^${name}, `) });
+}
+
+export async function openNetwork(page, name) {
+  await getNetworkRow(page, name).tap();
+}
+
+export async function createNetwork(page, name) {
+  await tapButton(page, /^(Create|New network)$/);
+  await fillField(page, "Name", name);
+  await tapButton(page, "Save");
+}
+
+export async function restartApp(page) {
+  await page.waitForTimeout(WRITE_DELAY_MS);
+  await page.reload();
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function BackupReminderCard(_props: { onBackUp: () => void }) {
+  return null;
+}

@@ -1,0 +1,43 @@
+import { useWatch, type Control } from "react-hook-form";
+import { View } from "react-native";
+
+import { PersonAvatar } from "@/components/people/PersonAvatar";
+import { Text } from "@/components/ui/Text";
+import { useAppSelector } from "@/hooks/useStore";
+import { NODE_DIAMETER } from "@/lib/graph/metrics";
+import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeSelectors";
+import type { ConnectionDetails, Person } from "@/types/entities";
+
+import { ConnectionLine } from "./ConnectionLine";
+
+interface ConnectionPreviewProps {
+  people: [Person, Person];
+  control: Control<ConnectionDetails>;
+}
+
+/** The two people, joined by the line that the form's current values give. */
+export function ConnectionPreview({ people, control }: ConnectionPreviewProps) {
+  const typesById = useAppSelector(selectRelationshipTypesById);
+  const [typeId, strength, label] = useWatch({ control, name: ["typeId", "strength", "label"] });
+
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row gap-[3px] px-10">
+        <PersonAvatar person={people[0]} size={NODE_DIAMETER} />
+        <ConnectionLine
+          color={typesById[typeId].colorHex}
+          strength={strength}
+          label={label?.trim()}
+        />
+        <PersonAvatar person={people[1]} size={NODE_DIAMETER} />
+      </View>
+      <View className="flex-row justify-between">
+        {people.map((person) => (
+          <Text key={person.id} variant="row" className="w-[136px] text-center" numberOfLines={2}>
+            {person.name}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function FilterChips(_props: { networkId: string }) {
+  return null;
+}

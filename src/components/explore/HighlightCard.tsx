@@ -1,0 +1,7 @@
+// PLACEHOLDER
+export function HighlightCard(_props: {
+  networkId: string;
+  onPersonPress: (personId: string) => void;
+}) {
+  return null;
+}

@@ -1,0 +1,47 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext, type ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { ToastHost } from "./ToastHost";
+
+interface ScreenProps {
+  header: ReactNode;
+  /** A bar under the content that stays above the keyboard. */
+  footer?: ReactNode;
+  /** The height of floating controls at the bottom of the content, which toasts must not cover. */
+  toastOffset?: number;
+  children: ReactNode;
+}
+
+/** The frame of every full screen: safe areas, header, footer and toasts. */
+export function Screen({ header, footer, toastOffset = 0, children }: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  // A modal has no tab bar. The tab bar's height includes the bottom inset.
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const distanceToWindowBottom = tabBarHeight ?? insets.bottom;
+
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: tabBarHeight === undefined ? insets.bottom : 0,
+      }}
+    >
+      {header}
+      <View className="flex-1">
+        {children}
+        <ToastHost bottom={toastOffset} keyboardOffset={distanceToWindowBottom + toastOffset} />
+      </View>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: distanceToWindowBottom }}>
+          <View className="border-t border-divider bg-background px-4 py-3">{footer}</View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}

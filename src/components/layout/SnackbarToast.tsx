@@ -1,0 +1,28 @@
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Text } from "@/components/ui/Text";
+import { useSnackbar, type Snackbar } from "@/context/SnackbarContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+export function SnackbarToast({ snackbar: { message, onUndo } }: { snackbar: Snackbar }) {
+  const { hideSnackbar } = useSnackbar();
+  useAnnouncement(onUndo ? `${message}. Undo is available.` : message);
+
+  return (
+    <View className="min-h-12 flex-row items-center gap-3 rounded-xl border border-border bg-inputBackground px-4">
+      <Text className="flex-1 py-3 text-sm">{message}</Text>
+      {onUndo && (
+        <Button
+          label="Undo"
+          variant="link"
+          size="small"
+          onPress={() => {
+            hideSnackbar();
+            onUndo();
+          }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,104 @@
+import { useRef, useState } from "react";
+import { Pressable, View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import { Icon } from "@/components/ui/Icon";
+import { BAR_FONT_SCALE_LIMIT, Text } from "@/components/ui/Text";
+import { useServices } from "@/context/ServicesContext";
+import { useNetworkSizeText } from "@/hooks/useNetworkSizeText";
+import type { Network } from "@/types/entities";
+import { mergeClassNames } from "@/utils/classNames";
+
+import { NetworkSummary } from "./NetworkSummary";
+import { NetworkThumbnail } from "./NetworkThumbnail";
+
+export const ROW_LONG_PRESS_MS = 300;
+
+export interface NetworkRowHandlers {
+  onOpen: (network: Network) => void;
+  onEdit: (network: Network) => void;
+  onDelete: (network: Network) => void;
+}
+
+interface NetworkRowProps extends NetworkRowHandlers {
+  network: Network;
+  onMove: (indexOffset: -1 | 1) => void;
+}
+
+export function NetworkRow({ network, onOpen, onEdit, onDelete, onMove }: NetworkRowProps) {
+  const { system } = useServices();
+  const sizeText = useNetworkSizeText(network.id);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwipedOpen, setIsSwipedOpen] = useState(false);
+
+  const swipeActions = [
+    { name: "Edit", icon: "edit", className: "bg-neutralFill", onSelect: () => onEdit(network) },
+    {
+      name: "Delete",
+      icon: "delete",
+      className: "bg-dangerFill",
+      onSelect: () => onDelete(network),
+    },
+  ] as const;
+  const screenReaderActions = [
+    ...swipeActions,
+    { name: "Move up", onSelect: () => onMove(-1) },
+    { name: "Move down", onSelect: () => onMove(1) },
+  ];
+
+  function renderSwipeActions() {
+    return (
+      <View className="flex-row" aria-hidden={!isSwipedOpen}>
+        {swipeActions.map(({ name, icon, className, onSelect }) => (
+          <Pressable
+            key={name}
+            role="button"
+            aria-label={`${name} ${network.name}`}
+            disabled={!isSwipedOpen}
+            className={mergeClassNames(
+              "w-[76px] items-center justify-center active:opacity-70",
+              className,
+            )}
+            onPress={() => {
+              swipeableRef.current?.close();
+              onSelect();
+            }}
+          >
+            <Icon name={icon} color="onFill" />
+            <Text className="text-sm text-onFill" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+              {name}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderSwipeActions}
+      onSwipeableWillOpen={() => setIsSwipedOpen(true)}
+      onSwipeableWillClose={() => setIsSwipedOpen(false)}
+    >
+      <Pressable
+        role="button"
+        aria-label={`${network.name}, ${sizeText}`}
+        accessibilityActions={screenReaderActions.map(({ name }) => ({ name, label: name }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          screenReaderActions.find(({ name }) => name === nativeEvent.actionName)?.onSelect()
+        }
+        className="flex-row items-center gap-2 border-b border-divider bg-background px-4 active:bg-inputBackground"
+        onPress={() => onOpen(network)}
+        // A long press picks up the row. Handling it also suppresses onPress on release.
+        delayLongPress={ROW_LONG_PRESS_MS}
+        onLongPress={() => system.playLightHaptic()}
+      >
+        <NetworkSummary network={network} subtitle={sizeText} />
+        <NetworkThumbnail networkId={network.id} />
+        <Icon name="chevron-right" size={20} color="textSecondary" />
+      </Pressable>
+    </Swipeable>
+  );
+}

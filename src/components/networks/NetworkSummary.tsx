@@ -1,0 +1,26 @@
+import { View } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+import type { Network } from "@/types/entities";
+
+import { NetworkIcon } from "./NetworkIcon";
+
+interface NetworkSummaryProps {
+  network: Pick<Network, "name" | "icon">;
+  subtitle: string;
+}
+
+/** The icon, name and second line that every row of networks shows. */
+export function NetworkSummary({ network, subtitle }: NetworkSummaryProps) {
+  return (
+    <View className="flex-1 flex-row items-center gap-3 py-4">
+      <NetworkIcon icon={network.icon} />
+      <View className="flex-1">
+        <Text variant="row" numberOfLines={1}>
+          {network.name}
+        </Text>
+        <Text variant="secondary">{subtitle}</Text>
+      </View>
+    </View>
+  );
+}

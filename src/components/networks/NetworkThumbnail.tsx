@@ -1,0 +1,45 @@
+import { useMemo } from "react";
+import Svg, { Path } from "react-native-svg";
+
+import { useTheme } from "@/context/ThemeContext";
+import { useAppSelector } from "@/hooks/useStore";
+import { createThumbnail } from "@/lib/graph/thumbnail";
+import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
+import { selectNetworkPeople, selectPeopleById } from "@/redux/selectors/personSelectors";
+import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeSelectors";
+
+const SIZE = { width: 56, height: 44 };
+
+export function NetworkThumbnail({ networkId }: { networkId: string }) {
+  const { colors } = useTheme();
+  const people = useAppSelector((state) => selectNetworkPeople(state, networkId));
+  const connections = useAppSelector((state) => selectNetworkConnections(state, networkId));
+  const peopleById = useAppSelector(selectPeopleById);
+  const typesById = useAppSelector(selectRelationshipTypesById);
+  const { dotPath, dotDiameter, linePaths } = useMemo(
+    () => createThumbnail(people, connections, peopleById, SIZE),
+    [people, connections, peopleById],
+  );
+  if (people.length === 0) return null;
+
+  return (
+    <Svg {...SIZE}>
+      {linePaths.map(({ typeId, path }) => (
+        <Path
+          key={typeId}
+          d={path}
+          fill="none"
+          stroke={typesById[typeId].colorHex}
+          strokeWidth={dotDiameter / 4}
+        />
+      ))}
+      <Path
+        d={dotPath}
+        fill="none"
+        stroke={colors.textLabel}
+        strokeWidth={dotDiameter}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from "react";
+import { FlatList, View } from "react-native";
+
+import { SearchField } from "@/components/ui/SearchField";
+import { StatusMessage } from "@/components/ui/StatusMessage";
+import type { PersonSearch } from "@/hooks/usePersonSearch";
+import { getMatchedText } from "@/lib/search/getMatchedText";
+import type { PersonDetails } from "@/types/entities";
+
+export interface PersonListItem<Item> {
+  person: Item;
+  index: number;
+  /** The text outside the name that the query matched, for the row's subtitle. */
+  matchedText?: string;
+}
+
+interface PersonSearchListProps<Item> {
+  search: PersonSearch<Item>;
+  placeholder?: string;
+  /** Shown when there are no people and no query. */
+  emptyState: ReactNode;
+  renderRow: (item: PersonListItem<Item>) => ReactElement;
+  /** Fixed content between the search field and the rows. */
+  children?: ReactNode;
+}
+
+/** The virtualised, searchable list behind every screen that shows or picks people. */
+export function PersonSearchList<Item extends PersonDetails & { id: string }>({
+  search: { query, setQuery, appliedQuery, results },
+  placeholder = "Name, workplace or notes",
+  emptyState,
+  renderRow,
+  children,
+}: PersonSearchListProps<Item>) {
+  return (
+    <>
+      <View className="px-4 pb-2 pt-3">
+        <SearchField placeholder={placeholder} query={query} onChange={setQuery} />
+      </View>
+      {children}
+      {results.length > 0 && (
+        <FlatList
+          // A new query starts at the best match, not at the previous scroll offset.
+          key={appliedQuery}
+          data={results}
+          keyExtractor={(person) => person.id}
+          renderItem={({ item: person, index }) =>
+            renderRow({ person, index, matchedText: getMatchedText(person, appliedQuery) })
+          }
+          windowSize={7}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+        />
+      )}
+      {results.length === 0 && appliedQuery === "" && emptyState}
+      {results.length === 0 && appliedQuery !== "" && (
+        <StatusMessage
+          icon="search-off"
+          title="Nobody found"
+          message={`Nothing matches “${appliedQuery}”. Check the spelling, or try fewer words.`}
+        />
+      )}
+    </>
+  );
+}

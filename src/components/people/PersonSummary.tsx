@@ -1,0 +1,29 @@
+import { View } from "react-native";
+
+import { Text } from "@/components/ui/Text";
+
+import { PersonAvatar, type AvatarSubject } from "./PersonAvatar";
+
+export interface PersonSummaryProps {
+  person: AvatarSubject;
+  subtitle?: string;
+}
+
+/** The avatar, name and second line that every row of people shows. */
+export function PersonSummary({ person, subtitle }: PersonSummaryProps) {
+  return (
+    <View className="flex-1 flex-row items-center gap-3 py-3">
+      <PersonAvatar person={person} />
+      <View className="flex-1">
+        <Text variant="row" numberOfLines={1}>
+          {person.name}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="secondary" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { memo } from "react";
+import { Pressable } from "react-native";
+
+import { Badge } from "@/components/ui/Badge";
+import { CheckMark } from "@/components/ui/CheckMark";
+import { joinLabelParts } from "@/utils/accessibilityLabel";
+
+import { PersonSummary, type PersonSummaryProps } from "./PersonSummary";
+
+interface SelectablePersonRowProps extends PersonSummaryProps {
+  badge?: string;
+  isSelected: boolean;
+  /** A disabled row has no check mark; its badge says why. */
+  isDisabled?: boolean;
+  onToggle: (personId: string) => void;
+}
+
+export const SelectablePersonRow = memo(function SelectablePersonRow({
+  person,
+  subtitle,
+  badge,
+  isSelected,
+  isDisabled = false,
+  onToggle,
+}: SelectablePersonRowProps) {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={joinLabelParts(person.name, subtitle, badge)}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      className="flex-row items-center gap-2 border-b border-divider px-4 active:opacity-60"
+      onPress={() => onToggle(person.id)}
+    >
+      <PersonSummary person={person} subtitle={subtitle} />
+      {badge !== undefined && <Badge label={badge} />}
+      {!isDisabled && <CheckMark isChecked={isSelected} />}
+    </Pressable>
+  );
+});

@@ -1,0 +1,43 @@
+import { TextInput, View } from "react-native";
+
+import { useTheme } from "@/context/ThemeContext";
+
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+
+interface SearchFieldProps {
+  placeholder: string;
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchField({ placeholder, query, onChange }: SearchFieldProps) {
+  const { colors } = useTheme();
+  return (
+    <View className="flex-row items-center gap-2 rounded-full bg-inputBackground pl-4">
+      <Icon name="search" size={20} color="textSecondary" />
+      <TextInput
+        role="searchbox"
+        aria-label="Search"
+        className="min-h-11 min-w-0 flex-1 text-[16px] text-textPrimary"
+        style={{ outlineWidth: 0, outlineStyle: "solid" }}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.accent}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={query}
+        onChangeText={onChange}
+      />
+      {query !== "" && (
+        <IconButton
+          icon="close"
+          label="Clear search"
+          color="textSecondary"
+          onPress={() => onChange("")}
+        />
+      )}
+    </View>
+  );
+}

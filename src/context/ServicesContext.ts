@@ -1,0 +1,11 @@
+import { createContext } from "react";
+
+import type { AppServices } from "@/types/services";
+
+import { useRequiredContext } from "./useRequiredContext";
+
+export const ServicesContext = createContext<AppServices | undefined>(undefined);
+
+export function useServices(): AppServices {
+  return useRequiredContext(ServicesContext, "ServicesContext");
+}

@@ -1,0 +1,48 @@
+import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from "react";
+
+import { useRequiredContext } from "./useRequiredContext";
+
+const SNACKBAR_DURATION_MS = 5000;
+
+export interface Snackbar {
+  message: string;
+  onUndo?: () => void;
+}
+
+interface SnackbarControls {
+  /** Replaces the current snackbar. */
+  showSnackbar: (snackbar: Snackbar) => void;
+  hideSnackbar: () => void;
+}
+
+const CurrentSnackbarContext = createContext<Snackbar | undefined>(undefined);
+const SnackbarControlsContext = createContext<SnackbarControls | undefined>(undefined);
+
+/** Holds the snackbar above the navigator, so that it outlives the screen that showed it. */
+export function SnackbarProvider({ children }: { children: ReactNode }) {
+  const [snackbar, setSnackbar] = useState<Snackbar>();
+  const controls = useMemo(
+    () => ({ showSnackbar: setSnackbar, hideSnackbar: () => setSnackbar(undefined) }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!snackbar) return;
+    const timeout = setTimeout(controls.hideSnackbar, SNACKBAR_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [snackbar, controls]);
+
+  return (
+    <SnackbarControlsContext value={controls}>
+      <CurrentSnackbarContext value={snackbar}>{children}</CurrentSnackbarContext>
+    </SnackbarControlsContext>
+  );
+}
+
+export function useSnackbar(): SnackbarControls {
+  return useRequiredContext(SnackbarControlsContext, "SnackbarProvider");
+}
+
+export function useCurrentSnackbar(): Snackbar | undefined {
+  return useContext(CurrentSnackbarContext);
+}

@@ -1,0 +1,10 @@
+import { useContext, type Context } from "react";
+
+export function useRequiredContext<Value>(
+  context: Context<Value | undefined>,
+  providerName: string,
+): Value {
+  const value = useContext(context);
+  if (value === undefined) throw new Error(`The component is not inside ${providerName}`);
+  return value;
+}

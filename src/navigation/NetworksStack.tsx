@@ -1,0 +1,23 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { InsightsScreen } from "@/screens/explore/InsightsScreen";
+import { PeopleScreen } from "@/screens/explore/PeopleScreen";
+import { GraphScreen } from "@/screens/graph/GraphScreen";
+import { NetworkListScreen } from "@/screens/networks/NetworkListScreen";
+import { ProfileScreen } from "@/screens/person/ProfileScreen";
+import type { NetworksStackParams } from "@/types/routes";
+
+const Stack = createNativeStackNavigator<NetworksStackParams>();
+
+export function NetworksStack() {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="NetworkList" component={NetworkListScreen} />
+      {/* The iOS back swipe starts anywhere on the screen, and would take the canvas's pan. */}
+      <Stack.Screen name="Graph" component={GraphScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="People" component={PeopleScreen} />
+      <Stack.Screen name="Insights" component={InsightsScreen} />
+    </Stack.Navigator>
+  );
+}

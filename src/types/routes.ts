@@ -1,0 +1,55 @@
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type NetworksStackParams = {
+  NetworkList: undefined;
+  Graph: { networkId: string };
+  Profile: { personId: string };
+  People: { networkId: string };
+  Insights: { networkId: string };
+};
+
+export type SettingsStackParams = {
+  Settings: undefined;
+  Appearance: undefined;
+};
+
+export type TabParams = {
+  NetworksTab: NavigatorScreenParams<NetworksStackParams>;
+  SettingsTab: NavigatorScreenParams<SettingsStackParams>;
+};
+
+/** The tabs, and the modals that cover them. */
+export type RootStackParams = {
+  Tabs: NavigatorScreenParams<TabParams>;
+  NetworkEditor: { networkId?: string };
+  /** With `mergedPersonId`, the editor opens on the combined draft of the two people. */
+  PersonEditor: { networkId: string; personId?: string; mergedPersonId?: string };
+  ConnectionEditor: { networkId: string; aId: string; bId: string };
+  TypeEditor: { typeId?: string };
+  ContactsImport: { networkId: string };
+  FileImport: { networkId: string };
+  Export: { networkId: string };
+  FindPath: { networkId: string; sourceId?: string };
+  ConnectTo: { networkId: string; personId: string };
+  ConnectGroup: { networkId: string; personIds: string[] };
+  CopyPeople: { networkId: string; personIds: string[] };
+  Merge: { networkId: string; personId: string };
+  Backup: undefined;
+  Restore: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+export type NetworksScreenProps<Name extends keyof NetworksStackParams> = CompositeScreenProps<
+  NativeStackScreenProps<NetworksStackParams, Name>,
+  RootScreenProps<"Tabs">
+>;
+
+export type SettingsScreenProps<Name extends keyof SettingsStackParams> = CompositeScreenProps<
+  NativeStackScreenProps<SettingsStackParams, Name>,
+  RootScreenProps<"Tabs">
+>;
