@@ -1,5 +1,6 @@
 /** The app shows nothing when a write completes, so a restart waits for this long. */
 const WRITE_DELAY_MS = 1000;
+const TRANSITION_MS = 500;
 
 /** Opens the preview on a scenario of dev/, or on the sample networks when none is given. */
 export async function openScenario(page, scenario) {
@@ -53,4 +54,13 @@ export async function createNetwork(page, name) {
 export async function restartApp(page) {
   await page.waitForTimeout(WRITE_DELAY_MS);
   await page.reload();
+}
+
+export async function waitForTransitions(page) {
+  await page.waitForTimeout(TRANSITION_MS);
+}
+
+export async function switchColorScheme(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await waitForTransitions(page);
 }

@@ -1,0 +1,26 @@
+import { SCREEN_STATES, showState } from "./states";
+import { switchColorScheme } from "./support/actions";
+import { test } from "./support/fixtures";
+
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+
+for (const viewport of VIEWPORTS) {
+  const outputDirectory = `screenshots/${viewport.width}x${viewport.height}`;
+
+  test.describe(outputDirectory, () => {
+    test.use({ viewport, deviceScaleFactor: 2 });
+
+    for (const state of SCREEN_STATES) {
+      test(state.name, async ({ page }) => {
+        await showState(page, state);
+
+        await page.screenshot({ path: `${outputDirectory}/${state.name}-dark.png` });
+        await switchColorScheme(page, "light");
+        await page.screenshot({ path: `${outputDirectory}/${state.name}-light.png` });
+      });
+    }
+  });
+}
