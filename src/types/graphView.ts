@@ -11,10 +11,15 @@ export type GraphHighlight =
   | { kind: "path"; sourceId: string; targetId: string; pathIndex: number }
   | { kind: "group"; name: string; personIds: string[] };
 
+export interface Subgraph {
+  personIds: ReadonlySet<string>;
+  connectionIds: ReadonlySet<string>;
+}
+
 /** A GraphHighlight resolved against the current network: what the canvas draws. */
 export interface GraphEmphasis {
   /** People drawn with the selection ring. */
   ringedPersonIds: string[];
   /** When present, everything outside it is dimmed. */
-  subgraph?: { personIds: ReadonlySet<string>; connectionIds: ReadonlySet<string> };
+  subgraph?: Subgraph;
 }

@@ -17,6 +17,8 @@ export interface PersonListItem<Item> {
 interface PersonSearchListProps<Item> {
   search: PersonSearch<Item>;
   placeholder?: string;
+  /** The list returns to its first row when this changes. */
+  scrollResetKey?: string | number;
   /** Shown when there are no people and no query. */
   emptyState: ReactNode;
   renderRow: (item: PersonListItem<Item>) => ReactElement;
@@ -28,6 +30,7 @@ interface PersonSearchListProps<Item> {
 export function PersonSearchList<Item extends PersonDetails & { id: string }>({
   search: { query, setQuery, appliedQuery, results },
   placeholder = "Name, workplace or notes",
+  scrollResetKey = "",
   emptyState,
   renderRow,
   children,
@@ -41,7 +44,7 @@ export function PersonSearchList<Item extends PersonDetails & { id: string }>({
       {results.length > 0 && (
         <FlatList
           // A new query starts at the best match, not at the previous scroll offset.
-          key={appliedQuery}
+          key={`${scrollResetKey}|${appliedQuery}`}
           data={results}
           keyExtractor={(person) => person.id}
           renderItem={({ item: person, index }) =>

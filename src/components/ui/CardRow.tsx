@@ -10,6 +10,8 @@ interface CardRowProps {
   leading: ReactNode;
   title: string;
   subtitle?: string;
+  /** Truncates the title and the subtitle, for rows that show the user's own text. */
+  maxLineCount?: number;
   trailing?: ReactNode;
   /** Makes the whole row a button, with a chevron. */
   onPress?: () => void;
@@ -20,6 +22,7 @@ export function CardRow({
   leading,
   title,
   subtitle,
+  maxLineCount,
   trailing,
   onPress,
   accessibilityLabel = joinLabelParts(title, subtitle),
@@ -28,8 +31,14 @@ export function CardRow({
     <View className="min-h-12 flex-row items-center gap-3 px-4 py-2.5">
       {leading}
       <View className="flex-1">
-        <Text variant="row">{title}</Text>
-        {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
+        <Text variant="row" numberOfLines={maxLineCount}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="secondary" numberOfLines={maxLineCount}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {trailing}
       {onPress && <Icon name="chevron-right" size={20} color="textSecondary" />}

@@ -1,14 +1,69 @@
-// PLACEHOLDER
-import type { GraphEmphasis } from "@/types/graphView";
+import { createSelector } from "@reduxjs/toolkit";
+
+import { isFilterActive, matchesFilter } from "@/lib/analysis/connectionFilter";
+import { buildConnectionGraph } from "@/lib/analysis/connectionGraph";
+import { findPaths, type Path } from "@/lib/analysis/findPaths";
+import { computeEmphasis, pruneHighlight } from "@/lib/analysis/highlights";
 
 import type { RootState } from "../rootReducer";
+import { selectConnectionFilter, selectHighlight } from "../slices/graphViewSlice";
 import { selectNetworkConnections } from "./connectionSelectors";
+import { selectPeopleById } from "./personSelectors";
+import { selectRelationshipTypes } from "./relationshipTypeSelectors";
 
-export const selectVisibleConnections = selectNetworkConnections;
+const NO_PATHS: Path[] = [];
 
-export function selectGraphEmphasis(
-  _state: RootState,
-  _networkId: string,
-): GraphEmphasis | undefined {
-  return undefined;
+export const selectVisibleConnections = createSelector(
+  [selectNetworkConnections, selectConnectionFilter],
+  (connections, filter) =>
+    isFilterActive(filter)
+      ? connections.filter((connection) => matchesFilter(connection, filter))
+      : connections,
+);
+
+/** The types in use, and those in the filter: a type must keep its chip until it is deselected. */
+export const selectLegendTypes = createSelector(
+  [selectNetworkConnections, selectConnectionFilter, selectRelationshipTypes],
+  (connections, filter, types) => {
+    const usedTypeIds = new Set(connections.map((connection) => connection.typeId));
+    return types.filter(({ id }) => usedTypeIds.has(id) || filter.typeIds.includes(id));
+  },
+);
+
+/** The highlight without deleted people. Moving a person does not change its identity. */
+export const selectActiveHighlight = createSelector(
+  [selectHighlight, selectPeopleById],
+  (highlight, peopleById) =>
+    highlight && pruneHighlight(highlight, (personId) => personId in peopleById),
+);
+
+const selectConnectionGraph = createSelector([selectNetworkConnections], buildConnectionGraph);
+
+const selectPathsBetween = createSelector(
+  [
+    selectConnectionGraph,
+    (_state: RootState, _networkId: string, sourceId: string) => sourceId,
+    (_state: RootState, _networkId: string, _sourceId: string, targetId: string) => targetId,
+  ],
+  findPaths,
+);
+
+/** The paths that a path highlight offers. Empty for any other highlight. */
+export function selectPathOptions(state: RootState, networkId: string): Path[] {
+  const highlight = selectActiveHighlight(state);
+  if (highlight?.kind !== "path") return NO_PATHS;
+  return selectPathsBetween(state, networkId, highlight.sourceId, highlight.targetId);
 }
+
+/** Falls back to the strongest path when an edit has removed the option at `pathIndex`. */
+export function selectHighlightedPath(state: RootState, networkId: string): Path | undefined {
+  const highlight = selectActiveHighlight(state);
+  if (highlight?.kind !== "path") return undefined;
+  const paths = selectPathOptions(state, networkId);
+  return paths.at(highlight.pathIndex) ?? paths.at(0);
+}
+
+export const selectGraphEmphasis = createSelector(
+  [selectActiveHighlight, selectNetworkConnections, selectHighlightedPath],
+  (highlight, connections, path) => highlight && computeEmphasis(highlight, connections, path),
+);

@@ -1,31 +1,99 @@
-// PLACEHOLDER
+import { useCallback, useState } from "react";
+
+import { PeopleEmptyState } from "@/components/explore/people/PeopleEmptyState";
+import { PeopleListRow } from "@/components/explore/people/PeopleListRow";
+import { PersonSectionHeading } from "@/components/explore/people/PersonSectionHeading";
+import { SelectionActions } from "@/components/explore/people/SelectionActions";
+import { SelectionHeader } from "@/components/explore/people/SelectionHeader";
 import { Screen } from "@/components/layout/Screen";
-import { PersonRow } from "@/components/people/PersonRow";
-import { PersonSearchList } from "@/components/people/PersonSearchList";
+import { PersonSearchList, type PersonListItem } from "@/components/people/PersonSearchList";
+import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
+import { UnderlineTabs } from "@/components/ui/UnderlineTabs";
+import { usePeopleTab, type PeopleTab } from "@/hooks/usePeopleTab";
 import { usePersonSearch } from "@/hooks/usePersonSearch";
-import { useAppSelector } from "@/hooks/useStore";
-import { selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
+import { useSelectMode } from "@/hooks/useSelectMode";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
+import { showHighlight } from "@/redux/thunks/graphViewThunks";
+import type { Person } from "@/types/entities";
 import type { NetworksScreenProps } from "@/types/routes";
 
+const TABS: { label: string; value: PeopleTab }[] = [
+  { label: "A–Z", value: "name" },
+  { label: "Workplace", value: "workplace" },
+  { label: "Unconnected", value: "unconnected" },
+];
+
 export function PeopleScreen({ navigation, route }: NetworksScreenProps<"People">) {
-  const people = useAppSelector((state) =>
-    selectSortedNetworkPeople(state, route.params.networkId),
-  );
+  const { networkId } = route.params;
+  const dispatch = useAppDispatch();
+  const hasPeople = useAppSelector((state) => selectNetworkPeople(state, networkId).length > 0);
+  const [tab, setTab] = useState<PeopleTab>("name");
+  const { people, sectionsByFirstPersonId } = usePeopleTab(networkId, tab);
   const search = usePersonSearch(people);
+  const { isSelecting, selectedIds, setSelectedIds, toggleId, startSelecting, stopSelecting } =
+    useSelectMode();
+
+  const openProfile = useCallback(
+    (personId: string) => navigation.navigate("Profile", { personId }),
+    [navigation],
+  );
+  const locatePerson = useCallback(
+    (personId: string) => {
+      dispatch(showHighlight(networkId, { kind: "person", personId }));
+      navigation.popTo("Graph", { networkId });
+    },
+    [dispatch, navigation, networkId],
+  );
+
+  function renderRow({ person, matchedText }: PersonListItem<Person>) {
+    // Search results are in rank order, so they have no sections.
+    const section = search.appliedQuery === "" && sectionsByFirstPersonId.get(person.id);
+    return (
+      <>
+        {section && <PersonSectionHeading section={section} />}
+        <PeopleListRow
+          person={person}
+          matchedText={matchedText}
+          isSelecting={isSelecting}
+          isSelected={selectedIds.has(person.id)}
+          onToggle={toggleId}
+          onOpen={openProfile}
+          onLocate={locatePerson}
+        />
+      </>
+    );
+  }
+
+  const header = isSelecting ? (
+    <SelectionHeader
+      listedPeople={search.results}
+      selectedIds={selectedIds}
+      onChange={setSelectedIds}
+      onClose={stopSelecting}
+    />
+  ) : (
+    <Header title="People" onBack={navigation.goBack}>
+      {hasPeople && <Button label="Select" variant="link" size="small" onPress={startSelecting} />}
+    </Header>
+  );
+
   return (
-    <Screen header={<Header title="People" onBack={navigation.goBack} />}>
+    <Screen
+      header={header}
+      footer={
+        isSelecting && <SelectionActions networkId={networkId} personIds={[...selectedIds]} />
+      }
+    >
       <PersonSearchList
         search={search}
-        emptyState={null}
-        renderRow={({ person, matchedText }) => (
-          <PersonRow
-            person={person}
-            subtitle={matchedText}
-            onPress={(personId) => navigation.push("Profile", { personId })}
-          />
-        )}
-      />
+        scrollResetKey={tab}
+        emptyState={<PeopleEmptyState networkId={networkId} hasPeople={hasPeople} />}
+        renderRow={renderRow}
+      >
+        <UnderlineTabs tabs={TABS} selectedValue={tab} onSelect={setTab} />
+      </PersonSearchList>
     </Screen>
   );
 }

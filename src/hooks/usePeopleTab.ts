@@ -1,0 +1,30 @@
+import { useMemo } from "react";
+
+import {
+  createLetterSections,
+  createWorkplaceSections,
+  type SectionedPeople,
+} from "@/lib/search/personSections";
+import { selectConnectionsByPersonId } from "@/redux/selectors/connectionSelectors";
+import { selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
+
+import { useAppSelector } from "./useStore";
+
+export type PeopleTab = "name" | "workplace" | "unconnected";
+
+/** Returns the rows and section headings of one tab of the People screen. */
+export function usePeopleTab(networkId: string, tab: PeopleTab): SectionedPeople {
+  const people = useAppSelector((state) => selectSortedNetworkPeople(state, networkId));
+  const connectionsByPersonId = useAppSelector(selectConnectionsByPersonId);
+
+  return useMemo(() => {
+    switch (tab) {
+      case "name":
+        return createLetterSections(people);
+      case "workplace":
+        return createWorkplaceSections(people);
+      case "unconnected":
+        return createLetterSections(people.filter(({ id }) => !connectionsByPersonId.has(id)));
+    }
+  }, [people, connectionsByPersonId, tab]);
+}

@@ -1,0 +1,13 @@
+import { describePerson } from "@/lib/analysis/descriptions";
+import { selectPersonConnections } from "@/redux/selectors/connectionSelectors";
+import type { Person } from "@/types/entities";
+
+import { useAppSelector } from "./useStore";
+
+/** Returns a text such as "Acme · 5 connections". */
+export function usePersonDescription(person: Person): string {
+  const connectionCount = useAppSelector(
+    (state) => selectPersonConnections(state, person.id).length,
+  );
+  return describePerson(person, connectionCount);
+}

@@ -1,0 +1,28 @@
+import type { PersonDetails } from "@/types/entities";
+import { formatConnectionCount, formatCount, formatPersonCount } from "@/utils/counts";
+import { getFirstName } from "@/utils/names";
+
+/** Returns a text such as "Acme · 5 connections". */
+export function describePerson({ workplace }: PersonDetails, connectionCount: number): string {
+  const countText =
+    connectionCount === 0 ? "No connections" : formatConnectionCount(connectionCount);
+  return workplace === undefined ? countText : `${workplace} · ${countText}`;
+}
+
+/** Returns a text such as "Leo knows Kenji through 2 people". */
+export function describePath(
+  source: PersonDetails,
+  target: PersonDetails,
+  stepCount: number,
+): string {
+  const distanceText = stepCount === 1 ? "directly" : `through ${formatPersonCount(stepCount - 1)}`;
+  return `${getFirstName(source.name)} knows ${getFirstName(target.name)} ${distanceText}`;
+}
+
+/** Returns a list of at most `maxItemCount` items, such as "Ana, Ben and 3 others". */
+export function formatFirstNames(people: PersonDetails[], maxItemCount = 3): string {
+  const nameCount = people.length > maxItemCount ? maxItemCount - 1 : people.length;
+  const items = people.slice(0, nameCount).map((person) => getFirstName(person.name));
+  if (nameCount < people.length) items.push(formatCount(people.length - nameCount, "other"));
+  return items.length === 1 ? items[0] : `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
+}
