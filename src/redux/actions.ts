@@ -1,6 +1,6 @@
 import { createAction } from "@reduxjs/toolkit";
 
-import type { Records } from "@/types/entities";
+import type { Connection, Person, Records } from "@/types/entities";
 
 // Actions that more than one slice handles.
 
@@ -10,3 +10,9 @@ export const deleteNetwork = createAction<string>("deleteNetwork");
 export const deletePeople = createAction<string[]>("deletePeople");
 /** Dispatch it through the deleteRelationshipType thunk, which protects the built-in types. */
 export const deleteCustomType = createAction<string>("deleteCustomType");
+/** Dispatch it through the mergePeople thunk, which prevents self-links and duplicate pairs. */
+export const applyMerge = createAction<{
+  keptPerson: Person;
+  mergedId: string;
+  movedConnections: Connection[];
+}>("applyMerge");

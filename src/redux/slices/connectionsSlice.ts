@@ -1,9 +1,10 @@
 import { createEntityAdapter, createSlice } from "@reduxjs/toolkit";
 
+import { includesPerson } from "@/lib/model/connections";
 import { FALLBACK_TYPE_ID } from "@/lib/model/defaults";
 import type { Connection } from "@/types/entities";
 
-import { addRecords, deleteCustomType, deleteNetwork, deletePeople } from "../actions";
+import { addRecords, applyMerge, deleteCustomType, deleteNetwork, deletePeople } from "../actions";
 import { findEntityIds } from "../entityState";
 
 export const connectionsAdapter = createEntityAdapter<Connection>();
@@ -19,6 +20,13 @@ export const connectionsSlice = createSlice({
     builder
       .addCase(addRecords, (state, { payload }) => {
         connectionsAdapter.addMany(state, payload.connections ?? []);
+      })
+      .addCase(applyMerge, (state, { payload }) => {
+        const connectionIds = findEntityIds<Connection>(state, (connection) =>
+          includesPerson(connection, payload.mergedId),
+        );
+        connectionsAdapter.removeMany(state, connectionIds);
+        connectionsAdapter.addMany(state, payload.movedConnections);
       })
       .addCase(deletePeople, (state, { payload }) => {
         const personIds = new Set(payload);

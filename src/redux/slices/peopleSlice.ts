@@ -2,7 +2,7 @@ import { createEntityAdapter, createSlice, type PayloadAction } from "@reduxjs/t
 
 import type { Person } from "@/types/entities";
 
-import { addRecords, deleteNetwork, deletePeople } from "../actions";
+import { addRecords, applyMerge, deleteNetwork, deletePeople } from "../actions";
 import { findEntityIds } from "../entityState";
 
 export const peopleAdapter = createEntityAdapter<Person>();
@@ -22,6 +22,10 @@ export const peopleSlice = createSlice({
     builder
       .addCase(addRecords, (state, { payload }) => {
         peopleAdapter.addMany(state, payload.people ?? []);
+      })
+      .addCase(applyMerge, (state, { payload }) => {
+        peopleAdapter.removeOne(state, payload.mergedId);
+        peopleAdapter.setOne(state, payload.keptPerson);
       })
       .addCase(deletePeople, peopleAdapter.removeMany)
       .addCase(deleteNetwork, (state, { payload: networkId }) => {
