@@ -1,7 +1,55 @@
-// PLACEHOLDER
+import { useCallback, useState } from "react";
+
+import { Screen } from "@/components/layout/Screen";
+import { MergeCandidateList } from "@/components/merge/MergeCandidateList";
+import { MergePreview } from "@/components/merge/MergePreview";
+import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
+import { useBackPress } from "@/hooks/useBackPress";
+import { useRouteRemoval } from "@/hooks/useRouteRemoval";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectMergePlan } from "@/redux/selectors/mergeSelectors";
+import { selectPerson } from "@/redux/selectors/personSelectors";
 import type { RootScreenProps } from "@/types/routes";
 
-export function MergeScreen({ navigation }: RootScreenProps<"Merge">) {
-  return <Header title="Merge" onBack={navigation.goBack} />;
+export function MergeScreen({ navigation, route }: RootScreenProps<"Merge">) {
+  const { networkId, personId } = route.params;
+  const [mergedPersonId, setMergedPersonId] = useState<string>();
+  const keptPerson = useAppSelector((state) => selectPerson(state, personId));
+  const plan = useAppSelector((state) => selectMergePlan(state, personId, mergedPersonId));
+  const closePreview = useCallback(() => setMergedPersonId(undefined), []);
+  useBackPress(plan !== undefined, closePreview);
+  useRouteRemoval(!keptPerson);
+  if (!keptPerson) return null;
+
+  if (!plan) {
+    return (
+      <Screen
+        header={
+          <Header title="Merge with…" subtitle={keptPerson.name} onClose={navigation.goBack} />
+        }
+      >
+        <MergeCandidateList keptPerson={keptPerson} onSelect={setMergedPersonId} />
+      </Screen>
+    );
+  }
+
+  function openCombinedDraft() {
+    navigation.replace("PersonEditor", { networkId, personId, mergedPersonId });
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Merge preview"
+          subtitle="Nothing changes until you save"
+          onBack={closePreview}
+        />
+      }
+      footer={<Button label="Continue" onPress={openCombinedDraft} />}
+    >
+      <MergePreview plan={plan} />
+    </Screen>
+  );
 }

@@ -1,7 +1,72 @@
-// PLACEHOLDER
-import { Header } from "@/components/ui/Header";
-import type { RootScreenProps } from "@/types/routes";
+import { useState } from "react";
 
-export function PersonEditorScreen({ navigation }: RootScreenProps<"PersonEditor">) {
-  return <Header title="PersonEditor" onBack={navigation.goBack} />;
+import { EditorScreen } from "@/components/layout/EditorScreen";
+import { PhotoField } from "@/components/photos/PhotoField";
+import { PersonFields } from "@/components/profile/PersonFields";
+import { useSnackbar } from "@/context/SnackbarContext";
+import { useEditorExit } from "@/hooks/useEditorExit";
+import { usePersonForm } from "@/hooks/usePersonForm";
+import { usePhotoDraft } from "@/hooks/usePhotoDraft";
+import { useAppDispatch, useAppStore } from "@/hooks/useStore";
+import type { RootState } from "@/redux/rootReducer";
+import { selectMergePlan } from "@/redux/selectors/mergeSelectors";
+import { selectPerson } from "@/redux/selectors/personSelectors";
+import { mergePeople } from "@/redux/thunks/mergeThunks";
+import { createVisiblePerson } from "@/redux/thunks/newPersonThunks";
+import { editPerson } from "@/redux/thunks/personThunks";
+import type { PersonDetails, PersonDraft } from "@/types/entities";
+import type { RootScreenProps, RootStackParams } from "@/types/routes";
+
+type EditorParams = RootStackParams["PersonEditor"];
+
+const BLANK_DRAFT: PersonDraft = { name: "", photoUris: [], mainPhotoIndex: 0 };
+
+function getInitialDraft(state: RootState, { personId, mergedPersonId }: EditorParams) {
+  const mergePlan = selectMergePlan(state, personId, mergedPersonId);
+  return mergePlan?.draft ?? selectPerson(state, personId) ?? BLANK_DRAFT;
+}
+
+function getTitle({ personId, mergedPersonId }: EditorParams): string {
+  if (personId === undefined) return "New person";
+  return mergedPersonId === undefined ? "Edit person" : "Merge people";
+}
+
+export function PersonEditorScreen({ navigation, route }: RootScreenProps<"PersonEditor">) {
+  const { networkId, personId, mergedPersonId } = route.params;
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const { showSnackbar } = useSnackbar();
+  const [initialDraft] = useState(() => getInitialDraft(store.getState(), route.params));
+  const form = usePersonForm(initialDraft);
+  const photoDraft = usePhotoDraft(initialDraft);
+  const finishEditing = useEditorExit(form.formState.isDirty || photoDraft.isDirty);
+
+  function savePerson(details: PersonDetails) {
+    const draft: PersonDraft = {
+      ...details,
+      photoUris: photoDraft.photoUris,
+      mainPhotoIndex: photoDraft.mainPhotoIndex,
+      sourceContactId: initialDraft.sourceContactId,
+    };
+    if (personId === undefined) {
+      dispatch(createVisiblePerson(networkId, draft));
+    } else if (mergedPersonId === undefined) {
+      dispatch(editPerson(personId, draft));
+    } else {
+      dispatch(mergePeople(personId, mergedPersonId, draft));
+      showSnackbar({ message: "Merged into one person" });
+    }
+  }
+
+  return (
+    <EditorScreen
+      title={getTitle(route.params)}
+      isSaveDisabled={photoDraft.pendingCount > 0}
+      onCancel={navigation.goBack}
+      onSave={form.handleSubmit((details) => finishEditing(() => savePerson(details)))}
+    >
+      <PhotoField draft={photoDraft} />
+      <PersonFields form={form} shouldFocusName={personId === undefined} />
+    </EditorScreen>
+  );
 }

@@ -1,7 +1,58 @@
-// PLACEHOLDER
-import { Header } from "@/components/ui/Header";
+import { useState } from "react";
+import { FlatList } from "react-native";
+
+import { Screen } from "@/components/layout/Screen";
+import { ConnectionRow } from "@/components/profile/ConnectionRow";
+import { NoConnectionsCard } from "@/components/profile/NoConnectionsCard";
+import { ProfileHeader } from "@/components/profile/ProfileHeader";
+import { ProfileIdentity } from "@/components/profile/ProfileIdentity";
+import { ProfileOverview } from "@/components/profile/ProfileOverview";
+import { useConnectedPeople } from "@/hooks/useConnectedPeople";
+import { useRouteRemoval } from "@/hooks/useRouteRemoval";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectPersonConnections } from "@/redux/selectors/connectionSelectors";
+import { selectPerson } from "@/redux/selectors/personSelectors";
 import type { NetworksScreenProps } from "@/types/routes";
 
-export function ProfileScreen({ navigation }: NetworksScreenProps<"Profile">) {
-  return <Header title="Profile" onBack={navigation.goBack} />;
+export function ProfileScreen({ route }: NetworksScreenProps<"Profile">) {
+  const { personId } = route.params;
+  const person = useAppSelector((state) => selectPerson(state, personId));
+  const connections = useAppSelector((state) => selectPersonConnections(state, personId));
+  const connectedPeople = useConnectedPeople(personId, connections);
+  const [identityHeight, setIdentityHeight] = useState(Infinity);
+  const [isScrolledPastName, setIsScrolledPastName] = useState(false);
+  // A merge from a Profile higher in the stack can delete this person.
+  useRouteRemoval(!person);
+  if (!person) return null;
+
+  return (
+    <Screen
+      header={
+        <ProfileHeader
+          person={person}
+          connectionCount={connections.length}
+          isNameVisible={isScrolledPastName}
+        />
+      }
+    >
+      <FlatList
+        data={connectedPeople}
+        keyExtractor={({ connection }) => connection.id}
+        renderItem={({ item }) => <ConnectionRow item={item} />}
+        windowSize={7}
+        // On Android, text in a clipped subview cannot be selected.
+        removeClippedSubviews={false}
+        ListHeaderComponent={
+          <>
+            <ProfileIdentity person={person} onHeightChange={setIdentityHeight} />
+            <ProfileOverview person={person} connections={connections} />
+          </>
+        }
+        ListEmptyComponent={NoConnectionsCard}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledPastName(nativeEvent.contentOffset.y > identityHeight)
+        }
+      />
+    </Screen>
+  );
 }

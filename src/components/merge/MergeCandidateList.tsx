@@ -1,0 +1,77 @@
+import { useMemo } from "react";
+import { View } from "react-native";
+
+import { PersonRow } from "@/components/people/PersonRow";
+import { PersonSearchList, type PersonListItem } from "@/components/people/PersonSearchList";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { StatusMessage } from "@/components/ui/StatusMessage";
+import { usePersonSearch } from "@/hooks/usePersonSearch";
+import { useAppSelector } from "@/hooks/useStore";
+import { rankMergeCandidates } from "@/lib/merge/rankMergeCandidates";
+import { selectConnectionsByPersonId } from "@/redux/selectors/connectionSelectors";
+import { selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
+import type { Person } from "@/types/entities";
+import { formatConnectionCount } from "@/utils/counts";
+
+/** Returns the title of the section that starts at `rowIndex`, if one does. */
+function getSectionTitle(rowIndex: number, duplicateCount: number): string | undefined {
+  if (duplicateCount === 0) return undefined;
+  if (rowIndex === 0) return "Likely duplicates";
+  return rowIndex === duplicateCount ? "Everyone else" : undefined;
+}
+
+interface MergeCandidateListProps {
+  keptPerson: Person;
+  onSelect: (personId: string) => void;
+}
+
+export function MergeCandidateList({ keptPerson, onSelect }: MergeCandidateListProps) {
+  const networkPeople = useAppSelector((state) =>
+    selectSortedNetworkPeople(state, keptPerson.networkId),
+  );
+  const connectionsByPersonId = useAppSelector(selectConnectionsByPersonId);
+  const { people, reasonsByPersonId } = useMemo(
+    () => rankMergeCandidates(keptPerson, networkPeople),
+    [keptPerson, networkPeople],
+  );
+  const search = usePersonSearch(people);
+
+  function describeCandidate({ id, workplace }: Person) {
+    const connectionCount = connectionsByPersonId.get(id)?.length ?? 0;
+    const parts = [reasonsByPersonId.get(id), workplace, formatConnectionCount(connectionCount)];
+    return parts.filter((part) => part !== undefined).join(" · ");
+  }
+
+  function renderRow({ person, index, matchedText }: PersonListItem<Person>) {
+    const sectionTitle =
+      search.appliedQuery === "" ? getSectionTitle(index, reasonsByPersonId.size) : undefined;
+    return (
+      <>
+        {sectionTitle !== undefined && (
+          <View className="px-4 pt-1">
+            <SectionHeader title={sectionTitle} />
+          </View>
+        )}
+        <PersonRow
+          person={person}
+          subtitle={matchedText ?? describeCandidate(person)}
+          onPress={onSelect}
+        />
+      </>
+    );
+  }
+
+  return (
+    <PersonSearchList
+      search={search}
+      renderRow={renderRow}
+      emptyState={
+        <StatusMessage
+          icon="merge"
+          title="Nobody to merge with"
+          message="If someone is ever in this network twice, you can combine the two here."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { Pressable, View } from "react-native";
+
+import { PersonAvatar } from "@/components/people/PersonAvatar";
+import { Icon } from "@/components/ui/Icon";
+import type { ConnectedPerson } from "@/hooks/useConnectedPeople";
+import { getOtherPersonId } from "@/lib/model/connections";
+import type { NetworksScreenProps } from "@/types/routes";
+import { joinLabelParts } from "@/utils/accessibilityLabel";
+
+import { ConnectionSummary, STRENGTH_LABELS } from "./ConnectionSummary";
+
+export const ConnectionRow = memo(function ConnectionRow({ item }: { item: ConnectedPerson }) {
+  const navigation = useNavigation<NetworksScreenProps<"Profile">["navigation"]>();
+  const { person, connection, type } = item;
+  const { networkId, strength, label } = connection;
+
+  function openConnectionEditor() {
+    const profilePersonId = getOtherPersonId(connection, person.id);
+    navigation.navigate("ConnectionEditor", { networkId, aId: profilePersonId, bId: person.id });
+  }
+
+  return (
+    <View className="flex-row border-b border-divider">
+      <Pressable
+        role="button"
+        aria-label={`Open profile of ${person.name}`}
+        className="justify-center py-3 pl-4 pr-3 active:opacity-60"
+        onPress={() => navigation.push("Profile", { personId: person.id })}
+      >
+        <PersonAvatar person={person} />
+      </Pressable>
+      <Pressable
+        role="button"
+        aria-label={joinLabelParts(person.name, type.name, STRENGTH_LABELS[strength], label)}
+        accessibilityHint="Edits the connection"
+        className="flex-1 flex-row items-center gap-2 py-3 pr-4 active:opacity-60"
+        onPress={openConnectionEditor}
+      >
+        <ConnectionSummary item={item} />
+        <Icon name="chevron-right" size={20} color="textSecondary" />
+      </Pressable>
+    </View>
+  );
+});

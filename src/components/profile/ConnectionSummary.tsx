@@ -1,0 +1,27 @@
+import { View } from "react-native";
+
+import { Badge } from "@/components/ui/Badge";
+import { Text } from "@/components/ui/Text";
+import type { ConnectedPerson } from "@/hooks/useConnectedPeople";
+import type { Strength } from "@/types/entities";
+
+export const STRENGTH_LABELS: Record<Strength, string> = { strong: "Strong", weak: "Weak" };
+
+/** The other person's name, over the type, strength and label of the connection. */
+export function ConnectionSummary({ item }: { item: ConnectedPerson }) {
+  const { person, connection, type } = item;
+  return (
+    <View className="flex-1 gap-0.5">
+      <Text variant="row" numberOfLines={1}>
+        {person.name}
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+        <Badge label={type.name} dotColor={type.colorHex} />
+        <Text variant="secondary" className="max-w-full">
+          {STRENGTH_LABELS[connection.strength]}
+          {connection.label !== undefined && ` · ${connection.label}`}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { truncateGraphemes } from "@/utils/graphemes";
+
+import { DetailRow } from "./DetailRow";
+
+const EXCERPT_LENGTH = 400;
+
+/** Long notes start collapsed, so that what follows them stays within reach. */
+export function NotesRow({ notes }: { notes: string }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const excerpt = truncateGraphemes(notes, EXCERPT_LENGTH);
+
+  if (isExpanded || excerpt === notes) return <DetailRow label="Notes" value={notes} />;
+  return (
+    <DetailRow label="Notes" value={`${excerpt.trimEnd()}…`}>
+      <Button
+        label="Show all notes"
+        variant="link"
+        size="small"
+        onPress={() => setIsExpanded(true)}
+      />
+    </DetailRow>
+  );
+}

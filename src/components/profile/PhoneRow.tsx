@@ -1,0 +1,42 @@
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { useServices } from "@/context/ServicesContext";
+import { useSnackbar } from "@/context/SnackbarContext";
+import { createPhoneLinks } from "@/lib/phone/createPhoneLinks";
+
+import { DetailRow } from "./DetailRow";
+
+const CALL_FAILURE_MESSAGE = "Couldn't start a call. Hold the number to copy it.";
+const MESSAGE_FAILURE_MESSAGE = "Couldn't start a message. Hold the number to copy it.";
+
+export function PhoneRow({ phone }: { phone: string }) {
+  const { links } = useServices();
+  const { showSnackbar } = useSnackbar();
+  const phoneLinks = createPhoneLinks(phone);
+
+  function openLink(url: string, failureMessage: string) {
+    links.openUrl(url).catch(() => showSnackbar({ message: failureMessage }));
+  }
+
+  return (
+    <DetailRow label="Phone" value={phone}>
+      {phoneLinks && (
+        <View className="flex-row gap-2">
+          <Button
+            label="Call"
+            icon="call"
+            size="small"
+            onPress={() => openLink(phoneLinks.callUrl, CALL_FAILURE_MESSAGE)}
+          />
+          <Button
+            label="Message"
+            variant="outline"
+            size="small"
+            onPress={() => openLink(phoneLinks.messageUrl, MESSAGE_FAILURE_MESSAGE)}
+          />
+        </View>
+      )}
+    </DetailRow>
+  );
+}

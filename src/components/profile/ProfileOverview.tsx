@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { StatsRow } from "@/components/ui/StatsRow";
+import { useAppDispatch } from "@/hooks/useStore";
+import { showHighlight } from "@/redux/thunks/graphViewThunks";
+import type { Connection, Person } from "@/types/entities";
+import type { NetworksScreenProps } from "@/types/routes";
+import { pluralizeNoun } from "@/utils/counts";
+
+import { DetailsCard } from "./DetailsCard";
+
+function getConnectionStats(connections: Connection[]) {
+  const strongCount = connections.filter(({ strength }) => strength === "strong").length;
+  return [
+    { count: connections.length, label: pluralizeNoun(connections.length, "connection") },
+    { count: strongCount, label: "strong" },
+    { count: connections.length - strongCount, label: "weak" },
+  ];
+}
+
+interface ProfileOverviewProps {
+  person: Person;
+  connections: Connection[];
+}
+
+/** The part of the Profile between the name and the connection rows. */
+export function ProfileOverview({ person, connections }: ProfileOverviewProps) {
+  const navigation = useNavigation<NetworksScreenProps<"Profile">["navigation"]>();
+  const dispatch = useAppDispatch();
+  const { id: personId, networkId } = person;
+
+  function focusGraph() {
+    dispatch(showHighlight(networkId, { kind: "focus", personId, stepCount: 1 }));
+    navigation.popTo("Graph", { networkId });
+  }
+
+  return (
+    <View className="gap-2 px-4 pt-2">
+      {connections.length > 0 && <StatsRow stats={getConnectionStats(connections)} />}
+      <View className="flex-row gap-2">
+        <Button
+          label="Focus"
+          icon="center-focus-strong"
+          variant="outline"
+          size="small"
+          className="flex-1"
+          onPress={focusGraph}
+        />
+        <Button
+          label="Find a path"
+          icon="route"
+          variant="outline"
+          size="small"
+          className="flex-1"
+          onPress={() => navigation.navigate("FindPath", { networkId, sourceId: personId })}
+        />
+      </View>
+      <DetailsCard person={person} />
+      <SectionHeader title="Connections">
+        <Button
+          label="Connect to…"
+          variant="link"
+          size="small"
+          onPress={() => navigation.navigate("ConnectTo", { networkId, personId })}
+        />
+      </SectionHeader>
+    </View>
+  );
+}
