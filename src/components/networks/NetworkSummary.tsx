@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { Badge } from "@/components/ui/Badge";
 import { Text } from "@/components/ui/Text";
 import type { Network } from "@/types/entities";
 
@@ -8,10 +9,11 @@ import { NetworkIcon } from "./NetworkIcon";
 interface NetworkSummaryProps {
   network: Pick<Network, "name" | "icon">;
   subtitle: string;
+  badge?: string;
 }
 
 /** The icon, name and second line that every row of networks shows. */
-export function NetworkSummary({ network, subtitle }: NetworkSummaryProps) {
+export function NetworkSummary({ network, subtitle, badge }: NetworkSummaryProps) {
   return (
     <View className="flex-1 flex-row items-center gap-3 py-4">
       <NetworkIcon icon={network.icon} />
@@ -20,6 +22,11 @@ export function NetworkSummary({ network, subtitle }: NetworkSummaryProps) {
           {network.name}
         </Text>
         <Text variant="secondary">{subtitle}</Text>
+        {badge !== undefined && (
+          <View className="mt-1 items-start">
+            <Badge label={badge} />
+          </View>
+        )}
       </View>
     </View>
   );
