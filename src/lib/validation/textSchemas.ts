@@ -3,9 +3,14 @@ import { z } from "zod";
 import { formatNumber } from "@/utils/counts";
 import { isWithinGraphemeLimit } from "@/utils/graphemes";
 
-/** Trims `text` and removes NUL characters, at which SQLite on iOS truncates a string. */
+const LONE_SURROGATE = /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+
+/**
+ * Trims `text` and makes it survive storage unchanged: SQLite on iOS truncates a string at NUL, and
+ * UTF-8 cannot encode a lone surrogate.
+ */
 export function sanitizeText(text: string): string {
-  return text.replaceAll("\0", "").trim();
+  return text.replaceAll("\0", "").replace(LONE_SURROGATE, "\ufffd").trim();
 }
 
 function createTextSchema(maxLength: number) {
