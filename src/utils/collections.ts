@@ -20,3 +20,13 @@ export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][
   }
   return chunks;
 }
+
+/** A stable bucket sort that calls `getScore` once per item. It suits few distinct scores. */
+export function sortByDescendingScore<Item>(
+  items: Item[],
+  getScore: (item: Item) => number,
+): Item[] {
+  return [...groupBy(items, getScore)]
+    .sort(([firstScore], [secondScore]) => secondScore - firstScore)
+    .flatMap(([, group]) => group);
+}

@@ -1,4 +1,54 @@
-// PLACEHOLDER
-export function FilterChips(_props: { networkId: string }) {
-  return null;
+import { ScrollView } from "react-native";
+
+import { Chip } from "@/components/ui/Chip";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { isFilterActive } from "@/lib/analysis/connectionFilter";
+import { selectActiveHighlight, selectLegendTypes } from "@/redux/selectors/graphViewSelectors";
+import {
+  selectConnectionFilter,
+  toggleFilterType,
+  toggleStrongOnly,
+} from "@/redux/slices/graphViewSlice";
+
+import { FilterSummary } from "./FilterSummary";
+
+/** The legend of the canvas. Its chips also filter the connections. */
+export function FilterChips({ networkId }: { networkId: string }) {
+  const dispatch = useAppDispatch();
+  const types = useAppSelector((state) => selectLegendTypes(state, networkId));
+  const filter = useAppSelector(selectConnectionFilter);
+  // A path has no filter and its card names the types, so the canvas gets this space.
+  const isShowingPath = useAppSelector((state) => selectActiveHighlight(state)?.kind === "path");
+  const hasFilter = isFilterActive(filter);
+  if (!hasFilter && (types.length === 0 || isShowingPath)) return null;
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        className="grow-0"
+        contentContainerClassName="gap-2 px-4"
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+      >
+        {types.map((type) => (
+          <Chip
+            key={type.id}
+            role="checkbox"
+            label={type.name}
+            dotColor={type.colorHex}
+            isSelected={filter.typeIds.includes(type.id)}
+            onPress={() => dispatch(toggleFilterType(type.id))}
+          />
+        ))}
+        <Chip
+          role="checkbox"
+          label="Strong only"
+          isSelected={filter.isStrongOnly}
+          onPress={() => dispatch(toggleStrongOnly())}
+        />
+      </ScrollView>
+      {hasFilter && <FilterSummary networkId={networkId} />}
+    </>
+  );
 }

@@ -1,7 +1,75 @@
-// PLACEHOLDER
-export function HighlightCard(_props: {
+import { View } from "react-native";
+
+import { usePersonDescription } from "@/hooks/usePersonDescription";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectActiveHighlight } from "@/redux/selectors/graphViewSelectors";
+import { selectPeopleById } from "@/redux/selectors/personSelectors";
+import type { GraphHighlight } from "@/types/graphView";
+import { formatPersonCount } from "@/utils/counts";
+
+import { FocusDetails } from "./highlight/FocusDetails";
+import { HighlightHeader, type ProfileLink } from "./highlight/HighlightHeader";
+import { PathDetails } from "./highlight/PathDetails";
+
+interface HighlightCardProps {
   networkId: string;
   onPersonPress: (personId: string) => void;
-}) {
-  return null;
+}
+
+function LocatedPersonDetails({ profileLink }: { profileLink: ProfileLink }) {
+  const { person } = profileLink;
+  const description = usePersonDescription(person);
+  return <HighlightHeader title={person.name} subtitle={description} profileLink={profileLink} />;
+}
+
+function HighlightDetails({
+  networkId,
+  highlight,
+  onPersonPress,
+}: HighlightCardProps & { highlight: GraphHighlight }) {
+  const peopleById = useAppSelector(selectPeopleById);
+
+  function createProfileLink(personId: string): ProfileLink {
+    return { person: peopleById[personId], onPress: onPersonPress };
+  }
+
+  switch (highlight.kind) {
+    case "person":
+      return <LocatedPersonDetails profileLink={createProfileLink(highlight.personId)} />;
+    case "focus":
+      return (
+        <FocusDetails
+          networkId={networkId}
+          profileLink={createProfileLink(highlight.personId)}
+          stepCount={highlight.stepCount}
+        />
+      );
+    case "path":
+      return (
+        <PathDetails
+          networkId={networkId}
+          source={peopleById[highlight.sourceId]}
+          target={peopleById[highlight.targetId]}
+          onPersonPress={onPersonPress}
+        />
+      );
+    case "group":
+      return (
+        <HighlightHeader
+          title={highlight.name}
+          subtitle={`A group of ${formatPersonCount(highlight.personIds.length)}`}
+        />
+      );
+  }
+}
+
+/** Explains the Graph's highlight. It renders nothing without one. */
+export function HighlightCard(props: HighlightCardProps) {
+  const highlight = useAppSelector(selectActiveHighlight);
+  if (!highlight) return null;
+  return (
+    <View className="gap-0.5 overflow-hidden rounded-2xl border border-divider bg-inputBackground py-2">
+      <HighlightDetails highlight={highlight} {...props} />
+    </View>
+  );
 }

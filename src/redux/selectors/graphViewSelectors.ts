@@ -67,3 +67,7 @@ export const selectGraphEmphasis = createSelector(
   [selectActiveHighlight, selectNetworkConnections, selectHighlightedPath],
   (highlight, connections, path) => highlight && computeEmphasis(highlight, connections, path),
 );
+
+export function selectHighlightedPersonCount(state: RootState, networkId: string): number {
+  return selectGraphEmphasis(state, networkId)?.subgraph?.personIds.size ?? 0;
+}

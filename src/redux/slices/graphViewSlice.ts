@@ -1,8 +1,9 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 
+import { matchesFilter } from "@/lib/analysis/connectionFilter";
 import type { ConnectionFilter, GraphHighlight } from "@/types/graphView";
 
-import { deleteCustomType } from "../actions";
+import { addRecords, deleteCustomType } from "../actions";
 
 interface GraphViewState {
   filter: ConnectionFilter;
@@ -13,13 +14,21 @@ interface GraphViewState {
 
 const initialState: GraphViewState = { filter: { typeIds: [], isStrongOnly: false } };
 
+function removeFilterType(filter: ConnectionFilter, removedTypeId: string): void {
+  filter.typeIds = filter.typeIds.filter((typeId) => typeId !== removedTypeId);
+}
+
 /** What the open Graph shows. It is not stored, and resets when the Graph closes. */
 export const graphViewSlice = createSlice({
   name: "graphView",
   initialState,
   reducers: {
-    setConnectionFilter(state, { payload }: PayloadAction<ConnectionFilter>) {
-      state.filter = payload;
+    toggleFilterType({ filter }, { payload: typeId }: PayloadAction<string>) {
+      if (filter.typeIds.includes(typeId)) removeFilterType(filter, typeId);
+      else filter.typeIds.push(typeId);
+    },
+    toggleStrongOnly({ filter }) {
+      filter.isStrongOnly = !filter.isStrongOnly;
     },
     clearConnectionFilter(state) {
       state.filter = initialState.filter;
@@ -41,9 +50,16 @@ export const graphViewSlice = createSlice({
     resetGraphView: () => initialState,
   },
   extraReducers: (builder) =>
-    builder.addCase(deleteCustomType, ({ filter }, { payload: deletedTypeId }) => {
-      filter.typeIds = filter.typeIds.filter((typeId) => typeId !== deletedTypeId);
-    }),
+    builder
+      .addCase(deleteCustomType, ({ filter }, { payload }) => removeFilterType(filter, payload))
+      // A new connection must not arrive hidden, nor a new person dimmed.
+      .addCase(addRecords, (state, { payload: { people = [], connections = [] } }) => {
+        const filter = current(state.filter);
+        if (connections.some((connection) => !matchesFilter(connection, filter))) {
+          state.filter = initialState.filter;
+        }
+        if (people.length > 0) state.highlight = undefined;
+      }),
   selectors: {
     selectConnectionFilter: (state) => state.filter,
     selectHighlight: (state) => state.highlight,
@@ -52,7 +68,8 @@ export const graphViewSlice = createSlice({
 });
 
 export const {
-  setConnectionFilter,
+  toggleFilterType,
+  toggleStrongOnly,
   clearConnectionFilter,
   setHighlight,
   clearHighlight,

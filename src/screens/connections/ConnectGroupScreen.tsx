@@ -1,7 +1,42 @@
-// PLACEHOLDER
-import { Header } from "@/components/ui/Header";
-import type { RootScreenProps } from "@/types/routes";
+import { useMemo } from "react";
 
-export function ConnectGroupScreen({ navigation }: RootScreenProps<"ConnectGroup">) {
-  return <Header title="ConnectGroup" onBack={navigation.goBack} />;
+import { BulkConnectionSheet } from "@/components/explore/connect/BulkConnectionSheet";
+import { useBulkConnectionForm } from "@/hooks/useBulkConnectionForm";
+import { useAppSelector } from "@/hooks/useStore";
+import { findUnconnectedPairs } from "@/lib/analysis/unconnectedPairs";
+import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
+import { selectPeopleById } from "@/redux/selectors/personSelectors";
+import { connectPairs } from "@/redux/thunks/bulkConnectionThunks";
+import type { RootScreenProps } from "@/types/routes";
+import { formatCount } from "@/utils/counts";
+
+function describeNewConnections(newCount: number, personCount: number): string {
+  if (newCount === 0) return "They are all connected to each other already.";
+  const countText = formatCount(newCount, "new connection");
+  const pairCount = (personCount * (personCount - 1)) / 2;
+  return newCount === pairCount ? countText : `${countText}. Existing ones stay as they are.`;
+}
+
+export function ConnectGroupScreen({ navigation, route }: RootScreenProps<"ConnectGroup">) {
+  const { networkId, personIds } = route.params;
+  const peopleById = useAppSelector(selectPeopleById);
+  const connections = useAppSelector((state) => selectNetworkConnections(state, networkId));
+  const pairs = useMemo(
+    () => findUnconnectedPairs(connections, personIds),
+    [connections, personIds],
+  );
+  const { control, submitForm } = useBulkConnectionForm((details) =>
+    connectPairs(networkId, pairs, details),
+  );
+
+  return (
+    <BulkConnectionSheet
+      people={personIds.map((personId) => peopleById[personId])}
+      summary={describeNewConnections(pairs.length, personIds.length)}
+      control={control}
+      isSaveDisabled={pairs.length === 0}
+      onCancel={navigation.goBack}
+      onSave={submitForm}
+    />
+  );
 }

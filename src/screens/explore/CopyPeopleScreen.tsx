@@ -1,7 +1,83 @@
-// PLACEHOLDER
-import { Header } from "@/components/ui/Header";
-import type { RootScreenProps } from "@/types/routes";
+import { useState } from "react";
 
-export function CopyPeopleScreen({ navigation }: RootScreenProps<"CopyPeople">) {
-  return <Header title="CopyPeople" onBack={navigation.goBack} />;
+import { NetworkPicker } from "@/components/explore/people/NetworkPicker";
+import { Screen } from "@/components/layout/Screen";
+import { Button } from "@/components/ui/Button";
+import { Header } from "@/components/ui/Header";
+import { StatusMessage } from "@/components/ui/StatusMessage";
+import { TaskProgress } from "@/components/ui/TaskProgress";
+import { useSnackbar } from "@/context/SnackbarContext";
+import { useCancellableTask } from "@/hooks/useCancellableTask";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { selectNetworks } from "@/redux/selectors/networkSelectors";
+import { copyPeople } from "@/redux/thunks/copyPeopleThunks";
+import type { RootScreenProps } from "@/types/routes";
+import { formatPersonCount } from "@/utils/counts";
+
+export function CopyPeopleScreen({ navigation, route }: RootScreenProps<"CopyPeople">) {
+  const { networkId: sourceNetworkId, personIds } = route.params;
+  const dispatch = useAppDispatch();
+  const { showSnackbar } = useSnackbar();
+  const { progress, runTask, cancelTask } = useCancellableTask();
+  const [hasFailed, setHasFailed] = useState(false);
+  const [selectedId, setSelectedId] = useState<string>();
+  const networks = useAppSelector(selectNetworks).filter(({ id }) => id !== sourceNetworkId);
+  const target = networks.length === 1 ? networks[0] : networks.find(({ id }) => id === selectedId);
+
+  function startCopy() {
+    if (!target) return;
+    setHasFailed(false);
+    runTask(async (options) => {
+      const request = { sourceNetworkId, targetNetworkId: target.id, personIds };
+      const copies = await dispatch(copyPeople(request, options));
+      showSnackbar({ message: `${formatPersonCount(copies.length)} copied to “${target.name}”` });
+      navigation.goBack();
+    }).catch(() => setHasFailed(true));
+  }
+
+  const header = (
+    <Header title={`Copy ${formatPersonCount(personIds.length)} to…`} onClose={navigation.goBack} />
+  );
+
+  if (progress !== undefined) {
+    return (
+      <Screen header={header}>
+        <TaskProgress
+          icon="content-copy"
+          title="Copying"
+          fraction={progress}
+          onCancel={cancelTask}
+        />
+      </Screen>
+    );
+  }
+  if (hasFailed) {
+    return (
+      <Screen header={header}>
+        <StatusMessage
+          icon="error-outline"
+          tone="error"
+          title="Couldn't copy the photos"
+          message="Nobody was copied. Free up some space on this phone, then try again."
+        >
+          <Button label="Try again" onPress={startCopy} />
+        </StatusMessage>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={
+        networks.length > 0 && <Button label="Copy" isDisabled={!target} onPress={startCopy} />
+      }
+    >
+      <NetworkPicker
+        networks={networks}
+        selectedId={target?.id}
+        onSelect={setSelectedId}
+        onCreate={() => navigation.navigate("NetworkEditor", {})}
+      />
+    </Screen>
+  );
 }

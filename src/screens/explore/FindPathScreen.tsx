@@ -1,7 +1,67 @@
-// PLACEHOLDER
+import { useMemo, useState } from "react";
+
+import { AddPeopleMessage } from "@/components/explore/AddPeopleMessage";
+import { PathEndpoints } from "@/components/explore/PathEndpoints";
+import { Screen } from "@/components/layout/Screen";
+import { PersonRow } from "@/components/people/PersonRow";
+import { PersonSearchList } from "@/components/people/PersonSearchList";
 import { Header } from "@/components/ui/Header";
+import { usePersonSearch } from "@/hooks/usePersonSearch";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { selectPerson, selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
+import { showHighlight } from "@/redux/thunks/graphViewThunks";
 import type { RootScreenProps } from "@/types/routes";
 
-export function FindPathScreen({ navigation }: RootScreenProps<"FindPath">) {
-  return <Header title="FindPath" onBack={navigation.goBack} />;
+export function FindPathScreen({ navigation, route }: RootScreenProps<"FindPath">) {
+  const { networkId } = route.params;
+  const dispatch = useAppDispatch();
+  const [sourceId, setSourceId] = useState(route.params.sourceId);
+  const source = useAppSelector((state) => selectPerson(state, sourceId));
+  const people = useAppSelector((state) => selectSortedNetworkPeople(state, networkId));
+  const hasEnoughPeople = people.length >= 2;
+  const candidates = useMemo(
+    () => (hasEnoughPeople ? people.filter((person) => person !== source) : []),
+    [hasEnoughPeople, people, source],
+  );
+  const search = usePersonSearch(candidates);
+
+  function choosePerson(personId: string) {
+    if (!source) {
+      setSourceId(personId);
+      search.setQuery("");
+      return;
+    }
+    const endpoints = { sourceId: source.id, targetId: personId };
+    dispatch(showHighlight(networkId, { kind: "path", ...endpoints, pathIndex: 0 }));
+    navigation.popTo("Tabs", {
+      screen: "NetworksTab",
+      params: { screen: "Graph", params: { networkId }, pop: true },
+    });
+  }
+
+  return (
+    <Screen header={<Header title="Find a path" onClose={navigation.goBack} />}>
+      {hasEnoughPeople && (
+        <PathEndpoints source={source} onClearSource={() => setSourceId(undefined)} />
+      )}
+      <PersonSearchList
+        search={search}
+        scrollResetKey={sourceId}
+        emptyState={
+          <AddPeopleMessage
+            networkId={networkId}
+            title="A path needs two people"
+            message="Add more people to see who can introduce whom."
+          />
+        }
+        renderRow={({ person, matchedText }) => (
+          <PersonRow
+            person={person}
+            subtitle={matchedText ?? person.workplace}
+            onPress={choosePerson}
+          />
+        )}
+      />
+    </Screen>
+  );
 }

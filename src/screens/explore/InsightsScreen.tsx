@@ -1,7 +1,58 @@
-// PLACEHOLDER
+import { AddPeopleMessage } from "@/components/explore/AddPeopleMessage";
+import { InsightList } from "@/components/explore/insights/InsightList";
+import { Screen } from "@/components/layout/Screen";
 import { Header } from "@/components/ui/Header";
+import { TaskProgress } from "@/components/ui/TaskProgress";
+import { useInsights } from "@/hooks/useInsights";
+import { useAppDispatch } from "@/hooks/useStore";
+import type { Group } from "@/lib/analysis/createGroups";
+import { showHighlight } from "@/redux/thunks/graphViewThunks";
 import type { NetworksScreenProps } from "@/types/routes";
 
-export function InsightsScreen({ navigation }: NetworksScreenProps<"Insights">) {
-  return <Header title="Insights" onBack={navigation.goBack} />;
+export function InsightsScreen({ navigation, route }: NetworksScreenProps<"Insights">) {
+  const { networkId } = route.params;
+  const dispatch = useAppDispatch();
+  const { insights, progress } = useInsights(networkId);
+
+  function showGroup({ name, members }: Group) {
+    const personIds = members.map((member) => member.id);
+    dispatch(showHighlight(networkId, { kind: "group", name, personIds }));
+    navigation.popTo("Graph", { networkId });
+  }
+
+  function renderContent() {
+    if (!insights) {
+      return (
+        <TaskProgress
+          icon="insights"
+          title="Finding groups"
+          fraction={progress}
+          onCancel={navigation.goBack}
+        />
+      );
+    }
+    if (insights.personCount === 0) {
+      return (
+        <AddPeopleMessage
+          networkId={networkId}
+          title="Nothing to show yet"
+          message="Add people and connect them to see their groups, and who links them."
+        />
+      );
+    }
+    return (
+      <InsightList
+        insights={insights}
+        onPersonPress={(personId) => navigation.navigate("Profile", { personId })}
+        onGroupPress={showGroup}
+        onConnect={(pair) => navigation.navigate("ConnectionEditor", { networkId, ...pair })}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<Header title="Insights" onBack={navigation.goBack} />}>
+      {renderContent()}
+    </Screen>
+  );
 }

@@ -1,0 +1,65 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { Text } from "@/components/ui/Text";
+import { formatNumber } from "@/utils/counts";
+
+const INITIAL_ROW_COUNT = 3;
+const PAGE_SIZE = 25;
+
+interface InsightSectionProps<Item> {
+  title: string;
+  items: Item[];
+  emptyMessage: string;
+  /** Returns an element with a key. */
+  renderRow: (item: Item) => ReactElement;
+}
+
+/** A card that shows its first rows, and a further page on request. */
+export function InsightSection<Item>({
+  title,
+  items,
+  emptyMessage,
+  renderRow,
+}: InsightSectionProps<Item>) {
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
+  // A single remaining row needs no more space than the button that would reveal it.
+  const visibleItems = items.length > rowLimit + 1 ? items.slice(0, rowLimit) : items;
+  const hiddenCount = items.length - visibleItems.length;
+
+  return (
+    <View>
+      <SectionHeader title={title}>
+        {rowLimit > INITIAL_ROW_COUNT && (
+          <Button
+            label="Show fewer"
+            accessibilityLabel={`Show fewer: ${title}`}
+            variant="link"
+            size="small"
+            onPress={() => setRowLimit(INITIAL_ROW_COUNT)}
+          />
+        )}
+      </SectionHeader>
+      <Card>
+        {items.length === 0 && (
+          <Text variant="secondary" className="p-4">
+            {emptyMessage}
+          </Text>
+        )}
+        {visibleItems.map(renderRow)}
+        {hiddenCount > 0 && (
+          <Button
+            label={`Show more (${formatNumber(hiddenCount)})`}
+            accessibilityLabel={`Show more (${formatNumber(hiddenCount)}): ${title}`}
+            variant="link"
+            size="small"
+            onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+          />
+        )}
+      </Card>
+    </View>
+  );
+}

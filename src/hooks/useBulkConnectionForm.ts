@@ -1,0 +1,37 @@
+import { useSnackbar } from "@/context/SnackbarContext";
+import type { AppThunk } from "@/redux/store";
+import { undoBulkConnection, type BulkConnectionResult } from "@/redux/thunks/bulkConnectionThunks";
+import type { ConnectionDetails } from "@/types/entities";
+import { formatConnectionCount, formatPersonCount } from "@/utils/counts";
+
+import { useConnectionForm } from "./useConnectionForm";
+import { useEditorExit } from "./useEditorExit";
+import { useAppDispatch } from "./useStore";
+
+function describeResult({ connectionIds, personIds }: BulkConnectionResult): string {
+  const connectionText = `${formatConnectionCount(connectionIds.length)} added`;
+  if (personIds.length === 0) return connectionText;
+  return `${formatPersonCount(personIds.length)} and ${connectionText}`;
+}
+
+/** The form of a bulk connect. `submitForm` connects, closes the screen and offers Undo. */
+export function useBulkConnectionForm(
+  connectPeople: (details: ConnectionDetails) => AppThunk<BulkConnectionResult>,
+  hasUnsavedSelection = false,
+) {
+  const dispatch = useAppDispatch();
+  const { showSnackbar } = useSnackbar();
+  const { control, formState, handleSubmit } = useConnectionForm();
+  const finishEditing = useEditorExit(formState.isDirty || hasUnsavedSelection);
+
+  function saveConnections(details: ConnectionDetails) {
+    const result = dispatch(connectPeople(details));
+    showSnackbar({
+      message: describeResult(result),
+      onUndo: () => dispatch(undoBulkConnection(result)),
+    });
+  }
+
+  const submitForm = handleSubmit((details) => finishEditing(() => saveConnections(details)));
+  return { control, submitForm };
+}

@@ -1,0 +1,32 @@
+import { useEffect, useState } from "react";
+
+import { computeInsights, type Insights } from "@/lib/analysis/computeInsights";
+import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
+import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
+import { CancellationError } from "@/utils/scheduler";
+
+import { useAppSelector } from "./useStore";
+
+/**
+ * Computes the insights of a network, and again after each edit. The previous result stays available
+ * meanwhile, unless it could offer an action on a person who has been deleted.
+ */
+export function useInsights(networkId: string): { insights?: Insights; progress: number } {
+  const people = useAppSelector((state) => selectNetworkPeople(state, networkId));
+  const connections = useAppSelector((state) => selectNetworkConnections(state, networkId));
+  const [insights, setInsights] = useState<Insights>();
+  const [progress, setProgress] = useState(0);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    computeInsights(people, connections, { signal: controller.signal, onProgress: setProgress })
+      .then(setInsights)
+      .catch((error: unknown) => {
+        if (!(error instanceof CancellationError)) throw error;
+      });
+    return () => controller.abort();
+  }, [people, connections]);
+
+  const hasDeletedPeople = insights !== undefined && insights.personCount > people.length;
+  return { insights: hasDeletedPeople ? undefined : insights, progress };
+}

@@ -1,0 +1,76 @@
+import { findConnectionsAmong } from "@/lib/analysis/subgraphs";
+import type { Person, PersonDraft } from "@/types/entities";
+import type { PhotoStore } from "@/types/services";
+import type { TaskOptions } from "@/types/task";
+import { createScheduler, throwIfCancelled } from "@/utils/scheduler";
+
+import { selectNetworkConnections } from "../selectors/connectionSelectors";
+import { selectNetworkPeople } from "../selectors/personSelectors";
+import type { AppThunk } from "../store";
+import { createConnections } from "./connectionThunks";
+import { createPeople } from "./personThunks";
+
+interface CopyRequest {
+  sourceNetworkId: string;
+  targetNetworkId: string;
+  personIds: string[];
+}
+
+/**
+ * Resolves to the path of each copy by its source path. A missing file has no entry. After a failure
+ * or a cancellation, no copy remains.
+ */
+async function copyPhotos(photoStore: PhotoStore, sourcePaths: string[], options: TaskOptions) {
+  const scheduler = createScheduler(options);
+  const copiedPaths = new Map<string, string>();
+  try {
+    for (const [index, sourcePath] of sourcePaths.entries()) {
+      if (scheduler.shouldYield()) await scheduler.yieldControl(index / sourcePaths.length);
+      const bytes = await photoStore.readPhoto(sourcePath);
+      if (bytes) copiedPaths.set(sourcePath, await photoStore.writePhoto(bytes));
+    }
+    throwIfCancelled(options.signal);
+    return copiedPaths;
+  } catch (error) {
+    await photoStore.deletePhotos([...copiedPaths.values()]);
+    throw error;
+  }
+}
+
+function createDraft(person: Person, copiedPaths: Map<string, string>): PersonDraft {
+  const photoUris = person.photoUris.flatMap((path) => copiedPaths.get(path) ?? []);
+  const mainPath = copiedPaths.get(person.photoUris[person.mainPhotoIndex]);
+  return { ...person, photoUris, mainPhotoIndex: mainPath ? photoUris.indexOf(mainPath) : 0 };
+}
+
+/**
+ * Adds independent copies of people, their photo files and the connections among them to another
+ * network. When it rejects, nothing has changed.
+ */
+export function copyPeople(
+  { sourceNetworkId, targetNetworkId, personIds }: CopyRequest,
+  options: TaskOptions = {},
+): AppThunk<Promise<Person[]>> {
+  return async (dispatch, getState, { photoStore }) => {
+    const state = getState();
+    const sourceIds = new Set(personIds);
+    const people = selectNetworkPeople(state, sourceNetworkId).filter(({ id }) =>
+      sourceIds.has(id),
+    );
+    const connections = selectNetworkConnections(state, sourceNetworkId);
+
+    const sourcePaths = people.flatMap((person) => person.photoUris);
+    const copiedPaths = await copyPhotos(photoStore, sourcePaths, options);
+
+    const personDrafts = people.map((person) => createDraft(person, copiedPaths));
+    const copies = dispatch(createPeople(targetNetworkId, personDrafts));
+    const copyIds = Object.fromEntries(people.map(({ id }, index) => [id, copies[index].id]));
+    const connectionDrafts = findConnectionsAmong(connections, personIds).map((connection) => ({
+      ...connection,
+      aId: copyIds[connection.aId],
+      bId: copyIds[connection.bId],
+    }));
+    dispatch(createConnections(targetNetworkId, connectionDrafts));
+    return copies;
+  };
+}
