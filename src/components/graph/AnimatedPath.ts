@@ -1,0 +1,5 @@
+import Animated from "react-native-reanimated";
+import { Path } from "react-native-svg";
+
+/** Each change rasterises the whole Svg again, so it belongs only in a short-lived overlay. */
+export const AnimatedPath = Animated.createAnimatedComponent(Path);

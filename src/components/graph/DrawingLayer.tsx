@@ -1,0 +1,64 @@
+import { memo } from "react";
+import { useDerivedValue, type SharedValue } from "react-native-reanimated";
+import { Path } from "react-native-svg";
+
+import { getLayoutScale, OVERVIEW_ZOOM } from "@/lib/graph/detailLevel";
+import type { Drawing } from "@/lib/graph/drawing";
+import { getMidpoint } from "@/lib/graph/geometry";
+import type { SceneNode } from "@/lib/graph/scene";
+import type { Viewport } from "@/types/geometry";
+
+import { AvatarNode } from "./AvatarNode";
+import { EdgeLabel } from "./EdgeLabel";
+import { MarkerNode } from "./MarkerNode";
+import { SurfaceSvg } from "./SurfaceSvg";
+
+interface DrawingLayerProps {
+  drawing: Drawing;
+  liveViewport: SharedValue<Viewport>;
+  draggedNode: SceneNode | undefined;
+  onPersonActivate: (personId: string) => void;
+}
+
+/** Mounts a Drawing in world space. */
+export const DrawingLayer = memo(function DrawingLayer(props: DrawingLayerProps) {
+  const { drawing, liveViewport, draggedNode, onPersonActivate } = props;
+  const layoutScale = getLayoutScale(drawing.surface.viewport.zoom);
+  const counterScale = useDerivedValue(() => 1 / Math.min(liveViewport.get().zoom, OVERVIEW_ZOOM));
+
+  function getNodeProps(node: SceneNode) {
+    const { person, isRinged, isDimmed } = node;
+    // A dragged node stays mounted, so that its photo need not load again when it is dropped.
+    const isHidden = node === draggedNode;
+    return { person, isRinged, isDimmed, isHidden, onActivate: onPersonActivate };
+  }
+
+  return (
+    <>
+      <SurfaceSvg surface={drawing.surface}>
+        {drawing.paths.map(({ key, pathData, style }) => (
+          <Path key={key} d={pathData} {...style} />
+        ))}
+      </SurfaceSvg>
+      {drawing.labeledEdges.map((edge) => (
+        <EdgeLabel
+          key={edge.connection.id}
+          {...getMidpoint(edge)}
+          label={edge.connection.label ?? ""}
+          color={edge.color}
+        />
+      ))}
+      {drawing.avatarNodes.map((node) => (
+        <AvatarNode
+          key={node.person.id}
+          {...getNodeProps(node)}
+          layoutScale={layoutScale}
+          showName={!drawing.isOverview}
+        />
+      ))}
+      {drawing.markerNodes.map((node) => (
+        <MarkerNode key={node.person.id} {...getNodeProps(node)} counterScale={counterScale} />
+      ))}
+    </>
+  );
+});

@@ -1,0 +1,108 @@
+import { memo, useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import type { Camera } from "@/hooks/graph/camera";
+import { useCanvasGesture } from "@/hooks/graph/useCanvasGesture";
+import { useDrawnViewport } from "@/hooks/graph/useDrawnViewport";
+import { useNodeDrag } from "@/hooks/graph/useNodeDrag";
+import { useScene } from "@/hooks/graph/useScene";
+import { computeDrawing } from "@/lib/graph/drawing";
+import { computeMinZoom, type CanvasFrame } from "@/lib/graph/fit";
+import { createNodeHitMap, findTapTarget } from "@/lib/graph/hitTest";
+import type { LayoutTransition } from "@/lib/graph/transition";
+import type { Connection, Network } from "@/types/entities";
+import type { Point } from "@/types/geometry";
+
+import { DraggedEdges } from "./DraggedEdges";
+import { DraggedNode } from "./DraggedNode";
+import { DrawingLayer } from "./DrawingLayer";
+import { TransitionOverlay } from "./TransitionOverlay";
+import { WorldView } from "./WorldView";
+
+interface GraphCanvasProps {
+  network: Network;
+  camera: Camera;
+  frame: CanvasFrame;
+  /** The first person of Connect mode. */
+  selectedPersonId: string | undefined;
+  transition: LayoutTransition | undefined;
+  onTransitionEnd: () => void;
+  onPersonPress: (personId: string) => void;
+  onConnectionPress: (connection: Connection) => void;
+}
+
+export const GraphCanvas = memo(function GraphCanvas({
+  network: { id: networkId, viewport: storedViewport, showLabels },
+  camera,
+  frame,
+  selectedPersonId,
+  transition,
+  onTransitionEnd,
+  onPersonPress,
+  onConnectionPress,
+}: GraphCanvasProps) {
+  const canvasSize = frame.size;
+  const scene = useScene(networkId, selectedPersonId);
+  const viewport = useDrawnViewport(camera, storedViewport, canvasSize);
+  const nodeDrag = useNodeDrag(scene);
+  const { draggedNode, position: dragPosition } = nodeDrag;
+  const drawing = useMemo(
+    () => computeDrawing(scene, { viewport, canvasSize, showLabels, draggedNode }),
+    [scene, viewport, canvasSize, showLabels, draggedNode],
+  );
+  const hitMap = useMemo(() => createNodeHitMap(scene, drawing), [scene, drawing]);
+  const minZoom = useMemo(() => computeMinZoom(scene.nodes, frame), [scene, frame]);
+
+  function onTap(worldPoint: Point) {
+    const target = findTapTarget(scene, drawing, worldPoint);
+    if (target?.kind === "person") onPersonPress(target.personId);
+    // A tap that narrowly misses the second person must not open one of their connections.
+    else if (target && selectedPersonId === undefined) onConnectionPress(target.connection);
+  }
+
+  const gesture = useCanvasGesture({ camera, canvasSize, minZoom, hitMap, nodeDrag, onTap });
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.touchArea}>
+          <WorldView viewport={camera.viewport} canvasSize={canvasSize}>
+            {draggedNode && (
+              <DraggedEdges
+                scene={scene}
+                node={draggedNode}
+                position={dragPosition}
+                viewport={viewport}
+                canvasSize={canvasSize}
+              />
+            )}
+            <DrawingLayer
+              drawing={drawing}
+              liveViewport={camera.viewport}
+              draggedNode={draggedNode}
+              onPersonActivate={onPersonPress}
+            />
+            {draggedNode && (
+              <DraggedNode
+                person={draggedNode.person}
+                position={dragPosition}
+                zoom={viewport.zoom}
+              />
+            )}
+          </WorldView>
+        </View>
+      </GestureDetector>
+      {transition && (
+        <TransitionOverlay
+          scene={scene}
+          transition={transition}
+          canvasSize={canvasSize}
+          onEnd={onTransitionEnd}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({ touchArea: { flex: 1, overflow: "hidden" } });

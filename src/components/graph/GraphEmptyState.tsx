@@ -1,0 +1,80 @@
+import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+
+import { NetworkIllustration } from "@/components/networks/NetworkIllustration";
+import { Button } from "@/components/ui/Button";
+import { StatusMessage } from "@/components/ui/StatusMessage";
+import { useTheme } from "@/context/ThemeContext";
+import { useGraphNavigation } from "@/hooks/graph/useGraphNavigation";
+import type { CanvasFrame } from "@/lib/graph/fit";
+
+/** A shorter canvas has no room for the illustration and the long arrow. */
+const MIN_FULL_LAYOUT_HEIGHT = 580;
+/** The horizontal centre of the toolbar's Add button. */
+const ARROW_TIP_X = 48;
+
+function AddButtonArrow({ size }: { size: number }) {
+  const { colors } = useTheme();
+  const tailX = ARROW_TIP_X + size;
+  const tipY = size - 10;
+  const curve = `M${tailX} 2C${tailX} ${0.6 * size} ${ARROW_TIP_X} ${0.25 * size} ${ARROW_TIP_X} ${tipY}`;
+  return (
+    <View aria-hidden>
+      <Svg
+        width={tailX + 2}
+        height={size}
+        fill="none"
+        stroke={colors.accent}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      >
+        <Path d={curve} strokeDasharray={[3, 7]} />
+        <Path d={`M${ARROW_TIP_X - 8} ${tipY - 9}l8 9l8 -9`} />
+      </Svg>
+    </View>
+  );
+}
+
+interface GraphEmptyStateProps {
+  networkId: string;
+  frame: CanvasFrame | undefined;
+}
+
+export function GraphEmptyState({ networkId, frame }: GraphEmptyStateProps) {
+  const { openContactsImport, openFileImport } = useGraphNavigation(networkId);
+  const isCompact = frame !== undefined && frame.size.height < MIN_FULL_LAYOUT_HEIGHT;
+
+  return (
+    <View
+      className="flex-1"
+      style={{ paddingTop: isCompact ? 0 : 48, paddingBottom: frame?.bottomInset }}
+    >
+      <StatusMessage
+        icon={isCompact ? "person" : <NetworkIllustration />}
+        title="Add your first person"
+        message="Type a name, or bring people in from your contacts or a file."
+      >
+        <View className="flex-row flex-wrap justify-center gap-x-2">
+          <Button
+            label="Contacts"
+            accessibilityLabel="Import from Contacts"
+            icon="contacts"
+            variant="outline"
+            size="small"
+            onPress={openContactsImport}
+          />
+          <Button
+            label="File"
+            accessibilityLabel="Import from a file"
+            icon="upload-file"
+            variant="outline"
+            size="small"
+            onPress={openFileImport}
+          />
+        </View>
+      </StatusMessage>
+      <AddButtonArrow size={isCompact ? 80 : 128} />
+    </View>
+  );
+}

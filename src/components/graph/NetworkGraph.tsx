@@ -1,0 +1,90 @@
+import { View } from "react-native";
+
+import { FilterChips } from "@/components/explore/FilterChips";
+import { HighlightCard } from "@/components/explore/HighlightCard";
+import { Screen } from "@/components/layout/Screen";
+import { useAutoLayout } from "@/hooks/graph/useAutoLayout";
+import { useCamera } from "@/hooks/graph/useCamera";
+import { useCanvasFrame } from "@/hooks/graph/useCanvasFrame";
+import { useConnectMode } from "@/hooks/graph/useConnectMode";
+import { useGraphExit } from "@/hooks/graph/useGraphExit";
+import { useGraphNavigation } from "@/hooks/graph/useGraphNavigation";
+import { useSavedViewport } from "@/hooks/graph/useSavedViewport";
+import { useViewportFit } from "@/hooks/graph/useViewportFit";
+import { useAppSelector } from "@/hooks/useStore";
+import { isFilterActive } from "@/lib/analysis/connectionFilter";
+import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
+import { selectConnectionFilter } from "@/redux/slices/graphViewSlice";
+import type { Network } from "@/types/entities";
+
+import { ConnectBanner } from "./ConnectBanner";
+import { GraphCanvas } from "./GraphCanvas";
+import { GraphEmptyState } from "./GraphEmptyState";
+import { GraphHeader } from "./GraphHeader";
+import { GraphToolbar } from "./GraphToolbar";
+import { LayoutProgressCard } from "./LayoutProgressCard";
+
+/** The canvas of one network, with the controls that float over it. */
+export function NetworkGraph({ network }: { network: Network }) {
+  const networkId = network.id;
+  const personCount = useAppSelector((state) => selectNetworkPeople(state, networkId).length);
+  const isFiltered = useAppSelector((state) => isFilterActive(selectConnectionFilter(state)));
+  const { openProfile, openConnectionEditor } = useGraphNavigation(networkId);
+  const { frame, onCanvasLayout, onTopControlsLayout, onBottomControlsLayout } = useCanvasFrame();
+  const camera = useCamera(network.viewport);
+  const fitNetwork = useViewportFit(networkId, camera, frame);
+  const autoLayout = useAutoLayout(networkId, camera, frame);
+  const connectMode = useConnectMode(personCount >= 2, openConnectionEditor);
+  useSavedViewport(networkId, camera);
+  useGraphExit(connectMode.isActive, connectMode.toggleMode);
+
+  return (
+    <Screen header={<GraphHeader network={network} />} toastOffset={frame?.bottomInset}>
+      <View testID="graph-canvas" className="flex-1 overflow-hidden" onLayout={onCanvasLayout}>
+        {personCount === 0 && <GraphEmptyState networkId={networkId} frame={frame} />}
+        {personCount > 0 && frame && (
+          <GraphCanvas
+            network={network}
+            camera={camera}
+            frame={frame}
+            selectedPersonId={connectMode.firstPerson?.id}
+            transition={autoLayout.transition}
+            onTransitionEnd={autoLayout.endTransition}
+            onPersonPress={connectMode.isActive ? connectMode.pickPerson : openProfile}
+            onConnectionPress={openConnectionEditor}
+          />
+        )}
+      </View>
+      <View
+        testID="graph-top-controls"
+        pointerEvents="box-none"
+        className="absolute left-0 right-0 top-0 pt-2"
+        onLayout={onTopControlsLayout}
+      >
+        {connectMode.isActive && (
+          <ConnectBanner firstPerson={connectMode.firstPerson} onDone={connectMode.toggleMode} />
+        )}
+        {(!connectMode.isActive || isFiltered) && <FilterChips networkId={networkId} />}
+      </View>
+      <View
+        testID="graph-bottom-controls"
+        pointerEvents="box-none"
+        className="absolute bottom-0 left-0 right-0 gap-2 px-4 pb-3"
+        onLayout={onBottomControlsLayout}
+      >
+        <HighlightCard networkId={networkId} onPersonPress={openProfile} />
+        {autoLayout.progress !== undefined && (
+          <LayoutProgressCard fraction={autoLayout.progress} onCancel={autoLayout.cancelLayout} />
+        )}
+        <GraphToolbar
+          network={network}
+          personCount={personCount}
+          isConnectModeActive={connectMode.isActive}
+          onConnect={connectMode.toggleMode}
+          onAutoLayout={autoLayout.startLayout}
+          onRecenter={fitNetwork}
+        />
+      </View>
+    </Screen>
+  );
+}

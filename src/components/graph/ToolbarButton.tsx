@@ -1,0 +1,54 @@
+import { Pressable } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { BAR_FONT_SCALE_LIMIT, Text } from "@/components/ui/Text";
+import { useTheme } from "@/context/ThemeContext";
+import type { ColorToken } from "@/lib/theme/palettes";
+import type { IconName } from "@/types/icons";
+import { mergeClassNames } from "@/utils/classNames";
+
+interface ToolbarButtonProps {
+  icon: IconName;
+  label: string;
+  /** Undefined for a button that is not a toggle. */
+  isSelected?: boolean;
+  selectedColor?: ColorToken;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+export function ToolbarButton({
+  icon,
+  label,
+  isSelected,
+  selectedColor = "accent",
+  isDisabled,
+  onPress,
+}: ToolbarButtonProps) {
+  const { colors } = useTheme();
+  const color = isSelected && !isDisabled ? selectedColor : "textLabel";
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityState={{ selected: isSelected }}
+      disabled={isDisabled}
+      className={mergeClassNames(
+        "min-h-12 min-w-11 shrink grow items-center justify-center gap-0.5 active:opacity-60",
+        isDisabled && "opacity-40",
+      )}
+      onPress={() => onPress()}
+    >
+      <Icon name={icon} size={22} color={color} />
+      <Text
+        className="text-[11px] leading-4"
+        style={{ color: colors[color] }}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

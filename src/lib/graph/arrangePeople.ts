@@ -1,0 +1,21 @@
+import { computeLayout } from "@/lib/layout/computeLayout";
+import type { Connection, Person } from "@/types/entities";
+import type { TaskOptions } from "@/types/task";
+
+export type PersonPosition = Pick<Person, "id" | "x" | "y">;
+
+/** Runs Auto Layout on the records of one network. */
+export async function arrangePeople(
+  people: Person[],
+  connections: Connection[],
+  taskOptions: TaskOptions,
+): Promise<PersonPosition[]> {
+  const indicesById = Object.fromEntries(people.map(({ id }, index) => [id, index]));
+  const edges = connections.map(({ aId, bId }) => [indicesById[aId], indicesById[bId]] as const);
+  const positions = await computeLayout(people, edges, {
+    ...taskOptions,
+    names: people.map(({ name }) => name),
+    labels: connections.map(({ label }) => label),
+  });
+  return positions.map(({ x, y }, index) => ({ id: people[index].id, x, y }));
+}

@@ -1,0 +1,27 @@
+import { NAME_METRICS } from "./metrics";
+
+/** Below this zoom, connection labels hide and names thin out. */
+export const OVERVIEW_ZOOM = 0.5;
+/** Below this zoom, photos and initials are illegible, so only named people keep them. */
+export const MIN_AVATAR_ZOOM = 0.2;
+/** Below this zoom, nearly every pan starts on a node, so a drag needs a long press. */
+export const MIN_DIRECT_DRAG_ZOOM = 0.3;
+
+/**
+ * Returns the factor at which views are laid out before a transform scales them back. iOS
+ * rasterises text and photos at their layout size, so a view that a transform enlarges is blurred.
+ * Powers of two let most redraws keep the layout.
+ */
+export function getLayoutScale(zoom: number): number {
+  return 2 ** Math.ceil(Math.log2(Math.max(zoom, OVERVIEW_ZOOM)));
+}
+
+export function scaleNameMetrics(scale: number): typeof NAME_METRICS {
+  return {
+    fontSize: NAME_METRICS.fontSize * scale,
+    height: NAME_METRICS.height * scale,
+    paddingX: NAME_METRICS.paddingX * scale,
+    maxWidth: NAME_METRICS.maxWidth * scale,
+    gap: NAME_METRICS.gap * scale,
+  };
+}

@@ -1,0 +1,45 @@
+import { getAvatarColor } from "@/lib/theme/avatarColor";
+import { groupBy } from "@/utils/collections";
+
+import { MIN_AVATAR_ZOOM } from "./detailLevel";
+import type { PathContext } from "./edgePaths";
+import { NODE_DIAMETER } from "./metrics";
+import type { SceneNode } from "./scene";
+import type { BatchedPath, PathStyle } from "./surface";
+
+export const DIMMED_NODE_OPACITY = 0.25;
+/** A segment of almost no length, which a round line cap draws as a circle. */
+export const DOT_SEGMENT = "h.01";
+const MIN_DOT_DIAMETER = 2;
+
+export function getDotDiameter(zoom: number): number {
+  "worklet";
+  return Math.max(NODE_DIAMETER * zoom, MIN_DOT_DIAMETER);
+}
+
+/** A dot matches the avatars beside it. Without avatars, type colours show the communities. */
+function getDotColor({ person, typeColor }: SceneNode, zoom: number): string {
+  return zoom < MIN_AVATAR_ZOOM && typeColor ? typeColor : getAvatarColor(person.id);
+}
+
+export function batchDots(nodes: SceneNode[], zoom: number) {
+  const nodesByKey = groupBy(nodes, (node) => `${getDotColor(node, zoom)} ${node.isDimmed}`);
+  return Array.from(nodesByKey, ([key, batchedNodes]) => {
+    const style: PathStyle = {
+      stroke: getDotColor(batchedNodes[0], zoom),
+      strokeWidth: getDotDiameter(zoom),
+      strokeOpacity: batchedNodes[0].isDimmed ? DIMMED_NODE_OPACITY : 1,
+      strokeLinecap: "round",
+    };
+    return { key, style, nodes: batchedNodes };
+  });
+}
+
+export function createDotPaths(nodes: SceneNode[], context: PathContext): BatchedPath[] {
+  const { surface, nodePoints } = context;
+  return batchDots(nodes, surface.viewport.zoom).map((batch) => ({
+    key: batch.key,
+    style: batch.style,
+    pathData: batch.nodes.map(({ index }) => `M${nodePoints[index]}${DOT_SEGMENT}`).join(""),
+  }));
+}
