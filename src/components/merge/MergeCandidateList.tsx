@@ -7,11 +7,11 @@ import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { usePersonSearch } from "@/hooks/usePersonSearch";
 import { useAppSelector } from "@/hooks/useStore";
+import { describePerson } from "@/lib/analysis/descriptions";
 import { rankMergeCandidates } from "@/lib/merge/rankMergeCandidates";
 import { selectConnectionsByPersonId } from "@/redux/selectors/connectionSelectors";
 import { selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
 import type { Person } from "@/types/entities";
-import { formatConnectionCount } from "@/utils/counts";
 
 /** Returns the title of the section that starts at `rowIndex`, if one does. */
 function getSectionTitle(rowIndex: number, duplicateCount: number): string | undefined {
@@ -36,10 +36,10 @@ export function MergeCandidateList({ keptPerson, onSelect }: MergeCandidateListP
   );
   const search = usePersonSearch(people);
 
-  function describeCandidate({ id, workplace }: Person) {
-    const connectionCount = connectionsByPersonId.get(id)?.length ?? 0;
-    const parts = [reasonsByPersonId.get(id), workplace, formatConnectionCount(connectionCount)];
-    return parts.filter((part) => part !== undefined).join(" · ");
+  function describeCandidate(person: Person) {
+    const description = describePerson(person, connectionsByPersonId.get(person.id)?.length ?? 0);
+    const reason = reasonsByPersonId.get(person.id);
+    return reason === undefined ? description : `${reason} · ${description}`;
   }
 
   function renderRow({ person, index, matchedText }: PersonListItem<Person>) {

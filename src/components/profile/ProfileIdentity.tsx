@@ -1,43 +1,49 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { PhotoCarousel } from "@/components/photos/PhotoCarousel";
 import { Text } from "@/components/ui/Text";
 import { getPhotoSetKey } from "@/lib/model/photoSet";
 import type { Person } from "@/types/entities";
-import { mergeClassNames } from "@/utils/classNames";
 
 const AVATAR_SIZE = 112;
+/** At a font scale of 1. With less space beside the avatar, the name moves under it. */
+const MIN_NAME_WIDTH = 150;
 
-interface ProfileIdentityProps {
-  person: Person;
-  onHeightChange: (height: number) => void;
+function NameAndWorkplace({ person }: { person: Person }) {
+  return (
+    <View>
+      <Text role="heading" variant="name" selectable>
+        {person.name}
+      </Text>
+      {person.workplace !== undefined && (
+        <Text className="text-textSecondary" selectable>
+          {person.workplace}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 /** The name and workplace, under the photos or beside the initials. */
-export function ProfileIdentity({ person, onHeightChange }: ProfileIdentityProps) {
-  const hasPhotos = person.photoUris.length > 0;
-  return (
-    <View
-      className={mergeClassNames("gap-4 px-4 pt-4", !hasPhotos && "flex-row items-center")}
-      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
-    >
-      {hasPhotos ? (
-        // After an edit of the photos, the key returns the carousel to the main one.
-        <PhotoCarousel key={getPhotoSetKey(person)} person={person} />
-      ) : (
+export function ProfileIdentity({ person }: { person: Person }) {
+  const { fontScale } = useWindowDimensions();
+
+  if (person.photoUris.length === 0) {
+    return (
+      <View className="flex-row flex-wrap gap-4 pb-1">
         <PersonAvatar person={person} size={AVATAR_SIZE} />
-      )}
-      <View className="shrink">
-        <Text role="heading" variant="name" selectable>
-          {person.name}
-        </Text>
-        {person.workplace !== undefined && (
-          <Text className="text-textSecondary" selectable>
-            {person.workplace}
-          </Text>
-        )}
+        <View className="shrink grow justify-center" style={{ width: MIN_NAME_WIDTH * fontScale }}>
+          <NameAndWorkplace person={person} />
+        </View>
       </View>
+    );
+  }
+  return (
+    <View className="gap-3">
+      {/* After an edit of the photos, the key returns the carousel to the main one. */}
+      <PhotoCarousel key={getPhotoSetKey(person)} person={person} />
+      <NameAndWorkplace person={person} />
     </View>
   );
 }

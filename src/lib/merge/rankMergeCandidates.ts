@@ -36,7 +36,13 @@ function endsWithPhone(digits: string, suffix: string): boolean {
 
 /** "ana", "ana s" and "silva ana" are all short forms of "ana silva". */
 function isShortForm(words: string[], fullWords: string[]): boolean {
-  return words.every((word) => fullWords.some((fullWord) => fullWord.startsWith(word)));
+  const unmatchedWords = [...fullWords];
+  for (const word of words) {
+    const matchIndex = unmatchedWords.findIndex((fullWord) => fullWord.startsWith(word));
+    if (matchIndex < 0) return false;
+    unmatchedWords.splice(matchIndex, 1);
+  }
+  return true;
 }
 
 function findReason(first: MatchKeys, second: MatchKeys): DuplicateReason | undefined {

@@ -8,8 +8,9 @@ const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const SEPARATOR = /[\s.\p{Pd}\p{Cf}]/gu;
 /** Matches "1-800-FLOWERS", whose digits alone are a wrong number. */
 const VANITY_NUMBER = /\d-[A-Z]{2}/;
+/** After a comma or a semicolon, 7 or more digits are a second number and not an extension. */
 const NUMBER_WITH_EXTENSION =
-  /(\+?[\d*#]{3,})(?:(?:[,;(]*(?:extension|ext|x)[:=]?|[,;]+)(\d{1,6}#?)(?!\d))?/i;
+  /(\+?[\d*#]{3,})(?:(?:[,;(]*(?:extension|ext|x)[:=]?|[,;]+(?!\d{7}))(\d+#?))?/i;
 
 function removeFormatting(phone: string): string {
   return (

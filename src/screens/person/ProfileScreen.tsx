@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { Screen } from "@/components/layout/Screen";
 import { ConnectionRow } from "@/components/profile/ConnectionRow";
@@ -44,7 +44,12 @@ export function ProfileScreen({ route }: NetworksScreenProps<"Profile">) {
         removeClippedSubviews={false}
         ListHeaderComponent={
           <>
-            <ProfileIdentity person={person} onHeightChange={setIdentityHeight} />
+            <View
+              className="px-4 pt-4"
+              onLayout={({ nativeEvent }) => setIdentityHeight(nativeEvent.layout.height)}
+            >
+              <ProfileIdentity person={person} />
+            </View>
             <ProfileOverview person={person} connections={connections} />
           </>
         }

@@ -1,0 +1,42 @@
+import { openPersonEditor, openProfile, pickPhoto } from "./states/personStates";
+import { getControl, openScenario, restartApp, tapButton } from "./support/actions";
+import { expect, test } from "./support/fixtures";
+import { getCenter, performTouchGesture } from "./support/touch";
+
+test.beforeEach(({ page }) => openScenario(page));
+
+test("a photo picked from a file is in the Profile after a restart", async ({ page }) => {
+  await openPersonEditor(page, "Ben Okafor");
+
+  await pickPhoto(page);
+  await getControl(page, "img", "Photo 1").waitFor();
+  await tapButton(page, "Save");
+  await restartApp(page);
+  await openProfile(page, "Ben Okafor");
+
+  const photo = getControl(page, "img", "Ben Okafor, photo 1 of 1");
+  await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
+});
+
+test("a swipe moves the carousel to the next photo", async ({ page }) => {
+  await openProfile(page, "Ana Silva");
+  const { y } = await getCenter(getControl(page, "img", "Ana Silva, photo 1 of 3"));
+
+  await performTouchGesture(page, [{ from: { x: 340, y }, to: { x: 60, y } }]);
+
+  await expect(page.getByText("2 of 3")).toBeVisible();
+  await expect(getControl(page, "img", "Ana Silva, photo 2 of 3")).toBeInViewport({ ratio: 0.99 });
+});
+
+test("Return moves from the name through the workplace and phone to the address", async ({
+  page,
+}) => {
+  await openPersonEditor(page, "Ben Okafor");
+  await getControl(page, "textbox", "Name").tap();
+
+  for (const nextLabel of ["Workplace", "Phone", "Address"]) {
+    await page.keyboard.press("Enter");
+
+    await expect(getControl(page, "textbox", nextLabel)).toBeFocused();
+  }
+});

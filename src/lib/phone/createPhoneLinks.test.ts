@@ -1,0 +1,54 @@
+import * as fc from "fast-check";
+
+import { createPhoneLinks } from "./createPhoneLinks";
+
+test.each([
+  ["spaces", "555 0142", "tel:5550142"],
+  ["brackets, dashes and dots", "+1 (202) 555-01.42", "tel:+12025550142"],
+  ["the optional 0 after a country code", "+44 (0)20 7946 0958", "tel:+442079460958"],
+  ["the slash after an area code", "030/123456", "tel:030123456"],
+  ["direction marks", "\u202a+44\u00a020\u20117946\u202c", "tel:+44207946"],
+  ["words around the number", "Mobile: 555 0142 (2nd phone)", "tel:5550142"],
+  ["a second number after a slash", "555 0142 / 555 0199", "tel:5550142"],
+  ["a second number after a comma", "555 0142, 555 0199", "tel:5550142"],
+  ["a query string", "5550142?body=Hello", "tel:5550142"],
+])("the call link omits %s", (_description, phone, expectedUrl) => {
+  expect(createPhoneLinks(phone).callUrl).toBe(expectedUrl);
+});
+
+test.each(["x12", " ext. 12", ", Extension 12", " (ext 12)", ";ext=12", ",12", " #12"])(
+  "the call link pauses before the extension in 555 0142%s",
+  (extension) => {
+    expect(createPhoneLinks(`555 0142${extension}`).callUrl).toBe("tel:5550142,12");
+  },
+);
+
+test("the message link omits the extension", () => {
+  expect(createPhoneLinks("555 0142 x12").messageUrl).toBe("sms:5550142");
+});
+
+test("# is percent-encoded", () => {
+  expect(createPhoneLinks("*100#")).toEqual({ callUrl: "tel:*100%23", messageUrl: "sms:*100%23" });
+});
+
+test.each(["٥٥٥ ٠١٤٢", "۵۵۵ ۰۱۴۲", "５５５ ０１４２"])("%s is dialled in ASCII digits", (phone) => {
+  expect(createPhoneLinks(phone).callUrl).toBe("tel:5550142");
+});
+
+test.each(["ask Ben", "room 4", "1-800-FLOWERS"])("%s has no links", (phone) => {
+  expect(createPhoneLinks(phone)).toBeUndefined();
+});
+
+test("a link holds only dial characters, whatever text surrounds the number", () => {
+  const property = fc.property(fc.string(), fc.string(), (prefix, suffix) => {
+    const links = createPhoneLinks(`${prefix}555 0142${suffix}`);
+    fc.pre(links !== undefined);
+
+    expect(links).toEqual({
+      callUrl: expect.stringMatching(/^tel:\+?([\d*,]|%23)+$/),
+      messageUrl: expect.stringMatching(/^sms:\+?([\d*]|%23)+$/),
+    });
+  });
+
+  fc.assert(property, { seed: 1 });
+});
