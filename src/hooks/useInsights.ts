@@ -1,10 +1,10 @@
-import { useEffect, useState } from "react";
+import { useCallback, useState } from "react";
 
 import { computeInsights, type Insights } from "@/lib/analysis/computeInsights";
 import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
-import { CancellationError } from "@/utils/scheduler";
 
+import { useBackgroundTask } from "./useBackgroundTask";
 import { useAppSelector } from "./useStore";
 
 /**
@@ -17,15 +17,12 @@ export function useInsights(networkId: string): { insights?: Insights; progress:
   const [insights, setInsights] = useState<Insights>();
   const [progress, setProgress] = useState(0);
 
-  useEffect(() => {
-    const controller = new AbortController();
-    computeInsights(people, connections, { signal: controller.signal, onProgress: setProgress })
-      .then(setInsights)
-      .catch((error: unknown) => {
-        if (!(error instanceof CancellationError)) throw error;
-      });
-    return () => controller.abort();
-  }, [people, connections]);
+  const updateInsights = useCallback(
+    async (signal: AbortSignal) =>
+      setInsights(await computeInsights(people, connections, { signal, onProgress: setProgress })),
+    [people, connections],
+  );
+  useBackgroundTask(updateInsights);
 
   const hasDeletedPeople = insights !== undefined && insights.personCount > people.length;
   return { insights: hasDeletedPeople ? undefined : insights, progress };

@@ -1,7 +1,10 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 
+import { prepareSearchIndex } from "@/lib/search/searchIndex";
 import { searchPeople } from "@/lib/search/searchPeople";
 import type { PersonDetails } from "@/types/entities";
+
+import { useBackgroundTask } from "./useBackgroundTask";
 
 export interface PersonSearch<Item> {
   query: string;
@@ -15,5 +18,6 @@ export function usePersonSearch<Item extends PersonDetails>(people: Item[]): Per
   const [query, setQuery] = useState("");
   const appliedQuery = useDeferredValue(query.trim());
   const results = useMemo(() => searchPeople(people, appliedQuery), [people, appliedQuery]);
+  useBackgroundTask(useCallback((signal) => prepareSearchIndex(people, { signal }), [people]));
   return { query, setQuery, appliedQuery, results };
 }

@@ -21,12 +21,9 @@ export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][
   return chunks;
 }
 
-/** A stable bucket sort that calls `getScore` once per item. It suits few distinct scores. */
-export function sortByDescendingScore<Item>(
-  items: Item[],
-  getScore: (item: Item) => number,
-): Item[] {
-  return [...groupBy(items, getScore)]
-    .sort(([firstScore], [secondScore]) => secondScore - firstScore)
+/** Concatenates the groups from the highest key to the lowest. After groupBy, it is a stable sort. */
+export function flattenGroupsDescending<Item>(groups: Map<number, Item[]>): Item[] {
+  return [...groups]
+    .sort(([firstKey], [secondKey]) => secondKey - firstKey)
     .flatMap(([, group]) => group);
 }

@@ -1,6 +1,6 @@
 import type { Connection, Person } from "@/types/entities";
 import type { TaskOptions } from "@/types/task";
-import { sortByDescendingScore } from "@/utils/collections";
+import { flattenGroupsDescending, groupBy } from "@/utils/collections";
 import { sortByName } from "@/utils/names";
 import { createScheduler } from "@/utils/scheduler";
 
@@ -35,9 +35,9 @@ export async function computeInsights(
 
   if (scheduler.shouldYield()) await scheduler.yieldControl(0.6);
   const sortedPeople = sortByName([...people].sort(compareIds));
-  const rankedPeople = sortByDescendingScore(
-    sortedPeople.filter((person) => graph.hasNode(person.id)),
-    (person) => graph.degree(person.id),
+  const connectedPeople = sortedPeople.filter(({ id }) => graph.hasNode(id));
+  const rankedPeople = flattenGroupsDescending(
+    groupBy(connectedPeople, ({ id }) => graph.degree(id)),
   );
   const groups = createGroups(rankedPeople, partition);
 
@@ -48,6 +48,6 @@ export async function computeInsights(
     groups,
     keyPeople: findKeyPeople(rankedPeople, connections, partition),
     suggestedPairs: suggestPairs(rankedPeople, graph),
-    unconnectedPeople: sortedPeople.filter((person) => !graph.hasNode(person.id)),
+    unconnectedPeople: sortedPeople.filter(({ id }) => !graph.hasNode(id)),
   };
 }

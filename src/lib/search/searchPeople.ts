@@ -1,5 +1,5 @@
 import type { PersonDetails } from "@/types/entities";
-import { groupBy } from "@/utils/collections";
+import { flattenGroupsDescending, groupBy } from "@/utils/collections";
 
 import {
   getSearchEntry,
@@ -36,7 +36,5 @@ export function searchPeople<Item extends PersonDetails>(people: Item[], query: 
   if (terms.length === 0) return people;
   const peopleByScore = groupBy(people, (person) => scoreEntry(getSearchEntry(person), terms));
   peopleByScore.delete(SCORES.none);
-  return [...peopleByScore]
-    .sort(([firstScore], [secondScore]) => secondScore - firstScore)
-    .flatMap(([, matches]) => matches);
+  return flattenGroupsDescending(peopleByScore);
 }

@@ -6,10 +6,10 @@ import { findPaths, type Path } from "@/lib/analysis/findPaths";
 import { computeEmphasis, pruneHighlight } from "@/lib/analysis/highlights";
 
 import type { RootState } from "../rootReducer";
-import { selectConnectionFilter, selectHighlight } from "../slices/graphViewSlice";
 import { selectNetworkConnections } from "./connectionSelectors";
 import { selectPeopleById } from "./personSelectors";
 import { selectRelationshipTypes } from "./relationshipTypeSelectors";
+import { selectConnectionFilter, selectHighlight } from "../slices/graphViewSlice";
 
 const NO_PATHS: Path[] = [];
 

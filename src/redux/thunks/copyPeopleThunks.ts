@@ -24,6 +24,8 @@ async function copyPhotos(photoStore: PhotoStore, sourcePaths: string[], options
   const scheduler = createScheduler(options);
   const copiedPaths = new Map<string, string>();
   try {
+    // Lets the caller show its progress, even when there is no photo to wait for.
+    await scheduler.yieldControl(0);
     for (const [index, sourcePath] of sourcePaths.entries()) {
       if (scheduler.shouldYield()) await scheduler.yieldControl(index / sourcePaths.length);
       const bytes = await photoStore.readPhoto(sourcePath);

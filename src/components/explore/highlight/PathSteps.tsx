@@ -93,6 +93,7 @@ export function PathSteps({ path: { personIds, connections }, onPersonPress }: P
   return (
     <FlatList
       horizontal
+      className="mt-1"
       data={personIds}
       keyExtractor={(personId) => personId}
       renderItem={({ item: personId, index }) => (

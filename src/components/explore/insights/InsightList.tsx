@@ -6,8 +6,9 @@ import type { Group } from "@/lib/analysis/createGroups";
 import type { PersonPair } from "@/types/entities";
 import { pluralizeNoun } from "@/utils/counts";
 
-import { GroupRow, KeyPersonRow, SuggestedPairRow, UnconnectedPersonRow } from "./InsightRows";
+import { GroupRow, KeyPersonRow, UnconnectedPersonRow } from "./InsightRows";
 import { InsightSection } from "./InsightSection";
+import { SuggestedPairRow } from "./SuggestedPairRow";
 
 interface InsightListProps {
   insights: Insights;
