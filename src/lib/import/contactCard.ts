@@ -1,0 +1,49 @@
+import type { PersonDetails } from "@/types/entities";
+
+export interface LabelledValue {
+  label: string;
+  value: string;
+}
+
+/** What a vCard or a row of a table says about one person. A missing text is "". */
+export interface ContactCard {
+  name: string;
+  nickname: string;
+  company: string;
+  notes: string;
+  phones: LabelledValue[];
+  emails: string[];
+  addresses: string[];
+  otherValues: LabelledValue[];
+}
+
+export function joinNonEmpty(parts: (string | undefined)[], separator: string): string {
+  return parts.filter(Boolean).join(separator);
+}
+
+function formatLabelledValue({ label, value }: LabelledValue): string {
+  return value && joinNonEmpty([label, value], ": ");
+}
+
+/** Moves the values that a person has no field for into the notes. A nameless card gives undefined. */
+export function convertCardToPerson(card: ContactCard): PersonDetails | undefined {
+  const phone = card.phones.at(0)?.value;
+  const name = card.name || card.nickname || card.company || phone || card.emails.at(0);
+  if (!name) return undefined;
+
+  const remainingValues = [
+    { label: "Nickname", value: card.nickname === name ? "" : card.nickname },
+    ...card.emails.map((value) => ({ label: "Email", value })),
+    ...card.phones.slice(1),
+    ...card.addresses.slice(1).map((value) => ({ label: "Other address", value })),
+    ...card.otherValues,
+  ];
+  return {
+    name,
+    workplace: card.company || undefined,
+    phone,
+    address: card.addresses.at(0),
+    notes:
+      joinNonEmpty([card.notes, ...remainingValues.map(formatLabelledValue)], "\n") || undefined,
+  };
+}

@@ -1,0 +1,115 @@
+import { getPairKey } from "@/lib/model/connections";
+import type { TaskOptions } from "@/types/task";
+import { addToGroup } from "@/utils/collections";
+import { createStageOptions, forEachInSlices } from "@/utils/tasks";
+
+import { getNameKey } from "../duplicates";
+import { checkCount } from "../limits";
+import type { ImportedPerson, ImportSource } from "../types";
+import type { ImportWarning } from "../warnings";
+import { takeValue, type Row } from "./row";
+
+/** How a row refers to a person. `fileId` is the value of an ID column. Either can be "". */
+interface PersonReference {
+  fileId: string;
+  name: string;
+}
+
+export interface PersonRow {
+  fileId: string;
+  person: ImportedPerson;
+}
+
+export interface ConnectionRow {
+  rowName: string;
+  references: PersonReference[];
+  typeName: string;
+  typeColorHex: string;
+  strength: string;
+  label: string;
+}
+
+export function isConnectionRow(row: Row): boolean {
+  return row.has("from") || row.has("to") || row.has("fromId") || row.has("toId");
+}
+
+export function takeConnectionRow(row: Row, rowName: string): ConnectionRow {
+  return {
+    rowName,
+    references: [
+      { fileId: takeValue(row, "fromId"), name: takeValue(row, "from") },
+      { fileId: takeValue(row, "toId"), name: takeValue(row, "to") },
+    ],
+    typeName: takeValue(row, "type"),
+    typeColorHex: takeValue(row, "typeColor"),
+    strength: takeValue(row, "strength").toLowerCase() || "strong",
+    label: takeValue(row, "label"),
+  };
+}
+
+/** Looks people up by file id or by name. A person who is not found is appended to `people`. */
+function createPersonIndex(people: ImportedPerson[]) {
+  const peopleByFileId = new Map<string, ImportedPerson[]>();
+  const peopleByName = new Map<string, ImportedPerson[]>();
+
+  function indexPerson({ fileId, person }: PersonRow): void {
+    addToGroup(peopleByFileId, fileId, person);
+    addToGroup(peopleByName, getNameKey(person.name), person);
+  }
+
+  function findOrAddPeople({ fileId, name }: PersonReference): ImportedPerson[] {
+    const matches = fileId ? peopleByFileId.get(fileId) : peopleByName.get(getNameKey(name));
+    if (matches || name === "") return matches ?? [];
+    const person = { id: String(people.length), name, isNameOnly: true };
+    people.push(person);
+    checkCount("people", people.length);
+    indexPerson({ fileId, person });
+    return [person];
+  }
+
+  return { indexPerson, findOrAddPeople };
+}
+
+/** Adds the valid rows to `source` as connections, and a warning for each other row. */
+export async function addConnectionRows(
+  { people, connections, warnings }: ImportSource,
+  personRows: PersonRow[],
+  connectionRows: ConnectionRow[],
+  options: TaskOptions,
+): Promise<void> {
+  const { indexPerson, findOrAddPeople } = createPersonIndex(people);
+  const pairKeys = new Set<string>();
+
+  function addConnection(row: ConnectionRow): ImportWarning | undefined {
+    const matches = row.references.map(findOrAddPeople);
+    if (matches.some(({ length }) => length === 0))
+      return { kind: "incompleteConnection", subject: row.rowName };
+    const ambiguousMatch = matches.find(({ length }) => length > 1);
+    if (ambiguousMatch) return { kind: "ambiguousName", subject: ambiguousMatch[0].name };
+
+    const [aId, bId] = matches.map(([person]) => person.id);
+    if (aId === bId) return { kind: "selfConnection", subject: row.rowName };
+    const pairKey = getPairKey({ aId, bId });
+    if (pairKeys.has(pairKey)) return { kind: "repeatedConnection", subject: row.rowName };
+    pairKeys.add(pairKey);
+
+    const strength = row.strength === "weak" ? "weak" : "strong";
+    connections.push({
+      aId,
+      bId,
+      typeName: row.typeName || undefined,
+      typeColorHex: row.typeColorHex || undefined,
+      strength,
+      label: row.label || undefined,
+    });
+    return strength === row.strength
+      ? undefined
+      : { kind: "unknownStrength", subject: row.rowName };
+  }
+
+  await forEachInSlices(personRows, createStageOptions(options, 0, 0.2), indexPerson);
+  await forEachInSlices(connectionRows, createStageOptions(options, 0.2, 1), (row) => {
+    const warning = addConnection(row);
+    if (warning) warnings.push(warning);
+  });
+}

@@ -1,0 +1,43 @@
+import Papa from "papaparse";
+
+import { ImportError } from "../importError";
+import { hasConnectionColumns, hasNameRole, resolveColumns, type Columns } from "./columns";
+
+// The first delimiter wins a tie, so that a single column keeps a name such as "Silva, Ana" whole.
+const DELIMITERS = ["\t", ",", ";", "|"];
+const MAX_SEARCHED_LENGTH = 16_384;
+const MAX_SEARCHED_ROW_COUNT = 30;
+
+export interface Header {
+  delimiter: string;
+  rowNumber: number;
+  headings: string[];
+  columns: Columns;
+}
+
+function countKnownRoles({ columns }: Header): number {
+  return columns.size - Number(columns.has("other"));
+}
+
+/** Returns the row and the delimiter that give the most known headings. Earlier rows are titles. */
+export function findHeader(text: string): Header {
+  const candidates = DELIMITERS.flatMap((delimiter) => {
+    const config = { delimiter, newline: "\n", preview: MAX_SEARCHED_ROW_COUNT } as const;
+    const { data: rows } = Papa.parse<string[]>(text.slice(0, MAX_SEARCHED_LENGTH), config);
+    return rows.map((headings, index) => ({
+      delimiter,
+      rowNumber: index + 1,
+      headings,
+      columns: resolveColumns(headings),
+    }));
+  }).filter(({ columns }) => hasNameRole(columns) || hasConnectionColumns(columns));
+
+  if (candidates.length === 0) {
+    throw new ImportError(
+      "This file has no name column. Put the heading “Name” above the names, or “From” and “To” above a list of connections.",
+    );
+  }
+  return candidates.reduce((best, candidate) =>
+    countKnownRoles(candidate) > countKnownRoles(best) ? candidate : best,
+  );
+}

@@ -1,0 +1,61 @@
+import { joinNonEmpty, type ContactCard, type LabelledValue } from "../contactCard";
+import { takeCells, takeRemainingCells, takeValue, takeValues, type Row } from "./row";
+
+const GOOGLE_VALUE_SEPARATOR = " ::: ";
+/** The group that Google gives every contact. */
+const GOOGLE_DEFAULT_GROUP = /^\* my ?contacts$/i;
+
+/** Only Google's numbered columns, such as "Phone 1 - Value", hold several values. */
+function splitGoogleCells(cells: LabelledValue[]): LabelledValue[] {
+  return cells.flatMap((cell) => {
+    if (!/\d/.test(cell.label)) return cell;
+    return cell.value
+      .split(GOOGLE_VALUE_SEPARATOR)
+      .map((value) => ({ ...cell, value: value.trim() }));
+  });
+}
+
+function takeFullName(row: Row): string {
+  const name = takeValue(row, "name");
+  const firstName = takeValue(row, "firstName");
+  const middleName = takeValue(row, "middleName");
+  const lastName = takeValue(row, "lastName");
+  if (name && firstName && lastName) return name;
+
+  // Beside a Surname column, Name holds either the first name or the whole name.
+  const omitIfRepeated = (part: string) =>
+    ` ${name.replace(",", "")} `.includes(` ${part} `) ? "" : part;
+  return joinNonEmpty(
+    [omitIfRepeated(firstName), name, omitIfRepeated(middleName), omitIfRepeated(lastName)],
+    " ",
+  );
+}
+
+function takeAddresses(row: Row): string[] {
+  const formattedAddresses = splitGoogleCells(takeCells(row, "formattedAddress")).map(
+    (cell) => cell.value,
+  );
+  // Google repeats a formatted address in one column for each part.
+  const joinedParts = [...takeValues(row, "homeAddress"), ...takeValues(row, "address")].join("\n");
+  const addresses = formattedAddresses.length > 0 ? formattedAddresses : [joinedParts];
+  return [...addresses, takeValues(row, "workAddress").join("\n")].filter(Boolean);
+}
+
+/** Uses every cell of `row`. A cell without a field of its own is kept under its heading. */
+export function takeContactCard(row: Row): ContactCard {
+  row.delete("metadata");
+  return {
+    name: takeFullName(row),
+    nickname: takeValue(row, "nickname"),
+    company: takeValue(row, "company"),
+    notes: takeValues(row, "notes").join("\n"),
+    phones: splitGoogleCells(takeCells(row, "phone")),
+    emails: splitGoogleCells(takeCells(row, "email")).map((cell) => cell.value),
+    addresses: takeAddresses(row),
+    otherValues: [
+      { label: "Job title", value: takeValue(row, "jobTitle") },
+      { label: "Website", value: takeValue(row, "website") },
+      ...takeRemainingCells(row).filter(({ value }) => !GOOGLE_DEFAULT_GROUP.test(value)),
+    ],
+  };
+}

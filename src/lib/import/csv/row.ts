@@ -1,0 +1,39 @@
+import { unescapeCell } from "@/lib/export/cellEscaping";
+import { sanitizeText } from "@/lib/validation/textSchemas";
+import { addToGroup } from "@/utils/collections";
+
+import type { LabelledValue } from "../contactCard";
+import type { Columns } from "./columns";
+import type { ColumnRole } from "./headings";
+
+/** The non-empty cells of a row. */
+export type Row = Map<ColumnRole, LabelledValue[]>;
+
+export function readRow(cells: string[], columns: Columns): Row {
+  const row: Row = new Map();
+  for (const roleColumns of columns.values()) {
+    for (const { index, role, label, defaultValue } of roleColumns) {
+      const value = cells[index] && sanitizeText(unescapeCell(cells[index]));
+      if (value && value.toLowerCase() !== defaultValue) addToGroup(row, role, { label, value });
+    }
+  }
+  return row;
+}
+
+// Each reader removes the cells that it uses, so the remaining cells are exactly the unused ones.
+
+export function takeCells(row: Row, role: ColumnRole): LabelledValue[] {
+  return row.get(role)?.splice(0) ?? [];
+}
+
+export function takeValues(row: Row, role: ColumnRole): string[] {
+  return takeCells(row, role).map((cell) => cell.value);
+}
+
+export function takeValue(row: Row, role: ColumnRole): string {
+  return row.get(role)?.shift()?.value ?? "";
+}
+
+export function takeRemainingCells(row: Row): LabelledValue[] {
+  return [...row.keys()].flatMap((role) => takeCells(row, role));
+}

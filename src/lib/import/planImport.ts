@@ -1,0 +1,39 @@
+import type { ConnectionCandidate, ImportPlan, ImportPreview, PersonCandidate } from "./types";
+
+export function describeEndpoints([first, second]: ConnectionCandidate["endpoints"]): string {
+  return `${first.name} – ${second.name}`;
+}
+
+/** Returns the ids that "Select all" ticks: everyone who is neither added nor a possible duplicate. */
+export function listNewCandidateIds(candidates: PersonCandidate[]): string[] {
+  return candidates.filter(({ status }) => status === "new").map(({ id }) => id);
+}
+
+/**
+ * Returns what importing `selectedIds` adds. The connections of an unticked possible duplicate go
+ * to the person whom it matches. Those of any other unticked person are left out.
+ */
+export function planImport(preview: ImportPreview, selectedIds: ReadonlySet<string>): ImportPlan {
+  const isSelected = ({ id, status }: PersonCandidate) => status !== "added" && selectedIds.has(id);
+  const isUnresolved = (endpoint: PersonCandidate) =>
+    endpoint.existingPersonId === undefined && !isSelected(endpoint);
+
+  const people = preview.people.filter(isSelected);
+  const connections: ConnectionCandidate[] = [];
+  const warnings = [...preview.warnings];
+  for (const { warning } of people) if (warning) warnings.push(warning);
+
+  for (const connection of preview.connections) {
+    const { endpoints, isInNetwork, warning } = connection;
+    const unresolvedEndpoint = endpoints.find(isUnresolved);
+    if (unresolvedEndpoint?.status === "possibleDuplicate") {
+      warnings.push({ kind: "ambiguousName", subject: unresolvedEndpoint.name });
+    } else if (isInNetwork && !endpoints.some(isSelected)) {
+      warnings.push({ kind: "existingConnection", subject: describeEndpoints(endpoints) });
+    } else if (!unresolvedEndpoint) {
+      connections.push(connection);
+      if (warning) warnings.push(warning);
+    }
+  }
+  return { people, connections, warnings };
+}

@@ -1,0 +1,36 @@
+import { MAX_PERSON_FIELD_LENGTHS } from "@/lib/model/limits";
+import type { PersonDetails } from "@/types/entities";
+import { isWithinGraphemeLimit, truncateGraphemes } from "@/utils/graphemes";
+
+import { joinNonEmpty } from "./contactCard";
+import type { ImportWarning } from "./warnings";
+
+// Notes come first, so that no value is appended to notes that are then truncated.
+const FIELDS = ["notes", "name", "workplace", "phone", "address"] as const;
+
+export function shortenText(text: string, maxLength: number): string {
+  return truncateGraphemes(text, maxLength).trimEnd();
+}
+
+/** Shortens each over-long value, and appends the whole value to the notes where it fits. */
+export function shortenPerson<Details extends PersonDetails>(
+  details: Details,
+): Details & { warning?: ImportWarning } {
+  const shortened: PersonDetails = { ...details };
+  let kind: ImportWarning["kind"] | undefined;
+  for (const field of FIELDS) {
+    const value = details[field];
+    const maxLength = MAX_PERSON_FIELD_LENGTHS[field];
+    if (value === undefined || isWithinGraphemeLimit(value, maxLength)) continue;
+
+    shortened[field] = shortenText(value, maxLength);
+    const notes = joinNonEmpty([shortened.notes, `Full ${field}: ${value}`], "\n");
+    if (isWithinGraphemeLimit(notes, MAX_PERSON_FIELD_LENGTHS.notes)) {
+      shortened.notes = notes;
+      kind ??= "shortenedValue";
+    } else {
+      kind = "truncatedValue";
+    }
+  }
+  return kind ? { ...details, ...shortened, warning: { kind, subject: shortened.name } } : details;
+}

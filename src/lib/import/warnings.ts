@@ -1,0 +1,51 @@
+import { groupBy } from "@/utils/collections";
+import { formatNumber } from "@/utils/counts";
+import { truncateGraphemes } from "@/utils/graphemes";
+
+const MAX_EXAMPLE_COUNT = 5;
+const MAX_EXAMPLE_LENGTH = 48;
+
+const WARNING_TITLES = {
+  unreadableCard: "Skipped: the card is damaged",
+  missingName: "Skipped: no name",
+  extraCells: "Skipped: more cells than headings",
+  incompleteConnection: "Skipped: From or To is missing",
+  selfConnection: "Skipped: From and To are the same person",
+  repeatedConnection: "Skipped: the pair is in an earlier row",
+  ambiguousName: "Not connected: more than one person has this name",
+  existingConnection: "Already connected, so left unchanged",
+  ignoredColumn: "Columns that weren't imported",
+  unknownStrength: "Set to Strong: Strength wasn't Strong or Weak",
+  roundedPhone: "A spreadsheet has rounded the phone number",
+  undecodableText: "Some characters couldn't be read",
+  shortenedValue: "Shortened, with the full text kept in Notes",
+  truncatedValue: "Too long, so the end was cut off",
+  linkedPhoto: "No photo: the file only links to it",
+  failedPhoto: "No photo: it couldn't be read or saved",
+};
+
+export interface ImportWarning {
+  kind: keyof typeof WARNING_TITLES;
+  /** What the warning is about, in the user's words: a name, a heading, "Row 7" or "Card 2". */
+  subject: string;
+}
+
+function formatExample(subject: string): string {
+  const example = truncateGraphemes(subject, MAX_EXAMPLE_LENGTH);
+  return example === subject ? example : `${example}…`;
+}
+
+function formatExamples(warnings: ImportWarning[]): string {
+  const subjects = [...new Set(warnings.map((warning) => warning.subject))];
+  const examples = subjects.slice(0, MAX_EXAMPLE_COUNT).map(formatExample).join(", ");
+  const omittedCount = subjects.length - MAX_EXAMPLE_COUNT;
+  return omittedCount > 0 ? `${examples} and ${formatNumber(omittedCount)} more` : examples;
+}
+
+/** Returns one entry of bounded length for each kind of warning. */
+export function summarizeWarnings(warnings: ImportWarning[]) {
+  return [...groupBy(warnings, (warning) => warning.kind)].map(([kind, group]) => ({
+    title: WARNING_TITLES[kind],
+    examples: formatExamples(group),
+  }));
+}
