@@ -1,7 +1,80 @@
-// PLACEHOLDER
+import { FailureMessage } from "@/components/backup/FailureMessage";
+import { ExportOverview } from "@/components/export/ExportOverview";
+import { ExportResult } from "@/components/export/ExportResult";
+import { Screen } from "@/components/layout/Screen";
+import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
+import { StatusMessage } from "@/components/ui/StatusMessage";
+import { TaskProgress } from "@/components/ui/TaskProgress";
+import { useExport } from "@/hooks/useExport";
+import { useAppSelector } from "@/hooks/useStore";
+import { getExportFileName } from "@/lib/export/fileName";
+import { selectNetwork } from "@/redux/selectors/networkSelectors";
+import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
 import type { RootScreenProps } from "@/types/routes";
 
-export function ExportScreen({ navigation }: RootScreenProps<"Export">) {
-  return <Header title="Export" onBack={navigation.goBack} />;
+export function ExportScreen({ navigation, route }: RootScreenProps<"Export">) {
+  const { networkId } = route.params;
+  const networkName = useAppSelector((state) => selectNetwork(state, networkId)?.name ?? "");
+  const hasPeople = useAppSelector((state) => selectNetworkPeople(state, networkId).length > 0);
+  const fileName = getExportFileName(networkName);
+  const { outcome, progress, startExport, cancelTask } = useExport(networkId, fileName);
+  const header = <Header title="Export" onClose={navigation.goBack} />;
+
+  if (!hasPeople) {
+    return (
+      <Screen header={header}>
+        <StatusMessage
+          icon="ios-share"
+          title="Nothing to export yet"
+          message="Once this network has people, you can save them as a spreadsheet."
+        >
+          <Button
+            label="Add a person"
+            icon="add"
+            onPress={() => navigation.replace("PersonEditor", { networkId })}
+          />
+        </StatusMessage>
+      </Screen>
+    );
+  }
+  if (progress !== undefined) {
+    return (
+      <Screen header={header}>
+        <TaskProgress
+          icon="ios-share"
+          title="Making your file…"
+          fraction={progress}
+          onCancel={cancelTask}
+        />
+      </Screen>
+    );
+  }
+  if (outcome === "failed") {
+    return (
+      <Screen header={header}>
+        <FailureMessage
+          title="Couldn't make the file"
+          message="This phone may be out of space. Free some up, then try again."
+          actionLabel="Try again"
+          onAction={startExport}
+        />
+      </Screen>
+    );
+  }
+  if (outcome === "shared") {
+    return (
+      <Screen header={header} footer={<Button label="Done" onPress={navigation.goBack} />}>
+        <ExportResult fileName={fileName} onRepeat={startExport} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={<Button label="Export as CSV" icon="ios-share" onPress={startExport} />}
+    >
+      <ExportOverview networkId={networkId} fileName={fileName} />
+    </Screen>
+  );
 }

@@ -1,0 +1,57 @@
+import { ScrollView, View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { CardRow } from "@/components/ui/CardRow";
+import { Icon } from "@/components/ui/Icon";
+import { IconDisc } from "@/components/ui/IconDisc";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useNetworkSizeText } from "@/hooks/useNetworkSizeText";
+
+const FILE_FACTS = [
+  {
+    icon: "table-chart",
+    title: "Opens in any spreadsheet",
+    subtitle: "A row for each person, then a row for each connection.",
+  },
+  {
+    icon: "sync-alt",
+    title: "Imports into any network",
+    subtitle: "Details, notes, types and labels all come back with “Import from a file”.",
+  },
+  {
+    icon: "hide-image",
+    title: "No photos or positions",
+    subtitle: "To keep those too, use Back up in Settings.",
+  },
+  { icon: "lock-open", title: "Not encrypted", subtitle: "Anyone who has the file can read it." },
+] as const;
+
+export function ExportOverview({ networkId, fileName }: { networkId: string; fileName: string }) {
+  const sizeText = useNetworkSizeText(networkId);
+  return (
+    <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
+      <Card>
+        <CardRow
+          leading={<IconDisc icon="description" color="accent" />}
+          title={fileName}
+          subtitle={sizeText}
+          maxLineCount={2}
+        />
+      </Card>
+
+      <View>
+        <SectionHeader title="About the file" />
+        <Card>
+          {FILE_FACTS.map(({ icon, title, subtitle }) => (
+            <CardRow
+              key={title}
+              leading={<Icon name={icon} size={20} color="textSecondary" />}
+              title={title}
+              subtitle={subtitle}
+            />
+          ))}
+        </Card>
+      </View>
+    </ScrollView>
+  );
+}

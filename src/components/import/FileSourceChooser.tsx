@@ -1,0 +1,74 @@
+import { ScrollView, View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { CardRow } from "@/components/ui/CardRow";
+import { Icon } from "@/components/ui/Icon";
+import { IconDisc } from "@/components/ui/IconDisc";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { Text } from "@/components/ui/Text";
+import { MAX_IMPORT_COUNTS, MAX_IMPORT_MEGABYTES } from "@/lib/import/limits";
+import { formatPersonCount } from "@/utils/counts";
+
+const SUPPORTED_FILES = [
+  {
+    icon: "contact-page",
+    title: "Contacts (.vcf)",
+    subtitle: "From iPhone, Android, Google or Outlook, with photos.",
+  },
+  {
+    icon: "table-chart",
+    title: "People (.csv)",
+    subtitle: "From Google, Outlook or LinkedIn, or your own sheet with a Name column.",
+  },
+  {
+    icon: "link",
+    title: "Connections (.csv)",
+    subtitle:
+      "A Kithmap export, or a sheet with From and To. Type, Strength and Label are optional.",
+  },
+] as const;
+
+interface FileSourceChooserProps {
+  onChooseFile: () => void;
+  onPasteNames: () => void;
+}
+
+export function FileSourceChooser({ onChooseFile, onPasteNames }: FileSourceChooserProps) {
+  return (
+    <ScrollView contentContainerClassName="gap-3 p-4">
+      <Card>
+        <CardRow
+          leading={<IconDisc icon="folder-open" color="accent" />}
+          title="Choose a file"
+          subtitle="Then tick who to add"
+          onPress={onChooseFile}
+        />
+        <CardRow
+          leading={<IconDisc icon="content-paste" color="accent" />}
+          title="Paste names"
+          subtitle="One name a line"
+          onPress={onPasteNames}
+        />
+      </Card>
+
+      <View>
+        <SectionHeader title="Files that work" />
+        <Card>
+          {SUPPORTED_FILES.map(({ icon, title, subtitle }) => (
+            <CardRow
+              key={title}
+              leading={<Icon name={icon} size={20} color="textSecondary" />}
+              title={title}
+              subtitle={subtitle}
+            />
+          ))}
+        </Card>
+      </View>
+
+      <Text variant="caption" className="text-center">
+        Up to {MAX_IMPORT_MEGABYTES} MB and {formatPersonCount(MAX_IMPORT_COUNTS.people)}. Nothing
+        leaves this phone.
+      </Text>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,121 @@
+import { useState, type ComponentProps, type ReactNode } from "react";
+
+import { Screen } from "@/components/layout/Screen";
+import { PersonSearchList } from "@/components/people/PersonSearchList";
+import { Button } from "@/components/ui/Button";
+import { Header } from "@/components/ui/Header";
+import { TaskProgress } from "@/components/ui/TaskProgress";
+import { useCancellableTask } from "@/hooks/useCancellableTask";
+import { useImportSelection } from "@/hooks/useImportSelection";
+import { useAppDispatch } from "@/hooks/useStore";
+import { formatImportSize } from "@/lib/import/formatImportSize";
+import type { ImportPreview, ImportResult } from "@/lib/import/types";
+import { runImport } from "@/redux/thunks/importThunks";
+
+import { CandidateRow } from "./CandidateRow";
+import { PlanNotices } from "./PlanNotices";
+import { WarningReview } from "./WarningReview";
+
+interface ImportSelectionProps {
+  networkId: string;
+  preview: ImportPreview;
+  headerProps: ComponentProps<typeof Header>;
+  searchPlaceholder: string;
+  /** Starts with every new person ticked. */
+  isPreselected?: boolean;
+  notice?: ReactNode;
+  onImported: (result: ImportResult) => void;
+}
+
+/** The list from which contacts, a file's entries and pasted names are chosen and imported. */
+export function ImportSelection({
+  networkId,
+  preview,
+  headerProps,
+  searchPlaceholder,
+  isPreselected = false,
+  notice,
+  onImported,
+}: ImportSelectionProps) {
+  const dispatch = useAppDispatch();
+  const { search, plan, selectedIds, canSelectMore, toggleId, selectAll, clearSelection } =
+    useImportSelection(preview, isPreselected);
+  const { progress, runTask, cancelTask } = useCancellableTask();
+  const [isReviewing, setIsReviewing] = useState(false);
+
+  function startImport() {
+    void runTask(async (options) =>
+      onImported(await dispatch(runImport(networkId, plan, options))),
+    );
+  }
+
+  if (isReviewing)
+    return <WarningReview warnings={plan.warnings} onBack={() => setIsReviewing(false)} />;
+  if (progress !== undefined) {
+    return (
+      <Screen header={<Header {...headerProps} />}>
+        <TaskProgress
+          icon="group-add"
+          title="Importing…"
+          fraction={progress}
+          onCancel={cancelTask}
+        />
+      </Screen>
+    );
+  }
+
+  const isPlanEmpty = plan.people.length === 0 && plan.connections.length === 0;
+  const sizeText = formatImportSize(plan.people.length, plan.connections.length);
+  return (
+    <Screen
+      header={
+        <Header {...headerProps}>
+          {canSelectMore || selectedIds.size === 0 ? (
+            <Button
+              label="Select all"
+              variant="link"
+              size="small"
+              isDisabled={!canSelectMore}
+              onPress={selectAll}
+            />
+          ) : (
+            <Button label="Clear all" variant="link" size="small" onPress={clearSelection} />
+          )}
+        </Header>
+      }
+      footer={
+        <Button
+          label={isPlanEmpty ? "Import" : `Import ${sizeText}`}
+          isDisabled={isPlanEmpty}
+          onPress={startImport}
+        />
+      }
+    >
+      <PersonSearchList
+        search={search}
+        placeholder={searchPlaceholder}
+        emptyState={null}
+        renderRow={({ person, matchedText }) => (
+          <CandidateRow
+            candidate={person}
+            matchedText={matchedText}
+            isSelected={selectedIds.has(person.id)}
+            onToggle={toggleId}
+          />
+        )}
+      >
+        {/* With the keyboard open, the notices would leave no room for the results. */}
+        {search.query === "" && (
+          <>
+            {notice}
+            <PlanNotices
+              plan={plan}
+              selectedIds={selectedIds}
+              onReview={() => setIsReviewing(true)}
+            />
+          </>
+        )}
+      </PersonSearchList>
+    </Screen>
+  );
+}

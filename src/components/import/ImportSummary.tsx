@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { View } from "react-native";
+
+import { Screen } from "@/components/layout/Screen";
+import { Button } from "@/components/ui/Button";
+import { Header } from "@/components/ui/Header";
+import { StatusMessage } from "@/components/ui/StatusMessage";
+import { useSnackbar } from "@/context/SnackbarContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAppDispatch } from "@/hooks/useStore";
+import { formatImportSize } from "@/lib/import/formatImportSize";
+import type { ImportResult } from "@/lib/import/types";
+import { undoImport } from "@/redux/thunks/importThunks";
+
+import { WarningList } from "./WarningList";
+
+/** Closes the screen at once, or waits for Done when there are warnings to read. */
+export function ImportSummary({ result }: { result: ImportResult }) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { showSnackbar } = useSnackbar();
+  const message = `Imported ${formatImportSize(result.personIds.length, result.connectionIds.length)}`;
+  const hasWarnings = result.warnings.length > 0;
+  useAnnouncement(message);
+
+  // The time for Undo starts when the Graph is visible again, however the screen closes.
+  useEffect(() => {
+    const onUndo = () => dispatch(undoImport(result));
+    return navigation.addListener("beforeRemove", () => showSnackbar({ message, onUndo }));
+  }, [dispatch, message, navigation, result, showSnackbar]);
+
+  useEffect(() => {
+    if (!hasWarnings) navigation.goBack();
+  }, [hasWarnings, navigation]);
+
+  return (
+    <Screen
+      header={<Header title="Import finished" onClose={navigation.goBack} />}
+      footer={<Button label="Done" onPress={navigation.goBack} />}
+    >
+      <StatusMessage
+        icon="check"
+        tone="success"
+        title={message}
+        message={
+          hasWarnings ? "Not everything came in as it was." : "Everything came in as it was."
+        }
+      >
+        {hasWarnings && (
+          <View className="-mx-4 self-stretch">
+            <WarningList warnings={result.warnings} />
+          </View>
+        )}
+      </StatusMessage>
+    </Screen>
+  );
+}

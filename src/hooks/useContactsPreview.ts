@@ -1,0 +1,68 @@
+import { useEffect, useReducer, useState } from "react";
+import { AppState } from "react-native";
+
+import { useServices } from "@/context/ServicesContext";
+import type { ImportPreview } from "@/lib/import/types";
+import { previewContacts } from "@/redux/thunks/importThunks";
+
+import { useAppDispatch } from "./useStore";
+
+export type ContactsState =
+  | { status: "loading" | "undetermined" | "denied" | "failed" }
+  | { status: "ready"; preview: ImportPreview; isLimited: boolean };
+
+/** Lists the address book once access is allowed, and checks again on return to the app. */
+export function useContactsPreview(networkId: string) {
+  const dispatch = useAppDispatch();
+  const { contacts } = useServices();
+  const [state, setState] = useState<ContactsState>({ status: "loading" });
+  const [reloadCount, requestReload] = useReducer((count: number) => count + 1, 0);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+
+    async function loadState(): Promise<ContactsState> {
+      try {
+        const permission = await contacts.getPermission();
+        if (permission === "undetermined" || permission === "denied") return { status: permission };
+        const preview = await dispatch(previewContacts(networkId, { signal }));
+        return { status: "ready", preview, isLimited: permission === "limited" };
+      } catch {
+        return { status: "failed" };
+      }
+    }
+
+    void loadState().then((loadedState) => {
+      if (!signal.aborted) setState(loadedState);
+    });
+    return () => controller.abort();
+  }, [contacts, dispatch, networkId, reloadCount]);
+
+  const isComplete =
+    state.status === "ready" && !state.isLimited && state.preview.people.length > 0;
+  useEffect(() => {
+    if (isComplete) return;
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") requestReload();
+    });
+    return () => subscription.remove();
+  }, [isComplete]);
+
+  function restartLoading() {
+    setState({ status: "loading" });
+    requestReload();
+  }
+
+  function showFailure() {
+    setState({ status: "failed" });
+  }
+
+  return {
+    state,
+    restartLoading,
+    requestAccess: () => contacts.requestPermission().then(restartLoading, showFailure),
+    // The list stays on screen during this reload, so the user's ticks are kept.
+    extendAccess: () => contacts.presentAccessPicker().then(requestReload, showFailure),
+  };
+}

@@ -1,0 +1,44 @@
+import { useState } from "react";
+
+import { useServices } from "@/context/ServicesContext";
+import { parsePastedNames } from "@/lib/import/parsePastedNames";
+import type { ImportPreview } from "@/lib/import/types";
+import { previewFile, previewSource } from "@/redux/thunks/importThunks";
+
+import { useCancellableTask } from "./useCancellableTask";
+import { useAppDispatch } from "./useStore";
+
+/** Loads a picked file or pasted names. Each load function rejects with the cause of a failure. */
+export function useFilePreview(networkId: string) {
+  const dispatch = useAppDispatch();
+  const { files } = useServices();
+  const { progress, runTask, cancelTask } = useCancellableTask();
+  const [source, setSource] = useState<{ name: string; preview: ImportPreview }>();
+
+  function loadFile() {
+    return runTask(async (options) => {
+      const file = await files.pickFile();
+      if (!file) return;
+      setSource({
+        name: file.name,
+        preview: await dispatch(previewFile(networkId, file, options)),
+      });
+    });
+  }
+
+  function loadNames(text: string) {
+    return runTask(async (options) => {
+      const preview = await dispatch(previewSource(networkId, parsePastedNames(text), options));
+      setSource({ name: "Pasted names", preview });
+    });
+  }
+
+  return {
+    source,
+    progress,
+    loadFile,
+    loadNames,
+    cancelTask,
+    clearSource: () => setSource(undefined),
+  };
+}
