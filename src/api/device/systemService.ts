@@ -16,6 +16,6 @@ export const systemService: SystemService = {
   },
   hideSplashScreen: SplashScreen.hide,
   applyTheme(theme) {
-    Appearance.setColorScheme(theme === "system" ? "unspecified" : theme);
+    Appearance.setColorScheme(theme === "system" ? "auto" : theme);
   },
 };

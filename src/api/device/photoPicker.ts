@@ -1,0 +1,50 @@
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerResult,
+} from "expo-image-picker";
+
+import type { PhotoPicker, PhotoPickResult } from "@/types/services";
+
+function convertPickerResult(result: ImagePickerResult): PhotoPickResult {
+  return {
+    status: "picked",
+    imageUris: result.canceled ? [] : result.assets.map(({ uri }) => uri),
+  };
+}
+
+function isPermissionRejection(error: unknown): boolean {
+  return (
+    error instanceof Error && "code" in error && error.code === "ERR_USER_REJECTED_PERMISSIONS"
+  );
+}
+
+/**
+ * Android can destroy the activity while a picker is open. The editor's draft is lost with it, so
+ * the image that getPendingResultAsync would recover has no person. Start-up deletes its file.
+ */
+export const photoPicker: PhotoPicker = {
+  // The system's library picker needs no permission on either platform.
+  async pickFromLibrary(maxCount) {
+    const result = await launchImageLibraryAsync({
+      mediaTypes: "images",
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+    });
+    return convertPickerResult(result);
+  },
+
+  async takePhoto() {
+    const permission = await requestCameraPermissionsAsync();
+    if (!permission.granted) return { status: "denied" };
+    try {
+      return convertPickerResult(await launchCameraAsync({ mediaTypes: "images" }));
+    } catch (error) {
+      // On Android 7 to 9, launchCameraAsync also asks for the storage permission.
+      if (isPermissionRejection(error)) return { status: "denied" };
+      throw error;
+    }
+  },
+};

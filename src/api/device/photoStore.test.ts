@@ -1,0 +1,155 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { ImageManipulator } from "expo-image-manipulator";
+
+import { clearFileSystem, createFile, listFileUris } from "@test/mockFileSystem";
+
+import { createPhotoStore } from "./photoStore";
+
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("expo-image", () => ({}));
+jest.mock("expo-image-manipulator", () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: "jpeg" },
+}));
+
+const photoStore = createPhotoStore(Paths.document.uri);
+let nativeObjectCount;
+let peakNativeObjectCount;
+
+function createNativeObject(methods) {
+  nativeObjectCount++;
+  peakNativeObjectCount = Math.max(peakNativeObjectCount, nativeObjectCount);
+  return { ...methods, release: () => nativeObjectCount-- };
+}
+
+/** In these tests, the content of an image file is its width in pixels. */
+function manipulateImage(sourceUri, { maxWidth }) {
+  return createNativeObject({
+    async renderAsync() {
+      const width = Math.min(Number(await new File(sourceUri).text()), maxWidth);
+      if (Number.isNaN(width)) throw new Error("Loading bitmap failed");
+      return createNativeObject({
+        saveAsync: async () => createFile(Paths.cache, "ImageManipulator/1.jpg", String(width)),
+      });
+    },
+  });
+}
+
+function pickImage(content, fileName = "picked.jpg") {
+  return createFile(Paths.cache, `ImagePicker/${fileName}`, content).uri;
+}
+
+function encodeText(text) {
+  return Uint8Array.from(Buffer.from(text));
+}
+
+function listAllFileUris() {
+  return [...listFileUris(Paths.cache), ...listFileUris(Paths.document)];
+}
+
+beforeEach(() => {
+  clearFileSystem();
+  nativeObjectCount = 0;
+  peakNativeObjectCount = 0;
+  ImageManipulator.manipulate.mockImplementation(manipulateImage);
+});
+
+test("importImage stores a 1024 px photo and a 256 px thumbnail", async () => {
+  const photoPath = await photoStore.importImage(pickImage("4032"));
+
+  expect(await new File(photoStore.getPhotoUri(photoPath)).text()).toBe("1024");
+  expect(await new File(photoStore.getThumbnailUri(photoPath)).text()).toBe("256");
+});
+
+test("importImage does not enlarge a small image", async () => {
+  const photoPath = await photoStore.importImage(pickImage("96"));
+
+  expect(await new File(photoStore.getPhotoUri(photoPath)).text()).toBe("96");
+});
+
+test("importImage leaves no copy in the cache", async () => {
+  await photoStore.importImage(pickImage("4032"));
+
+  expect(listFileUris(Paths.cache)).toEqual([]);
+});
+
+test("importImageBytes leaves no copy in the cache", async () => {
+  await photoStore.importImageBytes(encodeText("4032"));
+
+  expect(listFileUris(Paths.cache)).toEqual([]);
+});
+
+test("importImage keeps a source outside the cache", async () => {
+  const source = createFile("content://com.android.contacts", "display_photo/7", "720");
+
+  await photoStore.importImage(source.uri);
+
+  expect(source.exists).toBe(true);
+});
+
+test("an undecodable image is rejected and leaves no file", async () => {
+  await expect(photoStore.importImage(pickImage("corrupt"))).rejects.toThrow("bitmap failed");
+
+  expect(listAllFileUris()).toEqual([]);
+});
+
+test("a failed thumbnail leaves no photo", async () => {
+  ImageManipulator.manipulate.mockImplementationOnce(manipulateImage).mockImplementationOnce(() => {
+    throw new Error("ENOSPC");
+  });
+
+  await expect(photoStore.importImage(pickImage("4032"))).rejects.toThrow("ENOSPC");
+
+  expect(listAllFileUris()).toEqual([]);
+});
+
+test("concurrent imports hold one context and one image at a time, and release them", async () => {
+  const imageUris = [
+    pickImage("4032", "1.jpg"),
+    pickImage("corrupt", "2.jpg"),
+    pickImage("800", "3.jpg"),
+  ];
+
+  await Promise.allSettled(imageUris.map(photoStore.importImage));
+
+  expect(peakNativeObjectCount).toBe(2);
+  expect(nativeObjectCount).toBe(0);
+});
+
+test.each(["800", "corrupt"])("writePhoto stores the bytes %p unchanged", async (content) => {
+  const photoPath = await photoStore.writePhoto(encodeText(content));
+
+  expect(await photoStore.readPhoto(photoPath)).toEqual(encodeText(content));
+});
+
+test("readPhoto resolves to undefined for a missing file", async () => {
+  expect(await photoStore.readPhoto("photos/missing.jpg")).toBeUndefined();
+});
+
+test("listPhotos is empty on first launch", async () => {
+  expect(await photoStore.listPhotos()).toEqual([]);
+});
+
+test("listPhotos returns the paths that importImage returned", async () => {
+  const photoPath = await photoStore.importImage(pickImage("4032"));
+
+  expect(await photoStore.listPhotos()).toEqual([photoPath]);
+});
+
+test("deletePhotos skips a missing file and deletes a photo with its thumbnail", async () => {
+  const photoPath = await photoStore.importImage(pickImage("4032"));
+
+  await photoStore.deletePhotos(["photos/missing.jpg", photoPath]);
+
+  expect(listAllFileUris()).toEqual([]);
+});
+
+test("a photo path stays valid after the document directory moves", async () => {
+  const oldDirectory = new Directory(Paths.document, "old");
+  const newDirectory = new Directory(Paths.document, "new");
+  const photoPath = await createPhotoStore(oldDirectory.uri).importImage(pickImage("4032"));
+
+  oldDirectory.rename(newDirectory.name);
+
+  expect(new File(createPhotoStore(newDirectory.uri).getPhotoUri(photoPath)).exists).toBe(true);
+});

@@ -1,0 +1,114 @@
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
+
+import type { PhotoStore } from "@/types/services";
+import { createScheduler } from "@/utils/scheduler";
+import { createSerialQueue } from "@/utils/serialQueue";
+
+import { MAX_PHOTO_SIZE, renderJpeg } from "./renderJpeg";
+import { createTemporaryDirectory, tryDeleteEntry } from "./temporaryFiles";
+
+const PHOTO_DIRECTORY_NAME = "photos";
+const THUMBNAIL_DIRECTORY_NAME = "thumbnails";
+const MAX_THUMBNAIL_SIZE = 256;
+
+async function writeJpeg(sourceUri: string, maxSize: number, destination: File): Promise<void> {
+  const cachedUri = await renderJpeg(sourceUri, maxSize);
+  try {
+    await new File(cachedUri).move(destination);
+  } catch (error) {
+    tryDeleteEntry(new File(cachedUri));
+    throw error;
+  }
+}
+
+/** Stores each photo and its thumbnail under one file name, in two directories of `rootUri`. */
+export function createPhotoStore(rootUri: string): PhotoStore {
+  // A decoded camera image can take tens of megabytes, so images are processed one at a time.
+  const enqueueTask = createSerialQueue();
+
+  function getPhotoUri(photoPath: string): string {
+    return Paths.join(rootUri, photoPath);
+  }
+
+  function getThumbnailUri(photoPath: string): string {
+    return Paths.join(rootUri, photoPath.replace(PHOTO_DIRECTORY_NAME, THUMBNAIL_DIRECTORY_NAME));
+  }
+
+  function deletePhoto(photoPath: string): void {
+    // listPhotos would not find a thumbnail that outlived its photo.
+    tryDeleteEntry(new File(getThumbnailUri(photoPath)));
+    tryDeleteEntry(new File(getPhotoUri(photoPath)));
+  }
+
+  async function createPhoto(
+    writeFiles: (photo: File, thumbnail: File) => Promise<void>,
+  ): Promise<string> {
+    const photoPath = `${PHOTO_DIRECTORY_NAME}/${randomUUID()}.jpg`;
+    for (const name of [PHOTO_DIRECTORY_NAME, THUMBNAIL_DIRECTORY_NAME]) {
+      new Directory(rootUri, name).create({ intermediates: true, idempotent: true });
+    }
+    try {
+      await enqueueTask(() =>
+        writeFiles(new File(getPhotoUri(photoPath)), new File(getThumbnailUri(photoPath))),
+      );
+      return photoPath;
+    } catch (error) {
+      deletePhoto(photoPath);
+      throw error;
+    }
+  }
+
+  async function importImage(sourceUri: string): Promise<string> {
+    try {
+      return await createPhoto(async (photo, thumbnail) => {
+        await writeJpeg(sourceUri, MAX_PHOTO_SIZE, photo);
+        await writeJpeg(photo.uri, MAX_THUMBNAIL_SIZE, thumbnail);
+      });
+    } finally {
+      if (sourceUri.startsWith(Paths.cache.uri)) tryDeleteEntry(new File(sourceUri));
+    }
+  }
+
+  return {
+    importImage,
+    async importImageBytes(bytes) {
+      const directory = createTemporaryDirectory();
+      try {
+        // Both platforms detect the format from the content, so the file needs no extension.
+        const source = new File(directory, "image");
+        await source.write(bytes);
+        return await importImage(source.uri);
+      } finally {
+        tryDeleteEntry(directory);
+      }
+    },
+    writePhoto(bytes) {
+      return createPhoto(async (photo, thumbnail) => {
+        await photo.write(bytes);
+        // One undecodable photo must not make a whole backup unrestorable. A full disk still rejects.
+        await writeJpeg(photo.uri, MAX_THUMBNAIL_SIZE, thumbnail).catch(() =>
+          thumbnail.write(bytes),
+        );
+      });
+    },
+    async readPhoto(photoPath) {
+      const photo = new File(getPhotoUri(photoPath));
+      return photo.exists ? photo.bytes() : undefined;
+    },
+    async deletePhotos(photoPaths) {
+      const scheduler = createScheduler();
+      for (const [index, photoPath] of photoPaths.entries()) {
+        deletePhoto(photoPath);
+        if (scheduler.shouldYield()) await scheduler.yieldControl(index / photoPaths.length);
+      }
+    },
+    async listPhotos() {
+      // info() returns names, whereas list() would create a native object for every file.
+      const fileNames = new Directory(rootUri, PHOTO_DIRECTORY_NAME).info().files ?? [];
+      return fileNames.map((fileName) => `${PHOTO_DIRECTORY_NAME}/${fileName}`);
+    },
+    getPhotoUri,
+    getThumbnailUri,
+  };
+}
