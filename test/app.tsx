@@ -80,8 +80,16 @@ export async function pressTwiceInOneFrame(element) {
   await advanceTime(FRAME_MS);
 }
 
-export async function sendAppToBackground() {
+async function changeAppState(appState) {
   const { calls, results } = AppState.addEventListener.mock;
   const activeCalls = calls.filter((_call, index) => !results[index].value.remove.mock.lastCall);
-  await act(async () => activeCalls.forEach(([, listener]) => listener("background")));
+  await act(async () => activeCalls.forEach(([, listener]) => listener(appState)));
+}
+
+export async function sendAppToBackground() {
+  await changeAppState("background");
+}
+
+export async function returnAppToForeground() {
+  await changeAppState("active");
 }
