@@ -4,6 +4,7 @@ const typescriptEslint = require("typescript-eslint");
 
 const hermesRules = require("./eslint/hermesRules");
 const importDirectionConfig = require("./eslint/importDirection");
+const workletRule = require("./eslint/workletRule");
 
 const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**", "e2e/**"];
 
@@ -43,7 +44,9 @@ module.exports = defineConfig([
       parser: typescriptEslint.parser,
       parserOptions: { project: "./tsconfig.json", tsconfigRootDir: __dirname },
     },
+    plugins: { local: { rules: { "worklet-calls": workletRule } } },
     rules: {
+      "local/worklet-calls": "error",
       "@typescript-eslint/await-thenable": "error",
       "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
       "@typescript-eslint/no-explicit-any": "error",
