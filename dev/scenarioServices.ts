@@ -9,7 +9,7 @@ import type { Scenario } from "./scenarios";
 
 /** The app leaves SQLite's user_version at 0, so the value 1 marks a database as seeded. */
 async function openSeededDatabase(scenario: Scenario, photoStore: PhotoStore) {
-  const database = await openDatabaseAsync(`${scenario.name}.db`);
+  const database = await openDatabaseAsync(scenario.name);
   const header = await database.getFirstAsync<{ user_version: number }>("PRAGMA user_version");
   if (header?.user_version === 0) {
     const changes = createUpsertChangeSet(await scenario.createRecords(photoStore));

@@ -22,6 +22,7 @@ const HAIR = {
   blond: "#D9A748",
   grey: "#A9AEB8",
   plumScarf: "#7E3A7A",
+  tealScarf: "#0F766E",
 };
 
 const THEMES = {
@@ -62,11 +63,13 @@ const PORTRAITS: Record<string, PortraitRow> = {
   marcus: ["dark", "black", "cropped", "lemon", "collar", "beard"],
   marta: ["light", "brown", "long", "blue", "stripes"],
   maya: ["brown", "black", "afro", "blue", "earrings"],
+  noor: ["brown", "tealScarf", "headscarf", "peach", "glasses"],
   omar: ["tan", "black", "curls", "mint", "beard"],
   priya: ["brown", "black", "long", "lilac"],
   ravi: ["brown", "black", "quiff", "peach", "glasses"],
   rosa: ["light", "grey", "bun", "rose", "glasses", "earrings"],
   sam: ["dark", "black", "curls", "aqua"],
+  sofia: ["light", "auburn", "afro", "aqua"],
   yuna: ["fair", "black", "bob", "lilac", "stripes"],
 };
 

@@ -1,8 +1,8 @@
-import { openURL } from "expo-linking";
 import { useState } from "react";
 import { View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { linkService } from "@/api/device/linkService";
 import { systemService } from "@/api/device/systemService";
 import { ThemeProvider } from "@/context/ThemeContext";
 import type { ThemePreference } from "@/types/entities";
@@ -15,20 +15,20 @@ import { ConfirmationDialog, type ConfirmationDialogProps } from "./Confirmation
 import { browserFileService } from "./browserFileService";
 import { browserPhotoPicker } from "./browserPhotoPicker";
 import { createBrowserPhotoStore } from "./browserPhotoStore";
+import { deleteOtherScenarios } from "./deleteOtherScenarios";
 
 function createBrowserServices(
   dialogs: DialogService,
   applyTheme: SystemService["applyTheme"],
 ): AppServices {
   const scenario = getScenario(new URLSearchParams(location.search).get("scenario") ?? undefined);
+  void deleteOtherScenarios(scenario.name);
   return createScenarioServices(scenario, {
     photoStore: createBrowserPhotoStore(scenario.name),
     photoPicker: browserPhotoPicker,
     files: browserFileService,
     links: {
-      async openUrl(url) {
-        await openURL(url);
-      },
+      ...linkService,
       openSystemSettings: async () => alert("On a phone, this opens Kithmap's page in Settings."),
     },
     dialogs,

@@ -59,7 +59,7 @@ const UNUSUAL_CONTACTS: SampleContact[] = [
   { name: "Una Blake", phone: "555 0181", imageUri: "data:image/jpeg;base64,AAAA" },
 ];
 
-export const SAMPLE_CONTACTS = [
+export const SAMPLE_CONTACTS: SampleContact[] = [
   ...ORDINARY_CONTACTS,
   ...RELATIVES_WITH_ONE_PHONE,
   ...UNUSUAL_CONTACTS,

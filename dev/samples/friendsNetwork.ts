@@ -28,7 +28,7 @@ export const FRIENDS_NETWORK: SampleNetwork = {
       x: 155,
       y: 55,
     },
-    { id: "noor", name: "Noor Rahman", portraits: ["elif"], x: 150, y: 235 },
+    { id: "noor", name: "Noor Rahman", portraits: ["noor"], x: 150, y: 235 },
     { id: "callum", name: "Callum Fraser", phone: "555 0191", x: 5, y: 140 },
     // Jess and Jessica are one person, entered twice, for trying Merge.
     {

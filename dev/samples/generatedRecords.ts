@@ -1,29 +1,23 @@
-import { computeLayout, type Edge } from "@/lib/layout/computeLayout";
+import { arrangePeople } from "@/lib/graph/arrangePeople";
+import { computeFitViewport, type CanvasFrame } from "@/lib/graph/fit";
 import type { Records } from "@/types/entities";
+
+/** The Graph's canvas on a 390 × 844 phone. */
+const PHONE_FRAME: CanvasFrame = {
+  size: { width: 390, height: 660 },
+  topInset: 56,
+  bottomInset: 80,
+};
 
 /** Moves the people of a one-network dataset to the positions that Auto Layout gives them. */
 export async function applyLayout(records: Records): Promise<Records> {
-  const { people, connections } = records;
-  const indexById = Object.fromEntries(people.map((person, index) => [person.id, index]));
-  const edges = connections.map(({ aId, bId }): Edge => [indexById[aId], indexById[bId]]);
-  const positions = await computeLayout(people, edges);
-  return {
-    ...records,
-    people: people.map((person, index) => ({ ...person, ...positions[index] })),
-  };
+  const positions = await arrangePeople(records.people, records.connections, {});
+  const people = records.people.map((person, index) => ({ ...person, ...positions[index] }));
+  return { ...records, people };
 }
 
-/** Gives a one-network dataset the viewport that shows all its people on a 390 × 844 phone. */
+/** Gives a one-network dataset the viewport that shows all its people. */
 export function fitViewport(records: Records): Records {
-  const xs = records.people.map(({ x }) => x);
-  const ys = records.people.map(({ y }) => y);
-  const [left, right, top, bottom] = [
-    Math.min(...xs),
-    Math.max(...xs),
-    Math.min(...ys),
-    Math.max(...ys),
-  ];
-  const zoom = Math.min(330 / (right - left + 56), 460 / (bottom - top + 56), 1);
-  const viewport = { x: (left + right) / 2, y: (top + bottom) / 2, zoom };
+  const viewport = computeFitViewport(records.people, PHONE_FRAME);
   return { ...records, networks: records.networks.map((network) => ({ ...network, viewport })) };
 }

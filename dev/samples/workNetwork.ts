@@ -81,7 +81,7 @@ export const WORK_NETWORK: SampleNetwork = {
       id: "sofia",
       name: "Sofia Rossi",
       workplace: "Brightline",
-      portraits: ["marta"],
+      portraits: ["sofia"],
       x: -65,
       y: 295,
     },
