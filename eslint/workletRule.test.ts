@@ -1,5 +1,6 @@
-import { Linter } from "eslint";
 import path from "node:path";
+
+import { Linter } from "eslint";
 import ts from "typescript";
 import { parser } from "typescript-eslint";
 

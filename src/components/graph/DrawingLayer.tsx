@@ -2,7 +2,7 @@ import { memo } from "react";
 import { useDerivedValue, type SharedValue } from "react-native-reanimated";
 import { Path } from "react-native-svg";
 
-import { getLayoutScale, OVERVIEW_ZOOM } from "@/lib/graph/detailLevel";
+import { getLayoutScale, isOverview, OVERVIEW_ZOOM } from "@/lib/graph/detailLevel";
 import type { Drawing } from "@/lib/graph/drawing";
 import { getMidpoint } from "@/lib/graph/geometry";
 import type { SceneNode } from "@/lib/graph/scene";
@@ -23,7 +23,7 @@ interface DrawingLayerProps {
 /** Mounts a Drawing in world space. */
 export const DrawingLayer = memo(function DrawingLayer(props: DrawingLayerProps) {
   const { drawing, liveViewport, draggedNode, onPersonActivate } = props;
-  const layoutScale = getLayoutScale(drawing.surface.viewport.zoom);
+  const drawnZoom = drawing.surface.viewport.zoom;
   const counterScale = useDerivedValue(() => 1 / Math.min(liveViewport.get().zoom, OVERVIEW_ZOOM));
 
   function getNodeProps(node: SceneNode) {
@@ -52,8 +52,8 @@ export const DrawingLayer = memo(function DrawingLayer(props: DrawingLayerProps)
         <AvatarNode
           key={node.person.id}
           {...getNodeProps(node)}
-          layoutScale={layoutScale}
-          showName={!drawing.isOverview}
+          layoutScale={getLayoutScale(drawnZoom)}
+          showName={!isOverview(drawnZoom)}
         />
       ))}
       {drawing.markerNodes.map((node) => (

@@ -7,6 +7,10 @@ export const MIN_AVATAR_ZOOM = 0.2;
 /** Below this zoom, nearly every pan starts on a node, so a drag needs a long press. */
 export const MIN_DIRECT_DRAG_ZOOM = 0.3;
 
+export function isOverview(zoom: number): boolean {
+  return zoom < OVERVIEW_ZOOM;
+}
+
 /**
  * Returns the factor at which views are laid out before a transform scales them back. iOS
  * rasterises text and photos at their layout size, so a view that a transform enlarges is blurred.

@@ -1,6 +1,6 @@
-import type { Size, Viewport } from "@/types/geometry";
+import type { Bounds, Size, Viewport } from "@/types/geometry";
 
-import { MIN_AVATAR_ZOOM, OVERVIEW_ZOOM } from "./detailLevel";
+import { isOverview, MIN_AVATAR_ZOOM } from "./detailLevel";
 import { createDotPaths } from "./dotPaths";
 import { createEdgePaths, type PathContext } from "./edgePaths";
 import { containsPoint, getMidpoint, inflateBounds } from "./geometry";
@@ -18,13 +18,11 @@ export interface Drawing {
   surface: Surface;
   /** Edges, and the dots of nodes that have no view, from back to front. */
   paths: BatchedPath[];
-  /** Nodes whose view scales with the zoom. */
+  /** Nodes whose view scales with the zoom. In the overview they have no name. */
   avatarNodes: SceneNode[];
-  /** Nodes whose view keeps its size on screen. */
+  /** The named nodes of the overview, whose view keeps its size on screen. */
   markerNodes: SceneNode[];
   labeledEdges: SceneEdge[];
-  /** In the overview `markerNodes` have names. Otherwise `avatarNodes` have them. */
-  isOverview: boolean;
 }
 
 interface DrawingOptions {
@@ -39,11 +37,6 @@ function partitionItems<Item>(items: Item[], isMatch: (item: Item) => boolean): 
   const others: Item[] = [];
   for (const item of items) (isMatch(item) ? matches : others).push(item);
   return [matches, others];
-}
-
-function excludeItems<Item>(items: Item[], excludedItems: (Item | undefined)[]): Item[] {
-  const excludedSet = new Set(excludedItems);
-  return items.filter((item) => !excludedSet.has(item));
 }
 
 /** Keeps `maxCount` items, preferred ones first. The order, and so the stacking, is unchanged. */
@@ -67,47 +60,56 @@ function createPaths(scene: Scene, dotNodes: SceneNode[], context: PathContext):
   ];
 }
 
-function findLabeledEdges(scene: Scene, { clipBounds, draggedNode }: PathContext): SceneEdge[] {
-  return scene.edges.filter(
+function selectLabeledEdges(scene: Scene, context: PathContext, canvasBounds: Bounds): SceneEdge[] {
+  const edges = scene.edges.filter(
     (edge) =>
       edge.connection.label !== undefined &&
       edge.prominence !== "dimmed" &&
-      !isIncidentEdge(edge, draggedNode) &&
-      containsPoint(clipBounds, getMidpoint(edge)),
+      !isIncidentEdge(edge, context.draggedNode) &&
+      containsPoint(context.clipBounds, getMidpoint(edge)),
   );
+  const isOnCanvas = (edge: SceneEdge) => containsPoint(canvasBounds, getMidpoint(edge));
+  return limitItems(edges, MAX_LABEL_VIEW_COUNT, isOnCanvas);
+}
+
+/** Makes each node on the surface a marker, an avatar or a dot. */
+function classifyNodes({ rankedNodes }: Scene, context: PathContext, canvasBounds: Bounds) {
+  const { zoom } = context.surface.viewport;
+  const namedNodes = new Set(isOverview(zoom) ? selectMarkerNodes(rankedNodes, zoom) : []);
+  const surfaceNodes = rankedNodes.filter(({ index }) => context.nodePoints[index] !== undefined);
+
+  // In the overview, the view of a dimmed node would cover the highlighted edges that pass it.
+  const canHaveView = (node: SceneNode) =>
+    namedNodes.has(node) || (zoom >= MIN_AVATAR_ZOOM && !(node.isDimmed && isOverview(zoom)));
+  const isOnCanvas = (node: SceneNode) => containsPoint(canvasBounds, node);
+  const viewNodes = limitItems(surfaceNodes.filter(canHaveView), MAX_NODE_VIEW_COUNT, isOnCanvas);
+
+  const [markerNodes, avatarNodes] = partitionItems(viewNodes, (node) => namedNodes.has(node));
+  const drawnNodes = new Set([...viewNodes, context.draggedNode]);
+  const dotNodes = surfaceNodes.filter((node) => !drawnNodes.has(node));
+  return { markerNodes, avatarNodes, dotNodes };
 }
 
 /** Computes a redraw, in time linear in the size of the scene. */
 export function computeDrawing(scene: Scene, options: DrawingOptions): Drawing {
   const { viewport, canvasSize, showLabels, draggedNode } = options;
-  const isOverview = viewport.zoom < OVERVIEW_ZOOM;
   const surface = { viewport, size: getSurfaceSize(canvasSize) };
   const canvasBounds = getWorldBounds(viewport, canvasSize);
-  const surfaceBounds = getWorldBounds(viewport, surface.size);
-  const clipBounds = inflateBounds(surfaceBounds, NAME_METRICS.maxWidth / 2);
+  // A node just outside the surface can reach into it with its name.
+  const clipMargin = NAME_METRICS.maxWidth / 2;
+  const clipBounds = inflateBounds(getWorldBounds(viewport, surface.size), clipMargin);
   const nodePoints = scene.nodes.map((node) =>
     containsPoint(clipBounds, node) ? formatWorldPoint(node, surface) : undefined,
   );
   const context = { surface, clipBounds, nodePoints, draggedNode };
-  const isOnSurface = (node: SceneNode) => nodePoints[node.index] !== undefined;
-  const isOnCanvas = (node: SceneNode) => containsPoint(canvasBounds, node);
 
-  const namedNodes = isOverview ? selectMarkerNodes(scene.rankedNodes, viewport.zoom) : [];
-  const markerNodes = limitItems(namedNodes.filter(isOnSurface), MAX_NODE_VIEW_COUNT, isOnCanvas);
-  const otherNodes = excludeItems(scene.rankedNodes.filter(isOnSurface), markerNodes);
-
-  // In the overview, the view of a dimmed node would cover the highlighted edges that pass it.
-  const canHaveAvatar = (node: SceneNode) =>
-    viewport.zoom >= MIN_AVATAR_ZOOM && !(isOverview && node.isDimmed);
-  const maxAvatarCount = MAX_NODE_VIEW_COUNT - markerNodes.length;
-  const avatarNodes = limitItems(otherNodes.filter(canHaveAvatar), maxAvatarCount, isOnCanvas);
-  const dotNodes = excludeItems(otherNodes, [...avatarNodes, draggedNode]);
-
-  const labeledEdges = limitItems(
-    showLabels && !isOverview ? findLabeledEdges(scene, context) : [],
-    MAX_LABEL_VIEW_COUNT,
-    (edge) => containsPoint(canvasBounds, getMidpoint(edge)),
-  );
-  const paths = createPaths(scene, dotNodes, context);
-  return { surface, paths, avatarNodes, markerNodes, labeledEdges, isOverview };
+  const { markerNodes, avatarNodes, dotNodes } = classifyNodes(scene, context, canvasBounds);
+  const hasLabels = showLabels && !isOverview(viewport.zoom);
+  return {
+    surface,
+    paths: createPaths(scene, dotNodes, context),
+    avatarNodes,
+    markerNodes,
+    labeledEdges: hasLabels ? selectLabeledEdges(scene, context, canvasBounds) : [],
+  };
 }

@@ -1,6 +1,7 @@
 import type { Connection } from "@/types/entities";
 import type { Bounds, Point } from "@/types/geometry";
 
+import { isOverview } from "./detailLevel";
 import type { Drawing } from "./drawing";
 import { containsPoint, getCenteredBounds, getDistanceToSegment, getMidpoint } from "./geometry";
 import { getMarkerBounds } from "./markers";
@@ -67,7 +68,7 @@ function findNode(scene: Scene, drawing: Drawing, point: Point): SceneNode | und
   const { zoom } = drawing.surface.viewport;
   const nodeIndex = findNodeIndex(createNodeHitMap(scene, drawing), point, zoom);
   if (nodeIndex !== undefined) return scene.nodes[nodeIndex];
-  if (drawing.isOverview) return undefined;
+  if (isOverview(zoom)) return undefined;
   return drawing.avatarNodes.find((node) => containsPoint(getNameBounds(node), point));
 }
 

@@ -1,0 +1,152 @@
+import * as fc from "fast-check";
+
+import { buildConnection } from "@test/factories";
+import { buildEmphasis, buildPeopleAt, buildScene, drawScene, parseSegments } from "@test/scenes";
+
+import { DOT_SEGMENT } from "./dotPaths";
+import { generateDataset } from "../../../dev/samples/generateDataset";
+
+const LARGE_DATASET = generateDataset({ personCount: 400, connectionCount: 1200, seed: 1 });
+
+function buildPairScene(connectionDetails, positions = { Ana: [-100, 0], Ben: [100, 0] }) {
+  const connections = [buildConnection("ana", "ben", connectionDetails)];
+  return buildScene({ people: buildPeopleAt(positions), connections });
+}
+
+function joinPathData({ paths }) {
+  return paths.map((path) => path.pathData).join("");
+}
+
+describe("edges", () => {
+  test("a strong edge is a solid 2 pt line in its type's colour", () => {
+    const { paths } = drawScene(buildPairScene({ typeId: "family" }));
+
+    expect(paths[0].style).toEqual({ stroke: "#2ECC71", strokeWidth: 2, strokeOpacity: 1 });
+  });
+
+  test("a weak edge is dashed 6/6", () => {
+    const { paths } = drawScene(buildPairScene({ strength: "weak" }));
+
+    expect(paths[0].style.strokeDasharray).toEqual([6, 6]);
+  });
+
+  test("edges of one type and strength share a path", () => {
+    const people = buildPeopleAt({ Ana: [0, 0], Ben: [100, 0], Cy: [0, 100] });
+    const connections = [buildConnection("ana", "ben"), buildConnection("ana", "cy")];
+
+    const { paths } = drawScene(buildScene({ people, connections }));
+
+    expect(paths).toMatchObject([{ pathData: "M300 450L400 450M300 450L300 550" }]);
+  });
+
+  test("an edge between two distant people is clipped near the surface", () => {
+    const scene = buildPairScene({}, { Ana: [-9000, 0], Ben: [9000, 0] });
+
+    expect(joinPathData(drawScene(scene))).toBe("M-64 450L664 450");
+  });
+
+  test("the dashes of a clipped edge move with a pan", () => {
+    const scene = buildPairScene({ strength: "weak" }, { Ana: [-9000, 0], Ben: [9000, 0] });
+    const [before] = parseSegments(joinPathData(drawScene(scene)));
+
+    const [after] = parseSegments(joinPathData(drawScene(scene, { x: 41 })));
+
+    expect((after.from.x + 41 - before.from.x) % 12).toBe(0);
+  });
+
+  test("a dense overview has no line wider than a pixel of a 3× display", () => {
+    const { paths } = drawScene(buildScene(LARGE_DATASET), { zoom: 0.3 });
+
+    const linePaths = paths.filter((path) => path.pathData.includes("L"));
+    expect(Math.max(...linePaths.map((path) => path.style.strokeWidth))).toBeLessThan(1 / 3);
+  });
+
+  test("the dragged node's edges and labels are left to the overlay", () => {
+    const scene = buildPairScene({ label: "cousin" });
+
+    const drawing = drawScene(scene, { draggedNode: scene.nodes[0] });
+
+    expect(drawing).toMatchObject({ paths: [], labeledEdges: [] });
+  });
+
+  test("path data holds only plain numbers, whatever the positions", () => {
+    const position = fc.array(fc.oneof(fc.double(), fc.integer({ min: -400, max: 400 })), {
+      minLength: 2,
+      maxLength: 2,
+    });
+    const zoomRange = fc.double({ min: 1e-6, max: 4, noNaN: true });
+
+    fc.assert(
+      fc.property(position, position, zoomRange, (Ana, Ben, zoom) => {
+        const drawing = drawScene(buildPairScene({ strength: "weak" }, { Ana, Ben }), { zoom });
+
+        expect(joinPathData(drawing)).toMatch(/^[MLh\d. -]*$/);
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe("labels", () => {
+  test.each([
+    ["show at 0.5×", { zoom: 0.5 }, 1],
+    ["hide below 0.5×", { zoom: 0.49 }, 0],
+    ["hide when they are switched off", { showLabels: false }, 0],
+  ])("%s", (_name, options, expectedCount) => {
+    const { labeledEdges } = drawScene(buildPairScene({ label: "cousin" }), options);
+
+    expect(labeledEdges).toHaveLength(expectedCount);
+  });
+
+  test("are capped at 150", () => {
+    const connections = LARGE_DATASET.connections.map((record) => ({ ...record, label: "gym" }));
+
+    const drawing = drawScene(buildScene({ ...LARGE_DATASET, connections }), { zoom: 0.5 });
+
+    expect(drawing.labeledEdges).toHaveLength(150);
+  });
+});
+
+describe("nodes", () => {
+  test("a person outside the surface has no view", () => {
+    const scene = buildScene({ people: buildPeopleAt({ Ana: [0, 0], Ben: [500, 0] }) });
+
+    expect(drawScene(scene).avatarNodes).toEqual([scene.nodes[0]]);
+  });
+
+  test("beyond 150 views, everybody else is a dot", () => {
+    const drawing = drawScene(buildScene(LARGE_DATASET), { zoom: 0.2 });
+
+    const viewCount = drawing.avatarNodes.length + drawing.markerNodes.length;
+    const dotCount = joinPathData(drawing).split(DOT_SEGMENT).length - 1;
+    expect({ viewCount, dotCount }).toEqual({ viewCount: 150, dotCount: 250 });
+  });
+
+  test("people on the canvas get views before those in the margin", () => {
+    const scene = buildScene(LARGE_DATASET);
+    const isOnCanvas = ({ x, y }) => Math.abs(x) * 0.35 <= 200 && Math.abs(y) * 0.35 <= 300;
+
+    const { avatarNodes, markerNodes } = drawScene(scene, { zoom: 0.35 });
+
+    const expectedCount = scene.nodes.filter(isOnCanvas).length;
+    expect([...avatarNodes, ...markerNodes].filter(isOnCanvas)).toHaveLength(expectedCount);
+  });
+
+  test("a highlighted person without connections gets a name in the overview", () => {
+    const emphasis = buildEmphasis({ personIds: ["person-399"] });
+
+    const drawing = drawScene(buildScene({ ...LARGE_DATASET, emphasis }), { zoom: 0.1 });
+
+    expect(drawing.markerNodes.map((node) => node.person.id)).toEqual(["person-399"]);
+  });
+
+  test("a pan does not change who is named", () => {
+    const scene = buildScene(LARGE_DATASET);
+    const isInBothViews = ({ x }) => x > 0 && x < 500;
+    const expectedNodes = drawScene(scene, { zoom: 0.3 }).markerNodes.filter(isInBothViews);
+
+    const { markerNodes } = drawScene(scene, { zoom: 0.3, x: 500 });
+
+    expect(markerNodes.filter(isInBothViews)).toEqual(expectedNodes);
+  });
+});

@@ -1,0 +1,45 @@
+import { computeDrawing } from "@/lib/graph/drawing";
+import { createScene } from "@/lib/graph/scene";
+import { BUILT_IN_TYPES } from "@/lib/model/defaults";
+
+import { buildPerson } from "./factories";
+
+const TYPES_BY_ID = Object.fromEntries(BUILT_IN_TYPES.map((type) => [type.id, type]));
+
+/** Builds people from `{ Name: [x, y] }`. */
+export function buildPeopleAt(positionsByName) {
+  return Object.entries(positionsByName).map(([name, [x, y]]) => buildPerson(name, { x, y }));
+}
+
+export function buildEmphasis({ ringedPersonIds = [], personIds, connectionIds = [] }) {
+  const subgraph = { personIds: new Set(personIds), connectionIds: new Set(connectionIds) };
+  return { ringedPersonIds, subgraph };
+}
+
+export function buildScene({ people, connections = [], emphasis }) {
+  return createScene({ people, connections, emphasis, typesById: TYPES_BY_ID });
+}
+
+/** Draws on a canvas of 400 × 600, whose surface is 600 × 900. */
+export function drawScene(scene, { x = 0, y = 0, zoom = 1, ...options } = {}) {
+  const canvasSize = { width: 400, height: 600 };
+  return computeDrawing(scene, {
+    viewport: { x, y, zoom },
+    canvasSize,
+    showLabels: true,
+    ...options,
+  });
+}
+
+/** Returns the lines of `pathData`, without its dots. */
+export function parseSegments(pathData) {
+  return Array.from(pathData.matchAll(/M([^ ]+) ([^Lh]+)L([^ ]+) ([^M]+)/g), (match) => {
+    const [fromX, fromY, toX, toY] = match.slice(1).map(Number);
+    return { from: { x: fromX, y: fromY }, to: { x: toX, y: toY } };
+  });
+}
+
+/** Matches a point whose coordinates differ from the given ones only by rounding. */
+export function matchPoint({ x, y }) {
+  return expect.objectContaining({ x: expect.closeTo(x), y: expect.closeTo(y) });
+}
