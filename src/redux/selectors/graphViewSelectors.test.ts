@@ -1,0 +1,182 @@
+import {
+  buildConnection,
+  buildCustomType,
+  buildDataset,
+  buildPerson,
+  NETWORK_ID,
+} from "@test/factories";
+import { createTestStore } from "@test/testStore";
+
+import { addRecords, deleteCustomType, deletePeople } from "../actions";
+import {
+  selectGraphEmphasis,
+  selectLegendTypes,
+  selectVisibleConnections,
+} from "./graphViewSelectors";
+import { deleteConnections } from "../slices/connectionsSlice";
+import {
+  selectPendingFitPersonIds,
+  toggleFilterType,
+  toggleStrongOnly,
+} from "../slices/graphViewSlice";
+import { movePeople } from "../slices/peopleSlice";
+import { showHighlight } from "../thunks/graphViewThunks";
+
+const DATASET = buildDataset({
+  customTypes: [buildCustomType("Band")],
+  people: ["Ana", "Ben", "Cleo", "Dev", "Eli", "Tom"].map((name) => buildPerson(name)),
+  connections: [
+    buildConnection("ana", "ben", { typeId: "family" }),
+    buildConnection("ana", "cleo", { typeId: "family", strength: "weak" }),
+    buildConnection("ben", "cleo"),
+    buildConnection("cleo", "dev", { typeId: "band" }),
+    buildConnection("dev", "eli"),
+  ],
+});
+
+const FOCUS = { kind: "focus", personId: "ana", stepCount: 1 };
+const PATH = { kind: "path", sourceId: "ana", targetId: "dev", pathIndex: 0 };
+const GROUP = { kind: "group", name: "Band", personIds: ["cleo", "dev"] };
+
+async function computeState(...actions) {
+  const { dispatch, getState } = await createTestStore(DATASET);
+  actions.forEach(dispatch);
+  return getState();
+}
+
+function getIds(records) {
+  return records.map((record) => record.id);
+}
+
+function getSubgraphIds(state) {
+  const { personIds, connectionIds } = selectGraphEmphasis(state, NETWORK_ID).subgraph;
+  return [...personIds, ...connectionIds].join(" ");
+}
+
+describe("the filter", () => {
+  test("shows the connections of any selected type", async () => {
+    const state = await computeState(toggleFilterType("family"), toggleFilterType("band"));
+
+    expect(getIds(selectVisibleConnections(state, NETWORK_ID))).toEqual([
+      "ana-ben",
+      "ana-cleo",
+      "cleo-dev",
+    ]);
+  });
+
+  test("combines Strong only with the selected types", async () => {
+    const state = await computeState(toggleFilterType("family"), toggleStrongOnly());
+
+    expect(getIds(selectVisibleConnections(state, NETWORK_ID))).toEqual(["ana-ben"]);
+  });
+
+  test.each([
+    ["its type is deselected", toggleFilterType("band")],
+    ["its type is deleted", deleteCustomType("band")],
+    ["a highlight is shown", showHighlight(NETWORK_ID, FOCUS)],
+    [
+      "it would hide a new connection",
+      addRecords({ connections: [buildConnection("ana", "tom")] }),
+    ],
+  ])("is cleared when %s", async (_description, action) => {
+    const state = await computeState(toggleFilterType("band"), action);
+
+    expect(getIds(selectVisibleConnections(state, NETWORK_ID))).toEqual(state.connections.ids);
+  });
+});
+
+describe("the legend", () => {
+  test("has only the types in use, in the order of Settings", async () => {
+    const state = await computeState(deleteConnections(["cleo-dev"]));
+
+    expect(getIds(selectLegendTypes(state, NETWORK_ID))).toEqual(["personal", "family"]);
+  });
+
+  test("keeps a selected type that is no longer in use", async () => {
+    const state = await computeState(toggleFilterType("band"), deleteConnections(["cleo-dev"]));
+
+    expect(getIds(selectLegendTypes(state, NETWORK_ID))).toContain("band");
+  });
+});
+
+describe("the emphasis", () => {
+  test.each([
+    ["a direct focus", FOCUS, "ana ben cleo ana-ben ana-cleo"],
+    [
+      "a focus of two steps",
+      { ...FOCUS, stepCount: 2 },
+      "ana ben cleo dev ana-ben ana-cleo ben-cleo cleo-dev",
+    ],
+    ["the strongest path", PATH, "ana ben cleo dev ana-ben ben-cleo cleo-dev"],
+    ["the shortest path", { ...PATH, pathIndex: 1 }, "ana cleo dev ana-cleo cleo-dev"],
+    ["the two ends of a missing path", { ...PATH, targetId: "tom" }, "ana tom"],
+    ["a group", GROUP, "cleo dev cleo-dev"],
+  ])("covers %s", async (_description, highlight, expectedIds) => {
+    const state = await computeState(showHighlight(NETWORK_ID, highlight));
+
+    expect(getSubgraphIds(state)).toBe(expectedIds);
+  });
+
+  test("of a located person dims nobody", async () => {
+    const state = await computeState(
+      showHighlight(NETWORK_ID, { kind: "person", personId: "tom" }),
+    );
+
+    expect(selectGraphEmphasis(state, NETWORK_ID)).toEqual({ ringedPersonIds: ["tom"] });
+  });
+
+  test("is fitted into view", async () => {
+    const state = await computeState(showHighlight(NETWORK_ID, FOCUS));
+
+    expect(selectPendingFitPersonIds(state)).toEqual(["ana", "ben", "cleo"]);
+  });
+
+  test.each([FOCUS, PATH, GROUP])(
+    "of a $kind is not recomputed after a drag",
+    async (highlight) => {
+      const { dispatch, getState } = await createTestStore(DATASET);
+      dispatch(showHighlight(NETWORK_ID, highlight));
+      const emphasis = selectGraphEmphasis(getState(), NETWORK_ID);
+
+      dispatch(movePeople([{ id: "cleo", x: 50, y: 50 }]));
+
+      expect(selectGraphEmphasis(getState(), NETWORK_ID)).toBe(emphasis);
+    },
+  );
+
+  test.each([FOCUS, PATH, GROUP])(
+    "of a $kind ends when its subject is deleted",
+    async (highlight) => {
+      const state = await computeState(
+        showHighlight(NETWORK_ID, highlight),
+        deletePeople(["ana", "cleo", "dev"]),
+      );
+
+      expect(selectGraphEmphasis(state, NETWORK_ID)).toBeUndefined();
+    },
+  );
+
+  test("of a group omits a deleted member", async () => {
+    const state = await computeState(showHighlight(NETWORK_ID, GROUP), deletePeople(["cleo"]));
+
+    expect(getSubgraphIds(state)).toBe("dev");
+  });
+
+  test("falls back to the strongest path when the shortest one is deleted", async () => {
+    const state = await computeState(
+      showHighlight(NETWORK_ID, { ...PATH, pathIndex: 1 }),
+      deleteConnections(["ana-cleo"]),
+    );
+
+    expect(getSubgraphIds(state)).toBe("ana ben cleo dev ana-ben ben-cleo cleo-dev");
+  });
+
+  test("ends when it would dim a new person", async () => {
+    const state = await computeState(
+      showHighlight(NETWORK_ID, FOCUS),
+      addRecords({ people: [buildPerson("Zoe")] }),
+    );
+
+    expect(selectGraphEmphasis(state, NETWORK_ID)).toBeUndefined();
+  });
+});
