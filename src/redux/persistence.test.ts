@@ -84,14 +84,67 @@ test("a failed write keeps a photo that the database references", async () => {
   expect(await services.photoStore.listPhotos()).toEqual(ANA.photoUris);
 });
 
-test("a failed commitAction leaves the state unchanged", async () => {
-  const { dispatch, getDataset } = await createFailingStore();
-  const action = addRecords({ networks: [buildNetwork("Home")] });
+test("a photo that was added and removed while writes fail is deleted", async () => {
+  const { dispatch, services, flushWrites } = await createFailingStore();
+  const photoUris = [await services.photoStore.importImage("file:///cache/zoe.jpg")];
 
-  const result = dispatch((_dispatch, _getState, { getPersistence }) =>
-    getPersistence().commitAction(action),
-  );
+  dispatch(addRecords({ people: [buildPerson("Zoe", { photoUris })] }));
+  dispatch(deletePeople(["zoe"]));
+  await flushWrites();
 
-  await expect(result).rejects.toThrow("disk is full");
-  expect(getDataset()).toEqual(DATASET);
+  expect(await services.photoStore.listPhotos()).toEqual(ANA.photoUris);
+});
+
+test("a photo that was removed while writes fail is deleted by the next write", async () => {
+  const { dispatch, services, flushWrites, repairStorage } = await createFailingStore();
+  dispatch(deletePeople(["ana"]));
+  await flushWrites();
+
+  repairStorage();
+  await flushWrites();
+
+  expect(await services.photoStore.listPhotos()).toEqual([]);
+});
+
+describe("commitActions", () => {
+  function commitNewNetwork(_dispatch, _getState, { getPersistence }) {
+    return getPersistence().commitActions(() => [
+      addRecords({ networks: [buildNetwork("Home", { order: 1 })] }),
+    ]);
+  }
+
+  test("leaves the state unchanged when the write fails", async () => {
+    const { dispatch, getDataset } = await createFailingStore();
+
+    await expect(dispatch(commitNewNetwork)).rejects.toThrow("disk is full");
+
+    expect(getDataset()).toEqual(DATASET);
+  });
+
+  test("writes once", async () => {
+    const { dispatch, services, flushWrites } = await createTestStore(DATASET);
+
+    await dispatch(commitNewNetwork);
+    await flushWrites();
+
+    expect(services.repository.saveChanges).toHaveBeenCalledTimes(1);
+  });
+
+  test("keeps an edit that is made during the write", async () => {
+    const { dispatch, services, flushWrites } = await createTestStore(DATASET);
+    const { saveChanges, loadDataset } = services.repository;
+    const workingImplementation = saveChanges.getMockImplementation();
+    saveChanges.mockImplementationOnce((changes) => {
+      dispatch(MOVE_ANA);
+      return workingImplementation(changes);
+    });
+
+    await dispatch(commitNewNetwork);
+    await flushWrites();
+
+    expect(await loadDataset()).toMatchObject({
+      networks: [{ name: "Work" }, { name: "Home" }],
+      people: [{ name: "Ana", x: 5, y: 6 }, { name: "Ben" }],
+    });
+  });
 });

@@ -9,11 +9,16 @@ import { rootReducer, type RootState } from "./rootReducer";
 import { selectPhotoPaths } from "./selectors/personSelectors";
 import { setSaveFailed } from "./slices/sessionSlice";
 
+type ActionFactory = (state: RootState) => UnknownAction[];
+
 export interface Persistence {
   /** Writes every unsaved change. Never rejects: a failure sets `hasSaveFailed`. */
   saveState(): Promise<void>;
-  /** Writes the result of `action`, then dispatches it. On failure it rejects and nothing changes. */
-  commitAction(action: UnknownAction): Promise<void>;
+  /**
+   * Writes the result of the actions, then dispatches them. On failure it rejects and nothing
+   * changes. `createActions` must be pure, and return actions that are valid for the given state.
+   */
+  commitActions(createActions: ActionFactory): Promise<void>;
 }
 
 const STORED_SLICES = [
@@ -41,6 +46,13 @@ function diffStates(previous: RootState, next: RootState): ChangeSet {
   };
 }
 
+function isEmptyChangeSet({ settings, ...tables }: ChangeSet): boolean {
+  return (
+    settings === undefined &&
+    Object.values(tables).every(({ upserted, deleted }) => upserted.length + deleted.length === 0)
+  );
+}
+
 /**
  * Keeps the database equal to the store. After each edit it writes the difference between the last
  * saved state and the current one, so a failed write is repeated by the next one.
@@ -56,8 +68,8 @@ export function createPersistence(
   const knownPhotoPaths = new Set(selectPhotoPaths(savedState));
 
   async function writeState(state: RootState): Promise<void> {
-    if (!hasStoredChanges(savedState, state)) return;
-    await repository.saveChanges(diffStates(savedState, state));
+    const changes = diffStates(savedState, state);
+    if (!isEmptyChangeSet(changes)) await repository.saveChanges(changes);
     savedState = state;
   }
 
@@ -83,10 +95,14 @@ export function createPersistence(
     });
   }
 
-  function commitAction(action: UnknownAction): Promise<void> {
+  function commitActions(createActions: ActionFactory): Promise<void> {
     return enqueueWrite(async () => {
-      await writeState(rootReducer(store.getState(), action));
-      store.dispatch(action);
+      const baseState = store.getState();
+      let actions = createActions(baseState);
+      await writeState(actions.reduce(rootReducer, baseState));
+      // An edit during the write may have deleted a record that the actions refer to.
+      if (hasStoredChanges(baseState, store.getState())) actions = createActions(store.getState());
+      for (const action of actions) store.dispatch(action);
     });
   }
 
@@ -98,5 +114,5 @@ export function createPersistence(
     void saveState();
   });
 
-  return { saveState, commitAction };
+  return { saveState, commitActions };
 }
