@@ -6,5 +6,6 @@ export interface Database {
   execAsync(source: string): Promise<void>;
   runAsync(source: string, parameters: SqlValue[]): Promise<unknown>;
   getAllAsync<Result>(source: string, parameters: SqlValue[]): Promise<Result[]>;
+  isInTransactionAsync(): Promise<boolean>;
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
 }

@@ -47,6 +47,22 @@ test("loadDataset succeeds after a migration was interrupted", async () => {
   expect(await repository.loadDataset()).toEqual(FIRST_LAUNCH_DATASET);
 });
 
+test("saveChanges succeeds after a write whose ROLLBACK also failed", async () => {
+  let isDiskFailing = false;
+  const database = openNodeDatabase((source) => {
+    if (isDiskFailing && /^(COMMIT|ROLLBACK)/.test(source)) throw new Error("disk I/O error");
+  });
+  const repository = openRepository(database);
+  await repository.loadDataset();
+  isDiskFailing = true;
+  await expect(repository.saveChanges(createUpsertChangeSet(DATASET))).rejects.toThrow("I/O");
+  isDiskFailing = false;
+
+  await repository.saveChanges(createUpsertChangeSet(DATASET));
+
+  expect(await repository.loadDataset()).toEqual(DATASET);
+});
+
 test("every read and delete of people and connections is filtered by networkId", async () => {
   const statements = [];
   const repository = openRepository(openNodeDatabase((source) => statements.push(source)));

@@ -47,14 +47,17 @@ async function writeChanges(database: Database, changes: ChangeSet): Promise<voi
 }
 
 export function createSqliteRepository(openDatabase: () => Promise<Database>): Repository {
-  let openedDatabase: Database | undefined;
+  let migratedDatabase: Database | undefined;
 
   async function getDatabase(): Promise<Database> {
-    if (openedDatabase) return openedDatabase;
-    const database = await openDatabase();
-    await database.execAsync(CONNECTION_PRAGMAS);
-    await migrateDatabase(database);
-    openedDatabase = database;
+    const database = migratedDatabase ?? (await openDatabase());
+    // expo-sqlite ignores a failed ROLLBACK, and the transaction left open would fail every BEGIN.
+    if (await database.isInTransactionAsync()) await database.execAsync("ROLLBACK");
+    if (!migratedDatabase) {
+      await database.execAsync(CONNECTION_PRAGMAS);
+      await migrateDatabase(database);
+      migratedDatabase = database;
+    }
     return database;
   }
 

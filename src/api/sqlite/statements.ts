@@ -11,16 +11,17 @@ function formatColumnList(columns: string[], prefix = ""): string {
 }
 
 /** Runs the statement that `formatStatement` builds around a VALUES list of bound parameters. */
-async function runWithValues(
+async function runWithValues<Entity>(
   database: Database,
-  rows: Row[],
+  entities: Entity[],
+  toRow: (entity: Entity) => Row,
   columns: string[],
   formatStatement: (valuesClause: string) => string,
 ): Promise<void> {
   const rowPlaceholder = `(${columns.map(() => "?").join(", ")})`;
-  for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
+  for (const chunk of splitIntoChunks(entities, ROWS_PER_STATEMENT)) {
     const valuesClause = `VALUES ${chunk.map(() => rowPlaceholder).join(", ")}`;
-    const parameters = chunk.flatMap((row) => columns.map((column) => row[column]));
+    const parameters = chunk.map(toRow).flatMap((row) => columns.map((column) => row[column]));
     await database.runAsync(formatStatement(valuesClause), parameters);
   }
 }
@@ -31,13 +32,13 @@ export async function upsertRows<Entity, TableRow extends Row>(
   entities: Entity[],
 ): Promise<void> {
   if (entities.length === 0) return;
-  const rows = entities.map(table.toRow);
-  const columns = Object.keys(rows[0]);
+  const columns = Object.keys(table.toRow(entities[0]));
   const valueColumns = columns.filter((column) => !table.keyColumns.includes(column));
   // INSERT OR REPLACE would delete the old row first, and that delete cascades.
   await runWithValues(
     database,
-    rows,
+    entities,
+    table.toRow,
     columns,
     (valuesClause) =>
       `INSERT INTO ${table.name} (${formatColumnList(columns)}) ${valuesClause}
@@ -54,7 +55,8 @@ export async function deleteRows<Entity, TableRow extends Row>(
   // Without the SELECT around VALUES, SQLite scans the table instead of using its primary key.
   await runWithValues(
     database,
-    entities.map(table.toRow),
+    entities,
+    table.toRow,
     table.keyColumns,
     (valuesClause) =>
       `DELETE FROM ${table.name}
