@@ -1,0 +1,58 @@
+import { ScrollView, View } from "react-native";
+import { shallowEqual } from "react-redux";
+
+import { Card } from "@/components/ui/Card";
+import { CardRow } from "@/components/ui/CardRow";
+import { IconDisc } from "@/components/ui/IconDisc";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { Text } from "@/components/ui/Text";
+import { useAppSelector } from "@/hooks/useStore";
+import { countContents } from "@/lib/backup/contents";
+import { selectDataset } from "@/redux/selectors/datasetSelectors";
+import { selectSettings } from "@/redux/slices/settingsSlice";
+import { formatDate } from "@/utils/dates";
+
+import { ContentCountGrid } from "./ContentCountGrid";
+
+export function BackupOverview() {
+  const counts = useAppSelector((state) => countContents(selectDataset(state)), shallowEqual);
+  const { lastBackupAt } = useAppSelector(selectSettings);
+
+  return (
+    <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
+      <Card>
+        <CardRow
+          leading={<IconDisc icon="history" />}
+          title={lastBackupAt ? `Last file made ${formatDate(lastBackupAt)}` : "No backup made yet"}
+          subtitle="Kithmap has no cloud copy. A backup file brings everything back if you lose or change your phone."
+        />
+      </Card>
+
+      <View>
+        <SectionHeader title="In the file" />
+        <Card>
+          <ContentCountGrid counts={counts} />
+          <Text variant="secondary" className="px-4 py-3">
+            With all notes, positions, relationship types and settings.
+          </Text>
+        </Card>
+      </View>
+
+      <View>
+        <SectionHeader title="Keep it safe" />
+        <Card>
+          <CardRow
+            leading={<IconDisc icon="lock-open" />}
+            title="The file is not encrypted"
+            subtitle="Anyone who has it can see the names, numbers, notes and photos in it."
+          />
+          <CardRow
+            leading={<IconDisc icon="devices" />}
+            title="Save it off this phone"
+            subtitle="You choose where it goes, such as your computer or a drive you trust."
+          />
+        </Card>
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,73 @@
+import type { BackupError, BackupErrorCode } from "@/lib/backup/backupError";
+import { MAX_ENTRY_BYTE_COUNT, MAX_ENTRY_COUNT, MAX_TOTAL_BYTE_COUNT } from "@/lib/backup/limits";
+import { formatNumber } from "@/utils/counts";
+
+export interface ErrorText {
+  title: string;
+  message: string;
+}
+
+const LIMITS_TEXT = `A backup can hold ${MAX_TOTAL_BYTE_COUNT / 1e9} GB in all, about ${formatNumber(MAX_ENTRY_COUNT)} photos and ${MAX_ENTRY_BYTE_COUNT / 1e6} MB of text.`;
+const USE_ORIGINAL_TEXT = "Choose the original file, exactly as Kithmap made it.";
+
+export const RESTORE_ERROR_TEXTS: Record<BackupErrorCode, ErrorText> = {
+  unreadableFile: {
+    title: "Couldn't read the file",
+    message: "If it's in a cloud drive, download it to this phone first, then choose it again.",
+  },
+  foreignFile: {
+    title: "This isn't a Kithmap backup",
+    message: "Look for a zip file whose name starts with “Kithmap backup”.",
+  },
+  truncatedFile: {
+    title: "This file is incomplete",
+    message:
+      "Its end is missing, as happens when a download stops early. Copy it to this phone again.",
+  },
+  corruptFile: {
+    title: "This backup is damaged",
+    message: "Part of it has changed since it was made. Try another copy, or an earlier backup.",
+  },
+  unsupportedZip: {
+    title: "Can't open this kind of zip",
+    message: `It has a password, or was zipped in a way that Kithmap can't read. ${USE_ORIGINAL_TEXT}`,
+  },
+  newerVersion: {
+    title: "Update Kithmap first",
+    message: "This backup was made by a newer version of Kithmap. Update the app, then try again.",
+  },
+  limitExceeded: {
+    title: "This file is too large",
+    message: `${LIMITS_TEXT} ${USE_ORIGINAL_TEXT}`,
+  },
+  unexpectedPath: {
+    title: "This backup has been altered",
+    message: `It lists a file that isn't one of the photos in its photos folder. ${USE_ORIGINAL_TEXT}`,
+  },
+  invalidRecord: {
+    title: "This backup has been altered",
+    message: `Some of the details in it aren't valid. ${USE_ORIGINAL_TEXT}`,
+  },
+  missingPerson: {
+    title: "Someone is missing",
+    message: `This backup has a connection to a person who isn't in it. ${USE_ORIGINAL_TEXT}`,
+  },
+  missingEntry: {
+    title: "Part of this backup is missing",
+    message: `A photo or another file has been taken out of it. ${USE_ORIGINAL_TEXT}`,
+  },
+  writeFailed: {
+    title: "Couldn't restore",
+    message: "Your phone's storage may be full. Free up some space, then try again.",
+  },
+};
+
+function getBackupErrorMessage({ code, message }: BackupError): string {
+  if (code === "writeFailed") return RESTORE_ERROR_TEXTS.writeFailed.message;
+  if (code === "limitExceeded") return `${LIMITS_TEXT} Remove what you don't need, then try again.`;
+  return `One of your details isn't valid, so the file couldn't be restored later. Correct it, then try again. (${message})`;
+}
+
+export function getBackupErrorText(error: BackupError): ErrorText {
+  return { title: "Couldn't make the backup", message: getBackupErrorMessage(error) };
+}

@@ -1,0 +1,70 @@
+import { unzipSync, zipSync } from "fflate";
+
+import { writeBackup } from "@/lib/backup/writeBackup";
+import { pickBackup, restoreNetworks } from "@/redux/thunks/restoreThunks";
+
+import { buildPickedFile } from "./testFiles";
+
+export const BACKUP_CREATED_AT = "2026-03-04T12:00:00.000Z";
+
+/** By default a photo's content is its path, as in the in-memory photo store. */
+export async function createBackupBytes(dataset, readPhoto = async (path) => Buffer.from(path)) {
+  const chunks = [];
+  const source = { dataset, createdAt: BACKUP_CREATED_AT, photoStore: { readPhoto } };
+  await writeBackup(source, (chunk) => chunks.push(chunk));
+  return Uint8Array.from(Buffer.concat(chunks));
+}
+
+/** Unzips `bytes`, and deflates the entries that `editEntries` returns into a new archive. */
+export function rezipArchive(bytes, editEntries = (entries) => entries) {
+  return zipSync(editEntries(unzipSync(bytes)));
+}
+
+export function replaceEntryText(bytes, path, pattern, replacement) {
+  return rezipArchive(bytes, (entries) => {
+    const text = Buffer.from(entries[path]).toString().replace(pattern, replacement);
+    return { ...entries, [path]: Uint8Array.from(Buffer.from(text)) };
+  });
+}
+
+/** Makes the file picker return `bytes` once, and returns the PickedFile. */
+export function offerBackupFile(services, bytes) {
+  const file = buildPickedFile("backup.zip", bytes);
+  services.files.pickFile.mockResolvedValueOnce(file);
+  return file;
+}
+
+/** Restores the networks of `networkIds`, by default all, into a store of createTestStore. */
+export async function restoreBytes({ services, dispatch }, bytes, { networkIds, signal } = {}) {
+  offerBackupFile(services, bytes);
+  const backup = await dispatch(pickBackup());
+  const selectedIds = new Set(networkIds ?? backup.dataset.networks.map(({ id }) => id));
+  return dispatch(restoreNetworks(backup, selectedIds, { signal }));
+}
+
+/** Replaces each id with its record's index, and each photo path with the photo's content. */
+export async function normalizeDataset(dataset, photoStore) {
+  const { networks, people, connections, relationshipTypes, settings } = dataset;
+  const findIndex = (records, id) => records.findIndex((record) => record.id === id);
+  const readPhotoAsHex = async (path) =>
+    Buffer.from(await photoStore.readPhoto(path)).toString("hex");
+  return {
+    settings,
+    networks: networks.map(({ id, ...network }) => network),
+    relationshipTypes: relationshipTypes.map(({ id, ...type }) => type),
+    people: await Promise.all(
+      people.map(async ({ id, sourceContactId, ...person }) => ({
+        ...person,
+        networkId: findIndex(networks, person.networkId),
+        photoUris: await Promise.all(person.photoUris.map(readPhotoAsHex)),
+      })),
+    ),
+    connections: connections.map(({ id, ...connection }) => ({
+      ...connection,
+      networkId: findIndex(networks, connection.networkId),
+      aId: findIndex(people, connection.aId),
+      bId: findIndex(people, connection.bId),
+      typeId: findIndex(relationshipTypes, connection.typeId),
+    })),
+  };
+}
