@@ -167,7 +167,10 @@ const mergeStates = [
       await openMergeList(page);
     },
   },
-  { name: "merge-preview", enterState: (page) => openMergePreview(page, "Ana Silva", "Tom Reed") },
+  {
+    name: "merge-preview",
+    enterState: (page) => openMergePreview(page, "Ben Okafor", "Daniel Novak"),
+  },
   {
     name: "merge-preview-losses",
     scenario: "extremes",

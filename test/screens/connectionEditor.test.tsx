@@ -2,6 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { pressButton, pressByRole, typeText } from "../app";
 import { buildConnection, buildDataset, buildPerson } from "../factories";
+import { launchGraph, tapPerson } from "../graph";
 import { launchProfile } from "../profile";
 
 const CONNECTION = buildConnection("ana", "ben", { label: "cousin" });
@@ -13,6 +14,36 @@ const DATASET = buildDataset({
 async function loadConnections(services) {
   return (await services.repository.loadDataset()).connections;
 }
+
+describe("a new connection", () => {
+  async function launchEditor() {
+    const services = await launchGraph(DATASET);
+    await fireEvent.press(screen.getByLabelText("Connect"));
+    await tapPerson("Ana");
+    await tapPerson("Cy");
+    return services;
+  }
+
+  test("is Personal, strong and unlabelled by default", async () => {
+    const services = await launchEditor();
+
+    await pressButton("Save");
+
+    const [, { typeId, strength, label }] = await loadConnections(services);
+    expect({ typeId, strength, label }).toEqual({ typeId: "personal", strength: "strong" });
+  });
+
+  test("starts with the type that was used last", async () => {
+    await launchEditor();
+    await pressByRole("radio", "Family");
+    await pressButton("Save");
+
+    await tapPerson("Ben");
+    await tapPerson("Cy");
+
+    expect(screen.getByRole("radio", { name: "Family" })).toBeChecked();
+  });
+});
 
 describe("an existing connection", () => {
   async function launchEditor() {

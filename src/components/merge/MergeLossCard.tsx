@@ -2,29 +2,45 @@ import { Card } from "@/components/ui/Card";
 import { CardRow } from "@/components/ui/CardRow";
 import { Icon } from "@/components/ui/Icon";
 import type { MergePlan } from "@/lib/merge/planMerge";
-import { formatConnectionCount, formatCount } from "@/utils/counts";
+import { MAX_PERSON_FIELD_LENGTHS } from "@/lib/model/limits";
+import { formatConnectionCount, formatCount, formatNumber } from "@/utils/counts";
+import { isWithinGraphemeLimit } from "@/utils/graphemes";
 
-/** Says, before any scrolling, whether the merge drops something. */
-export function MergeLossCard({ plan }: { plan: MergePlan }) {
-  const photoCount = plan.droppedPhotoPaths.length;
-  const connectionCount = plan.droppedConnections.length;
+function listLosses({ droppedPhotoPaths, droppedConnections }: MergePlan): string[] {
   const losses: string[] = [];
-  if (photoCount > 0) losses.push(formatCount(photoCount, "photo"));
-  if (connectionCount > 0) losses.push(formatConnectionCount(connectionCount));
+  if (droppedPhotoPaths.length > 0) losses.push(formatCount(droppedPhotoPaths.length, "photo"));
+  if (droppedConnections.length > 0) losses.push(formatConnectionCount(droppedConnections.length));
+  return losses;
+}
+
+/** Says, before any scrolling, whether everything fits into the merged person. */
+export function MergeLossCard({ plan }: { plan: MergePlan }) {
+  const losses = listLosses(plan);
+  const maxNotesLength = MAX_PERSON_FIELD_LENGTHS.notes;
+  const areNotesTooLong = !isWithinGraphemeLimit(plan.draft.notes ?? "", maxNotesLength);
+  const warningIcon = <Icon name="error-outline" color="danger" />;
 
   return (
     <Card>
-      {losses.length === 0 ? (
+      {losses.length === 0 && !areNotesTooLong && (
         <CardRow
           leading={<Icon name="check-circle" color="success" />}
           title="Nothing is lost"
           subtitle="Details that differ go into the notes."
         />
-      ) : (
+      )}
+      {losses.length > 0 && (
         <CardRow
-          leading={<Icon name="error-outline" color="danger" />}
+          leading={warningIcon}
           title={`${losses.join(" and ")} can't be kept`}
           subtitle="See which below. Details that differ go into the notes."
+        />
+      )}
+      {areNotesTooLong && (
+        <CardRow
+          leading={warningIcon}
+          title="The notes are too long"
+          subtitle={`Shorten them to ${formatNumber(maxNotesLength)} characters in the next step.`}
         />
       )}
     </Card>

@@ -3,15 +3,10 @@ import { View } from "react-native";
 import { DetailRow } from "@/components/profile/DetailRow";
 import { NotesRow } from "@/components/profile/NotesRow";
 import { Card } from "@/components/ui/Card";
-import { FieldError } from "@/components/ui/FieldError";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StatsRow } from "@/components/ui/StatsRow";
 import type { MergePlan } from "@/lib/merge/planMerge";
-import { MAX_PERSON_FIELD_LENGTHS } from "@/lib/model/limits";
-import { formatNumber, pluralizeNoun } from "@/utils/counts";
-import { isWithinGraphemeLimit } from "@/utils/graphemes";
-
-const LONG_NOTES_MESSAGE = `Together, the notes are over ${formatNumber(MAX_PERSON_FIELD_LENGTHS.notes)} characters. Shorten them in the next step.`;
+import { pluralizeNoun } from "@/utils/counts";
 
 /** The person that the merge gives. */
 export function MergeResult({ plan: { draft, connectionCount } }: { plan: MergePlan }) {
@@ -34,9 +29,6 @@ export function MergeResult({ plan: { draft, connectionCount } }: { plan: MergeP
           {address !== undefined && <DetailRow label="Address" value={address} />}
           {notes !== undefined && <NotesRow notes={notes} />}
         </Card>
-        {!isWithinGraphemeLimit(notes ?? "", MAX_PERSON_FIELD_LENGTHS.notes) && (
-          <FieldError message={LONG_NOTES_MESSAGE} />
-        )}
       </View>
     </View>
   );

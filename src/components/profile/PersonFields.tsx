@@ -4,7 +4,8 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { MAX_PERSON_FIELD_LENGTHS } from "@/lib/model/limits";
 import type { PersonDetails } from "@/types/entities";
 
-const MULTILINE_PADDING = { paddingTop: 12, paddingBottom: 12 };
+/** A longer text scrolls inside its field, so that the counter and the error stay in view. */
+const MULTILINE_STYLE = { maxHeight: 220, paddingTop: 12, paddingBottom: 12 };
 
 interface PersonFieldsProps {
   form: UseFormReturn<PersonDetails>;
@@ -56,7 +57,7 @@ export function PersonFields({ form: { control, setFocus }, shouldFocusName }: P
         multiline
         autoCapitalize="words"
         autoComplete="off"
-        contentStyle={[MULTILINE_PADDING, { minHeight: 84 }]}
+        contentStyle={[MULTILINE_STYLE, { minHeight: 72 }]}
       />
       <FormTextField
         control={control}
@@ -66,7 +67,7 @@ export function PersonFields({ form: { control, setFocus }, shouldFocusName }: P
         counterLimit={MAX_PERSON_FIELD_LENGTHS.notes}
         placeholder="How you met, what to ask about next time…"
         autoComplete="off"
-        contentStyle={[MULTILINE_PADDING, { minHeight: 140 }]}
+        contentStyle={[MULTILINE_STYLE, { minHeight: 160 }]}
       />
     </>
   );
