@@ -5,7 +5,7 @@ import { FALLBACK_TYPE_ID } from "@/lib/model/defaults";
 import type { Connection } from "@/types/entities";
 
 import { addRecords, applyMerge, deleteCustomType, deleteNetwork, deletePeople } from "../actions";
-import { findEntityIds } from "../entityState";
+import { appendEntities, findEntityIds } from "../entityState";
 
 export const connectionsAdapter = createEntityAdapter<Connection>();
 
@@ -18,9 +18,7 @@ export const connectionsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(addRecords, (state, { payload }) => {
-        connectionsAdapter.addMany(state, payload.connections ?? []);
-      })
+      .addCase(addRecords, (state, { payload }) => appendEntities(state, payload.connections))
       .addCase(applyMerge, (state, { payload }) => {
         const connectionIds = findEntityIds<Connection>(state, (connection) =>
           includesPerson(connection, payload.mergedId),

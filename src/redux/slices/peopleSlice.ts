@@ -3,7 +3,7 @@ import { createEntityAdapter, createSlice, type PayloadAction } from "@reduxjs/t
 import type { Person } from "@/types/entities";
 
 import { addRecords, applyMerge, deleteNetwork, deletePeople } from "../actions";
-import { findEntityIds } from "../entityState";
+import { appendEntities, findEntityIds } from "../entityState";
 
 export const peopleAdapter = createEntityAdapter<Person>();
 
@@ -20,9 +20,7 @@ export const peopleSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(addRecords, (state, { payload }) => {
-        peopleAdapter.addMany(state, payload.people ?? []);
-      })
+      .addCase(addRecords, (state, { payload }) => appendEntities(state, payload.people))
       .addCase(applyMerge, (state, { payload }) => {
         peopleAdapter.removeOne(state, payload.mergedId);
         peopleAdapter.setOne(state, payload.keptPerson);
