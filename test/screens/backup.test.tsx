@@ -1,0 +1,163 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  advanceTime,
+  getNetworkRow,
+  launchApp,
+  openTab,
+  pressButton,
+  pressByRole,
+  pressTwiceInOneFrame,
+} from "../app";
+import { buildDataset, buildNetwork, buildPerson } from "../factories";
+import { createBackupBytes, offerBackupFile } from "../testBackups";
+import { recordSharedFiles } from "../testFiles";
+
+const DATASET = buildDataset({
+  networks: [buildNetwork("Work"), buildNetwork("Home", { order: 1 })],
+  people: [buildPerson("Ana", { photoUris: ["photos/ana.jpg"] }), buildPerson("Ben")],
+});
+
+async function launchSettingsRow(dataset, rowName) {
+  const services = await launchApp(dataset);
+  await openTab("Settings");
+  await pressButton(rowName);
+  return services;
+}
+
+describe("Back up", () => {
+  async function launchBackupScreen() {
+    const services = await launchSettingsRow(DATASET, /^Back up/);
+    return { ...services, sharedFiles: recordSharedFiles(services) };
+  }
+
+  test("says what the file holds and that it is not encrypted", async () => {
+    await launchBackupScreen();
+
+    expect(screen.getByLabelText("2 people")).toBeOnTheScreen();
+    expect(screen.getByText("The file is not encrypted")).toBeOnTheScreen();
+  });
+
+  test("puts the date of the file in Settings", async () => {
+    jest.setSystemTime(new Date(2027, 0, 9, 12));
+    await launchBackupScreen();
+
+    await pressButton("Make backup file");
+    await pressButton("Done");
+
+    expect(screen.getByText("Last file made 9 January 2027")).toBeOnTheScreen();
+  });
+
+  test("mentions a missing photo", async () => {
+    const { photoStore } = await launchBackupScreen();
+    await photoStore.deletePhotos(["photos/ana.jpg"]);
+
+    await pressButton("Make backup file");
+
+    expect(screen.getByText("1 photo left out")).toBeOnTheScreen();
+  });
+
+  test("shares nothing after Cancel", async () => {
+    const { photoStore, sharedFiles } = await launchBackupScreen();
+    photoStore.readPhoto = () => new Promise((resolve) => setTimeout(resolve, 1000));
+    await pressButton("Make backup file");
+
+    await pressButton("Cancel");
+    await advanceTime(1000);
+
+    expect(screen.getByRole("button", { name: "Make backup file" })).toBeOnTheScreen();
+    expect(sharedFiles).toEqual([]);
+  });
+
+  test("can be tried again after a full disk", async () => {
+    const { files } = await launchBackupScreen();
+    files.shareFile.mockRejectedValueOnce(new Error("No space left on device"));
+    await pressButton("Make backup file");
+
+    await pressButton("Try again");
+
+    expect(screen.getByText("Backup file made")).toBeOnTheScreen();
+  });
+});
+
+describe("Restore", () => {
+  async function launchWithChosenFile(existingDataset, content) {
+    const services = await launchSettingsRow(existingDataset, /^Restore, /);
+    const file = offerBackupFile(services, content ?? (await createBackupBytes(DATASET)));
+    await pressButton("Choose backup file");
+    return { ...services, file };
+  }
+
+  test("leaves a network that is already here unticked", async () => {
+    await launchWithChosenFile(buildDataset());
+
+    expect(screen.getByRole("checkbox", { name: /^Work, 2 people.*already/ })).not.toBeChecked();
+    expect(screen.getByRole("checkbox", { name: /^Home/ })).toBeChecked();
+  });
+
+  test("adds only the ticked networks to the Networks list", async () => {
+    await launchWithChosenFile();
+
+    await pressByRole("checkbox", /^Home/);
+    await pressButton("Restore 1 network");
+    await pressButton("Show my networks");
+
+    expect(getNetworkRow("Work")).toBeOnTheScreen();
+    expect(screen.queryByText("Home")).toBeNull();
+  });
+
+  test("adds each network once after two fast taps", async () => {
+    const { repository } = await launchWithChosenFile();
+
+    await pressTwiceInOneFrame(screen.getByRole("button", { name: "Restore 2 networks" }));
+
+    expect((await repository.loadDataset()).networks).toHaveLength(2);
+  });
+
+  test.each(["Close", "Change file", "Restore 2 networks"])(
+    "releases the file after %s",
+    async (buttonName) => {
+      const { file } = await launchWithChosenFile();
+
+      await pressButton(buttonName);
+
+      expect(file.releaseFile).toHaveBeenCalledTimes(1);
+    },
+  );
+
+  test("names the cause when the file is not a backup", async () => {
+    await launchWithChosenFile(buildDataset(), "Name,Phone");
+
+    expect(screen.getByText("This isn't a Kithmap backup")).toBeOnTheScreen();
+  });
+
+  test("can be tried again with the same file after a full disk", async () => {
+    const { repository } = await launchWithChosenFile();
+    repository.saveChanges.mockRejectedValueOnce(new Error("database or disk is full"));
+    await pressButton("Restore 2 networks");
+
+    await pressButton("Try again");
+
+    expect(screen.getByText("Backup restored")).toBeOnTheScreen();
+  });
+});
+
+describe("the reminder", () => {
+  const people = Array.from({ length: 20 }, (_, index) => buildPerson(`Person ${index}`));
+
+  test("opens Back up", async () => {
+    await launchApp(buildDataset({ people }));
+
+    await pressButton("Back up now");
+
+    expect(screen.getByRole("button", { name: "Make backup file" })).toBeOnTheScreen();
+  });
+
+  test("can be dismissed", async () => {
+    await launchApp(buildDataset({ people }));
+
+    await pressButton("Dismiss backup reminder");
+
+    expect(screen.queryByText("There is no cloud copy")).toBeNull();
+  });
+});
