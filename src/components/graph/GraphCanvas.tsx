@@ -66,7 +66,12 @@ export const GraphCanvas = memo(function GraphCanvas({
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.touchArea}>
+        <View
+          collapsable={false}
+          style={styles.touchArea}
+          // Otherwise a tap's default click can land on the screen that the tap has just opened.
+          onTouchEnd={(event) => event.preventDefault()}
+        >
           <WorldView viewport={camera.viewport} canvasSize={canvasSize}>
             {draggedNode && (
               <DraggedEdges

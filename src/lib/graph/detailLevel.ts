@@ -1,14 +1,25 @@
 import { NAME_METRICS } from "./metrics";
 
+export const MAX_NODE_VIEW_COUNT = 150;
+export const MAX_LABEL_VIEW_COUNT = 150;
+
 /** Below this zoom, connection labels hide and names thin out. */
 export const OVERVIEW_ZOOM = 0.5;
 /** Below this zoom, photos and initials are illegible, so only named people keep them. */
-export const MIN_AVATAR_ZOOM = 0.2;
+const MIN_AVATAR_ZOOM = 0.2;
+/** Below this zoom, a large network has far more people on screen than can have a view. */
+const MIN_LARGE_NETWORK_AVATAR_ZOOM = 0.35;
 /** Below this zoom, nearly every pan starts on a node, so a drag needs a long press. */
 export const MIN_DIRECT_DRAG_ZOOM = 0.3;
 
 export function isOverview(zoom: number): boolean {
   return zoom < OVERVIEW_ZOOM;
+}
+
+/** Tells whether people without a name are drawn as avatars rather than as dots. */
+export function areAvatarsShown(personCount: number, zoom: number): boolean {
+  const isLargeNetwork = personCount > MAX_NODE_VIEW_COUNT;
+  return zoom >= (isLargeNetwork ? MIN_LARGE_NETWORK_AVATAR_ZOOM : MIN_AVATAR_ZOOM);
 }
 
 /**

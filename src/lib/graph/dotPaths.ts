@@ -1,7 +1,7 @@
 import { getAvatarColor } from "@/lib/theme/avatarColor";
 import { groupBy } from "@/utils/collections";
 
-import { MIN_AVATAR_ZOOM } from "./detailLevel";
+import { areAvatarsShown } from "./detailLevel";
 import type { PathContext } from "./edgePaths";
 import { NODE_DIAMETER } from "./metrics";
 import type { SceneNode } from "./scene";
@@ -17,16 +17,19 @@ export function getDotDiameter(zoom: number): number {
   return Math.max(NODE_DIAMETER * zoom, MIN_DOT_DIAMETER);
 }
 
-/** A dot matches the avatars beside it. Without avatars, type colours show the communities. */
-function getDotColor({ person, typeColor }: SceneNode, zoom: number): string {
-  return zoom < MIN_AVATAR_ZOOM && typeColor ? typeColor : getAvatarColor(person.id);
-}
+/** Groups `nodes`, from a network of `personCount` people, by the style of their dots. */
+export function batchDots(nodes: SceneNode[], personCount: number, zoom: number) {
+  const hasAvatars = areAvatarsShown(personCount, zoom);
 
-export function batchDots(nodes: SceneNode[], zoom: number) {
-  const nodesByKey = groupBy(nodes, (node) => `${getDotColor(node, zoom)} ${node.isDimmed}`);
+  // A dot matches the avatars beside it. Without avatars, type colours show the communities.
+  function getDotColor({ person, typeColor }: SceneNode): string {
+    return typeColor && !hasAvatars ? typeColor : getAvatarColor(person.id);
+  }
+
+  const nodesByKey = groupBy(nodes, (node) => `${getDotColor(node)} ${node.isDimmed}`);
   return Array.from(nodesByKey, ([key, batchedNodes]) => {
     const style: PathStyle = {
-      stroke: getDotColor(batchedNodes[0], zoom),
+      stroke: getDotColor(batchedNodes[0]),
       strokeWidth: getDotDiameter(zoom),
       strokeOpacity: batchedNodes[0].isDimmed ? DIMMED_NODE_OPACITY : 1,
       strokeLinecap: "round",
@@ -37,7 +40,7 @@ export function batchDots(nodes: SceneNode[], zoom: number) {
 
 export function createDotPaths(nodes: SceneNode[], context: PathContext): BatchedPath[] {
   const { surface, nodePoints } = context;
-  return batchDots(nodes, surface.viewport.zoom).map((batch) => ({
+  return batchDots(nodes, nodePoints.length, surface.viewport.zoom).map((batch) => ({
     key: batch.key,
     style: batch.style,
     pathData: batch.nodes.map(({ index }) => `M${nodePoints[index]}${DOT_SEGMENT}`).join(""),

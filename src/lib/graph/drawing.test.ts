@@ -115,7 +115,9 @@ describe("nodes", () => {
   });
 
   test("beyond 150 views, everybody else is a dot", () => {
-    const drawing = drawScene(buildScene(LARGE_DATASET), { zoom: 0.2 });
+    const canvasSize = { width: 1000, height: 1000 };
+
+    const drawing = drawScene(buildScene(LARGE_DATASET), { zoom: 0.4, canvasSize });
 
     const viewCount = drawing.avatarNodes.length + drawing.markerNodes.length;
     const dotCount = joinPathData(drawing).split(DOT_SEGMENT).length - 1;

@@ -1,6 +1,11 @@
 import type { Bounds, Size, Viewport } from "@/types/geometry";
 
-import { isOverview, MIN_AVATAR_ZOOM } from "./detailLevel";
+import {
+  areAvatarsShown,
+  isOverview,
+  MAX_LABEL_VIEW_COUNT,
+  MAX_NODE_VIEW_COUNT,
+} from "./detailLevel";
 import { createDotPaths } from "./dotPaths";
 import { createEdgePaths, type PathContext } from "./edgePaths";
 import { containsPoint, getMidpoint, inflateBounds } from "./geometry";
@@ -9,9 +14,6 @@ import { NAME_METRICS } from "./metrics";
 import { isIncidentEdge, type Scene, type SceneEdge, type SceneNode } from "./scene";
 import { formatWorldPoint, getSurfaceSize, type BatchedPath, type Surface } from "./surface";
 import { getWorldBounds } from "./viewport";
-
-const MAX_NODE_VIEW_COUNT = 150;
-const MAX_LABEL_VIEW_COUNT = 150;
 
 /** What the canvas mounts for one viewport. */
 export interface Drawing {
@@ -75,12 +77,13 @@ function selectLabeledEdges(scene: Scene, context: PathContext, canvasBounds: Bo
 /** Makes each node on the surface a marker, an avatar or a dot. */
 function classifyNodes({ rankedNodes }: Scene, context: PathContext, canvasBounds: Bounds) {
   const { zoom } = context.surface.viewport;
+  const hasAvatars = areAvatarsShown(rankedNodes.length, zoom);
   const namedNodes = new Set(isOverview(zoom) ? selectMarkerNodes(rankedNodes, zoom) : []);
   const surfaceNodes = rankedNodes.filter(({ index }) => context.nodePoints[index] !== undefined);
 
   // In the overview, the view of a dimmed node would cover the highlighted edges that pass it.
   const canHaveView = (node: SceneNode) =>
-    namedNodes.has(node) || (zoom >= MIN_AVATAR_ZOOM && !(node.isDimmed && isOverview(zoom)));
+    namedNodes.has(node) || (hasAvatars && !(node.isDimmed && isOverview(zoom)));
   const isOnCanvas = (node: SceneNode) => containsPoint(canvasBounds, node);
   const viewNodes = limitItems(surfaceNodes.filter(canHaveView), MAX_NODE_VIEW_COUNT, isOnCanvas);
 

@@ -12,7 +12,7 @@ export const MARKER_NAME_METRICS = { fontSize: 11, height: 16, paddingX: 4, maxW
 const MARKER_HEIGHT = MARKER_DIAMETER + MARKER_NAME_METRICS.gap + MARKER_NAME_METRICS.height;
 const NAME_WIDTH_RATIO = MARKER_NAME_METRICS.maxWidth / NAME_METRICS.maxWidth;
 const MIN_SPACING = 2;
-const MAX_SPACING = 36;
+const MAX_SPACING = 20;
 const SPACING_GROWTH = 12;
 /** Up to this many people, every name that fits is shown. */
 const SMALL_GROUP_SIZE = 40;

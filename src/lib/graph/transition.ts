@@ -44,7 +44,8 @@ export function planTransition(
 
   if (scene.nodes.length > MAX_ANIMATED_NODE_COUNT) {
     const dotNodes = scene.rankedNodes.slice(0, MAX_ANIMATED_DOT_COUNT);
-    const dotBatches = batchDots(dotNodes, viewport.zoom).map(({ key, style, nodes }) => ({
+    const batches = batchDots(dotNodes, scene.nodes.length, viewport.zoom);
+    const dotBatches = batches.map(({ key, style, nodes }) => ({
       key,
       style,
       trajectories: nodes.map(getTrajectory),

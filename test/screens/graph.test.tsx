@@ -1,0 +1,296 @@
+import { fireEvent, screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+
+import {
+  chooseMenuItem,
+  performAccessibilityAction,
+  pressButton,
+  sendAppToBackground,
+  typeText,
+} from "../app";
+import { buildConnection, buildDataset, buildNetwork } from "../factories";
+import {
+  CANVAS_CENTER,
+  dragPerson,
+  getDrawnEdges,
+  getNode,
+  getNodePosition,
+  getZoom,
+  isNodeOnScreen,
+  launchGraph,
+  layOutView,
+  openGraph,
+  panCanvas,
+  pinchCanvas,
+  startPinch,
+  startTouch,
+  tapConnection,
+  tapPerson,
+  waitForAnimations,
+} from "../graph";
+import { buildPeopleAt, matchPoint } from "../scenes";
+
+const DATASET = buildDataset({
+  people: buildPeopleAt({ Ana: [0, 0], Ben: [160, 0], Cy: [0, 200] }),
+  connections: [buildConnection("ana", "ben", { label: "cousin" })],
+});
+
+function launchAtZoom(zoom, dataset = DATASET) {
+  const networks = [buildNetwork("Work", { viewport: { x: 0, y: 0, zoom } })];
+  return launchGraph({ ...dataset, networks });
+}
+
+async function loadAna({ repository }) {
+  return (await repository.loadDataset()).people[0];
+}
+
+async function loadViewport({ repository }) {
+  return (await repository.loadDataset()).networks[0].viewport;
+}
+
+describe("the empty Graph", () => {
+  test("asks for the first person", async () => {
+    await launchGraph(buildDataset());
+
+    expect(screen.getByRole("heading", { name: "Add your first person" })).toBeOnTheScreen();
+  });
+
+  test("offers the contacts import", async () => {
+    const { contacts } = await launchGraph(buildDataset());
+
+    await pressButton("Import from Contacts");
+
+    expect(contacts.listContacts).toHaveBeenCalled();
+  });
+
+  test("resets to zoom 1 at the origin", async () => {
+    const services = await launchAtZoom(0.05, buildDataset());
+
+    await pressButton("Back");
+
+    expect(await loadViewport(services)).toEqual({ x: 0, y: 0, zoom: 1 });
+  });
+});
+
+describe("a tap", () => {
+  test.each([
+    ["a finger", () => tapPerson("Ana")],
+    ["TalkBack", () => performAccessibilityAction(getNode("Ana"), "activate")],
+    ["VoiceOver", () => fireEvent(getNode("Ana"), "accessibilityTap")],
+  ])("on a node by %s opens the Profile", async (_name, activateNode) => {
+    await launchGraph(DATASET);
+
+    await activateNode();
+
+    expect(screen.getByRole("heading", { name: "Ana" })).toBeOnTheScreen();
+  });
+
+  test("on an edge opens its Connection editor", async () => {
+    await launchGraph(DATASET);
+
+    await tapConnection("Ana", "Ben");
+
+    expect(screen.getByDisplayValue("cousin")).toBeOnTheScreen();
+  });
+});
+
+describe("pan and pinch", () => {
+  async function flingCanvas() {
+    const touch = await startTouch({ x: 10, y: 10 });
+    await touch.moveFinger({ x: 20, y: 0 });
+    await touch.liftFinger({ x: 600, y: 0 });
+  }
+
+  test("a fling continues the pan and then stops", async () => {
+    await launchGraph(DATASET);
+
+    await flingCanvas();
+    await waitForAnimations();
+
+    expect(getNodePosition("Ana").x).toBeCloseTo(CANVAS_CENTER.x + 20 + 140);
+  });
+
+  test("a tap that stops a fling opens nothing", async () => {
+    await launchGraph(DATASET);
+    await flingCanvas();
+
+    await tapPerson("Ana");
+
+    expect(screen.queryByRole("heading", { name: "Ana" })).toBeNull();
+  });
+
+  test("a pinch zooms around the fingers", async () => {
+    await launchGraph(DATASET);
+    const focus = getNodePosition("Ben");
+
+    await pinchCanvas(2, focus);
+
+    expect([getZoom(), getNodePosition("Ben")]).toEqual([2, matchPoint(focus)]);
+  });
+
+  test("a pinch stops at 0.2×", async () => {
+    await launchGraph(DATASET);
+
+    await pinchCanvas(0.01);
+
+    expect(getZoom()).toBe(0.2);
+  });
+
+  test("a zoomed-in name is laid out at its size on screen", async () => {
+    await launchGraph(DATASET);
+
+    await pinchCanvas(4);
+
+    expect(screen.getByText("Ana")).toHaveStyle({ fontSize: 52 });
+  });
+
+  test("Recenter centres the network between the controls", async () => {
+    await launchGraph(buildDataset({ people: buildPeopleAt({ Ana: [900, 900] }) }));
+    await layOutView("graph-top-controls", 50);
+    await layOutView("graph-bottom-controls", 250);
+
+    await pressButton("Recenter");
+    await waitForAnimations();
+
+    expect(getNodePosition("Ana")).toEqual(matchPoint({ x: CANVAS_CENTER.x, y: 250 }));
+  });
+});
+
+describe("a drag", () => {
+  test("saves the distance in world units", async () => {
+    const services = await launchAtZoom(2);
+
+    await dragPerson("Ana", { x: 40, y: -80 });
+
+    expect(await loadAna(services)).toMatchObject({ x: 20, y: -40 });
+  });
+
+  test("plays one haptic", async () => {
+    const { system } = await launchGraph(DATASET);
+
+    await dragPerson("Ana", { x: 40, y: 0 });
+
+    expect(system.playLightHaptic).toHaveBeenCalledTimes(1);
+  });
+
+  test("moves nobody below 0.3×", async () => {
+    const services = await launchAtZoom(0.25);
+
+    await dragPerson("Ana", { x: 40, y: 0 });
+
+    expect(await loadAna(services)).toMatchObject({ x: 0, y: 0 });
+  });
+
+  test("moves a node below 0.3× after a long press", async () => {
+    const services = await launchAtZoom(0.25);
+    const touch = await startTouch(getNodePosition("Ana"));
+
+    await touch.holdFinger();
+    await touch.moveFinger({ x: 0, y: -40 });
+    await touch.liftFinger();
+
+    expect(await loadAna(services)).toMatchObject({ x: 0, y: -160 });
+  });
+
+  test("becomes a pinch under a second finger, and leaves the node where it was", async () => {
+    const services = await launchGraph(DATASET);
+    const touch = await startTouch(getNodePosition("Ana"));
+    await touch.moveFinger({ x: 30, y: 0 });
+
+    const pinch = await startPinch();
+    await pinch.setScale(2);
+    await touch.moveFinger({ x: 90, y: 0 });
+    await touch.liftFinger();
+
+    expect([getZoom(), (await loadAna(services)).x]).toEqual([2, 30]);
+  });
+});
+
+describe("the viewport", () => {
+  test("is restored when the network is opened again", async () => {
+    await launchGraph(DATASET);
+    await panCanvas({ x: 50, y: 30 });
+
+    await pressButton("Back");
+    await openGraph();
+
+    expect(getNodePosition("Ana")).toEqual({ x: CANVAS_CENTER.x + 50, y: CANVAS_CENTER.y + 30 });
+  });
+
+  test("is saved when the app goes to the background", async () => {
+    const services = await launchGraph(DATASET);
+    await panCanvas({ x: 50, y: 30 });
+
+    await sendAppToBackground();
+
+    expect(await loadViewport(services)).toEqual({ x: -50, y: -30, zoom: 1 });
+  });
+
+  test("receives a new person after a pan", async () => {
+    await launchGraph(DATASET);
+    await panCanvas({ x: 2000, y: 0 });
+
+    await chooseMenuItem("Add person", "New person");
+    await typeText("Name", "Di");
+    await pressButton("Save");
+    await waitForAnimations();
+
+    expect(["Ana", "Di"].filter(isNodeOnScreen)).toEqual(["Di"]);
+  });
+});
+
+describe("Connect mode", () => {
+  async function launchAndPick(...names) {
+    const services = await launchGraph(DATASET);
+    await pressButton("Connect");
+    for (const name of names) await tapPerson(name);
+    return services;
+  }
+
+  test("rings the first person and asks for the second", async () => {
+    await launchAndPick("Ana");
+
+    expect(within(getNode("Ana")).getByTestId("node-ring")).toBeOnTheScreen();
+    expect(screen.getByText("Tap second person")).toBeOnTheScreen();
+  });
+
+  test("confirms a tap with a haptic and an announcement", async () => {
+    const { system } = await launchAndPick("Ana");
+
+    expect(system.playLightHaptic).toHaveBeenCalledTimes(1);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Ana selected. Tap second person",
+    );
+  });
+
+  test("cancels the selection on a second tap of the same node", async () => {
+    await launchAndPick("Ana", "Ana");
+
+    expect(screen.getByText("Tap first person")).toBeOnTheScreen();
+  });
+
+  test("ignores an edge while it waits for the second person", async () => {
+    await launchAndPick("Cy");
+
+    await tapConnection("Ana", "Ben");
+
+    expect(screen.queryByDisplayValue("cousin")).toBeNull();
+  });
+
+  test("stays on after Save", async () => {
+    await launchAndPick("Ana", "Cy");
+
+    await pressButton("Save");
+
+    expect(getDrawnEdges()).toHaveLength(2);
+    expect(screen.getByText("Tap first person")).toBeOnTheScreen();
+  });
+
+  test("ends with Done", async () => {
+    await launchAndPick("Ana");
+
+    await pressButton("Done");
+
+    expect(screen.getByRole("button", { name: "Connect" })).not.toBeSelected();
+  });
+});

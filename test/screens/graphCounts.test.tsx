@@ -1,0 +1,116 @@
+import { render, screen } from "@testing-library/react-native";
+import { Profiler } from "react";
+
+import { rootReducer } from "@/redux/rootReducer";
+
+import { App } from "../../App";
+import { generateDataset } from "../../dev/samples/generateDataset";
+import { advanceTime } from "../app";
+import {
+  CANVAS_CENTER,
+  CANVAS_SIZE,
+  getZoom,
+  openGraph,
+  pinchCanvas,
+  startPinch,
+  startTouch,
+} from "../graph";
+import { createTestServices } from "../testServices";
+
+jest.mock("@/redux/rootReducer", () => ({
+  rootReducer: jest.fn(jest.requireActual("@/redux/rootReducer").rootReducer),
+}));
+
+const FRAME_COUNT = 30;
+const MAX_VIEW_COUNT = 1500;
+/** The generator places people on a grid, 130 pt apart. */
+const POINT_BETWEEN_NODES = { x: CANVAS_CENTER.x + 65, y: CANVAS_CENTER.y + 65 };
+const NO_WORK = { renderCount: 0, dispatchCount: 0 };
+
+const recordRender = jest.fn();
+
+async function countFrameWork(runFrame) {
+  recordRender.mockClear();
+  rootReducer.mockClear();
+  for (let frame = 1; frame <= FRAME_COUNT; frame++) await runFrame(frame);
+  return {
+    renderCount: recordRender.mock.calls.length,
+    dispatchCount: rootReducer.mock.calls.length,
+  };
+}
+
+function measureCanvas() {
+  const { width, height } = screen.getByTestId("graph-surface", { hidden: true }).props;
+  const viewCount = screen.getByTestId("graph-world").queryAll(() => true).length;
+  return { svgSize: { width, height }, viewCount };
+}
+
+describe.each([
+  [500, 1500],
+  [5000, 15_000],
+])("with %d people and %d connections", (personCount, connectionCount) => {
+  const dataset = generateDataset({ personCount, connectionCount, seed: 1 });
+  const { x, y } = dataset.people[personCount / 2];
+  const networks = [{ ...dataset.networks[0], viewport: { x, y, zoom: 1 } }];
+  let services;
+
+  beforeEach(async () => {
+    services = createTestServices({ ...dataset, networks });
+    await render(
+      <Profiler id="App" onRender={recordRender}>
+        <App services={services} />
+      </Profiler>,
+    );
+    await advanceTime(0);
+    await openGraph("Everyone");
+  });
+
+  test("a pan within the margin neither renders nor dispatches", async () => {
+    const touch = await startTouch(POINT_BETWEEN_NODES);
+
+    const work = await countFrameWork((frame) => touch.moveFinger({ x: 2 * frame, y: 0 }));
+
+    expect(work).toEqual(NO_WORK);
+  });
+
+  test("a long pan renders once each time the margin runs out", async () => {
+    const touch = await startTouch(POINT_BETWEEN_NODES);
+
+    const work = await countFrameWork((frame) => touch.moveFinger({ x: 0, y: 10 * frame }));
+
+    expect(work).toEqual({ renderCount: 2, dispatchCount: 0 });
+  });
+
+  test("a pinch within the margin neither renders nor dispatches", async () => {
+    const pinch = await startPinch();
+
+    const work = await countFrameWork((frame) => pinch.setScale(1 + frame / FRAME_COUNT));
+
+    expect(getZoom()).toBeCloseTo(2);
+    expect(work).toEqual(NO_WORK);
+  });
+
+  test("a drag does no work until it writes one person on lift", async () => {
+    const touch = await startTouch(CANVAS_CENTER);
+    await touch.moveFinger({ x: 10, y: 0 });
+
+    const work = await countFrameWork((frame) => touch.moveFinger({ x: 10, y: 5 * frame }));
+    await touch.liftFinger();
+
+    const expectedChanges = { people: { upserted: [{ x: x + 10, y: y + 150 }] } };
+    expect(work).toEqual(NO_WORK);
+    expect(services.repository.saveChanges.mock.calls).toMatchObject([[expectedChanges]]);
+  });
+
+  test("the Svg's size and the number of views are bounded at every zoom", async () => {
+    const expectedSize = { width: 1.5 * CANVAS_SIZE.width, height: 1.5 * CANVAS_SIZE.height };
+
+    for (const zoom of [4, 0.5, 0.4, 0.01]) {
+      await pinchCanvas(zoom / getZoom());
+
+      const { svgSize, viewCount } = measureCanvas();
+      expect(svgSize).toEqual(expectedSize);
+      expect(viewCount).toBeLessThan(MAX_VIEW_COUNT);
+    }
+  });
+});

@@ -1,0 +1,104 @@
+import { act, screen, within } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
+
+import { pressButton, pressByRole } from "../app";
+import { buildConnection, buildDataset } from "../factories";
+import {
+  CANVAS_CENTER,
+  getDrawnEdges,
+  getNode,
+  getNodePosition,
+  launchGraph,
+  layOutView,
+  openGraph,
+  panCanvas,
+  waitForAnimations,
+} from "../graph";
+import { buildPeopleAt } from "../scenes";
+
+const DATASET = buildDataset({
+  people: buildPeopleAt({ Ana: [0, 0], Ben: [160, 0], Cy: [3000, 3000] }),
+  connections: [buildConnection("ana", "ben", { strength: "weak" })],
+});
+
+async function launchAndLocate(name) {
+  await launchGraph(DATASET);
+  await pressButton("Search people");
+  await pressButton(`Show ${name} on the graph`);
+}
+
+describe("a located person", () => {
+  test("is ringed", async () => {
+    await launchAndLocate("Ben");
+
+    expect(within(getNode("Ben")).getByTestId("node-ring")).toBeOnTheScreen();
+  });
+
+  test("is centred above the card that appears with the highlight", async () => {
+    await launchAndLocate("Cy");
+
+    await layOutView("graph-bottom-controls", 200);
+    await waitForAnimations();
+
+    expect(getNodePosition("Cy")).toEqual({ x: CANVAS_CENTER.x, y: CANVAS_CENTER.y - 100 });
+  });
+
+  test("is not centred again when the Graph regains focus", async () => {
+    await launchAndLocate("Cy");
+    await waitForAnimations();
+    await panCanvas({ x: 50, y: 0 });
+
+    await pressButton("Search people");
+    await pressButton("Back");
+    await waitForAnimations();
+
+    expect(getNodePosition("Cy").x).toBe(CANVAS_CENTER.x + 50);
+  });
+});
+
+describe("a filter", () => {
+  beforeEach(async () => {
+    await launchGraph(DATASET);
+    await pressByRole("checkbox", "Strong only");
+  });
+
+  test("stays visible in Connect mode", async () => {
+    await pressButton("Connect");
+
+    expect(screen.getByRole("checkbox", { name: "Strong only" })).toBeChecked();
+  });
+
+  test("is reset when the Graph closes", async () => {
+    await pressButton("Back");
+    await openGraph();
+
+    expect(getDrawnEdges()).toEqual([{ color: "#4A90E2", isDashed: true, isDimmed: false }]);
+  });
+});
+
+if (Platform.OS === "android") {
+  describe("Android's back press", () => {
+    async function pressBack() {
+      await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+    }
+
+    test("clears a highlight first", async () => {
+      await launchAndLocate("Ben");
+      await pressButton("Connect");
+
+      await pressBack();
+
+      expect(screen.queryByTestId("node-ring")).toBeNull();
+      expect(screen.getByRole("button", { name: "Connect" })).toBeSelected();
+    });
+
+    test("leaves Connect mode before it leaves the Graph", async () => {
+      await launchGraph(DATASET);
+      await pressButton("Connect");
+
+      await pressBack();
+
+      expect(screen.getByRole("button", { name: "Connect" })).not.toBeSelected();
+    });
+  });
+}

@@ -1,0 +1,152 @@
+import { screen } from "@testing-library/react-native";
+
+import { computeLayout } from "@/lib/layout/computeLayout";
+import { throwIfCancelled } from "@/utils/scheduler";
+
+import { advanceTime, chooseMenuItem, pressButton } from "../app";
+import { buildConnection, buildDataset } from "../factories";
+import {
+  getNodePosition,
+  isNodeOnScreen,
+  launchGraph,
+  panCanvas,
+  tapPerson,
+  waitForAnimations,
+} from "../graph";
+import { buildPeopleAt } from "../scenes";
+
+// A run's duration cannot be controlled otherwise: the real one reads a clock that stands still.
+jest.mock("@/lib/layout/computeLayout");
+
+const DATASET = buildDataset({
+  people: buildPeopleAt({ Ana: [0, 0], Ben: [100, 0] }),
+  connections: [buildConnection("ben", "ana", { label: "cousin" })],
+});
+const ARRANGED_POSITIONS = [
+  { x: 2000, y: 0 },
+  { x: 2400, y: 300 },
+];
+const SLOW_RUN_MS = 3000;
+
+function setLayoutDuration(durationMs) {
+  computeLayout.mockReset().mockImplementation(async (_positions, _edges, { signal }) => {
+    await new Promise((resolve) => setTimeout(resolve, durationMs));
+    throwIfCancelled(signal);
+    return ARRANGED_POSITIONS;
+  });
+}
+
+async function launchAndArrange(durationMs = 0, dataset = DATASET) {
+  setLayoutDuration(durationMs);
+  const { repository } = await launchGraph(dataset);
+  await pressButton("Auto Layout");
+  return repository;
+}
+
+describe("Auto Layout", () => {
+  test("receives index pairs, names and labels", async () => {
+    await launchAndArrange();
+
+    const expectedArguments = [[[1, 0]], { names: ["Ana", "Ben"], labels: ["cousin"] }];
+    expect(computeLayout.mock.lastCall.slice(1)).toMatchObject(expectedArguments);
+  });
+
+  test("saves the result before the animation ends", async () => {
+    const repository = await launchAndArrange();
+
+    expect(screen.getByTestId("layout-transition", { hidden: true })).toBeOnTheScreen();
+    expect((await repository.loadDataset()).people).toMatchObject(ARRANGED_POSITIONS);
+  });
+
+  test("ends with everybody on screen", async () => {
+    await launchAndArrange();
+
+    await waitForAnimations();
+
+    expect(screen.queryByTestId("layout-transition", { hidden: true })).toBeNull();
+    expect(["Ana", "Ben"].every(isNodeOnScreen)).toBe(true);
+  });
+
+  test("ignores a second tap during the animation", async () => {
+    await launchAndArrange();
+
+    await pressButton("Auto Layout");
+
+    expect(computeLayout).toHaveBeenCalledTimes(1);
+  });
+
+  test("does nothing with one person", async () => {
+    await launchAndArrange(0, buildDataset({ people: buildPeopleAt({ Ana: [0, 0] }) }));
+
+    expect(computeLayout).not.toHaveBeenCalled();
+  });
+});
+
+describe("a slow Auto Layout", () => {
+  test.each([
+    [900, 0],
+    [1000, 1],
+  ])("after %d ms shows %d progress bars", async (elapsedMs, expectedCount) => {
+    await launchAndArrange(SLOW_RUN_MS);
+
+    await advanceTime(elapsedMs);
+
+    expect(screen.queryAllByRole("progressbar")).toHaveLength(expectedCount);
+  });
+
+  test.each(["Cancel", "Back", "Search people"])("changes nothing after %s", async (buttonName) => {
+    const repository = await launchAndArrange(SLOW_RUN_MS);
+    await advanceTime(1000);
+
+    await pressButton(buttonName);
+    await advanceTime(SLOW_RUN_MS);
+
+    expect(await repository.loadDataset()).toEqual(DATASET);
+  });
+});
+
+describe("Undo", () => {
+  test("restores the positions and the view", async () => {
+    setLayoutDuration(0);
+    await launchGraph(DATASET);
+    await panCanvas({ x: 30, y: 40 });
+    const expectedPositions = ["Ana", "Ben"].map(getNodePosition);
+    await pressButton("Auto Layout");
+    await waitForAnimations();
+
+    await pressButton("Undo");
+    await waitForAnimations();
+
+    expect(["Ana", "Ben"].map(getNodePosition)).toEqual(expectedPositions);
+  });
+
+  test("disappears after 5 seconds", async () => {
+    await launchAndArrange();
+    await waitForAnimations();
+    const undoButton = screen.getByRole("button", { name: "Undo" });
+
+    await advanceTime(4100);
+
+    expect(undoButton).not.toBeOnTheScreen();
+  });
+
+  test("works after the Graph has closed", async () => {
+    const repository = await launchAndArrange();
+    await pressButton("Back");
+
+    await pressButton("Undo");
+
+    expect(await repository.loadDataset()).toEqual(DATASET);
+  });
+
+  test("does not bring back a deleted person", async () => {
+    const repository = await launchAndArrange();
+    await waitForAnimations();
+    await tapPerson("Ben");
+    await chooseMenuItem("More", "Delete");
+
+    await pressButton("Undo");
+
+    expect((await repository.loadDataset()).people).toEqual([DATASET.people[0]]);
+  });
+});
