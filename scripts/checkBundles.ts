@@ -7,12 +7,19 @@ import { test } from "node:test";
 const BUNDLE_DIRECTORY = path.join(import.meta.dirname, "../dist/_expo/static/js");
 const DEVELOPMENT_MODULE_PATTERN = /^\/(dev|test|e2e|benchmark)\/|^\/src\/.*\.test\.tsx?$/;
 
+/** Hermes bytecode has a flat map. An export with --no-bytecode has an index map of sections. */
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+function listSources(sourceMap: SourceMap): string[] {
+  if ("sources" in sourceMap) return sourceMap.sources;
+  return sourceMap.sections.flatMap((section) => listSources(section.map));
+}
+
 /** Returns the path of each module in a bundle. Paths start at the project root, with a slash. */
 function listBundledModules(platform: string): string[] {
-  return globSync(path.join(BUNDLE_DIRECTORY, platform, "*.map")).flatMap((sourceMapPath) => {
-    const sourceMap = JSON.parse(readFileSync(sourceMapPath, "utf8")) as { sources: string[] };
-    return sourceMap.sources;
-  });
+  return globSync(path.join(BUNDLE_DIRECTORY, platform, "*.map")).flatMap((sourceMapPath) =>
+    listSources(JSON.parse(readFileSync(sourceMapPath, "utf8")) as SourceMap),
+  );
 }
 
 for (const platform of ["ios", "android"]) {
