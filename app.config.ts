@@ -12,6 +12,7 @@ const config: ExpoConfig = {
   platforms: ["ios", "android"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  primaryColor: PALETTES.dark.buttonBackground,
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
