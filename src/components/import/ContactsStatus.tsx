@@ -68,7 +68,7 @@ export function ContactsStatus({
           icon="error-outline"
           tone="error"
           title="Couldn't read your contacts"
-          message="Your phone didn't hand over its address book. Nothing in Kithmap has changed."
+          message="The address book didn't respond. Wait a moment, then try again."
         >
           <Button label="Try again" onPress={onRetry} />
           {fileButton}

@@ -8,12 +8,11 @@ import { TaskProgress } from "@/components/ui/TaskProgress";
 import { useCancellableTask } from "@/hooks/useCancellableTask";
 import { useImportSelection } from "@/hooks/useImportSelection";
 import { useAppDispatch } from "@/hooks/useStore";
-import { formatImportSize } from "@/lib/import/formatImportSize";
 import type { ImportPreview, ImportResult } from "@/lib/import/types";
 import { runImport } from "@/redux/thunks/importThunks";
 
 import { CandidateRow } from "./CandidateRow";
-import { PlanNotices } from "./PlanNotices";
+import { ImportFooter } from "./ImportFooter";
 import { WarningReview } from "./WarningReview";
 
 interface ImportSelectionProps {
@@ -64,8 +63,6 @@ export function ImportSelection({
     );
   }
 
-  const isPlanEmpty = plan.people.length === 0 && plan.connections.length === 0;
-  const sizeText = formatImportSize(plan.people.length, plan.connections.length);
   return (
     <Screen
       header={
@@ -84,11 +81,7 @@ export function ImportSelection({
         </Header>
       }
       footer={
-        <Button
-          label={isPlanEmpty ? "Import" : `Import ${sizeText}`}
-          isDisabled={isPlanEmpty}
-          onPress={startImport}
-        />
+        <ImportFooter plan={plan} onReview={() => setIsReviewing(true)} onImport={startImport} />
       }
     >
       <PersonSearchList
@@ -104,17 +97,8 @@ export function ImportSelection({
           />
         )}
       >
-        {/* With the keyboard open, the notices would leave no room for the results. */}
-        {search.query === "" && (
-          <>
-            {notice}
-            <PlanNotices
-              plan={plan}
-              selectedIds={selectedIds}
-              onReview={() => setIsReviewing(true)}
-            />
-          </>
-        )}
+        {/* With the keyboard open, the notice would leave no room for the results. */}
+        {search.query === "" && notice}
       </PersonSearchList>
     </Screen>
   );

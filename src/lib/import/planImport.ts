@@ -9,20 +9,25 @@ export function listNewCandidateIds(candidates: PersonCandidate[]): string[] {
   return candidates.filter(({ status }) => status === "new").map(({ id }) => id);
 }
 
+export function hasConnectionsAndDuplicates({ people, connections }: ImportPreview): boolean {
+  return connections.length > 0 && people.some((person) => person.existingPersonId !== undefined);
+}
+
 /**
  * Returns what importing `selectedIds` adds. The connections of an unticked possible duplicate go
  * to the person whom it matches. Those of any other unticked person are left out.
  */
 export function planImport(preview: ImportPreview, selectedIds: ReadonlySet<string>): ImportPlan {
-  const isSelected = ({ id, status }: PersonCandidate) => status !== "added" && selectedIds.has(id);
-  const isUnresolved = (endpoint: PersonCandidate) =>
-    endpoint.existingPersonId === undefined && !isSelected(endpoint);
-
-  const people = preview.people.filter(isSelected);
+  const people = preview.people.filter(
+    ({ id, status }) => status !== "added" && selectedIds.has(id),
+  );
   const connections: ConnectionCandidate[] = [];
   const warnings = [...preview.warnings];
   for (const { warning } of people) if (warning) warnings.push(warning);
 
+  const isSelected = (endpoint: PersonCandidate) => selectedIds.has(endpoint.id);
+  const isUnresolved = ({ id, existingPersonId }: PersonCandidate) =>
+    existingPersonId === undefined && !selectedIds.has(id);
   for (const connection of preview.connections) {
     const { endpoints, isInNetwork, warning } = connection;
     const unresolvedEndpoint = endpoints.find(isUnresolved);

@@ -8,7 +8,7 @@ import type { ImportWarning } from "./warnings";
 type PhotoServices = Pick<AppServices, "contacts" | "photoStore">;
 
 function decodeBase64(base64: string): Uint8Array {
-  const binary = atob(base64);
+  const binary = atob(base64.replace(/\s/g, ""));
   const bytes = new Uint8Array(binary.length);
   for (let index = 0; index < binary.length; index++) bytes[index] = binary.charCodeAt(index);
   return bytes;

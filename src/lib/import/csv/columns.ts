@@ -38,7 +38,7 @@ function formatLabel(heading: string): string {
     .trim()
     .toLowerCase()
     .replaceAll("_", " ")
-    .replace(/ - value$|:$/, "");
+    .replace(/"| - value$|:$/g, "");
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 

@@ -9,11 +9,18 @@ import type { ColumnRole } from "./headings";
 /** The non-empty cells of a row. */
 export type Row = Map<ColumnRole, LabelledValue[]>;
 
+/** Quotes that a CSV parser keeps: those after a space, and those of the text formula `="0113"`. */
+const QUOTED_CELL = /^(?:=| +)"([^"]*)" *$/;
+
+function readCell(cell: string): string {
+  return sanitizeText(QUOTED_CELL.exec(cell)?.[1] ?? unescapeCell(cell));
+}
+
 export function readRow(cells: string[], columns: Columns): Row {
   const row: Row = new Map();
   for (const roleColumns of columns.values()) {
     for (const { index, role, label, defaultValue } of roleColumns) {
-      const value = cells[index] && sanitizeText(unescapeCell(cells[index]));
+      const value = cells[index] && readCell(cells[index]);
       if (value && value.toLowerCase() !== defaultValue) addToGroup(row, role, { label, value });
     }
   }

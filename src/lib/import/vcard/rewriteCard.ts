@@ -1,7 +1,7 @@
 import { normalizeLineEnds } from "../lineEnds";
 
-// The name with its parameters, then the value. A quoted parameter can contain a colon.
-const CONTENT_LINE = /^([^:"]*(?:"[^"]*"[^:"]*)*):(.*)$/s;
+// The property name with its parameters. A quoted parameter can contain a colon.
+const LINE_HEAD = /^[^:"]*(?:"[^"]*"[^:"]*)*(?=:)/;
 const QUOTED_PRINTABLE_LINE = /^[^:]*QUOTED-PRINTABLE/i;
 const STRUCTURED_PROPERTY = /^([\w-]+\.)?(N|ADR|ORG)(;|$)/i;
 
@@ -41,10 +41,10 @@ function removeUnknownEscapes(value: string, isStructured: boolean): string {
 }
 
 function rewriteLine(line: string): string {
-  const match = CONTENT_LINE.exec(line);
-  if (!match) return line;
+  const head = LINE_HEAD.exec(line)?.[0];
+  if (head === undefined) return line;
 
-  const [, head, encodedValue] = match;
+  const encodedValue = line.slice(head.length + 1);
   const value = QUOTED_PRINTABLE_LINE.test(head)
     ? decodeQuotedPrintable(encodedValue, /CHARSET=([\w-]+)/i.exec(head)?.[1])
     : encodedValue;

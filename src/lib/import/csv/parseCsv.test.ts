@@ -1,0 +1,188 @@
+import { parseLines } from "@test/importFixtures";
+
+async function parseRecord(valuesByHeading) {
+  const cells = Object.values(valuesByHeading).map((value) => `"${value}"`);
+  return (await parseLines(Object.keys(valuesByHeading).join(), cells.join())).people[0];
+}
+
+describe("a table of people", () => {
+  test.each([
+    ["commas", "Name,Phone,Met at\nAna,0113 496,Gym"],
+    ["semicolons", "Name;Phone;Met at\nAna;0113 496;Gym"],
+    ["tabs", "Name\tPhone\tMet at\nAna\t0113 496\tGym"],
+    ["another header case", "NAME,phone,MET_AT\nAna,0113 496,Gym"],
+    ["a byte-order mark", '\uFEFF"Name",Phone,Met at\nAna,0113 496,Gym'],
+    ["CR line ends", "Name,Phone,Met at\rAna,0113 496,Gym"],
+    ["a space before a quote", 'Name, "Phone", "Met at"\nAna, "0113 496", "Gym"'],
+    ["a phone as a text formula", 'Name,Phone,Met at\nAna,="0113 496",Gym'],
+    ["padded cells", "Name , Phone , Met at\n Ana , 0113 496 , Gym "],
+    ["empty rows and columns", "\n,Name,Phone,Met at,\n,,,,\n,Ana,0113 496,Gym,\n\n"],
+    ["a title with commas", "Friends, family, others\n\nName;Phone;Met at\nAna;0113 496;Gym"],
+    ["a title that is a heading", "Names\nName,Phone,Met at\nAna,0113 496,Gym"],
+    ["a repeated header", "Name,Phone,Met at\nAna,0113 496,Gym\nName,Phone,Met at"],
+  ])("reads the same with %s", async (_name, text) => {
+    expect(await parseLines(text)).toEqual({
+      people: [{ id: "0", name: "Ana", phone: "0113 496", notes: "Met at: Gym" }],
+      connections: [],
+      warnings: [],
+    });
+  });
+
+  test("keeps a comma in a single column of names", async () => {
+    const { people } = await parseLines("Name", "Silva, Ana");
+
+    expect(people).toMatchObject([{ name: "Silva, Ana" }]);
+  });
+
+  test.each([
+    { "Last name": "Li", "First name": "Lisa" },
+    { Name: "Lisa", Surname: "Li" },
+    { Name: "Lisa Li", Surname: "Li" },
+    { Name: "Lisa Li", "Given Name": "Lisa", "Family Name": "Li" },
+  ])("builds the full name from %j", async (record) => {
+    expect((await parseRecord(record)).name).toBe("Lisa Li");
+  });
+
+  test("reads a Google export", async () => {
+    const person = await parseRecord({
+      "First Name": "Ana",
+      "Last Name": "Silva",
+      "Organization Name": "Acme",
+      Labels: "* myContacts",
+      "E-mail 1 - Value": "ana@example.com",
+      "Phone 1 - Label": "Mobile",
+      "Phone 1 - Value": "+44 1 ::: +44 2",
+      "Address 1 - Formatted": "12 Elm Row\nLeeds",
+      "Address 1 - City": "Leeds",
+    });
+
+    expect(person).toMatchObject({
+      name: "Ana Silva",
+      workplace: "Acme",
+      phone: "+44 1",
+      address: "12 Elm Row\nLeeds",
+      notes: "Email: ana@example.com\nPhone 1: +44 2",
+    });
+  });
+
+  test("reads an Outlook export", async () => {
+    const person = await parseRecord({
+      "First Name": "Ana",
+      Company: "Acme",
+      "Job Title": "Chef",
+      "Business City": "York",
+      "Home Street": "12 Elm Row",
+      "Home Country/Region": "UK",
+      "Business Phone": "2",
+      "Mobile Phone": "1",
+      Birthday: "0/0/00",
+      Sensitivity: "Normal",
+    });
+
+    expect(person).toMatchObject({
+      workplace: "Acme",
+      phone: "1",
+      address: "12 Elm Row\nUK",
+      notes: "Business phone: 2\nOther address: York\nJob title: Chef",
+    });
+  });
+
+  test("reads a LinkedIn export below its notes", async () => {
+    const { people } = await parseLines(
+      "Notes:",
+      '"Some addresses, as set by members, are hidden."',
+      "",
+      "First Name,Last Name,Company,Position",
+      "Ana,Silva,Acme,Chef",
+    );
+
+    expect(people).toMatchObject([
+      { name: "Ana Silva", workplace: "Acme", notes: "Job title: Chef" },
+    ]);
+  });
+
+  test("keeps From and To beside a Name column as notes", async () => {
+    const { notes } = await parseRecord({ Name: "Ana", From: "2019", To: "2022" });
+
+    expect(notes).toBe("From: 2019\nTo: 2022");
+  });
+
+  test("keeps a cell without a heading in the notes", async () => {
+    expect((await parseRecord({ Name: "Ana", "": "Vegan" })).notes).toBe("Vegan");
+  });
+
+  test("keeps unescaped quotes within one cell", async () => {
+    const { people } = await parseLines("Name,Phone", '"Robert "Bob" Lee",1', "Ana,2");
+
+    expect(people).toMatchObject([{ name: 'Robert "Bob" Lee' }, { name: "Ana" }]);
+  });
+
+  test.each([
+    ["missingName", ",,Gym"],
+    ["extraCells", "Ana,Acme, Inc.,Gym"],
+  ])("reports %s for one row and reads the next", async (kind, row) => {
+    const source = await parseLines("Name,Company,Met at", row, "Ben");
+
+    expect(source).toMatchObject({
+      people: [{ name: "Ben" }],
+      warnings: [{ kind, subject: "Row 2" }],
+    });
+  });
+
+  test("reports a phone that a spreadsheet rounded", async () => {
+    const { warnings } = await parseLines("Name,Phone", "Ana,4.47701E+11");
+
+    expect(warnings).toEqual([{ kind: "roundedPhone", subject: "Ana" }]);
+  });
+});
+
+describe("a list of connections", () => {
+  test("creates each person once, ignoring case", async () => {
+    const { people } = await parseLines("From,To", "Ana,Ben", "ANA,Cy");
+
+    expect(people.map((person) => person.name)).toEqual(["Ana", "Ben", "Cy"]);
+  });
+
+  test("reads the type, strength and label", async () => {
+    const { connections } = await parseLines(
+      "From,To,Type,Strength,Label",
+      "Ana,Ben,Family,WEAK,cousin",
+    );
+
+    expect(connections).toEqual([
+      { aId: "0", bId: "1", typeName: "Family", strength: "weak", label: "cousin" },
+    ]);
+  });
+
+  test.each([
+    ["incompleteConnection", "Ana,"],
+    ["selfConnection", "Ana,ana"],
+    ["repeatedConnection", "Ben,Ana"],
+  ])("skips a row and reports %s", async (kind, row) => {
+    const { connections, warnings } = await parseLines("From,To", "Ana,Ben", row);
+
+    expect(connections).toHaveLength(1);
+    expect(warnings).toEqual([{ kind, subject: "Row 3" }]);
+  });
+
+  test("reports a strength that is neither Strong nor Weak", async () => {
+    const { warnings } = await parseLines("From,To,Strength", "Ana,Ben,0.4");
+
+    expect(warnings).toEqual([{ kind: "unknownStrength", subject: "Row 2" }]);
+  });
+
+  test("reports a column that a connection has no field for", async () => {
+    const { warnings } = await parseLines("From,To,Since", "Ana,Ben,2019", "Ana,Cy,2020");
+
+    expect(warnings).toEqual([{ kind: "ignoredColumn", subject: "Since" }]);
+  });
+
+  test("reports a name that matches two people of the file", async () => {
+    const source = await parseLines("Name,From,To,Strength", "Alex", "Alex", ",Alex,Ben");
+
+    expect(source).toMatchObject({
+      connections: [],
+      warnings: [{ kind: "ambiguousName", subject: "Alex" }],
+    });
+  });
+});

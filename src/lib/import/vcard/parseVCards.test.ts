@@ -1,0 +1,131 @@
+import { buildVCard, parseLines } from "@test/importFixtures";
+
+async function parseCard(version, ...lines) {
+  return (await parseLines(buildVCard(version, ...lines))).people[0];
+}
+
+test("maps a card's name, company, first phone and first address to fields", async () => {
+  const person = await parseCard(
+    "3.0",
+    "FN:Ana Silva",
+    "ORG:Acme\\, Inc.;",
+    "TEL;type=CELL:555 0100",
+    "item1.ADR;type=HOME:;;12 Elm Row;Leeds;;;",
+  );
+
+  expect(person).toEqual({
+    id: "0",
+    name: "Ana Silva",
+    workplace: "Acme, Inc.",
+    phone: "555 0100",
+    address: "12 Elm Row\nLeeds",
+  });
+});
+
+test("puts the email, further phones and the job title after the note", async () => {
+  const { notes } = await parseCard(
+    "3.0",
+    "FN:Ana",
+    "TEL:1",
+    "TEL;TYPE=WORK:2",
+    "EMAIL:ana@example.com",
+    "TITLE:Chef",
+    "NOTE:Tea, not coffee",
+  );
+
+  expect(notes).toBe("Tea, not coffee\nEmail: ana@example.com\nWork phone: 2\nJob title: Chef");
+});
+
+test("does not use a fax number as the phone", async () => {
+  const person = await parseCard("2.1", "FN:Ana", "TEL;WORK;FAX:1", "TEL;CELL;PREF:2");
+
+  expect(person).toMatchObject({ phone: "2", notes: "Fax: 1" });
+});
+
+test("reads a vCard 4.0 tel URI", async () => {
+  const { phone } = await parseCard(
+    "4.0",
+    "FN:Ana",
+    'TEL;VALUE=uri;TYPE="work,voice":tel:+1-555-0100;ext=7',
+  );
+
+  expect(phone).toBe("+1-555-0100 ext. 7");
+});
+
+test.each([
+  [
+    "a soft break inside a character",
+    ["FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:Zo=C3=", "=AB Lee"],
+  ],
+  ["a soft break before a space", ["FN;QUOTED-PRINTABLE:Zo=C3=AB=", " Lee"]],
+  ["a declared Windows charset", ["FN;CHARSET=Windows-1252;ENCODING=QUOTED-PRINTABLE:Zo=EB Lee"]],
+  ["a folded line", ["FN:Zoë L", " ee"]],
+  ["CR CR LF line ends", ["FN:Zoë L\r", " ee\r"]],
+])("reads a name with %s", async (_name, lines) => {
+  expect((await parseCard("2.1", ...lines)).name).toBe("Zoë Lee");
+});
+
+test("keeps the line breaks of a quoted-printable note", async () => {
+  const { notes } = await parseCard(
+    "2.1",
+    "FN:Ana",
+    "NOTE;ENCODING=QUOTED-PRINTABLE:One=0D=0A=",
+    "Two",
+  );
+
+  expect(notes).toBe("One\nTwo");
+});
+
+test("removes the escapes that Apple and Google add", async () => {
+  const { notes } = await parseCard("3.0", "FN:Ana", 'NOTE:Said\\: \\"hi\\"\\; left');
+
+  expect(notes).toBe('Said: "hi"; left');
+});
+
+test.each([
+  ["Ana Silva", ["N:Silva;Ana;;;", "NICKNAME:Annie"]],
+  ["Annie", ["FN:", "NICKNAME:Annie", "ORG:Acme"]],
+  ["Acme", ["ORG:Acme", "TEL:555"]],
+  ["555", ["TEL:555", "EMAIL:ana@example.com"]],
+  ["ana@example.com", ["EMAIL:ana@example.com"]],
+])("names a card without FN %s", async (expectedName, lines) => {
+  expect((await parseCard("3.0", ...lines)).name).toBe(expectedName);
+});
+
+test.each([
+  ["2.1", ["PHOTO;ENCODING=BASE64;JPEG:", " QUJD", " RA==", ""]],
+  ["3.0", ["PHOTO;ENCODING=b;TYPE=JPEG:QUJD", " RA=="]],
+  ["4.0", ["PHOTO:data:image/jpeg;base64,QUJDRA=="]],
+])("reads the embedded photo of vCard %s", async (version, lines) => {
+  expect((await parseCard(version, "FN:Ana", ...lines)).photoBase64).toBe("QUJDRA==");
+});
+
+test("reports a photo URL instead of using it", async () => {
+  const { people, warnings } = await parseLines(
+    buildVCard("3.0", "FN:Ana", "PHOTO:https://example.com/ana.jpg"),
+  );
+
+  expect(people).toEqual([{ id: "0", name: "Ana" }]);
+  expect(warnings).toEqual([{ kind: "linkedPhoto", subject: "Ana" }]);
+});
+
+test("reports a value with invalid bytes", async () => {
+  const { warnings } = await parseLines(
+    buildVCard("2.1", "FN:Ana", "ORG;ENCODING=QUOTED-PRINTABLE:Acme=80"),
+  );
+
+  expect(warnings).toEqual([{ kind: "undecodableText", subject: "Ana" }]);
+});
+
+test.each([
+  ["a malformed line", buildVCard("3.0", "no colon"), "unreadableCard"],
+  ["no END line", "BEGIN:VCARD\r\nFN:Ana", "unreadableCard"],
+  ["no content", buildVCard("3.0"), "missingName"],
+])("reports a card with %s and reads the next one", async (_name, card, kind) => {
+  const source = await parseLines(card, buildVCard("3.0", "FN:Ben"));
+
+  expect(source).toMatchObject({
+    people: [{ name: "Ben" }],
+    warnings: [{ kind, subject: "Card 1" }],
+  });
+});
