@@ -1,6 +1,7 @@
 import { openProfile } from "./personStates";
 import {
   chooseMenuItem,
+  fillField,
   fillSearch,
   getControl,
   openNetwork,
@@ -223,7 +224,13 @@ const insightStates = [
   {
     name: "insights-no-connections",
     scenario: "extremes",
-    enterState: (page) => openInsights(page, "One person"),
+    async enterState(page) {
+      await openGraphMenuItem(page, "Insights", "One person");
+      await tapButton(page, "New person");
+      await fillField(page, "Name", "Sonny");
+      await tapButton(page, "Save");
+      await waitForHeading(page, "No connections yet");
+    },
   },
   {
     name: "insights-extremes",

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { chooseMenuItem, pressButton, pressByRole } from "../app";
+import { chooseMenuItem, openTab, pressButton, pressByRole } from "../app";
 import { buildConnection, buildDataset, buildPerson } from "../factories";
 import { getDrawnEdges, launchGraph, waitForAnimations } from "../graph";
 
@@ -96,6 +96,16 @@ describe("a path", () => {
     await pressButton("Clear highlight");
 
     expect(await countHighlightedEdges()).toBe(5);
+  });
+
+  test("does not reopen the Graph when the user later switches tabs", async () => {
+    await findPath("Ana", "Cleo");
+    await pressButton("Back");
+
+    await openTab("Settings");
+    await openTab("Networks");
+
+    expect(screen.getByRole("heading", { name: "Networks" })).toBeOnTheScreen();
   });
 
   test("that starts in a Profile returns to the open Graph, not to a second one", async () => {

@@ -1,12 +1,23 @@
 import type { PersonDetails } from "@/types/entities";
 import { formatConnectionCount, formatCount, formatPersonCount } from "@/utils/counts";
+import { truncateGraphemes } from "@/utils/graphemes";
 import { getFirstName } from "@/utils/names";
+import { isolateDirection } from "@/utils/textDirection";
+
+const MAX_FIRST_NAME_LENGTH = 14;
+
+/** Returns the first name for use in a sentence, which a long name must not push out of view. */
+export function formatFirstName({ name }: PersonDetails): string {
+  const firstName = getFirstName(name);
+  const truncatedName = truncateGraphemes(firstName, MAX_FIRST_NAME_LENGTH);
+  return isolateDirection(truncatedName === firstName ? firstName : `${truncatedName}…`);
+}
 
 /** Returns a text such as "Acme · 5 connections". */
 export function describePerson({ workplace }: PersonDetails, connectionCount: number): string {
   const countText =
     connectionCount === 0 ? "No connections" : formatConnectionCount(connectionCount);
-  return workplace === undefined ? countText : `${workplace} · ${countText}`;
+  return workplace === undefined ? countText : `${isolateDirection(workplace)} · ${countText}`;
 }
 
 /** Returns a text such as "Leo knows Kenji through 2 people". */
@@ -16,13 +27,13 @@ export function describePath(
   stepCount: number,
 ): string {
   const distanceText = stepCount === 1 ? "directly" : `through ${formatPersonCount(stepCount - 1)}`;
-  return `${getFirstName(source.name)} knows ${getFirstName(target.name)} ${distanceText}`;
+  return `${formatFirstName(source)} knows ${formatFirstName(target)} ${distanceText}`;
 }
 
 /** Returns a list of at most `maxItemCount` items, such as "Ana, Ben and 3 others". */
 export function formatFirstNames(people: PersonDetails[], maxItemCount = 3): string {
   const nameCount = people.length > maxItemCount ? maxItemCount - 1 : people.length;
-  const items = people.slice(0, nameCount).map((person) => getFirstName(person.name));
+  const items = people.slice(0, nameCount).map(formatFirstName);
   if (nameCount < people.length) items.push(formatCount(people.length - nameCount, "other"));
   return items.length === 1 ? items[0] : `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
 }

@@ -14,7 +14,7 @@ function describeNewConnections(newCount: number, personCount: number): string {
   if (newCount === 0) return "They are all connected to each other already.";
   const countText = formatCount(newCount, "new connection");
   const pairCount = (personCount * (personCount - 1)) / 2;
-  return newCount === pairCount ? countText : `${countText}. Existing ones stay as they are.`;
+  return newCount === pairCount ? countText : `${countText}.\nExisting ones stay as they are.`;
 }
 
 export function ConnectGroupScreen({ navigation, route }: RootScreenProps<"ConnectGroup">) {

@@ -14,11 +14,11 @@ import { useBulkConnectionForm } from "@/hooks/useBulkConnectionForm";
 import { useConnectionCandidates } from "@/hooks/useConnectionCandidates";
 import { usePersonSearch } from "@/hooks/usePersonSearch";
 import { useAppSelector } from "@/hooks/useStore";
+import { formatFirstName } from "@/lib/analysis/descriptions";
 import { selectPeopleById } from "@/redux/selectors/personSelectors";
 import { connectPersonToMany, type ConnectionCandidate } from "@/redux/thunks/bulkConnectionThunks";
 import type { RootScreenProps } from "@/types/routes";
 import { formatPersonCount } from "@/utils/counts";
-import { getFirstName } from "@/utils/names";
 
 export function ConnectToScreen({ navigation, route }: RootScreenProps<"ConnectTo">) {
   const { networkId, personId } = route.params;
@@ -64,7 +64,7 @@ export function ConnectToScreen({ navigation, route }: RootScreenProps<"ConnectT
   }
 
   const header = (
-    <Header title={`Connect ${getFirstName(person.name)} to…`} onClose={navigation.goBack} />
+    <Header title={`Connect ${formatFirstName(person)} to…`} onClose={navigation.goBack} />
   );
   const footer = (
     <Button

@@ -1,5 +1,5 @@
-import { AddPeopleMessage } from "@/components/explore/AddPeopleMessage";
 import { InsightList } from "@/components/explore/insights/InsightList";
+import { InsightsEmptyState } from "@/components/explore/insights/InsightsEmptyState";
 import { Screen } from "@/components/layout/Screen";
 import { Header } from "@/components/ui/Header";
 import { TaskProgress } from "@/components/ui/TaskProgress";
@@ -31,12 +31,12 @@ export function InsightsScreen({ navigation, route }: NetworksScreenProps<"Insig
         />
       );
     }
-    if (insights.personCount === 0) {
+    if (insights.connectionCount === 0) {
       return (
-        <AddPeopleMessage
+        <InsightsEmptyState
           networkId={networkId}
-          title="Nothing to show yet"
-          message="Add people and connect them to see their groups, and who links them."
+          personCount={insights.personCount}
+          onBack={navigation.goBack}
         />
       );
     }

@@ -13,7 +13,14 @@ import { joinLabelParts } from "@/utils/accessibilityLabel";
 import { getFirstName } from "@/utils/names";
 
 const AVATAR_SIZE = 40;
-const MIN_STEP_WIDTH = 80;
+const MIN_STEP_WIDTH = 70;
+
+/** When the steps overflow, half of one stays visible to show that the list scrolls. */
+function computeStepWidth(listWidth: number, stepCount: number): number {
+  const capacity = Math.floor(listWidth / MIN_STEP_WIDTH);
+  const visibleCount = stepCount <= capacity ? stepCount : capacity - 0.5;
+  return Math.max(listWidth / visibleCount, MIN_STEP_WIDTH);
+}
 
 interface StepLineProps {
   type: RelationshipType;
@@ -31,7 +38,7 @@ function StepLine({ type, strength, stepWidth }: StepLineProps) {
     >
       <Text
         variant="caption"
-        className="h-4 px-0.5 text-center text-[11px]"
+        className="h-4 w-[95%] self-center text-center text-[11px]"
         numberOfLines={1}
         allowFontScaling={false}
       >
@@ -88,10 +95,12 @@ interface PathStepsProps {
 /** The people of a path in a row. A short path fills the card's width, and a long one scrolls. */
 export function PathSteps({ path: { personIds, connections }, onPersonPress }: PathStepsProps) {
   const [listWidth, setListWidth] = useState(0);
-  const stepWidth = Math.max(listWidth / personIds.length, MIN_STEP_WIDTH);
+  const stepWidth = computeStepWidth(listWidth, personIds.length);
 
   return (
     <FlatList
+      // Another path starts at its first step, not at the previous scroll offset.
+      key={personIds.join()}
       horizontal
       className="mt-1"
       data={personIds}

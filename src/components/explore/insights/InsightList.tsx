@@ -44,7 +44,6 @@ export function InsightList({
       <InsightSection
         title="Groups"
         items={groups}
-        emptyMessage="Groups appear once you connect people."
         renderRow={(group) => (
           <GroupRow key={group.members[0].id} group={group} onPress={onGroupPress} />
         )}

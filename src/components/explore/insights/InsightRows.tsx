@@ -18,11 +18,13 @@ interface PersonRowProps {
 
 export function KeyPersonRow({ person, groupCount, onPress }: PersonRowProps & KeyPerson) {
   const connections = useAppSelector((state) => selectPersonConnections(state, person.id));
+  // A no-break space keeps the count with its noun when the subtitle wraps.
+  const connectionText = formatConnectionCount(connections.length).replace(" ", "\u00a0");
   return (
     <CardRow
       leading={<PersonAvatar person={person} />}
       title={person.name}
-      subtitle={`Links ${formatCount(groupCount, "group")} · ${formatConnectionCount(connections.length)}`}
+      subtitle={`Links ${formatCount(groupCount, "group")} · ${connectionText}`}
       maxLineCount={MAX_LINE_COUNT}
       onPress={() => onPress(person.id)}
     />

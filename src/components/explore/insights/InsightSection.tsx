@@ -13,7 +13,8 @@ const PAGE_SIZE = 25;
 interface InsightSectionProps<Item> {
   title: string;
   items: Item[];
-  emptyMessage: string;
+  /** Omitted for a section that always has items. */
+  emptyMessage?: string;
   /** Returns an element with a key. */
   renderRow: (item: Item) => ReactElement;
 }
