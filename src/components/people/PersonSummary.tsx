@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
@@ -10,7 +11,11 @@ export interface PersonSummaryProps {
 }
 
 /** The avatar, name and second line that every row of people shows. */
-export function PersonSummary({ person, subtitle }: PersonSummaryProps) {
+export function PersonSummary({
+  person,
+  subtitle,
+  children,
+}: PropsWithChildren<PersonSummaryProps>) {
   return (
     <View className="flex-1 flex-row items-center gap-3 py-3">
       <PersonAvatar person={person} />
@@ -23,6 +28,7 @@ export function PersonSummary({ person, subtitle }: PersonSummaryProps) {
             {subtitle}
           </Text>
         )}
+        {children}
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
 import { CheckMark } from "@/components/ui/CheckMark";
@@ -23,6 +23,7 @@ export const SelectablePersonRow = memo(function SelectablePersonRow({
   isDisabled = false,
   onToggle,
 }: SelectablePersonRowProps) {
+  const badgeElement = badge !== undefined && <Badge label={badge} />;
   return (
     <Pressable
       role="checkbox"
@@ -32,9 +33,11 @@ export const SelectablePersonRow = memo(function SelectablePersonRow({
       className="flex-row items-center gap-2 border-b border-divider px-4 active:opacity-60"
       onPress={() => onToggle(person.id)}
     >
-      <PersonSummary person={person} subtitle={subtitle} />
-      {badge !== undefined && <Badge label={badge} />}
-      {!isDisabled && <CheckMark isChecked={isSelected} />}
+      <PersonSummary person={person} subtitle={subtitle}>
+        {/* Beside a check mark, a badge would leave the name no room on a narrow screen. */}
+        {badgeElement && !isDisabled && <View className="mt-1 items-start">{badgeElement}</View>}
+      </PersonSummary>
+      {isDisabled ? badgeElement : <CheckMark isChecked={isSelected} />}
     </Pressable>
   );
 });
