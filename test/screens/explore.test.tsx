@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { chooseMenuItem, openTab, pressButton, pressByRole } from "../app";
 import { buildConnection, buildDataset, buildPerson } from "../factories";
@@ -122,6 +122,15 @@ describe("a path", () => {
 });
 
 describe("Insights", () => {
+  test("shows its progress before the analysis starts", async () => {
+    await launchGraph(DATASET);
+    await pressButton("More");
+
+    await fireEvent.press(screen.getByRole("menuitem", { name: "Insights" }));
+
+    expect(screen.getByRole("progressbar", { name: "Finding groups" })).toBeOnTheScreen();
+  });
+
   test("highlights a group on the Graph", async () => {
     await launchGraph(DATASET);
     await chooseMenuItem("More", "Insights");

@@ -1,7 +1,7 @@
 import type { PersonDetails } from "@/types/entities";
 import type { TaskOptions } from "@/types/task";
 import { extractDigits, normalizeText } from "@/utils/normalizeText";
-import { createScheduler } from "@/utils/scheduler";
+import { forEachInSlices } from "@/utils/tasks";
 
 export const DETAIL_FIELDS = ["workplace", "phone", "address", "notes"] as const;
 
@@ -38,13 +38,9 @@ export function getSearchEntry(person: PersonDetails): SearchEntry {
 /** Builds the entries in time slices, so that long notes do not delay the first keystroke. */
 export async function prepareSearchIndex(
   people: PersonDetails[],
-  options?: TaskOptions,
+  options: TaskOptions,
 ): Promise<void> {
-  const scheduler = createScheduler(options);
-  for (const [index, person] of people.entries()) {
-    if (scheduler.shouldYield()) await scheduler.yieldControl(index / people.length);
-    getSearchEntry(person);
-  }
+  await forEachInSlices(people, options, getSearchEntry);
 }
 
 export function parseQuery(query: string): SearchTerm[] {
