@@ -36,11 +36,23 @@ describe("a located person", () => {
 
   test("is centred above the card that appears with the highlight", async () => {
     await launchAndLocate("Cy");
+    await waitForAnimations();
 
     await layOutView("graph-bottom-controls", 200);
     await waitForAnimations();
 
     expect(getNodePosition("Cy")).toEqual({ x: CANVAS_CENTER.x, y: CANVAS_CENTER.y - 100 });
+  });
+
+  test("is not centred again when the card grows after a pan", async () => {
+    await launchAndLocate("Cy");
+    await waitForAnimations();
+    await panCanvas({ x: 50, y: 0 });
+
+    await layOutView("graph-bottom-controls", 200);
+    await waitForAnimations();
+
+    expect(getNodePosition("Cy")).toEqual({ x: CANVAS_CENTER.x + 50, y: CANVAS_CENTER.y });
   });
 
   test("is not centred again when the Graph regains focus", async () => {

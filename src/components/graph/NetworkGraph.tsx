@@ -7,10 +7,11 @@ import { useAutoLayout } from "@/hooks/graph/useAutoLayout";
 import { useCamera } from "@/hooks/graph/useCamera";
 import { useCanvasFrame } from "@/hooks/graph/useCanvasFrame";
 import { useConnectMode } from "@/hooks/graph/useConnectMode";
+import { useFitRequest } from "@/hooks/graph/useFitRequest";
 import { useGraphExit } from "@/hooks/graph/useGraphExit";
 import { useGraphNavigation } from "@/hooks/graph/useGraphNavigation";
+import { useRecenter } from "@/hooks/graph/useRecenter";
 import { useSavedViewport } from "@/hooks/graph/useSavedViewport";
-import { useViewportFit } from "@/hooks/graph/useViewportFit";
 import { useAppSelector } from "@/hooks/useStore";
 import { isFilterActive } from "@/lib/analysis/connectionFilter";
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
@@ -32,9 +33,10 @@ export function NetworkGraph({ network }: { network: Network }) {
   const { openProfile, openConnectionEditor } = useGraphNavigation(networkId);
   const { frame, onCanvasLayout, onTopControlsLayout, onBottomControlsLayout } = useCanvasFrame();
   const camera = useCamera(network.viewport);
-  const fitNetwork = useViewportFit(networkId, camera, frame);
+  const fitNetwork = useRecenter(networkId, camera, frame);
   const autoLayout = useAutoLayout(networkId, camera, frame);
   const connectMode = useConnectMode(personCount >= 2, openConnectionEditor);
+  useFitRequest(camera, frame);
   useSavedViewport(networkId, camera);
   useGraphExit(connectMode.isActive, connectMode.toggleMode);
 

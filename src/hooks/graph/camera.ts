@@ -1,6 +1,6 @@
 import { cancelAnimation, Easing, withTiming, type SharedValue } from "react-native-reanimated";
 
-import { panViewport } from "@/lib/graph/viewport";
+import { areViewportsEqual, panViewport } from "@/lib/graph/viewport";
 import type { Point, Viewport } from "@/types/geometry";
 
 const FIT_DURATION_MS = 300;
@@ -66,5 +66,16 @@ export function isCameraAnimating(camera: Camera): boolean {
 
 /** Returns the viewport at which the camera is, or at which its animation will end. */
 export function getTargetViewport(camera: Camera): Viewport {
+  "worklet";
   return camera.animation.get()?.to ?? camera.viewport.get();
+}
+
+/** Animates to `newTarget`, unless the user has moved the camera away from `oldTarget`. */
+export function replaceCameraTarget(
+  camera: Camera,
+  oldTarget: Viewport,
+  newTarget: Viewport,
+): void {
+  "worklet";
+  if (areViewportsEqual(getTargetViewport(camera), oldTarget)) animateCamera(camera, newTarget);
 }

@@ -19,6 +19,10 @@ export interface CanvasFrame {
   bottomInset: number;
 }
 
+export function getFreeHeight({ size, topInset, bottomInset }: CanvasFrame): number {
+  return size.height - topInset - bottomInset;
+}
+
 function computeNodeBounds(positions: Point[]): Bounds {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const { x, y } of positions) {
@@ -33,17 +37,16 @@ function computeNodeBounds(positions: Point[]): Bounds {
 /** Returns the viewport that centres the nodes at `positions` between the insets of the frame. */
 export function computeFitViewport(
   positions: Point[],
-  { size, topInset, bottomInset }: CanvasFrame,
+  frame: CanvasFrame,
   maxZoom = MAX_FIT_ZOOM,
 ): Viewport {
   if (positions.length === 0) return DEFAULT_VIEWPORT;
   const { x, y, width, height } = computeNodeBounds(positions);
-  const freeHeight = size.height - topInset - bottomInset;
-  const availableWidth = Math.max(size.width - 2 * FIT_PADDING, MIN_FIT_LENGTH);
-  const availableHeight = Math.max(freeHeight - 2 * FIT_PADDING, MIN_FIT_LENGTH);
+  const availableWidth = Math.max(frame.size.width - 2 * FIT_PADDING, MIN_FIT_LENGTH);
+  const availableHeight = Math.max(getFreeHeight(frame) - 2 * FIT_PADDING, MIN_FIT_LENGTH);
   const zoom = Math.min(availableWidth / width, availableHeight / height, maxZoom);
   const centeredViewport = { x: x + width / 2, y: y + height / 2, zoom };
-  return panViewport(centeredViewport, { x: 0, y: (topInset - bottomInset) / 2 });
+  return panViewport(centeredViewport, { x: 0, y: (frame.topInset - frame.bottomInset) / 2 });
 }
 
 /** Fits some of a network's people. It leaves room for the neighbours of a single person. */
