@@ -31,6 +31,7 @@ export function openNodeDatabase(onStatement?: (source: string) => void): Databa
         await task();
         await execAsync("COMMIT");
       } catch (error) {
+        // expo-sqlite also ignores a failed ROLLBACK.
         await execAsync("ROLLBACK").catch(() => {});
         throw error;
       }

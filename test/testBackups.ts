@@ -5,7 +5,7 @@ import { pickBackup, restoreNetworks } from "@/redux/thunks/restoreThunks";
 
 import { buildPickedFile } from "./testFiles";
 
-export const BACKUP_CREATED_AT = "2026-03-04T12:00:00.000Z";
+const BACKUP_CREATED_AT = "2026-03-04T12:00:00.000Z";
 
 /** By default a photo's content is its path, as in the in-memory photo store. */
 export async function createBackupBytes(dataset, readPhoto = async (path) => Buffer.from(path)) {

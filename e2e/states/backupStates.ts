@@ -1,5 +1,6 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { readFile } from "node:fs/promises";
+
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 
 import { getControl, openScenario, openTab, tapButton } from "../support/actions";
 
@@ -51,6 +52,16 @@ export async function startRestore(page, expectedHeading = "Backup restored") {
   await waitForHeading(page, expectedHeading);
 }
 
+/** The preview keeps its photo files in the browser's Cache Storage. */
+async function deleteStoredPhotos(page) {
+  await page.evaluate(async () => {
+    for (const cacheName of await caches.keys()) {
+      const cache = await caches.open(cacheName);
+      for (const request of await cache.keys()) await cache.delete(request);
+    }
+  });
+}
+
 function editEntryText(bytes, path, editText) {
   const entries = unzipSync(bytes);
   return zipSync({ ...entries, [path]: strToU8(editText(strFromU8(entries[path]))) });
@@ -81,9 +92,11 @@ export const backupStates = [
   },
   { name: "backup-made", enterState: (page) => startBackup(page, "Backup file made") },
   {
-    name: "backup-made-extremes",
-    scenario: "extremes",
-    enterState: (page) => startBackup(page, "Backup file made"),
+    name: "backup-made-photos-missing",
+    async enterState(page) {
+      await deleteStoredPhotos(page);
+      await startBackup(page, "Backup file made");
+    },
   },
   {
     name: "backup-disk-full",

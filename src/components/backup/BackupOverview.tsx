@@ -24,7 +24,12 @@ export function BackupOverview() {
         <CardRow
           leading={<IconDisc icon="history" />}
           title={lastBackupAt ? `Last file made ${formatDate(lastBackupAt)}` : "No backup made yet"}
-          subtitle="Kithmap has no cloud copy. A backup file brings everything back if you lose or change your phone."
+          subtitle="A backup brings everything back if you lose or change your phone."
+        />
+        <CardRow
+          leading={<IconDisc icon="lock-open" />}
+          title="The file is not encrypted"
+          subtitle="Anyone who has it can see the names, numbers, notes and photos in it."
         />
       </Card>
 
@@ -33,23 +38,18 @@ export function BackupOverview() {
         <Card>
           <ContentCountGrid counts={counts} />
           <Text variant="secondary" className="px-4 py-3">
-            With all notes, positions, relationship types and settings.
+            With notes, positions, types and settings.
           </Text>
         </Card>
       </View>
 
       <View>
-        <SectionHeader title="Keep it safe" />
+        <SectionHeader title="Where to keep it" />
         <Card>
           <CardRow
-            leading={<IconDisc icon="lock-open" />}
-            title="The file is not encrypted"
-            subtitle="Anyone who has it can see the names, numbers, notes and photos in it."
-          />
-          <CardRow
             leading={<IconDisc icon="devices" />}
-            title="Save it off this phone"
-            subtitle="You choose where it goes, such as your computer or a drive you trust."
+            title="Off this phone"
+            subtitle="Kithmap has no cloud copy. Send the file to your computer or a drive you trust."
           />
         </Card>
       </View>

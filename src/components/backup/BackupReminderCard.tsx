@@ -25,8 +25,7 @@ export function BackupReminderCard({ onBackUp }: { onBackUp: () => void }) {
           <View className="flex-1 items-start">
             <Text variant="row">There is no cloud copy</Text>
             <Text variant="secondary">
-              Your {formatPersonCount(personCount)} are only on this phone. Make a backup in case
-              you lose it.
+              The details of your {formatPersonCount(personCount)} are only on this phone.
             </Text>
             <Button label="Back up now" size="small" className="mt-2" onPress={onBackUp} />
           </View>

@@ -5,6 +5,7 @@ import { Card } from "@/components/ui/Card";
 import { CardRow } from "@/components/ui/CardRow";
 import { Icon } from "@/components/ui/Icon";
 import { StatusMessage } from "@/components/ui/StatusMessage";
+import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { BackupSummary } from "@/redux/thunks/backupThunks";
 import { formatCount } from "@/utils/counts";
@@ -30,10 +31,6 @@ export function BackupResult({ summary, onRepeat }: BackupResultProps) {
     >
       <View className="self-stretch">
         <Card>
-          <CardRow
-            leading={<Icon name="folder-zip" size={20} color="textSecondary" />}
-            title={summary.fileName}
-          />
           {summary.missingPhotoCount > 0 && (
             <CardRow
               leading={<Icon name="broken-image" size={20} color="danger" />}
@@ -41,6 +38,9 @@ export function BackupResult({ summary, onRepeat }: BackupResultProps) {
               subtitle="Missing or unreadable on this phone. Everything else is in the file."
             />
           )}
+          <Text variant="label" className="px-4 py-3 text-center">
+            {summary.fileName}
+          </Text>
           <ContentCountGrid counts={summary.counts} />
         </Card>
       </View>

@@ -36,8 +36,8 @@ export function RestorePreview({ backup, selectedIds, onToggle }: RestorePreview
     }),
     [dataset],
   );
-  const title = `Backup from ${formatDate(createdAt)}`;
-  useAnnouncement(title);
+  const title = `Made ${formatDate(createdAt)}`;
+  useAnnouncement(`Backup opened. ${title}`);
 
   return (
     <FlatList
