@@ -1,5 +1,5 @@
 import { memo, useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import type { Camera } from "@/hooks/graph/camera";
@@ -32,6 +32,11 @@ interface GraphCanvasProps {
   onConnectionPress: (connection: Connection) => void;
 }
 
+/** The click that follows a touch could land on the screen that the tap has just opened. */
+function preventClick(event: GestureResponderEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
+
 export const GraphCanvas = memo(function GraphCanvas({
   network: { id: networkId, viewport: storedViewport, showLabels },
   camera,
@@ -44,7 +49,9 @@ export const GraphCanvas = memo(function GraphCanvas({
 }: GraphCanvasProps) {
   const canvasSize = frame.size;
   const scene = useScene(networkId, selectedPersonId);
-  const viewport = useDrawnViewport(camera, storedViewport, canvasSize);
+  const drawnViewport = useDrawnViewport(camera, storedViewport, canvasSize);
+  // Drawing a transition's end state first keeps that work out of its animation frames.
+  const viewport = transition?.viewport ?? drawnViewport;
   const nodeDrag = useNodeDrag(scene);
   const { draggedNode, position: dragPosition } = nodeDrag;
   const drawing = useMemo(
@@ -66,12 +73,7 @@ export const GraphCanvas = memo(function GraphCanvas({
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          style={styles.touchArea}
-          // Otherwise a tap's default click can land on the screen that the tap has just opened.
-          onTouchEnd={(event) => event.preventDefault()}
-        >
+        <View collapsable={false} style={styles.touchArea} onTouchEnd={preventClick}>
           <WorldView viewport={camera.viewport} canvasSize={canvasSize}>
             {draggedNode && (
               <DraggedEdges

@@ -19,7 +19,7 @@ export interface CanvasFrame {
   bottomInset: number;
 }
 
-export function getFreeHeight({ size, topInset, bottomInset }: CanvasFrame): number {
+function getFreeHeight({ size, topInset, bottomInset }: CanvasFrame): number {
   return size.height - topInset - bottomInset;
 }
 
