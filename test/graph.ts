@@ -35,7 +35,7 @@ export async function layOutView(testId, height) {
   await fireEvent(screen.getByTestId(testId), "layout", { nativeEvent: { layout } });
 }
 
-export async function layOutCanvas() {
+async function layOutCanvas() {
   await layOutView("graph-canvas", CANVAS_SIZE.height);
   await waitForRedraw();
 }
@@ -174,7 +174,7 @@ export async function dragPerson(name, offset) {
   await dragFinger(getNodePosition(name), offset);
 }
 
-export async function tapCanvas(point) {
+async function tapCanvas(point) {
   const touch = await startTouch(point);
   const tap = createGestureController("canvas-tap");
   tap.begin(point);

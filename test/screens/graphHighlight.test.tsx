@@ -12,6 +12,7 @@ import {
   layOutView,
   openGraph,
   panCanvas,
+  tapPerson,
   waitForAnimations,
 } from "../graph";
 import { buildPeopleAt } from "../scenes";
@@ -66,6 +67,17 @@ describe("a located person", () => {
 
     expect(getNodePosition("Cy").x).toBe(CANVAS_CENTER.x + 50);
   });
+});
+
+test("Focus dims the people outside the neighbourhood", async () => {
+  const people = buildPeopleAt({ Ana: [0, 0], Ben: [160, 0], Cy: [80, 120] });
+  await launchGraph({ ...DATASET, people });
+  await tapPerson("Ana");
+
+  await pressButton("Focus");
+
+  const isDimmed = (name) => within(getNode(name)).queryByTestId("dimmed-node") !== null;
+  expect(["Ana", "Ben", "Cy"].filter(isDimmed)).toEqual(["Cy"]);
 });
 
 describe("a filter", () => {

@@ -53,7 +53,7 @@ export function GraphEmptyState({ networkId, frame }: GraphEmptyStateProps) {
       <StatusMessage
         icon={isCompact ? "person" : <NetworkIllustration />}
         title="Add your first person"
-        message="Type a name, or import people from your contacts or a file."
+        message="Type a name, or bring in many people at once from your contacts or a file."
       >
         <View className="flex-row flex-wrap justify-center gap-x-2">
           <Button

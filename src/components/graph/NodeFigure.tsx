@@ -71,7 +71,10 @@ export function NodeFigure(props: NodeFigureProps) {
           />
         </>
       )}
-      <View style={[styles.content, isDimmed && styles.dimmed]}>
+      <View
+        testID={isDimmed ? "dimmed-node" : undefined}
+        style={[styles.content, isDimmed && styles.dimmed]}
+      >
         <PersonAvatar person={person} size={NODE_DIAMETER * scale} />
         {nameMetrics && (
           <View

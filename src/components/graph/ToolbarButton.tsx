@@ -31,7 +31,7 @@ export function ToolbarButton({
     <Pressable
       role="button"
       aria-label={label}
-      accessibilityState={{ selected: isSelected }}
+      aria-selected={isSelected}
       disabled={isDisabled}
       className={mergeClassNames(
         "min-h-12 min-w-11 shrink grow items-center justify-center gap-0.5 active:opacity-60",
