@@ -26,7 +26,7 @@ function waitForHeading(page, name) {
   return getControl(page, "heading", name).waitFor();
 }
 
-export async function openContactsImport(page) {
+async function openContactsImport(page) {
   await openNetwork(page, "Work");
   await chooseMenuItem(page, "Add person", "Import from Contacts");
 }

@@ -2,7 +2,7 @@ import { groupBy } from "@/utils/collections";
 
 import { HEADINGS_BY_ROLE, OUTLOOK_DEFAULT_VALUES, type ColumnRole } from "./headings";
 
-export interface Column {
+interface Column {
   index: number;
   role: ColumnRole;
   /** The heading in sentence case. */

@@ -65,6 +65,12 @@ test.each([
   expect((await parseCard("2.1", ...lines)).name).toBe("Zoë Lee");
 });
 
+test("ignores spaces at the ends of lines", async () => {
+  const { people } = await parseLines("BEGIN:VCARD ", "N:Silva;Ana ", "END:VCARD ");
+
+  expect(people[0].name).toBe("Ana Silva");
+});
+
 test("keeps the line breaks of a quoted-printable note", async () => {
   const { notes } = await parseCard(
     "2.1",

@@ -21,7 +21,7 @@ function unfoldLines(text: string): string[] {
     hasSoftBreak = isQuotedPrintable && physicalLine.trimEnd().endsWith("=");
     lines.at(-1)?.push(hasSoftBreak ? part.slice(0, part.lastIndexOf("=")) : part);
   }
-  return lines.map((parts) => parts.join(""));
+  return lines.map((parts) => parts.join("").trimEnd());
 }
 
 /** A byte that is invalid in `charset` becomes U+FFFD. */
