@@ -1,0 +1,68 @@
+import { screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+
+import { pressButton } from "../app";
+import { buildConnection, buildDataset } from "../factories";
+import { getDrawnEdges, getNode, launchGraph, tapConnection, tapPerson } from "../graph";
+import { buildPeopleAt } from "../scenes";
+
+const DATASET = buildDataset({
+  people: buildPeopleAt({ Ana: [0, 0], Ben: [160, 0], Cy: [0, 200] }),
+  connections: [buildConnection("ana", "ben", { label: "cousin" })],
+});
+
+describe("Connect mode", () => {
+  async function launchAndPick(...names) {
+    const services = await launchGraph(DATASET);
+    await pressButton("Connect");
+    for (const name of names) await tapPerson(name);
+    return services;
+  }
+
+  test("rings the first person and asks for the second", async () => {
+    await launchAndPick("Ana");
+
+    expect(within(getNode("Ana")).getByTestId("node-ring")).toBeOnTheScreen();
+    expect(screen.getByText("Tap second person")).toBeOnTheScreen();
+  });
+
+  test("confirms a tap with a haptic and an announcement", async () => {
+    const { system } = await launchAndPick("Ana");
+
+    expect(system.playLightHaptic).toHaveBeenCalledTimes(1);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Ana selected. Tap second person",
+    );
+  });
+
+  test("cancels the selection on a second tap of the same node", async () => {
+    await launchAndPick("Ana", "Ana");
+
+    expect(screen.getByText("Tap first person")).toBeOnTheScreen();
+  });
+
+  test("ignores an edge while it waits for the second person", async () => {
+    await launchAndPick("Cy");
+
+    await tapConnection("Ana", "Ben");
+
+    expect(screen.queryByDisplayValue("cousin")).toBeNull();
+  });
+
+  test("stays on after Save", async () => {
+    await launchAndPick("Ana", "Cy");
+
+    await pressButton("Save");
+
+    expect(getDrawnEdges()).toHaveLength(2);
+    expect(screen.getByText("Tap first person")).toBeOnTheScreen();
+  });
+
+  test("ends with Done", async () => {
+    await launchAndPick("Ana");
+
+    await pressButton("Done");
+
+    expect(screen.getByRole("button", { name: "Connect" })).not.toBeSelected();
+  });
+});
