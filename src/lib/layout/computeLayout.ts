@@ -1,20 +1,53 @@
-// PLACEHOLDER
 import type { Point } from "@/types/geometry";
 import type { TaskOptions } from "@/types/task";
 
-export type Edge = readonly [number, number];
+import { createLayoutGraph } from "./createLayoutGraph";
+import { isSettled } from "./isSettled";
+import { normalizePositions } from "./normalizePositions";
+import { centerPoints, copyPoints, getCentroid } from "./points";
+import { reduceCrossings } from "./refinement/reduceCrossings";
+import { refineLayout } from "./refinement/refineLayout";
+import { removeOverlaps } from "./removeOverlaps";
+import { getAdjustSchedule, REARRANGE_SCHEDULE } from "./schedules";
+import { simulateForces } from "./simulateForces";
+import { spreadNodes } from "./spreadNodes";
+import { createStageRunner } from "./stageRunner";
+import type { Edge, LayoutTexts } from "./types";
 
-export interface LayoutOptions extends TaskOptions {
-  /** The text below each node, by node index. */
-  names?: string[];
-  /** The text on each edge, by edge index. */
-  labels?: (string | undefined)[];
-}
+export type LayoutOptions = TaskOptions & LayoutTexts;
 
+// The time that refinement takes grows with the square of these counts.
+const MAX_REFINED_NODE_COUNT = 40;
+const MAX_REFINED_LINK_COUNT = 80;
+
+/**
+ * Arranges a graph with a force-directed simulation that starts from `positions`. The result is
+ * finite, keeps their centroid and has no two nodes closer than MIN_NODE_DISTANCE. Equal input
+ * gives equal output.
+ */
 export async function computeLayout(
   positions: readonly Point[],
-  _edges: readonly Edge[],
-  _options: LayoutOptions = {},
+  edges: readonly Edge[],
+  options: LayoutOptions = {},
 ): Promise<Point[]> {
-  return positions.map(({ x, y }) => ({ x, y }));
+  const runStage = createStageRunner(options);
+  const graph = await runStage(createLayoutGraph(positions, edges, options));
+  const { nodes, links } = graph;
+  if (nodes.length < 2) return copyPoints(nodes);
+  const isSmall = nodes.length <= MAX_REFINED_NODE_COUNT && links.length <= MAX_REFINED_LINK_COUNT;
+  const centroid = getCentroid(nodes);
+
+  await runStage(normalizePositions(nodes));
+  const wasSettled = await runStage(isSettled(graph), 0.1);
+  const schedule = wasSettled ? getAdjustSchedule(nodes.length) : REARRANGE_SCHEDULE;
+  await runStage(simulateForces(graph, schedule), isSmall ? 0.2 : 0.95);
+  // A restart would discard an arrangement that the user already knows.
+  if (isSmall && !wasSettled) await runStage(reduceCrossings(graph));
+
+  await runStage(spreadNodes(nodes));
+  if (isSmall) await runStage(refineLayout(graph), 0.95);
+  await runStage(removeOverlaps(nodes));
+
+  centerPoints(nodes, centroid);
+  return copyPoints(nodes);
 }

@@ -1,0 +1,40 @@
+import type { Point } from "@/types/geometry";
+import { getMedian } from "@/utils/median";
+import { createSeededRandom } from "@/utils/random";
+
+import { AREA_PER_NODE, getEllipseRadius, getRadiusForArea } from "./ellipse";
+import { centerPoints, ORIGIN, scalePoint, translatePoint } from "./points";
+import type { Steps } from "./types";
+
+const JITTER_SEED = 1;
+/** The median radius of a typical layout, as a fraction of the radius of its ellipse. */
+const MEDIAN_RADIUS_RATIO = 0.55;
+
+/** No force separates coincident nodes, or moves collinear nodes off their line. */
+function jitterPoints(points: Point[]): void {
+  const getJitter = createSeededRandom(JITTER_SEED);
+  for (const point of points) translatePoint(point, getJitter(), getJitter());
+}
+
+/**
+ * Moves and scales `points` into the ellipse of their layout, and keeps their arrangement.
+ * Medians, unlike means, let no distant outlier determine the centre or the scale.
+ */
+export function* normalizePositions(points: Point[]): Steps {
+  jitterPoints(points);
+  const medianX = getMedian(points.map(({ x }) => x));
+  const medianY = getMedian(points.map(({ y }) => y));
+  for (const point of points) translatePoint(point, -medianX, -medianY);
+  yield;
+
+  const radii = points.map(getEllipseRadius);
+  const maxRadius = getRadiusForArea(points.length * AREA_PER_NODE);
+  const scale = (MEDIAN_RADIUS_RATIO * maxRadius) / (getMedian(radii) || 1);
+  points.forEach((point, index) => scalePoint(point, Math.min(scale, maxRadius / radii[index])));
+  yield;
+
+  // Scaling down from huge distances shrinks the first jitter to almost nothing.
+  jitterPoints(points);
+  centerPoints(points, ORIGIN);
+  yield;
+}

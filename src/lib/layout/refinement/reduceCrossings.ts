@@ -1,0 +1,33 @@
+import { createSeededRandom } from "@/utils/random";
+
+import { ASPECT_RATIO } from "../ellipse";
+import { normalizePositions } from "../normalizePositions";
+import { assignPoints, copyPoints } from "../points";
+import { REARRANGE_SCHEDULE } from "../schedules";
+import { simulateForces } from "../simulateForces";
+import type { LayoutGraph, Steps } from "../types";
+import { countCrossings } from "./crossings";
+
+const MAX_RESTART_COUNT = 8;
+const RESTART_SEED = 1;
+
+/**
+ * Repeats the simulation from random positions and keeps the result with the fewest crossings,
+ * because one simulation often ends in a local minimum. The current positions win a tie.
+ */
+export function* reduceCrossings(graph: LayoutGraph): Steps {
+  const { nodes, links } = graph;
+  const getRandom = createSeededRandom(RESTART_SEED);
+  let best = { positions: copyPoints(nodes), crossingCount: countCrossings(links) };
+
+  for (let restart = 0; restart < MAX_RESTART_COUNT && best.crossingCount > 0; restart++) {
+    const randomPositions = nodes.map(() => ({ x: getRandom(), y: getRandom() * ASPECT_RATIO }));
+    assignPoints(nodes, randomPositions);
+    yield* normalizePositions(nodes);
+    yield* simulateForces(graph, REARRANGE_SCHEDULE);
+
+    const crossingCount = countCrossings(links);
+    if (crossingCount < best.crossingCount) best = { positions: copyPoints(nodes), crossingCount };
+  }
+  assignPoints(nodes, best.positions);
+}

@@ -1,0 +1,95 @@
+import type { Point } from "@/types/geometry";
+import { createSeededRandom } from "@/utils/random";
+
+import { scalePoint } from "../points";
+import type { LayoutGraph, Steps } from "../types";
+import { clampToExtent, fitToExtent, getInitialExtent } from "./extent";
+import {
+  createSearchNodes,
+  getCost,
+  hasOverlap,
+  isObstructing,
+  setPosition,
+  type SearchNode,
+} from "./searchNodes";
+
+const SEARCH_SEED = 1;
+/** The largest offset, on each axis, of each of the candidate moves that a node tries in a pass. */
+const MOVE_RANGES = [160, 70, 30, 12];
+
+// Under a high weight from the start, nodes would jump across links to escape small overlaps.
+const INITIAL_SPACING_WEIGHT = 0.03;
+const SPACING_WEIGHT_GROWTH = 1.3;
+const FULL_PASS_COUNT = 14;
+
+const REPAIR_SPACING_WEIGHT = 4;
+/** Bounds the time of a repair. A node's turn costs 1, plus 1 for each of its links. */
+const REPAIR_BUDGET = 700;
+const MAX_EXPANSION_COUNT = 4;
+const EXPANSION_FACTOR = 1.15;
+
+interface Search {
+  extent: Point;
+  getRandom: () => number;
+}
+
+/** Tries random moves of one node, and keeps each move that lowers its cost. */
+function* improvePosition(searchNode: SearchNode, spacingWeight: number, search: Search): Steps {
+  const { extent, getRandom } = search;
+  let bestPosition = { x: searchNode.node.x, y: searchNode.node.y };
+  let bestCost = getCost(searchNode, spacingWeight);
+  for (const range of MOVE_RANGES) {
+    const x = bestPosition.x + (2 * getRandom() - 1) * range;
+    const y = bestPosition.y + (2 * getRandom() - 1) * range;
+    const position = clampToExtent({ x, y }, extent);
+    setPosition(searchNode, position);
+    const cost = getCost(searchNode, spacingWeight, bestCost);
+    if (cost < bestCost) {
+      bestPosition = position;
+      bestCost = cost;
+    }
+    yield;
+  }
+  setPosition(searchNode, bestPosition);
+}
+
+function* improveAllPositions(graph: LayoutGraph, search: Search): Steps {
+  const searchNodes = createSearchNodes(graph);
+  for (let pass = 0; pass < FULL_PASS_COUNT; pass++) {
+    const spacingWeight = INITIAL_SPACING_WEIGHT * SPACING_WEIGHT_GROWTH ** pass;
+    for (const searchNode of searchNodes) yield* improvePosition(searchNode, spacingWeight, search);
+    yield pass / FULL_PASS_COUNT;
+  }
+}
+
+/** Moves only the nodes that still collide. Returns whether no shapes overlap afterwards. */
+function* repairCollisions(graph: LayoutGraph, search: Search): Steps<boolean> {
+  const searchNodes = createSearchNodes(graph);
+  let remainingBudget = REPAIR_BUDGET;
+  while (remainingBudget > 0) {
+    const collidingNodes = searchNodes.filter((node) => hasOverlap(node) || isObstructing(node));
+    if (collidingNodes.length === 0) return true;
+    for (const node of collidingNodes) {
+      yield* improvePosition(node, REPAIR_SPACING_WEIGHT, search);
+      remainingBudget -= 1 + node.ownLinks.length;
+    }
+  }
+  return !searchNodes.some(hasOverlap);
+}
+
+/**
+ * Makes a small layout legible by local search: nodes move a little, so that names, labels and
+ * nodes do not cover each other and few links cross. The layout grows only if that fails.
+ */
+export function* refineLayout(graph: LayoutGraph): Steps {
+  const extent = getInitialExtent(graph.nodes.length);
+  const search = { extent, getRandom: createSeededRandom(SEARCH_SEED) };
+  fitToExtent(graph.nodes, extent);
+  yield* improveAllPositions(graph, search);
+
+  let isLegible = yield* repairCollisions(graph, search);
+  for (let expansion = 0; expansion < MAX_EXPANSION_COUNT && !isLegible; expansion++) {
+    for (const point of [extent, ...graph.nodes]) scalePoint(point, EXPANSION_FACTOR);
+    isLegible = yield* repairCollisions(graph, search);
+  }
+}

@@ -1,0 +1,23 @@
+import type { Schedule } from "./simulateForces";
+
+const ITERATION_COUNT = 300;
+const MIN_ADJUST_MOBILITY = 0.007;
+const TOTAL_ADJUST_MOBILITY = 0.2;
+
+/** Untangles arbitrary positions: nodes overshoot at first, which frees them from local minima. */
+export const REARRANGE_SCHEDULE: Schedule = {
+  iterationCount: ITERATION_COUNT,
+  initialMobility: 0.12,
+};
+
+/** Runs just long enough to show whether the nodes are near an equilibrium. */
+export const TRIAL_SCHEDULE: Schedule = { iterationCount: 30, initialMobility: 0.04 };
+
+/**
+ * Updates an earlier layout. The strong force of a new link moves its nodes all the way, but the
+ * weak forces that would slowly rearrange the communities of a large graph have little effect.
+ */
+export function getAdjustSchedule(nodeCount: number): Schedule {
+  const initialMobility = Math.max(TOTAL_ADJUST_MOBILITY / nodeCount, MIN_ADJUST_MOBILITY);
+  return { iterationCount: ITERATION_COUNT, initialMobility };
+}

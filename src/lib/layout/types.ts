@@ -1,0 +1,43 @@
+import type { Point } from "@/types/geometry";
+
+/** The indexes of two connected nodes. */
+export type Edge = readonly [number, number];
+
+export interface LayoutTexts {
+  /** The text below each node, by node index. */
+  names?: string[];
+  /** The text on each edge, by edge index. */
+  labels?: (string | undefined)[];
+}
+
+// Without a JIT, the force loops run about 20% faster on objects than on typed arrays.
+export interface LayoutNode extends Point {
+  name: string | undefined;
+  /** The sum of the forces that the current iteration has computed. */
+  forceX: number;
+  forceY: number;
+  /** The repulsion from distant nodes, which is reused for several iterations. */
+  farForceX: number;
+  farForceY: number;
+}
+
+export interface Pair<Item> {
+  first: Item;
+  second: Item;
+}
+
+export interface Link extends Pair<LayoutNode> {
+  label: string | undefined;
+}
+
+/** The state that each stage of the layout changes in place. Its centre is the origin. */
+export interface LayoutGraph {
+  nodes: LayoutNode[];
+  links: Link[];
+}
+
+/**
+ * A computation that yields after each short step, so that its caller can pause it. A step yields
+ * the completed fraction of the computation, or nothing where it has no estimate.
+ */
+export type Steps<Result = void> = Generator<number | undefined, Result>;
