@@ -46,6 +46,7 @@ export const DrawingLayer = memo(function DrawingLayer(props: DrawingLayerProps)
           {...getMidpoint(edge)}
           label={edge.connection.label ?? ""}
           color={edge.color}
+          layoutScale={getLayoutScale(drawnZoom)}
         />
       ))}
       {drawing.avatarNodes.map((node) => (

@@ -10,12 +10,20 @@ import { getCenteredStyle } from "./canvasStyles";
 interface EdgeLabelProps extends Point {
   label: string;
   color: string;
+  layoutScale: number;
 }
 
-export const EdgeLabel = memo(function EdgeLabel({ x, y, label, color }: EdgeLabelProps) {
+export const EdgeLabel = memo(function EdgeLabel(props: EdgeLabelProps) {
+  const { x, y, label, color, layoutScale } = props;
+  const { maxWidth, height } = LABEL_METRICS;
   return (
-    <View style={getCenteredStyle({ x, y }, LABEL_METRICS.maxWidth, LABEL_METRICS.height)}>
-      <ConnectionLabel label={label} color={color} />
+    <View
+      style={[
+        getCenteredStyle({ x, y }, maxWidth * layoutScale, height * layoutScale),
+        { transform: [{ scale: 1 / layoutScale }] },
+      ]}
+    >
+      <ConnectionLabel label={label} color={color} scale={layoutScale} />
     </View>
   );
 });
