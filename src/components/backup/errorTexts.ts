@@ -1,11 +1,7 @@
+import type { ErrorText } from "@/components/ui/FailureMessage";
 import type { BackupError, BackupErrorCode } from "@/lib/backup/backupError";
 import { MAX_ENTRY_BYTE_COUNT, MAX_ENTRY_COUNT, MAX_TOTAL_BYTE_COUNT } from "@/lib/backup/limits";
 import { formatNumber } from "@/utils/counts";
-
-export interface ErrorText {
-  title: string;
-  message: string;
-}
 
 const LIMITS_TEXT = `A backup can hold ${MAX_TOTAL_BYTE_COUNT / 1e9} GB in all, about ${formatNumber(MAX_ENTRY_COUNT)} photos and ${MAX_ENTRY_BYTE_COUNT / 1e6} MB of text.`;
 const USE_ORIGINAL_TEXT = "Choose the original file, exactly as Kithmap made it.";

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 
-import { FailureMessage } from "@/components/backup/FailureMessage";
 import { Screen } from "@/components/layout/Screen";
+import { FailureMessage } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { TaskProgress } from "@/components/ui/TaskProgress";
 import { useBackPress } from "@/hooks/useBackPress";

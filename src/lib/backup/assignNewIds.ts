@@ -1,6 +1,6 @@
+import { replacePhotoPaths } from "@/lib/model/photoSet";
 import type { Dataset } from "@/types/entities";
 
-import { replacePhotoPaths } from "./contents";
 import type { ProgressTracker } from "./progressTracker";
 
 /** Returns a function that maps each old id to one new id. */

@@ -30,14 +30,6 @@ export function filterByNetwork(dataset: Dataset, networkIds: ReadonlySet<string
   };
 }
 
-/** Drops a photo that `newPaths` lacks. If that is the main photo, the first one replaces it. */
-export function replacePhotoPaths(person: Person, newPaths: Map<string, string>): Person {
-  const photoUris = person.photoUris.flatMap((path) => newPaths.get(path) ?? []);
-  const mainPhotoPath = newPaths.get(person.photoUris[person.mainPhotoIndex]);
-  const mainPhotoIndex = mainPhotoPath === undefined ? 0 : photoUris.indexOf(mainPhotoPath);
-  return { ...person, photoUris, mainPhotoIndex };
-}
-
 /** The id identifies a renamed original, and the name a copy that was restored under a new id. */
 export function isPossibleDuplicate(network: Network, existingNetworks: Network[]): boolean {
   const normalizedName = normalizeText(network.name);

@@ -1,11 +1,12 @@
 import { strToU8 } from "fflate";
 
+import { replacePhotoPaths } from "@/lib/model/photoSet";
 import type { Dataset } from "@/types/entities";
 import type { PhotoStore } from "@/types/services";
 import type { TaskOptions } from "@/types/task";
 import { throwIfCancelled } from "@/utils/scheduler";
 
-import { countContents, listPhotoPaths, replacePhotoPaths } from "./contents";
+import { countContents, listPhotoPaths } from "./contents";
 import {
   CONNECTIONS_PATH,
   FORMAT_NAME,

@@ -1,5 +1,6 @@
 import { findConnectionsAmong } from "@/lib/analysis/subgraphs";
-import type { Person, PersonDraft } from "@/types/entities";
+import { replacePhotoPaths } from "@/lib/model/photoSet";
+import type { Person } from "@/types/entities";
 import type { PhotoStore } from "@/types/services";
 import type { TaskOptions } from "@/types/task";
 import { createScheduler, throwIfCancelled } from "@/utils/scheduler";
@@ -39,12 +40,6 @@ async function copyPhotos(photoStore: PhotoStore, sourcePaths: string[], options
   }
 }
 
-function createDraft(person: Person, copiedPaths: Map<string, string>): PersonDraft {
-  const photoUris = person.photoUris.flatMap((path) => copiedPaths.get(path) ?? []);
-  const mainPath = copiedPaths.get(person.photoUris[person.mainPhotoIndex]);
-  return { ...person, photoUris, mainPhotoIndex: mainPath ? photoUris.indexOf(mainPath) : 0 };
-}
-
 /**
  * Adds independent copies of people, their photo files and the connections among them to another
  * network. When it rejects, nothing has changed.
@@ -64,7 +59,7 @@ export function copyPeople(
     const sourcePaths = people.flatMap((person) => person.photoUris);
     const copiedPaths = await copyPhotos(photoStore, sourcePaths, options);
 
-    const personDrafts = people.map((person) => createDraft(person, copiedPaths));
+    const personDrafts = people.map((person) => replacePhotoPaths(person, copiedPaths));
     const copies = dispatch(createPeople(targetNetworkId, personDrafts));
     const copyIds = Object.fromEntries(people.map(({ id }, index) => [id, copies[index].id]));
     const connectionDrafts = findConnectionsAmong(connections, personIds).map((connection) => ({

@@ -1,9 +1,9 @@
 import { BackupOverview } from "@/components/backup/BackupOverview";
 import { BackupResult } from "@/components/backup/BackupResult";
-import { FailureMessage } from "@/components/backup/FailureMessage";
 import { getBackupErrorText } from "@/components/backup/errorTexts";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
+import { FailureMessage } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TaskProgress } from "@/components/ui/TaskProgress";

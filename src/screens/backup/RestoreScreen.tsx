@@ -1,9 +1,9 @@
-import { FailureMessage } from "@/components/backup/FailureMessage";
 import { RestorePreview } from "@/components/backup/RestorePreview";
 import { RestoreResult } from "@/components/backup/RestoreResult";
 import { RESTORE_ERROR_TEXTS } from "@/components/backup/errorTexts";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
+import { FailureMessage } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TaskProgress } from "@/components/ui/TaskProgress";

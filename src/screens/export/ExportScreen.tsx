@@ -1,8 +1,8 @@
-import { FailureMessage } from "@/components/backup/FailureMessage";
 import { ExportOverview } from "@/components/export/ExportOverview";
 import { ExportResult } from "@/components/export/ExportResult";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
+import { FailureMessage } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TaskProgress } from "@/components/ui/TaskProgress";

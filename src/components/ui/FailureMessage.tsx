@@ -1,12 +1,16 @@
 import { View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { Icon } from "@/components/ui/Icon";
-import { StatusMessage } from "@/components/ui/StatusMessage";
-import { Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
-import type { ErrorText } from "./errorTexts";
+import { Button } from "./Button";
+import { Icon } from "./Icon";
+import { StatusMessage } from "./StatusMessage";
+import { Text } from "./Text";
+
+export interface ErrorText {
+  title: string;
+  message: string;
+}
 
 interface FailureMessageProps extends ErrorText {
   actionLabel: string;
