@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -16,6 +16,7 @@ import { browserFileService } from "./browserFileService";
 import { browserPhotoPicker } from "./browserPhotoPicker";
 import { createBrowserPhotoStore } from "./browserPhotoStore";
 import { deleteOtherScenarios } from "./deleteOtherScenarios";
+import { preventCanvasClicks } from "./preventCanvasClicks";
 
 function createBrowserServices(
   dialogs: DialogService,
@@ -50,6 +51,7 @@ export function BrowserApp() {
   }
 
   const [services] = useState(() => createBrowserServices({ requestConfirmation }, setTheme));
+  useEffect(() => preventCanvasClicks(), []);
 
   return (
     <SafeAreaProvider>

@@ -1,5 +1,5 @@
 import { memo, useMemo } from "react";
-import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import type { Camera } from "@/hooks/graph/camera";
@@ -30,11 +30,6 @@ interface GraphCanvasProps {
   onTransitionEnd: () => void;
   onPersonPress: (personId: string) => void;
   onConnectionPress: (connection: Connection) => void;
-}
-
-/** The click that follows a touch could land on the screen that the tap has just opened. */
-function preventClick(event: GestureResponderEvent): void {
-  if (event.cancelable) event.preventDefault();
 }
 
 export const GraphCanvas = memo(function GraphCanvas({
@@ -73,7 +68,7 @@ export const GraphCanvas = memo(function GraphCanvas({
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.touchArea} onTouchEnd={preventClick}>
+        <View testID="graph-touch-area" collapsable={false} style={styles.touchArea}>
           <WorldView viewport={camera.viewport} canvasSize={canvasSize}>
             {draggedNode && (
               <DraggedEdges
