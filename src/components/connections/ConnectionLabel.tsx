@@ -17,6 +17,7 @@ export function ConnectionLabel({ label, color, scale = 1 }: ConnectionLabelProp
   return (
     <View
       style={{
+        flexShrink: 1,
         height: height * scale,
         maxWidth: maxWidth * scale,
         paddingHorizontal: paddingX * scale,

@@ -15,7 +15,7 @@ interface ConnectionLineProps {
 /** A horizontal sample of a connection, as the canvas draws it. It fills the rest of its row. */
 export function ConnectionLine({ color, strength, label }: ConnectionLineProps) {
   return (
-    <View aria-hidden className="flex-1 items-center justify-center self-stretch">
+    <View aria-hidden className="flex-1 flex-row items-center justify-center self-stretch">
       <View className="absolute inset-0 justify-center">
         <Svg width="100%" height={EDGE_WIDTH}>
           <Line
