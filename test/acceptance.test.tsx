@@ -53,7 +53,7 @@ async function createNetwork(name, icon) {
 }
 
 async function startConnection(firstName, secondName) {
-  await pressButton("Connect");
+  await pressByRole("switch", "Connect");
   await tapPerson(firstName);
   await tapPerson(secondName);
 }
@@ -118,7 +118,7 @@ test("4. A weak Family connection is a green dashed edge with its label", async 
 describe("5. Labels", () => {
   beforeEach(async () => {
     await launchGraph(CONNECTED_PAIR);
-    await pressButton("Labels");
+    await pressByRole("switch", "Labels");
   });
 
   test("hides the label", () => {
@@ -292,7 +292,7 @@ describe("12. A custom type", () => {
   });
 
   test("leaves its connection as Acquaintance when it is deleted", async () => {
-    await pressButton("Connect");
+    await pressByRole("switch", "Connect");
     await openTab("Settings");
     await pressButton(/^Band/);
 

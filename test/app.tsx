@@ -30,7 +30,7 @@ export async function restartApp(services) {
   await renderApp(services);
 }
 
-export async function pressElement(element) {
+async function pressElement(element) {
   await fireEvent.press(element);
   // A toast appears one frame after the render that the press causes.
   await advanceTime(FRAME_MS);

@@ -3,6 +3,7 @@ import {
   getControl,
   openNetwork,
   tapButton,
+  tapControl,
   waitForTransitions,
 } from "../support/actions";
 import { getCenter, performTouchGesture } from "../support/touch";
@@ -25,7 +26,7 @@ export async function tapCanvasElement(page, locator) {
 }
 
 export async function pickPeople(page, ...names) {
-  await tapButton(page, "Connect");
+  await tapControl(page, "switch", "Connect");
   for (const name of names) await tapCanvasElement(page, getNode(page, name));
 }
 

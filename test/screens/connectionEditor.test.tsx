@@ -18,7 +18,7 @@ async function loadConnections(services) {
 describe("a new connection", () => {
   async function launchEditor() {
     const services = await launchGraph(DATASET);
-    await fireEvent.press(screen.getByLabelText("Connect"));
+    await pressByRole("switch", "Connect");
     await tapPerson("Ana");
     await tapPerson("Cy");
     return services;

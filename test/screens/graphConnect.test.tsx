@@ -1,7 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { pressButton } from "../app";
+import { pressButton, pressByRole } from "../app";
 import { buildConnection, buildDataset } from "../factories";
 import { getDrawnEdges, getNode, launchGraph, tapConnection, tapPerson } from "../graph";
 import { buildPeopleAt } from "../scenes";
@@ -14,7 +14,7 @@ const DATASET = buildDataset({
 describe("Connect mode", () => {
   async function launchAndPick(...names) {
     const services = await launchGraph(DATASET);
-    await pressButton("Connect");
+    await pressByRole("switch", "Connect");
     for (const name of names) await tapPerson(name);
     return services;
   }
@@ -63,6 +63,6 @@ describe("Connect mode", () => {
 
     await pressButton("Done");
 
-    expect(screen.getByRole("button", { name: "Connect" })).not.toBeSelected();
+    expect(screen.getByRole("switch", { name: "Connect" })).not.toBeChecked();
   });
 });

@@ -87,7 +87,7 @@ describe("a filter", () => {
   });
 
   test("stays visible in Connect mode", async () => {
-    await pressButton("Connect");
+    await pressByRole("switch", "Connect");
 
     expect(screen.getByRole("checkbox", { name: "Strong only" })).toBeChecked();
   });
@@ -108,21 +108,21 @@ if (Platform.OS === "android") {
 
     test("clears a highlight first", async () => {
       await launchAndLocate("Ben");
-      await pressButton("Connect");
+      await pressByRole("switch", "Connect");
 
       await pressBack();
 
       expect(screen.queryByTestId("node-ring")).toBeNull();
-      expect(screen.getByRole("button", { name: "Connect" })).toBeSelected();
+      expect(screen.getByRole("switch", { name: "Connect" })).toBeChecked();
     });
 
     test("leaves Connect mode before it leaves the Graph", async () => {
       await launchGraph(DATASET);
-      await pressButton("Connect");
+      await pressByRole("switch", "Connect");
 
       await pressBack();
 
-      expect(screen.getByRole("button", { name: "Connect" })).not.toBeSelected();
+      expect(screen.getByRole("switch", { name: "Connect" })).not.toBeChecked();
     });
   });
 }

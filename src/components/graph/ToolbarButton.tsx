@@ -29,9 +29,9 @@ export function ToolbarButton({
   const color = isSelected && !isDisabled ? selectedColor : "textLabel";
   return (
     <Pressable
-      role="button"
+      role={isSelected === undefined ? "button" : "switch"}
       aria-label={label}
-      aria-selected={isSelected}
+      aria-checked={isSelected}
       disabled={isDisabled}
       className={mergeClassNames(
         "min-h-12 min-w-11 shrink grow items-center justify-center gap-0.5 active:opacity-60",

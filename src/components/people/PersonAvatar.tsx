@@ -29,6 +29,7 @@ export const PersonAvatar = memo(function PersonAvatar({ person, size = 48 }: Pe
 
   return (
     <View
+      role="img"
       aria-hidden
       style={[styles.circle, circleStyle, { backgroundColor: getAvatarColor(person.id) }]}
     >
