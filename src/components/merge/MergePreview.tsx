@@ -4,8 +4,9 @@ import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { ConnectionSummary } from "@/components/profile/ConnectionSummary";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
-import { useConnectedPeople, type ConnectedPerson } from "@/hooks/useConnectedPeople";
+import { useConnectedPeople } from "@/hooks/useConnectedPeople";
 import type { MergePlan } from "@/lib/merge/planMerge";
+import type { ConnectedPerson } from "@/lib/model/connectedPeople";
 
 import { DroppedPhotos } from "./DroppedPhotos";
 import { MergeLossCard } from "./MergeLossCard";

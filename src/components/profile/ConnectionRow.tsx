@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 
 import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { Icon } from "@/components/ui/Icon";
-import type { ConnectedPerson } from "@/hooks/useConnectedPeople";
+import type { ConnectedPerson } from "@/lib/model/connectedPeople";
 import { getOtherPersonId } from "@/lib/model/connections";
 import type { NetworksScreenProps } from "@/types/routes";
 import { joinLabelParts } from "@/utils/accessibilityLabel";

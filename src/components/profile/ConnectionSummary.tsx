@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
 import { Text } from "@/components/ui/Text";
-import type { ConnectedPerson } from "@/hooks/useConnectedPeople";
+import type { ConnectedPerson } from "@/lib/model/connectedPeople";
 import type { Strength } from "@/types/entities";
 
 export const STRENGTH_LABELS: Record<Strength, string> = { strong: "Strong", weak: "Weak" };
