@@ -25,6 +25,8 @@ export default defineConfig({
   projects: [
     { name: "e2e", testIgnore: "screenshots.spec.ts" },
     { name: "screenshots", testMatch: "screenshots.spec.ts" },
+    // One worker, so that the measurements do not compete for the processor.
+    { name: "frames", testDir: "benchmark/frames", workers: 1, timeout: 900_000 },
   ],
   webServer: previewUrl
     ? undefined
