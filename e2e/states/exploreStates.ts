@@ -129,7 +129,7 @@ const copyStates = [
   {
     name: "copy-people-progress",
     scenario: "files-slow",
-    enterState: (page) => startCopy(page, "Copying"),
+    enterState: (page) => startCopy(page, "Copying…"),
   },
   {
     name: "copy-people-error",

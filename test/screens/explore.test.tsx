@@ -128,7 +128,7 @@ describe("Insights", () => {
 
     await fireEvent.press(screen.getByRole("menuitem", { name: "Insights" }));
 
-    expect(screen.getByRole("progressbar", { name: "Finding groups" })).toBeOnTheScreen();
+    expect(screen.getByRole("progressbar", { name: "Finding groups…" })).toBeOnTheScreen();
   });
 
   test("highlights a group on the Graph", async () => {

@@ -35,6 +35,9 @@ export function PersonSearchList<Item extends PersonDetails & { id: string }>({
   renderRow,
   children,
 }: PersonSearchListProps<Item>) {
+  const hasNoPeople = results.length === 0 && appliedQuery === "";
+  if (hasNoPeople && !children) return emptyState;
+
   return (
     <>
       <View className="px-4 pb-2 pt-3">
@@ -55,7 +58,7 @@ export function PersonSearchList<Item extends PersonDetails & { id: string }>({
           keyboardDismissMode="on-drag"
         />
       )}
-      {results.length === 0 && appliedQuery === "" && emptyState}
+      {hasNoPeople && emptyState}
       {results.length === 0 && appliedQuery !== "" && (
         <StatusMessage
           icon="search-off"

@@ -3,8 +3,8 @@ import { useState } from "react";
 import { NetworkPicker } from "@/components/explore/people/NetworkPicker";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
+import { FailureMessage } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
-import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TaskProgress } from "@/components/ui/TaskProgress";
 import { useSnackbar } from "@/context/SnackbarContext";
 import { useCancellableTask } from "@/hooks/useCancellableTask";
@@ -44,7 +44,7 @@ export function CopyPeopleScreen({ navigation, route }: RootScreenProps<"CopyPeo
       <Screen header={header}>
         <TaskProgress
           icon="content-copy"
-          title="Copying"
+          title="Copying…"
           fraction={progress}
           onCancel={cancelTask}
         />
@@ -54,14 +54,12 @@ export function CopyPeopleScreen({ navigation, route }: RootScreenProps<"CopyPeo
   if (hasFailed) {
     return (
       <Screen header={header}>
-        <StatusMessage
-          icon="error-outline"
-          tone="error"
+        <FailureMessage
           title="Couldn't copy the photos"
-          message="Nobody was copied. Free up some space on this phone, then try again."
-        >
-          <Button label="Try again" onPress={startCopy} />
-        </StatusMessage>
+          message="Your phone's storage may be full. Free up some space, then try again."
+          actionLabel="Try again"
+          onAction={startCopy}
+        />
       </Screen>
     );
   }

@@ -25,7 +25,7 @@ export function InsightsScreen({ navigation, route }: NetworksScreenProps<"Insig
       return (
         <TaskProgress
           icon="insights"
-          title="Finding groups"
+          title="Finding groups…"
           fraction={progress}
           onCancel={navigation.goBack}
         />

@@ -31,7 +31,7 @@ export function SelectionHeader({
       onClose={onClose}
     >
       <Button
-        label={areAllSelected ? "Deselect all" : "Select all"}
+        label={areAllSelected ? "Clear all" : "Select all"}
         variant="link"
         size="small"
         onPress={toggleAll}
