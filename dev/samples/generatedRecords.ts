@@ -3,7 +3,7 @@ import { computeFitViewport, type CanvasFrame } from "@/lib/graph/fit";
 import type { Records } from "@/types/entities";
 
 /** The Graph's canvas on a 390 × 844 phone. */
-const PHONE_FRAME: CanvasFrame = {
+export const PHONE_FRAME: CanvasFrame = {
   size: { width: 390, height: 660 },
   topInset: 56,
   bottomInset: 80,
