@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AccessibilityInfo, AppState } from "react-native";
 
 import { App } from "../App";
 import { createTestServices } from "./testServices";
@@ -57,6 +57,10 @@ export async function typeText(label, text) {
 export async function performAccessibilityAction(element, actionName) {
   await fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
   await advanceTime(FRAME_MS);
+}
+
+export function getLastAnnouncement() {
+  return AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall[0];
 }
 
 export async function openTab(name) {

@@ -1,9 +1,11 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** Has the screen reader speak `message` on mount and whenever it changes. */
-export function useAnnouncement(message: string): void {
+/** Has the screen reader speak `message`, if there is one, on mount and whenever it changes. */
+export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message === undefined) return;
+    // Without `queue`, VoiceOver cuts off one announcement with the next.
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }, [message]);
 }

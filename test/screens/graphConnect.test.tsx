@@ -1,7 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
 
-import { pressButton, pressByRole } from "../app";
+import { getLastAnnouncement, pressButton, pressByRole } from "../app";
 import { buildConnection, buildDataset } from "../factories";
 import { getDrawnEdges, getNode, launchGraph, tapConnection, tapPerson } from "../graph";
 import { buildPeopleAt } from "../scenes";
@@ -30,9 +29,7 @@ describe("Connect mode", () => {
     const { system } = await launchAndPick("Ana");
 
     expect(system.playLightHaptic).toHaveBeenCalledTimes(1);
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      "Ana selected. Tap second person",
-    );
+    expect(getLastAnnouncement()).toBe("Ana selected. Tap second person");
   });
 
   test("cancels the selection on a second tap of the same node", async () => {

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { computeLayout } from "@/lib/layout/computeLayout";
 import { throwIfCancelled } from "@/utils/scheduler";
 
-import { advanceTime, chooseMenuItem, pressButton } from "../app";
+import { advanceTime, chooseMenuItem, getLastAnnouncement, pressButton } from "../app";
 import { buildConnection, buildDataset } from "../factories";
 import {
   getNodePosition,
@@ -92,6 +92,14 @@ describe("a slow Auto Layout", () => {
     await advanceTime(elapsedMs);
 
     expect(screen.queryAllByRole("progressbar")).toHaveLength(expectedCount);
+  });
+
+  test("is announced", async () => {
+    await launchAndArrange(SLOW_RUN_MS);
+
+    await advanceTime(1000);
+
+    expect(getLastAnnouncement()).toBe("Arranging people…");
   });
 
   test.each(["Cancel", "Back", "Search people"])("changes nothing after %s", async (buttonName) => {

@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
 
 import { NewerSchemaError } from "@/types/repository";
 
 import {
   advanceTime,
+  getLastAnnouncement,
   getNetworkRow,
   launchApp,
   openTab,
@@ -66,9 +66,7 @@ describe("after a failed write", () => {
   test("the failure is announced", async () => {
     await launchWithFailedWrite();
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      expect.stringContaining("Couldn't save"),
-    );
+    expect(getLastAnnouncement()).toContain("Couldn't save");
   });
 
   test("the message does not time out", async () => {

@@ -6,27 +6,23 @@ import { CardRow } from "@/components/ui/CardRow";
 import { Icon } from "@/components/ui/Icon";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { Text } from "@/components/ui/Text";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { BackupSummary } from "@/redux/thunks/backupThunks";
 import { formatCount } from "@/utils/counts";
 
 import { ContentCountGrid } from "./ContentCountGrid";
-
-// The share sheet does not report whether the user saved the file, so no text claims that.
-const TITLE = "Backup file made";
 
 interface BackupResultProps {
   summary: BackupSummary;
   onRepeat: () => void;
 }
 
+// The share sheet does not report whether the user saved the file, so no text claims that.
 export function BackupResult({ summary, onRepeat }: BackupResultProps) {
-  useAnnouncement(TITLE);
   return (
     <StatusMessage
       icon="check"
       tone="success"
-      title={TITLE}
+      title="Backup file made"
       message="Check that it arrived where you sent it. If you didn't save or send it, you have no copy yet."
     >
       <View className="self-stretch">

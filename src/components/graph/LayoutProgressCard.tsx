@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 const DISPLAY_DELAY_MS = 1000;
 const TITLE = "Arranging people…";
@@ -16,6 +17,7 @@ interface LayoutProgressCardProps {
 /** Appears a second after it mounts, so that a short run shows nothing. */
 export function LayoutProgressCard({ fraction, onCancel }: LayoutProgressCardProps) {
   const [isVisible, setIsVisible] = useState(false);
+  useAnnouncement(isVisible ? TITLE : undefined);
 
   useEffect(() => {
     const timeout = setTimeout(() => setIsVisible(true), DISPLAY_DELAY_MS);

@@ -7,7 +7,6 @@ import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { useSnackbar } from "@/context/SnackbarContext";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppDispatch } from "@/hooks/useStore";
 import { formatImportSize } from "@/lib/import/formatImportSize";
 import type { ImportResult } from "@/lib/import/types";
@@ -22,7 +21,6 @@ export function ImportSummary({ result }: { result: ImportResult }) {
   const { showSnackbar } = useSnackbar();
   const message = `Imported ${formatImportSize(result.personIds.length, result.connectionIds.length)}`;
   const hasWarnings = result.warnings.length > 0;
-  useAnnouncement(message);
 
   // The time for Undo starts when the Graph is visible again, however the screen closes.
   useEffect(() => {

@@ -6,6 +6,7 @@ import { FieldLabel } from "@/components/ui/FieldLabel";
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/context/ServicesContext";
 import { useTheme } from "@/context/ThemeContext";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { PhotoDraft } from "@/hooks/usePhotoDraft";
 import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
 
@@ -13,11 +14,14 @@ import { AddPhotoTile } from "./AddPhotoTile";
 import { PhotoGrid } from "./PhotoGrid";
 import { PhotoTile } from "./PhotoTile";
 
+const PROGRESS_TEXT = "Adding photos…";
+
 export function PhotoField({ draft }: { draft: PhotoDraft }) {
   const { links } = useServices();
   const { colors } = useTheme();
   const { photoUris, mainPhotoIndex, pendingCount, error } = draft;
   const canAddPhoto = pendingCount === 0 && photoUris.length < MAX_PHOTO_COUNT;
+  useAnnouncement(pendingCount > 0 ? PROGRESS_TEXT : undefined);
 
   return (
     <View className="gap-1.5">
@@ -46,7 +50,7 @@ export function PhotoField({ draft }: { draft: PhotoDraft }) {
       {pendingCount > 0 && (
         <View className="flex-row items-center justify-between gap-3">
           <Text variant="secondary" className="shrink">
-            Adding photos…
+            {PROGRESS_TEXT}
           </Text>
           <Button
             label="Stop"

@@ -1,7 +1,5 @@
 import { View } from "react-native";
 
-import { useAnnouncement } from "@/hooks/useAnnouncement";
-
 import { Button } from "./Button";
 import { Icon } from "./Icon";
 import { StatusMessage } from "./StatusMessage";
@@ -18,7 +16,6 @@ interface FailureMessageProps extends ErrorText {
 }
 
 export function FailureMessage({ title, message, actionLabel, onAction }: FailureMessageProps) {
-  useAnnouncement(`${title}. ${message}`);
   return (
     <StatusMessage icon="error-outline" tone="error" title={title} message={message}>
       <Button label={actionLabel} onPress={onAction} />

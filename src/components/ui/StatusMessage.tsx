@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { IconName } from "@/types/icons";
 
 import { IconDisc } from "./IconDisc";
@@ -18,7 +19,7 @@ interface StatusMessageProps {
   children?: ReactNode;
 }
 
-/** Fills its parent with an empty, error or success state. */
+/** Fills its parent with an empty, error or success state, and announces it. */
 export function StatusMessage({
   icon,
   tone = "neutral",
@@ -26,6 +27,8 @@ export function StatusMessage({
   message,
   children,
 }: StatusMessageProps) {
+  useAnnouncement(tone === "error" ? `${title}. ${message}` : title);
+
   return (
     <ScrollView
       contentContainerClassName="grow items-center justify-center px-8 py-6"

@@ -1,4 +1,3 @@
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { IconName } from "@/types/icons";
 
 import { Button } from "./Button";
@@ -14,7 +13,6 @@ interface TaskProgressProps {
 
 /** Fills its parent while a task of useCancellableTask runs. */
 export function TaskProgress({ icon, title, fraction, onCancel }: TaskProgressProps) {
-  useAnnouncement(title);
   return (
     <StatusMessage icon={icon} title={title} message="Keep Kithmap open until this finishes.">
       <ProgressBar label={title} fraction={fraction} />
