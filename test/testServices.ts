@@ -37,6 +37,7 @@ export function createTestServices(dataset = FIRST_LAUNCH_DATASET) {
       appVersion: "1.2.3",
       createId: () => randomUUID(),
       playLightHaptic: jest.fn(),
+      isScreenReaderEnabled: jest.fn(async () => false),
       hideSplashScreen: jest.fn(),
       applyTheme: jest.fn(),
     },

@@ -33,7 +33,8 @@ function createBrowserServices(
       openSystemSettings: async () => alert("On a phone, this opens Kithmap's page in Settings."),
     },
     dialogs,
-    system: { ...systemService, applyTheme },
+    // react-native-web always reports a screen reader.
+    system: { ...systemService, applyTheme, isScreenReaderEnabled: async () => false },
   });
 }
 

@@ -1,8 +1,11 @@
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from "react";
 
+import { useServices } from "./ServicesContext";
 import { useRequiredContext } from "./useRequiredContext";
 
 const SNACKBAR_DURATION_MS = 5000;
+/** A screen reader needs most of the usual duration to speak the message. */
+const SCREEN_READER_DURATION_MS = 30_000;
 
 export interface Snackbar {
   message: string;
@@ -20,6 +23,7 @@ const SnackbarControlsContext = createContext<SnackbarControls | undefined>(unde
 
 /** Holds the snackbar above the navigator, so that it outlives the screen that showed it. */
 export function SnackbarProvider({ children }: { children: ReactNode }) {
+  const { system } = useServices();
   const [snackbar, setSnackbar] = useState<Snackbar>();
   const controls = useMemo(
     () => ({ showSnackbar: setSnackbar, hideSnackbar: () => setSnackbar(undefined) }),
@@ -28,9 +32,12 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!snackbar) return;
-    const timeout = setTimeout(controls.hideSnackbar, SNACKBAR_DURATION_MS);
-    return () => clearTimeout(timeout);
-  }, [snackbar, controls]);
+    const pendingTimeout = system.isScreenReaderEnabled().then((isEnabled) => {
+      const durationMs = isEnabled ? SCREEN_READER_DURATION_MS : SNACKBAR_DURATION_MS;
+      return setTimeout(controls.hideSnackbar, durationMs);
+    });
+    return () => void pendingTimeout.then(clearTimeout);
+  }, [snackbar, controls, system]);
 
   return (
     <SnackbarControlsContext value={controls}>

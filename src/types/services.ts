@@ -105,6 +105,7 @@ export interface SystemService {
   appVersion: string;
   createId(): string;
   playLightHaptic(): void;
+  isScreenReaderEnabled(): Promise<boolean>;
   hideSplashScreen(): void;
   /** Makes native alerts, pickers and the keyboard follow `theme`. */
   applyTheme(theme: ThemePreference): void;

@@ -138,6 +138,17 @@ describe("Undo", () => {
     expect(undoButton).not.toBeOnTheScreen();
   });
 
+  test("stays longer with a screen reader", async () => {
+    setLayoutDuration(0);
+    const { system } = await launchGraph(DATASET);
+    system.isScreenReaderEnabled.mockResolvedValue(true);
+    await pressButton("Auto Layout");
+
+    await advanceTime(6000);
+
+    expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+  });
+
   test("works after the Graph has closed", async () => {
     const repository = await launchAndArrange();
     await pressButton("Back");

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import * as SplashScreen from "expo-splash-screen";
-import { Appearance } from "react-native";
+import { AccessibilityInfo, Appearance } from "react-native";
 
 import type { SystemService } from "@/types/services";
 
@@ -14,6 +14,7 @@ export const systemService: SystemService = {
     // A phone without a vibrator must not interrupt the gesture.
     impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
   },
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   hideSplashScreen: SplashScreen.hide,
   applyTheme(theme) {
     Appearance.setColorScheme(theme === "system" ? "auto" : theme);
