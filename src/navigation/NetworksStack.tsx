@@ -7,11 +7,13 @@ import { NetworkListScreen } from "@/screens/networks/NetworkListScreen";
 import { ProfileScreen } from "@/screens/person/ProfileScreen";
 import type { NetworksStackParams } from "@/types/routes";
 
+import { useStackOptions } from "./useStackOptions";
+
 const Stack = createNativeStackNavigator<NetworksStackParams>();
 
 export function NetworksStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="NetworkList" component={NetworkListScreen} />
       {/* The iOS back swipe starts anywhere on the screen, and would take the canvas's pan. */}
       <Stack.Screen name="Graph" component={GraphScreen} options={{ gestureEnabled: false }} />

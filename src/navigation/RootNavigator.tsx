@@ -20,6 +20,7 @@ import { TypeEditorScreen } from "@/screens/settings/TypeEditorScreen";
 import type { RootStackParams } from "@/types/routes";
 
 import { TabNavigator } from "./TabNavigator";
+import { useStackOptions } from "./useStackOptions";
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -43,13 +44,11 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={useStackOptions("slide_from_bottom")}
         screenLayout={({ children }) => <ActionMenuHost>{children}</ActionMenuHost>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Group
-          screenOptions={{ presentation: "fullScreenModal", animation: "slide_from_bottom" }}
-        >
+        <Stack.Group screenOptions={{ presentation: "fullScreenModal" }}>
           <Stack.Screen name="NetworkEditor" component={NetworkEditorScreen} />
           <Stack.Screen name="PersonEditor" component={PersonEditorScreen} />
           <Stack.Screen name="TypeEditor" component={TypeEditorScreen} />

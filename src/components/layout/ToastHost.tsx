@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
 import ToastContainer from "react-native-toast-notifications";
 
 import { useCurrentSnackbar } from "@/context/SnackbarContext";
@@ -37,6 +38,7 @@ interface ToastHostProps {
 /** Shows the toasts while its screen has focus. A root toast would be behind an iOS modal. */
 export function ToastHost({ bottom, keyboardOffset }: ToastHostProps) {
   const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
   const snackbar = useCurrentSnackbar();
   const hasSaveFailed = useAppSelector(selectHasSaveFailed);
   if (!isFocused || !(snackbar || hasSaveFailed)) return null;
@@ -50,6 +52,7 @@ export function ToastHost({ bottom, keyboardOffset }: ToastHostProps) {
       <ToastContainer
         ref={showOnMount}
         duration={0}
+        animationDuration={isMotionReduced ? 0 : undefined}
         swipeEnabled={false}
         renderToast={() => <CurrentToasts />}
       />
