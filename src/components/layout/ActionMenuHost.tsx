@@ -6,10 +6,20 @@ import { IconDisc } from "@/components/ui/IconDisc";
 import { Text } from "@/components/ui/Text";
 import { ActionMenuContext, type MenuAction } from "@/context/ActionMenuContext";
 import { useBackPress } from "@/hooks/useBackPress";
+import { useScreenReaderFocus } from "@/hooks/useScreenReaderFocus";
 
-function MenuItem({ action, onClose }: { action: MenuAction; onClose: () => void }) {
+interface MenuItemProps {
+  action: MenuAction;
+  isFirst: boolean;
+  onClose: () => void;
+}
+
+function MenuItem({ action, isFirst, onClose }: MenuItemProps) {
+  const focusProps = useScreenReaderFocus(isFirst);
+
   return (
     <Pressable
+      {...focusProps}
       role="menuitem"
       aria-label={action.label}
       className="min-h-14 flex-row items-center gap-3 px-4 py-2 active:bg-inputBackground"
@@ -49,8 +59,13 @@ export function ActionMenuHost({ children }: { children: ReactNode }) {
         <View className="absolute inset-0">
           <BottomSheet onDismiss={closeMenu}>
             <ScrollView role="menu" contentContainerClassName="py-2" alwaysBounceVertical={false}>
-              {actions.map((action) => (
-                <MenuItem key={action.label} action={action} onClose={closeMenu} />
+              {actions.map((action, index) => (
+                <MenuItem
+                  key={action.label}
+                  action={action}
+                  isFirst={index === 0}
+                  onClose={closeMenu}
+                />
               ))}
             </ScrollView>
           </BottomSheet>

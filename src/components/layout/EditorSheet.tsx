@@ -27,7 +27,10 @@ export function EditorSheet({
         keyboardVerticalOffset={-insets.bottom}
         style={{ flex: 1 }}
       >
-        <BottomSheet header={<EditorHeader {...headerProps} />} onDismiss={headerProps.onCancel}>
+        <BottomSheet
+          header={<EditorHeader shouldFocusTitle {...headerProps} />}
+          onDismiss={headerProps.onCancel}
+        >
           <ScrollView
             ref={scrollViewRef}
             contentContainerClassName="gap-4 p-4"
