@@ -7,7 +7,7 @@ import { deleteNetwork, deletePeople } from "@/redux/actions";
 import { selectDataset } from "@/redux/selectors/datasetSelectors";
 import { selectMergePlan } from "@/redux/selectors/mergeSelectors";
 import { deleteConnections, updateConnection } from "@/redux/slices/connectionsSlice";
-import { reorderNetworks, updateNetwork } from "@/redux/slices/networksSlice";
+import { reorderNetworks, setViewport, updateNetwork } from "@/redux/slices/networksSlice";
 import { movePeople } from "@/redux/slices/peopleSlice";
 import { updateRelationshipType } from "@/redux/slices/relationshipTypesSlice";
 import { updateSettings } from "@/redux/slices/settingsSlice";
@@ -66,12 +66,9 @@ const GLOBAL_EDITS = {
 
 const NETWORK_EDITS = {
   updateNetwork({ dispatch, network, values }) {
-    const changes = {
-      ...values.network,
-      viewport: values.viewport,
-      showLabels: !network.showLabels,
-    };
+    const changes = { ...values.network, showLabels: !network.showLabels };
     dispatch(updateNetwork({ id: network.id, changes }));
+    dispatch(setViewport({ networkId: network.id, viewport: values.viewport }));
   },
   deleteNetwork: ({ dispatch, network }) => dispatch(deleteNetwork(network.id)),
   async createPerson({ dispatch, services, network, values }) {

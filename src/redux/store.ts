@@ -3,13 +3,10 @@ import { configureStore, type ThunkAction, type UnknownAction } from "@reduxjs/t
 import type { Dataset } from "@/types/entities";
 import type { AppServices } from "@/types/services";
 
+import { createEntityState } from "./entityState";
 import { createPersistence, type Persistence } from "./persistence";
 import { rootReducer, type RootState } from "./rootReducer";
 import { selectPhotoPaths } from "./selectors/personSelectors";
-import { connectionsAdapter } from "./slices/connectionsSlice";
-import { networksAdapter } from "./slices/networksSlice";
-import { peopleAdapter } from "./slices/peopleSlice";
-import { relationshipTypesAdapter } from "./slices/relationshipTypesSlice";
 
 interface ThunkServices extends AppServices {
   getPersistence(): Persistence;
@@ -20,10 +17,10 @@ function createAppStore(services: AppServices, dataset: Dataset) {
   const store = configureStore({
     reducer: rootReducer,
     preloadedState: {
-      networks: networksAdapter.getInitialState({}, dataset.networks),
-      people: peopleAdapter.getInitialState({}, dataset.people),
-      connections: connectionsAdapter.getInitialState({}, dataset.connections),
-      relationshipTypes: relationshipTypesAdapter.getInitialState({}, dataset.relationshipTypes),
+      networks: createEntityState(dataset.networks),
+      people: createEntityState(dataset.people),
+      connections: createEntityState(dataset.connections),
+      relationshipTypes: createEntityState(dataset.relationshipTypes),
       settings: dataset.settings,
     },
     middleware: (getDefaultMiddleware) =>

@@ -32,13 +32,21 @@ async function readDataset(database: Database): Promise<Dataset> {
   };
 }
 
+async function writeDeletes(database: Database, changes: ChangeSet): Promise<void> {
+  const deletedNetworkIds = new Set(changes.networks.deleted.map((network) => network.id));
+  // Deleting a network cascades, so its people and connections need no statements of their own.
+  const isInKeptNetwork = ({ networkId }: { networkId: string }) =>
+    !deletedNetworkIds.has(networkId);
+
+  await deleteRows(database, networksTable, changes.networks.deleted);
+  await deleteRows(database, connectionsTable, changes.connections.deleted.filter(isInKeptNetwork));
+  await deleteRows(database, peopleTable, changes.people.deleted.filter(isInKeptNetwork));
+  await deleteRows(database, relationshipTypesTable, changes.relationshipTypes.deleted);
+}
+
 async function writeChanges(database: Database, changes: ChangeSet): Promise<void> {
   // Deletes run first: a pair that was disconnected and connected again would violate its index.
-  await deleteRows(database, connectionsTable, changes.connections.deleted);
-  await deleteRows(database, peopleTable, changes.people.deleted);
-  await deleteRows(database, networksTable, changes.networks.deleted);
-  await deleteRows(database, relationshipTypesTable, changes.relationshipTypes.deleted);
-
+  await writeDeletes(database, changes);
   await upsertRows(database, relationshipTypesTable, changes.relationshipTypes.upserted);
   await upsertRows(database, networksTable, changes.networks.upserted);
   await upsertRows(database, peopleTable, changes.people.upserted);

@@ -87,13 +87,20 @@ export const peopleTable = defineTable({
     updatedAt: person.updatedAt,
   }),
   fromRow: (row): Person => ({
-    ...row,
+    id: row.id,
+    networkId: row.networkId,
+    name: row.name,
     workplace: row.workplace ?? undefined,
     phone: row.phone ?? undefined,
     address: row.address ?? undefined,
     notes: row.notes ?? undefined,
     photoUris: JSON.parse(row.photoUris) as string[],
+    mainPhotoIndex: row.mainPhotoIndex,
+    x: row.x,
+    y: row.y,
     sourceContactId: row.sourceContactId ?? undefined,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
   }),
 });
 
@@ -110,5 +117,14 @@ export const connectionsTable = defineTable({
     label: connection.label ?? null,
     createdAt: connection.createdAt,
   }),
-  fromRow: (row): Connection => ({ ...row, label: row.label ?? undefined }),
+  fromRow: (row): Connection => ({
+    id: row.id,
+    networkId: row.networkId,
+    aId: row.aId,
+    bId: row.bId,
+    typeId: row.typeId,
+    strength: row.strength,
+    label: row.label ?? undefined,
+    createdAt: row.createdAt,
+  }),
 });

@@ -10,7 +10,7 @@ import { computeFitViewport, type CanvasFrame } from "@/lib/graph/fit";
 import type { LayoutTransition } from "@/lib/graph/transition";
 import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
 import { selectNetworkPeople, selectPeopleById } from "@/redux/selectors/personSelectors";
-import { updateNetwork } from "@/redux/slices/networksSlice";
+import { setViewport } from "@/redux/slices/networksSlice";
 import { movePeople } from "@/redux/slices/peopleSlice";
 import type { Viewport } from "@/types/geometry";
 import type { TaskOptions } from "@/types/task";
@@ -44,7 +44,7 @@ export function useAutoLayout(networkId: string, camera: Camera, frame: CanvasFr
     });
     store.dispatch(movePeople(positions));
     // Undo can be pressed after the Graph has closed, when only the stored viewport remains.
-    store.dispatch(updateNetwork({ id: networkId, changes: { viewport } }));
+    store.dispatch(setViewport({ networkId, viewport }));
   }
 
   async function arrangeNetwork(taskOptions: TaskOptions) {

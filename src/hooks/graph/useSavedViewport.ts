@@ -5,7 +5,7 @@ import { AppState } from "react-native";
 import { useAppStore } from "@/hooks/useStore";
 import { areViewportsEqual } from "@/lib/graph/viewport";
 import { selectNetwork } from "@/redux/selectors/networkSelectors";
-import { updateNetwork } from "@/redux/slices/networksSlice";
+import { setViewport } from "@/redux/slices/networksSlice";
 
 import { getTargetViewport, type Camera } from "./camera";
 
@@ -22,7 +22,7 @@ export function useSavedViewport(networkId: string, camera: Camera): void {
         const network = selectNetwork(store.getState(), networkId);
         const viewport = getTargetViewport(camera);
         if (!network || areViewportsEqual(network.viewport, viewport)) return;
-        store.dispatch(updateNetwork({ id: networkId, changes: { viewport } }));
+        store.dispatch(setViewport({ networkId, viewport }));
       }
 
       const subscription = AppState.addEventListener("change", (appState) => {

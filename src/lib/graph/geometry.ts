@@ -5,6 +5,11 @@ export interface Segment {
   to: Point;
 }
 
+export function isFinitePoint({ x, y }: Point): boolean {
+  "worklet";
+  return Number.isFinite(x) && Number.isFinite(y);
+}
+
 export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
   "worklet";
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };

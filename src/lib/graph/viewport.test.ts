@@ -37,6 +37,10 @@ test("zoomViewport keeps the world point under the focus", () => {
   expect(convertScreenToWorld(focus, viewport, SIZE)).toEqual(matchPoint(expectedPoint));
 });
 
+test("zoomViewport ignores a focus of NaN", () => {
+  expect(zoomViewport(VIEWPORT, 0.7, { x: NaN, y: NaN }, SIZE)).toEqual(VIEWPORT);
+});
+
 test.each([
   ["stops at 4", 3, 2, 4],
   ["stops at minZoom", 0.3, 0.1, 0.2],

@@ -1,6 +1,6 @@
 import type { Bounds, Point, Size, Viewport } from "@/types/geometry";
 
-import { interpolatePoint } from "./geometry";
+import { interpolatePoint, isFinitePoint } from "./geometry";
 
 // World space holds the stored positions. Screen space is in points from the canvas's top left.
 
@@ -52,6 +52,8 @@ export function scaleZoom(zoom: number, scale: number, minZoom: number): number 
 /** Changes the zoom, and keeps the world point under the screen point `focus` there. */
 export function zoomViewport(viewport: Viewport, zoom: number, focus: Point, size: Size): Viewport {
   "worklet";
+  // Android reports a focus of NaN for a pinch handler that was reset or detached.
+  if (!isFinitePoint(focus)) return viewport;
   const { x, y } = convertScreenToWorld(focus, viewport, size);
   return panViewport({ x, y, zoom }, { x: focus.x - size.width / 2, y: focus.y - size.height / 2 });
 }

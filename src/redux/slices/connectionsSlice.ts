@@ -5,7 +5,13 @@ import { FALLBACK_TYPE_ID } from "@/lib/model/defaults";
 import type { Connection } from "@/types/entities";
 
 import { addRecords, applyMerge, deleteCustomType, deleteNetwork, deletePeople } from "../actions";
-import { appendEntities, findEntityIds } from "../entityState";
+import {
+  appendEntities,
+  createEntityState,
+  listEntities,
+  removeEntities,
+  updateEntities,
+} from "../entityState";
 
 export const connectionsAdapter = createEntityAdapter<Connection>();
 
@@ -19,35 +25,27 @@ export const connectionsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(addRecords, (state, { payload }) => appendEntities(state, payload.connections))
-      .addCase(applyMerge, (state, { payload }) => {
-        const connectionIds = findEntityIds<Connection>(state, (connection) =>
-          includesPerson(connection, payload.mergedId),
+      .addCase(applyMerge, (state, { payload: { mergedId, movedConnections } }) => {
+        const otherConnections = listEntities<Connection>(state).filter(
+          (connection) => !includesPerson(connection, mergedId),
         );
-        connectionsAdapter.removeMany(state, connectionIds);
-        connectionsAdapter.addMany(state, payload.movedConnections);
+        return createEntityState([...otherConnections, ...movedConnections]);
       })
       .addCase(deletePeople, (state, { payload }) => {
         const personIds = new Set(payload);
-        const connectionIds = findEntityIds<Connection>(
+        return removeEntities<Connection>(
           state,
           ({ aId, bId }) => personIds.has(aId) || personIds.has(bId),
         );
-        connectionsAdapter.removeMany(state, connectionIds);
       })
-      .addCase(deleteNetwork, (state, { payload: networkId }) => {
-        const connectionIds = findEntityIds<Connection>(
-          state,
-          (connection) => connection.networkId === networkId,
-        );
-        connectionsAdapter.removeMany(state, connectionIds);
-      })
+      .addCase(deleteNetwork, (state, { payload: networkId }) =>
+        removeEntities<Connection>(state, (connection) => connection.networkId === networkId),
+      )
       .addCase(deleteCustomType, (state, { payload: typeId }) => {
-        const connectionIds = findEntityIds<Connection>(
-          state,
-          (connection) => connection.typeId === typeId,
-        );
-        const updates = connectionIds.map((id) => ({ id, changes: { typeId: FALLBACK_TYPE_ID } }));
-        connectionsAdapter.updateMany(state, updates);
+        const updates = listEntities<Connection>(state)
+          .filter((connection) => connection.typeId === typeId)
+          .map(({ id }) => ({ id, changes: { typeId: FALLBACK_TYPE_ID } }));
+        return updateEntities<Connection>(state, updates);
       }),
 });
 

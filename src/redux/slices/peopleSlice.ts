@@ -1,9 +1,10 @@
 import { createEntityAdapter, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { isFinitePoint } from "@/lib/graph/geometry";
 import type { Person } from "@/types/entities";
 
 import { addRecords, applyMerge, deleteNetwork, deletePeople } from "../actions";
-import { appendEntities, findEntityIds } from "../entityState";
+import { appendEntities, removeEntities, updateEntities } from "../entityState";
 
 export const peopleAdapter = createEntityAdapter<Person>();
 
@@ -12,10 +13,12 @@ export const peopleSlice = createSlice({
   initialState: peopleAdapter.getInitialState(),
   reducers: {
     updatePerson: peopleAdapter.updateOne,
-    /** Ignores the id of a person who has been deleted. */
+    /** Ignores a deleted person, and a non-finite position: NaN would block every later save. */
     movePeople(state, { payload: positions }: PayloadAction<Pick<Person, "id" | "x" | "y">[]>) {
-      const updates = positions.map(({ id, x, y }) => ({ id, changes: { x, y } }));
-      peopleAdapter.updateMany(state, updates);
+      const updates = positions
+        .filter(isFinitePoint)
+        .map(({ id, x, y }) => ({ id, changes: { x, y } }));
+      return updateEntities<Person>(state, updates);
     },
   },
   extraReducers: (builder) =>
@@ -26,10 +29,9 @@ export const peopleSlice = createSlice({
         peopleAdapter.setOne(state, payload.keptPerson);
       })
       .addCase(deletePeople, peopleAdapter.removeMany)
-      .addCase(deleteNetwork, (state, { payload: networkId }) => {
-        const personIds = findEntityIds<Person>(state, (person) => person.networkId === networkId);
-        peopleAdapter.removeMany(state, personIds);
-      }),
+      .addCase(deleteNetwork, (state, { payload: networkId }) =>
+        removeEntities<Person>(state, (person) => person.networkId === networkId),
+      ),
 });
 
 export const { updatePerson, movePeople } = peopleSlice.actions;

@@ -5,7 +5,7 @@ import type { RelationshipType } from "@/types/entities";
 
 import { addRecords, deleteCustomType } from "../actions";
 
-export const relationshipTypesAdapter = createEntityAdapter<RelationshipType>();
+const relationshipTypesAdapter = createEntityAdapter<RelationshipType>();
 
 export const relationshipTypesSlice = createSlice({
   name: "relationshipTypes",

@@ -1,0 +1,55 @@
+import { createSqliteRepository } from "@/api/sqlite/sqliteRepository";
+import { createUpsertChangeSet } from "@/lib/model/changeSet";
+import { deleteNetwork } from "@/redux/actions";
+import { updateConnection } from "@/redux/slices/connectionsSlice";
+import { movePeople } from "@/redux/slices/peopleSlice";
+import { loadAppStore } from "@/redux/store";
+import { editPerson } from "@/redux/thunks/personThunks";
+import { saveUnsavedChanges } from "@/redux/thunks/storageThunks";
+
+import { openCountingDatabase } from "./countingDatabase";
+import { createTestServices } from "./testServices";
+import { generateDataset } from "../dev/samples/generateDataset";
+
+const DATASET = generateDataset({ personCount: 5000, connectionCount: 1000, seed: 1 });
+const [PERSON] = DATASET.people;
+const [CONNECTION] = DATASET.connections;
+/** BEGIN and COMMIT. */
+const TRANSACTION_STATEMENT_COUNT = 2;
+
+async function countWrites(action) {
+  const { database, countDatabaseWork } = openCountingDatabase();
+  const repository = createSqliteRepository(async () => database);
+  await repository.saveChanges(createUpsertChangeSet(DATASET));
+  const { dispatch } = await loadAppStore({ ...createTestServices(), repository });
+  return countDatabaseWork(() => {
+    dispatch(action);
+    return dispatch(saveUnsavedChanges());
+  });
+}
+
+describe("with 5,000 people", () => {
+  test.each([
+    ["editing a person", editPerson(PERSON.id, { ...PERSON, name: "Ana" })],
+    ["editing a connection", updateConnection({ id: CONNECTION.id, changes: { label: "choir" } })],
+    ["moving a person", movePeople([{ id: PERSON.id, x: 5, y: 6 }])],
+  ])("%s writes one row", async (_description, action) => {
+    const { writtenRowCount } = await countWrites(action);
+
+    expect(writtenRowCount).toBe(1);
+  });
+
+  test("saving a layout takes one statement for each 500 people", async () => {
+    const positions = DATASET.people.map(({ id, x, y }) => ({ id, x: x + 1, y }));
+
+    const { statementCount } = await countWrites(movePeople(positions));
+
+    expect(statementCount).toBe(10 + TRANSACTION_STATEMENT_COUNT);
+  });
+
+  test("deleting the network takes one statement", async () => {
+    const { statementCount } = await countWrites(deleteNetwork(PERSON.networkId));
+
+    expect(statementCount).toBe(1 + TRANSACTION_STATEMENT_COUNT);
+  });
+});
