@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
 
 import { pressButton, pressByRole, typeText } from "../app";
 import { buildConnection, buildDataset, buildNetwork, buildPerson } from "../factories";
@@ -28,6 +29,15 @@ describe("the People list", () => {
       "Ben, Acme · 1 connection",
       "Tom, No connections",
     ]);
+  });
+
+  test("ends above a keyboard that is 244 pt higher than the tab bar", async () => {
+    await useReanimatedKeyboardAnimation.withImplementation(
+      () => ({ height: { get: () => -300 } }),
+      () => launchPeople(DATASET),
+    );
+
+    expect(screen.getByTestId("keyboard-spacer")).toHaveAnimatedStyle({ height: 244 });
   });
 
   test("has a heading per workplace in the Workplace tab", async () => {

@@ -4,6 +4,8 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useWindowBottomDistance } from "@/hooks/useWindowBottomDistance";
+
 import { ToastHost } from "./ToastHost";
 
 interface ScreenProps {
@@ -19,8 +21,8 @@ interface ScreenProps {
 export function Screen({ header, footer, toastOffset = 0, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   // A modal has no tab bar. The tab bar's height includes the bottom inset.
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const distanceToWindowBottom = tabBarHeight ?? insets.bottom;
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const windowBottomDistance = useWindowBottomDistance();
 
   return (
     <View
@@ -29,16 +31,16 @@ export function Screen({ header, footer, toastOffset = 0, children }: ScreenProp
         paddingTop: insets.top,
         paddingLeft: insets.left,
         paddingRight: insets.right,
-        paddingBottom: tabBarHeight === undefined ? insets.bottom : 0,
+        paddingBottom: hasTabBar ? 0 : insets.bottom,
       }}
     >
       {header}
       <View className="flex-1">
         {children}
-        <ToastHost bottom={toastOffset} keyboardOffset={distanceToWindowBottom + toastOffset} />
+        <ToastHost bottom={toastOffset} keyboardOffset={windowBottomDistance + toastOffset} />
       </View>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: distanceToWindowBottom }}>
+        <KeyboardStickyView offset={{ opened: windowBottomDistance }}>
           <View className="border-t border-divider bg-background px-4 py-3">{footer}</View>
         </KeyboardStickyView>
       ) : null}

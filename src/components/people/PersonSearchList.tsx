@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
+import { KeyboardSpacer } from "@/components/layout/KeyboardSpacer";
 import { SearchField } from "@/components/ui/SearchField";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import type { PersonSearch } from "@/hooks/usePersonSearch";
@@ -66,6 +67,7 @@ export function PersonSearchList<Item extends PersonDetails & { id: string }>({
           message={`Nothing matches “${appliedQuery}”. Check the spelling, or try fewer words.`}
         />
       )}
+      <KeyboardSpacer />
     </>
   );
 }
