@@ -65,6 +65,16 @@ describe("an existing connection", () => {
     ]);
   });
 
+  test("has its sample line mounted again when the strength changes", async () => {
+    const getSampleLine = () => screen.container.queryAll(({ type }) => type === "RNSVGLine")[0];
+    await launchEditor();
+    const solidLine = getSampleLine();
+
+    await fireEvent(screen.getByLabelText("Strong connection"), "valueChange", false);
+
+    expect(getSampleLine()).not.toBe(solidLine);
+  });
+
   test("rejects a label of 41 characters", async () => {
     await launchEditor();
     await typeText("Label (optional)", "a".repeat(41));

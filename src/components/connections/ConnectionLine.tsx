@@ -19,6 +19,8 @@ export function ConnectionLine({ color, strength, label }: ConnectionLineProps) 
       <View className="absolute inset-0 justify-center">
         <Svg width="100%" height={EDGE_WIDTH}>
           <Line
+            // On iOS, a mounted element keeps its dashes when strokeDasharray becomes undefined.
+            key={strength}
             x1={0}
             x2="100%"
             y1={EDGE_WIDTH / 2}

@@ -54,6 +54,15 @@ describe("edges", () => {
     expect((after.from.x + 41 - before.from.x) % 12).toBe(0);
   });
 
+  test("a path that loses its dashes gets a new key", () => {
+    const scene = buildScene(LARGE_DATASET);
+    const dashedPath = drawScene(scene).paths.find(({ style }) => style.strokeDasharray);
+
+    const { paths } = drawScene(scene, { zoom: 0.1 });
+
+    expect(paths.map(({ key }) => key)).not.toContain(dashedPath.key);
+  });
+
   test("a dense overview has no line wider than a pixel of a 3× display", () => {
     const { paths } = drawScene(buildScene(LARGE_DATASET), { zoom: 0.3 });
 

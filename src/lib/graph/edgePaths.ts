@@ -41,7 +41,9 @@ function createEdgePath(batch: EdgeBatch, context: PathContext): BatchedPath {
       ? `M${startPoint}L${endPoint}`
       : formatClippedEdge(edge, context, dashLength);
   });
-  return { key: batch.key, pathData: segments.join(""), style };
+  // On iOS, a mounted Path keeps its dashes when strokeDasharray becomes undefined.
+  const key = dashLength === undefined ? batch.key : `${batch.key} dashed`;
+  return { key, pathData: segments.join(""), style };
 }
 
 export function createEdgePaths(batches: EdgeBatch[], context: PathContext): BatchedPath[] {
