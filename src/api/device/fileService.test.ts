@@ -83,10 +83,10 @@ test("shareFile shares the written chunks under the file's name and type", async
   });
 });
 
-test("a shared file outlives the share sheet only on Android", async () => {
+test("a shared file still exists when shareFile resolves", async () => {
   await fileService.shareFile(outgoingFile);
 
-  expect(listFileUris(Paths.cache)).toHaveLength(Platform.select({ ios: 0, android: 1 }));
+  expect(listFileUris(Paths.cache)).toHaveLength(1);
 });
 
 test("a shared file is deleted within ten minutes", async () => {

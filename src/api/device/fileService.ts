@@ -78,9 +78,9 @@ async function shareFile(outgoingFile: OutgoingFile): Promise<void> {
     tryDeleteEntry(directory);
     throw error;
   }
-  // On Android the receiving app can open the file after shareAsync has resolved.
-  if (Platform.OS === "android") setTimeout(tryDeleteEntry, SHARED_FILE_LIFETIME_MS, directory);
-  else tryDeleteEntry(directory);
+  // The file must outlive shareAsync. On Android the receiving app can open it later. On iOS
+  // cancelling one destination resolves the call, and the sheet stays open for another.
+  setTimeout(tryDeleteEntry, SHARED_FILE_LIFETIME_MS, directory);
 }
 
 export const fileService: FileService = { pickFile, shareFile, clearTemporaryFiles };
