@@ -71,6 +71,7 @@ const config: ExpoConfig = {
     "./plugins/withDataExtractionRules.ts",
     "./plugins/withDebugInternetAccess.ts",
     "./plugins/withICloudBackupExclusion.ts",
+    "./plugins/withLeftToRightLayout.ts",
   ],
 };
 

@@ -1,4 +1,4 @@
-// Generates the native projects in a temporary directory, and checks their privacy settings.
+// Generates the native projects in a temporary directory, and checks their settings.
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
@@ -113,6 +113,12 @@ await test("Android's device transfer excludes the app's files", async () => {
 
   assert.equal(application.$["android:dataExtractionRules"], "@xml/data_extraction_rules");
   assert.match(rules, /<device-transfer>.*<exclude domain="file" path="\."/s);
+});
+
+await test("Android never mirrors the layout", async () => {
+  const application = Manifest.getMainApplicationOrThrow(await readAppManifest("main"));
+
+  assert.equal(application.$["android:supportsRtl"], "false");
 });
 
 await test("iOS has only the allowed usage descriptions", () => {
