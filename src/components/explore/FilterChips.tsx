@@ -1,4 +1,4 @@
-import { ScrollView } from "react-native";
+import { ScrollView } from "react-native-gesture-handler";
 
 import { Chip } from "@/components/ui/Chip";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
@@ -24,10 +24,11 @@ export function FilterChips({ networkId }: { networkId: string }) {
 
   return (
     <>
+      {/* On Android, the canvas's gestures receive touches through React Native's ScrollView. */}
       <ScrollView
         horizontal
-        className="grow-0"
-        contentContainerClassName="gap-2 px-4"
+        style={{ flexGrow: 0 }}
+        contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
       >
