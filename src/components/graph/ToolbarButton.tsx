@@ -41,7 +41,8 @@ export function ToolbarButton({
     >
       <Icon name={icon} size={22} color={color} />
       <Text
-        className="text-[11px] leading-4"
+        // With a fixed line height, adjustsFontSizeToFit on iOS can shrink a label that fits to 4 pt.
+        className="text-[11px]"
         style={{ color: colors[color] }}
         numberOfLines={1}
         adjustsFontSizeToFit
