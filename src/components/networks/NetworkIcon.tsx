@@ -5,6 +5,7 @@ import { Text } from "@/components/ui/Text";
 export function NetworkIcon({ icon, size = 48 }: { icon: string; size?: number }) {
   return (
     <View
+      role="img"
       aria-hidden
       className="items-center justify-center rounded-full bg-inputBackground"
       style={{ width: size, height: size }}
