@@ -33,6 +33,8 @@ export function TabNavigator() {
         headerShown: false,
         tabBarActiveTintColor: colors.active,
         tabBarInactiveTintColor: colors.textSecondary,
+        // The bar has a fixed height, which would clip an enlarged label.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
