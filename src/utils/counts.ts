@@ -1,3 +1,5 @@
+const NO_BREAK_SPACE = "\u00a0";
+
 const numberFormat = new Intl.NumberFormat("en-GB");
 
 export function formatNumber(count: number): string {
@@ -20,7 +22,12 @@ export function formatConnectionCount(count: number): string {
   return formatCount(count, "connection");
 }
 
+/** Joins texts such as "8 people", so that a line breaks only between them. */
+export function joinCounts(...countTexts: string[]): string {
+  return countTexts.map((text) => text.replaceAll(" ", NO_BREAK_SPACE)).join(" · ");
+}
+
 export function formatNetworkSize(personCount: number, connectionCount: number): string {
   if (personCount === 0) return "No people yet";
-  return `${formatPersonCount(personCount)} · ${formatConnectionCount(connectionCount)}`;
+  return joinCounts(formatPersonCount(personCount), formatConnectionCount(connectionCount));
 }

@@ -5,7 +5,7 @@ import type { Group } from "@/lib/analysis/createGroups";
 import type { KeyPerson } from "@/lib/analysis/findKeyPeople";
 import { selectPersonConnections } from "@/redux/selectors/connectionSelectors";
 import type { Person } from "@/types/entities";
-import { formatConnectionCount, formatCount, formatPersonCount } from "@/utils/counts";
+import { formatConnectionCount, formatCount, formatPersonCount, joinCounts } from "@/utils/counts";
 
 import { AvatarStack } from "../AvatarStack";
 
@@ -18,13 +18,15 @@ interface PersonRowProps {
 
 export function KeyPersonRow({ person, groupCount, onPress }: PersonRowProps & KeyPerson) {
   const connections = useAppSelector((state) => selectPersonConnections(state, person.id));
-  // A no-break space keeps the count with its noun when the subtitle wraps.
-  const connectionText = formatConnectionCount(connections.length).replace(" ", "\u00a0");
+  const countText = joinCounts(
+    formatCount(groupCount, "group"),
+    formatConnectionCount(connections.length),
+  );
   return (
     <CardRow
       leading={<PersonAvatar person={person} />}
       title={person.name}
-      subtitle={`Links ${formatCount(groupCount, "group")} · ${connectionText}`}
+      subtitle={`Links ${countText}`}
       maxLineCount={MAX_LINE_COUNT}
       onPress={() => onPress(person.id)}
     />
