@@ -112,7 +112,10 @@ const toolbarStates = [
 const connectionEditorStates = [
   {
     name: "connection-editor-new",
-    enterState: createWorkState((page) => pickPeople(page, "Ana Silva", "Omar Haddad")),
+    enterState: createWorkState(async (page) => {
+      await pickPeople(page, "Kenji Mori", "Marcus Bell");
+      await getControl(page, "heading", "Connection").waitFor();
+    }),
   },
   {
     name: "connection-editor-existing",
