@@ -5,15 +5,15 @@ import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors"
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
 
 import { useBackgroundTask } from "./useBackgroundTask";
-import { useAppSelector } from "./useStore";
+import { useFocusedSelector } from "./useFocusedSelector";
 
 /**
  * Computes the insights of a network, and again after each edit. The previous result stays available
  * meanwhile, unless it could offer an action on a person who has been deleted.
  */
 export function useInsights(networkId: string): { insights?: Insights; progress: number } {
-  const people = useAppSelector((state) => selectNetworkPeople(state, networkId));
-  const connections = useAppSelector((state) => selectNetworkConnections(state, networkId));
+  const people = useFocusedSelector((state) => selectNetworkPeople(state, networkId));
+  const connections = useFocusedSelector((state) => selectNetworkConnections(state, networkId));
   const [insights, setInsights] = useState<Insights>();
   const [progress, setProgress] = useState(0);
 

@@ -8,14 +8,14 @@ import {
 import { selectConnectionsByPersonId } from "@/redux/selectors/connectionSelectors";
 import { selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
 
-import { useAppSelector } from "./useStore";
+import { useFocusedSelector } from "./useFocusedSelector";
 
 export type PeopleTab = "name" | "workplace" | "unconnected";
 
 /** Returns the rows and section headings of one tab of the People screen. */
 export function usePeopleTab(networkId: string, tab: PeopleTab): SectionedPeople {
-  const people = useAppSelector((state) => selectSortedNetworkPeople(state, networkId));
-  const connectionsByPersonId = useAppSelector(selectConnectionsByPersonId);
+  const people = useFocusedSelector((state) => selectSortedNetworkPeople(state, networkId));
+  const connectionsByPersonId = useFocusedSelector(selectConnectionsByPersonId);
 
   return useMemo(() => {
     switch (tab) {

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { useAppSelector } from "@/hooks/useStore";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { createScene, type Scene } from "@/lib/graph/scene";
 import {
   selectGraphEmphasis,
@@ -11,10 +11,10 @@ import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeS
 
 /** `selectedPersonId`, the first person of Connect mode, takes the ring from a highlight. */
 export function useScene(networkId: string, selectedPersonId: string | undefined): Scene {
-  const people = useAppSelector((state) => selectNetworkPeople(state, networkId));
-  const connections = useAppSelector((state) => selectVisibleConnections(state, networkId));
-  const typesById = useAppSelector(selectRelationshipTypesById);
-  const highlightEmphasis = useAppSelector((state) => selectGraphEmphasis(state, networkId));
+  const people = useFocusedSelector((state) => selectNetworkPeople(state, networkId));
+  const connections = useFocusedSelector((state) => selectVisibleConnections(state, networkId));
+  const typesById = useFocusedSelector(selectRelationshipTypesById);
+  const highlightEmphasis = useFocusedSelector((state) => selectGraphEmphasis(state, networkId));
 
   return useMemo(() => {
     const emphasis =
