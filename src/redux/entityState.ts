@@ -1,5 +1,5 @@
-// Bulk operations on an adapter's state. The adapter's own pass each entity through an Immer proxy,
-// which dominates the time of start-up, an import or a layout in a large network.
+// Bulk operations on an adapter's state. The adapter's methods pass each entity through an Immer
+// proxy, which dominates the time of start-up, an import or a layout in a large network.
 import { current, freeze, type Draft, type EntityState, type Update } from "@reduxjs/toolkit";
 
 type State<Entity> = EntityState<Entity, string>;
@@ -8,17 +8,29 @@ interface Identified {
   id: string;
 }
 
-/** Of two entities with the same id, it keeps the first. */
-export function createEntityState<Entity extends Identified>(list: Entity[]): State<Entity> {
-  const ids: string[] = [];
-  const entities: Record<string, Entity> = {};
-  for (const entity of list) {
+/** Immer traverses a reducer's whole result unless it is already frozen. */
+function freezeState<Entity>({ ids, entities }: State<Entity>): State<Entity> {
+  return freeze({ ids: freeze(ids), entities: freeze(entities) });
+}
+
+/** Skips an entity whose id is already present. */
+function addEntities<Entity extends Identified>(
+  state: State<Entity>,
+  addedEntities: Entity[],
+): State<Entity> {
+  if (addedEntities.length === 0) return state;
+  const ids = [...state.ids];
+  const entities = { ...state.entities };
+  for (const entity of addedEntities) {
     if (entity.id in entities) continue;
     ids.push(entity.id);
     entities[entity.id] = Object.freeze(entity);
   }
-  // Immer traverses a reducer's whole result unless it is already frozen.
-  return freeze({ ids: freeze(ids), entities: freeze(entities) });
+  return freezeState({ ids, entities });
+}
+
+export function createEntityState<Entity extends Identified>(entities: Entity[]): State<Entity> {
+  return addEntities({ ids: [], entities: {} }, entities);
 }
 
 export function listEntities<Entity>(draft: Draft<State<Entity>>): Entity[] {
@@ -30,8 +42,7 @@ export function appendEntities<Entity extends Identified>(
   draft: Draft<State<Entity>>,
   addedEntities: Entity[] = [],
 ): State<Entity> {
-  if (addedEntities.length === 0) return current(draft);
-  return createEntityState([...listEntities<Entity>(draft), ...addedEntities]);
+  return addEntities(current<State<Entity>>(draft), addedEntities);
 }
 
 export function removeEntities<Entity extends Identified>(
@@ -39,7 +50,7 @@ export function removeEntities<Entity extends Identified>(
   shouldRemove: (entity: Entity) => boolean,
 ): State<Entity> {
   const keptEntities = listEntities<Entity>(draft).filter((entity) => !shouldRemove(entity));
-  if (keptEntities.length === draft.ids.length) return current(draft);
+  if (keptEntities.length === draft.ids.length) return current<State<Entity>>(draft);
   return createEntityState(keptEntities);
 }
 
@@ -54,5 +65,5 @@ export function updateEntities<Entity>(
   for (const { id, changes } of updates) {
     if (id in entities) entities[id] = Object.freeze({ ...entities[id], ...changes });
   }
-  return freeze({ ids: state.ids, entities: freeze(entities) });
+  return freezeState({ ids: state.ids, entities });
 }
