@@ -10,6 +10,8 @@ export interface ContactCard {
   name: string;
   nickname: string;
   company: string;
+  /** The workplace of a person without a company, as in a staff directory. */
+  team?: string;
   notes: string;
   phones: LabelledValue[];
   emails: string[];
@@ -40,7 +42,7 @@ export function convertCardToPerson(card: ContactCard): PersonDetails | undefine
   ];
   return {
     name,
-    workplace: card.company || undefined,
+    workplace: card.company || card.team || undefined,
     phone,
     address: card.addresses.at(0),
     notes:

@@ -27,7 +27,17 @@ function listAddressHeadings(prefix: string): string[] {
  * The columns of a role are read in the order of its headings here, so a mobile number comes first.
  */
 export const HEADINGS_BY_ROLE = {
-  name: ["full name", "name", "names", "display name", "contact name", "person"],
+  name: [
+    "full name",
+    "name",
+    "names",
+    "display name",
+    "contact name",
+    "person",
+    "employee name",
+    "staff name",
+    "member name",
+  ],
   firstName: ["first name", "given name", "forename", "first"],
   middleName: ["middle name", "additional name"],
   lastName: ["last name", "family name", "surname", "last"],
@@ -42,6 +52,7 @@ export const HEADINGS_BY_ROLE = {
     "organization",
     "organization name",
   ],
+  team: ["team", "department", "dept"],
   phone: [
     "mobile",
     "mobile phone",

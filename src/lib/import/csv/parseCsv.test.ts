@@ -36,11 +36,24 @@ describe("a table of people", () => {
 
   test.each([
     { "Last name": "Li", "First name": "Lisa" },
+    { "Employee name": "Lisa Li" },
     { Name: "Lisa", Surname: "Li" },
     { Name: "Lisa Li", Surname: "Li" },
     { Name: "Lisa Li", "Given Name": "Lisa", "Family Name": "Li" },
   ])("builds the full name from %j", async (record) => {
     expect((await parseRecord(record)).name).toBe("Lisa Li");
+  });
+
+  test("uses the team as the workplace of a row without a company", async () => {
+    const person = await parseRecord({ Name: "Ana", Team: "Finance" });
+
+    expect(person).toEqual({ id: "0", name: "Ana", workplace: "Finance" });
+  });
+
+  test("keeps the team in the notes of a row with a company", async () => {
+    const person = await parseRecord({ Name: "Ana", Team: "Finance", Company: "Acme" });
+
+    expect(person).toMatchObject({ workplace: "Acme", notes: "Team: Finance" });
   });
 
   test("reads a Google export", async () => {

@@ -44,10 +44,12 @@ function takeAddresses(row: Row): string[] {
 /** Uses every cell of `row`. A cell without a field of its own is kept under its heading. */
 export function takeContactCard(row: Row): ContactCard {
   row.delete("metadata");
+  const company = takeValue(row, "company");
   return {
     name: takeFullName(row),
     nickname: takeValue(row, "nickname"),
-    company: takeValue(row, "company"),
+    company,
+    team: company ? undefined : takeValue(row, "team"),
     notes: takeValues(row, "notes").join("\n"),
     phones: splitGoogleCells(takeCells(row, "phone")),
     emails: splitGoogleCells(takeCells(row, "email")).map((cell) => cell.value),
