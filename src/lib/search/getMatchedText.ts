@@ -25,8 +25,7 @@ function findSourceIndex(characters: string[], normalizedIndex: number): number 
   return low;
 }
 
-function createExcerpt(text: string, terms: SearchTerm[]): string | undefined {
-  const line = text.replace(/\s+/g, " ");
+function createExcerpt(line: string, terms: SearchTerm[]): string | undefined {
   const normalizedLine = normalizeText(line);
   const matchIndexes = terms
     .map((term) => normalizedLine.indexOf(term.text))
@@ -48,8 +47,9 @@ export function getMatchedText(person: PersonDetails, query: string): string | u
   if (terms.length === 0) return undefined;
 
   const isPhoneMatch = terms.some((term) => matchesPhone(entry, term));
-  const excerpts = DETAIL_FIELDS.map((field) =>
-    field === "phone" && isPhoneMatch ? person.phone : createExcerpt(person[field] ?? "", terms),
-  );
+  const excerpts = DETAIL_FIELDS.flatMap((field) => {
+    if (field === "phone" && isPhoneMatch) return person.phone;
+    return person[field]?.split("\n").map((line) => createExcerpt(line.trim(), terms));
+  });
   return excerpts.filter((excerpt) => excerpt !== undefined).join(" · ");
 }
