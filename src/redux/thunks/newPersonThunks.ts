@@ -1,24 +1,34 @@
 import type { PersonDraft } from "@/types/entities";
-import type { Point, Viewport } from "@/types/geometry";
+import type { Point } from "@/types/geometry";
 
 import { createPeople } from "./personThunks";
 import { selectNetwork } from "../selectors/networkSelectors";
-import { clearHighlight, requestFit } from "../slices/graphViewSlice";
+import { selectNetworkPeople } from "../selectors/personSelectors";
+import { requestFit } from "../slices/graphViewSlice";
 import type { AppThunk } from "../store";
 
 /** A node within this many screen points of the canvas centre is visible on the smallest phone. */
 const VISIBLE_RADIUS = 130;
+/** The nodes within this many world units of one point fit on screen with their names. */
+const NEIGHBORHOOD_RADIUS = 280;
 
-function isNearCenter({ x, y }: Point, viewport: Viewport): boolean {
-  return Math.hypot(x - viewport.x, y - viewport.y) * viewport.zoom <= VISIBLE_RADIUS;
+function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-/** Adds a person, and ensures that the Graph shows them on screen and undimmed. */
+/**
+ * Adds a person, and ensures that the Graph shows them. The people around the viewport centre stay
+ * in view, so that successive additions form one cluster rather than a trail.
+ */
 export function createVisiblePerson(networkId: string, draft: PersonDraft): AppThunk {
   return (dispatch, getState) => {
     const [person] = dispatch(createPeople(networkId, [draft]));
-    const network = selectNetwork(getState(), networkId);
-    dispatch(clearHighlight());
-    if (network && !isNearCenter(person, network.viewport)) dispatch(requestFit([person.id]));
+    const viewport = selectNetwork(getState(), networkId)?.viewport;
+    if (!viewport || getDistance(person, viewport) * viewport.zoom <= VISIBLE_RADIUS) return;
+
+    const neighborhoodIds = selectNetworkPeople(getState(), networkId)
+      .filter((neighbor) => getDistance(neighbor, viewport) <= NEIGHBORHOOD_RADIUS)
+      .map(({ id }) => id);
+    dispatch(requestFit(neighborhoodIds.includes(person.id) ? neighborhoodIds : [person.id]));
   };
 }
