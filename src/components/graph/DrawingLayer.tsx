@@ -4,8 +4,8 @@ import { Path } from "react-native-svg";
 
 import { getLayoutScale, isOverview, OVERVIEW_ZOOM } from "@/lib/graph/detailLevel";
 import type { Drawing } from "@/lib/graph/drawing";
-import { getMidpoint } from "@/lib/graph/geometry";
 import type { SceneNode } from "@/lib/graph/scene";
+import { getLabelCenter } from "@/lib/graph/textBounds";
 import type { Viewport } from "@/types/geometry";
 
 import { AvatarNode } from "./AvatarNode";
@@ -43,7 +43,7 @@ export const DrawingLayer = memo(function DrawingLayer(props: DrawingLayerProps)
       {drawing.labeledEdges.map((edge) => (
         <EdgeLabel
           key={edge.connection.id}
-          {...getMidpoint(edge)}
+          {...getLabelCenter(edge)}
           label={edge.connection.label ?? ""}
           color={edge.color}
           layoutScale={getLayoutScale(drawnZoom)}

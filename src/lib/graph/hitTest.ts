@@ -3,10 +3,11 @@ import type { Bounds, Point } from "@/types/geometry";
 
 import { isOverview } from "./detailLevel";
 import type { Drawing } from "./drawing";
-import { containsPoint, getCenteredBounds, getDistanceToSegment, getMidpoint } from "./geometry";
+import { containsPoint, getDistanceToSegment } from "./geometry";
 import { getMarkerBounds } from "./markers";
-import { estimateTextWidth, LABEL_METRICS, NAME_METRICS, NODE_RADIUS } from "./metrics";
+import { NODE_RADIUS } from "./metrics";
 import type { Scene, SceneEdge, SceneNode } from "./scene";
+import { getLabelBounds, getNameBounds } from "./textBounds";
 
 // Tolerances are in screen points. Every `point` is in world space.
 const MIN_NODE_TOUCH_RADIUS = 22;
@@ -59,22 +60,12 @@ export function findNodeIndex(hitMap: NodeHitMap, point: Point, zoom: number): n
   return nearestIndex;
 }
 
-function getNameBounds({ x, y, nameWidth }: SceneNode): Bounds {
-  const { gap, height } = NAME_METRICS;
-  return { x: x - nameWidth / 2, y: y + NODE_RADIUS + gap, width: nameWidth, height };
-}
-
 function findNode(scene: Scene, drawing: Drawing, point: Point): SceneNode | undefined {
   const { zoom } = drawing.surface.viewport;
   const nodeIndex = findNodeIndex(createNodeHitMap(scene, drawing), point, zoom);
   if (nodeIndex !== undefined) return scene.nodes[nodeIndex];
   if (isOverview(zoom)) return undefined;
   return drawing.avatarNodes.find((node) => containsPoint(getNameBounds(node), point));
-}
-
-function getLabelBounds(edge: SceneEdge): Bounds {
-  const width = estimateTextWidth(edge.connection.label ?? "", LABEL_METRICS);
-  return getCenteredBounds(getMidpoint(edge), width, LABEL_METRICS.height);
 }
 
 function findEdge(scene: Scene, drawing: Drawing, point: Point): SceneEdge | undefined {

@@ -11,7 +11,7 @@ export const WEAK_EDGE_DASH_LENGTH = 6;
 /** The one-line name, centred below its node. */
 export const NAME_METRICS = { fontSize: 13, height: 20, paddingX: 4, maxWidth: 128, gap: 6 };
 
-/** The one-line connection label, centred on the midpoint of its edge. */
+/** The one-line connection label, on its edge. */
 export const LABEL_METRICS = { fontSize: 11, height: 22, paddingX: 9, maxWidth: 128 };
 
 const AVERAGE_CHARACTER_WIDTH_EM = 0.58;
