@@ -2,6 +2,7 @@ import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
+import { useRowLineCount } from "@/hooks/useRowLineCount";
 
 import { PersonAvatar, type AvatarSubject } from "./PersonAvatar";
 
@@ -16,15 +17,16 @@ export function PersonSummary({
   subtitle,
   children,
 }: PropsWithChildren<PersonSummaryProps>) {
+  const lineCount = useRowLineCount();
   return (
     <View className="flex-1 flex-row items-center gap-3 py-3">
       <PersonAvatar person={person} />
       <View className="flex-1">
-        <Text variant="row" numberOfLines={1}>
+        <Text variant="row" numberOfLines={lineCount}>
           {person.name}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         )}

@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
 import { Text } from "@/components/ui/Text";
+import { useRowLineCount } from "@/hooks/useRowLineCount";
 import type { ConnectedPerson } from "@/lib/model/connectedPeople";
 import type { Strength } from "@/types/entities";
 
@@ -10,9 +11,10 @@ export const STRENGTH_LABELS: Record<Strength, string> = { strong: "Strong", wea
 /** The other person's name, over the type, strength and label of the connection. */
 export function ConnectionSummary({ item }: { item: ConnectedPerson }) {
   const { person, connection, type } = item;
+  const lineCount = useRowLineCount();
   return (
     <View className="flex-1 gap-0.5">
-      <Text variant="row" numberOfLines={1}>
+      <Text variant="row" numberOfLines={lineCount}>
         {person.name}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
