@@ -2,7 +2,7 @@ import { useController, type Control } from "react-hook-form";
 import { View } from "react-native";
 
 import { Switch } from "@/components/ui/Switch";
-import { Text } from "@/components/ui/Text";
+import { BAR_FONT_SCALE_LIMIT, Text } from "@/components/ui/Text";
 import type { ConnectionDetails } from "@/types/entities";
 
 function SwitchCaption({ text, isCurrent }: { text: string; isCurrent: boolean }) {
@@ -10,6 +10,7 @@ function SwitchCaption({ text, isCurrent }: { text: string; isCurrent: boolean }
     <Text
       aria-hidden
       variant="label"
+      maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
       className={isCurrent ? "text-textPrimary" : "text-textSecondary"}
     >
       {text}

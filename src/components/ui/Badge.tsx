@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { ColorDot } from "./ColorDot";
-import { BAR_FONT_SCALE_LIMIT, Text } from "./Text";
+import { CONTROL_FONT_SCALE_LIMIT, Text } from "./Text";
 
 export function Badge({ label, dotColor }: { label: string; dotColor?: string }) {
   return (
@@ -11,7 +11,7 @@ export function Badge({ label, dotColor }: { label: string; dotColor?: string })
         variant="caption"
         className="shrink"
         numberOfLines={1}
-        maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
       >
         {label}
       </Text>

@@ -4,7 +4,7 @@ import { Chip as PaperChip } from "react-native-paper";
 import { useTheme } from "@/context/ThemeContext";
 
 import { ColorDot } from "./ColorDot";
-import { BAR_FONT_SCALE_LIMIT } from "./Text";
+import { CONTROL_FONT_SCALE_LIMIT } from "./Text";
 
 interface ChipProps {
   label: string;
@@ -22,7 +22,7 @@ export function Chip({ label, dotColor, role, isSelected, onPress }: ChipProps) 
       role={role}
       aria-label={label}
       aria-checked={isSelected}
-      className="min-h-11 justify-center active:opacity-70"
+      className="min-h-11 max-w-full justify-center py-1 active:opacity-70"
       onPress={() => onPress()}
     >
       <View className="pointer-events-none" aria-hidden>
@@ -30,7 +30,7 @@ export function Chip({ label, dotColor, role, isSelected, onPress }: ChipProps) 
           mode="outlined"
           accessibilityRole="none"
           icon={dotColor === undefined ? undefined : () => <ColorDot color={dotColor} />}
-          maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
           style={{
             paddingLeft: dotColor === undefined ? 0 : 4,
             borderRadius: 999,

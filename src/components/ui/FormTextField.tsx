@@ -11,6 +11,7 @@ import { countGraphemes } from "@/utils/graphemes";
 
 import { FieldError } from "./FieldError";
 import { FieldLabel } from "./FieldLabel";
+import { CONTROL_FONT_SCALE_LIMIT } from "./Text";
 
 // `maxLength` counts UTF-16 units, so the form's schema enforces each limit instead.
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
@@ -47,6 +48,8 @@ export function FormTextField<Values extends FieldValues, Output>({
         ref={ref}
         mode="outlined"
         aria-label={label}
+        accessibilityHint={error?.message}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
         value={text}
         error={error !== undefined}
         onChangeText={onChange}

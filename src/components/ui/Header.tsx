@@ -20,7 +20,7 @@ export function Header({ title, subtitle, onBack, onClose, children }: HeaderPro
     <View className="min-h-14 flex-row items-center gap-1 border-b border-divider px-4">
       {onBack && <IconButton icon="arrow-back" label="Back" className="-ml-2.5" onPress={onBack} />}
       {onClose && <IconButton icon="close" label="Close" className="-ml-2.5" onPress={onClose} />}
-      <View className="flex-1">
+      <View className="flex-1 py-1">
         {title !== undefined && (
           <Text
             role="heading"

@@ -4,6 +4,7 @@ import { useTheme } from "@/context/ThemeContext";
 
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
+import { BAR_FONT_SCALE_LIMIT } from "./Text";
 
 interface SearchFieldProps {
   placeholder: string;
@@ -24,6 +25,7 @@ export function SearchField({ placeholder, query, onChange }: SearchFieldProps) 
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
+        maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -5,6 +5,8 @@ import { mergeClassNames } from "@/utils/classNames";
 
 /** The font scale limit for text in a bar whose width is shared by several controls. */
 export const BAR_FONT_SCALE_LIMIT = 1.3;
+/** The font scale limit for the text of inputs, chips and badges. */
+export const CONTROL_FONT_SCALE_LIMIT = 2;
 
 const getTextClassName = cva("text-left", {
   variants: {
