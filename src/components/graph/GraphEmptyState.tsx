@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { NetworkIllustration } from "@/components/networks/NetworkIllustration";
@@ -8,7 +8,7 @@ import { useTheme } from "@/context/ThemeContext";
 import { useGraphNavigation } from "@/hooks/graph/useGraphNavigation";
 import type { CanvasFrame } from "@/lib/graph/fit";
 
-/** A shorter canvas has no room for the illustration and the long arrow. */
+/** At a font scale of 1. A shorter canvas has no room for the illustration and the long arrow. */
 const MIN_FULL_LAYOUT_HEIGHT = 580;
 /** The horizontal centre of the toolbar's Add button. */
 const ARROW_TIP_X = 48;
@@ -43,7 +43,8 @@ interface GraphEmptyStateProps {
 
 export function GraphEmptyState({ networkId, frame }: GraphEmptyStateProps) {
   const { openContactsImport, openFileImport } = useGraphNavigation(networkId);
-  const isCompact = frame !== undefined && frame.size.height < MIN_FULL_LAYOUT_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const isCompact = frame !== undefined && frame.size.height < MIN_FULL_LAYOUT_HEIGHT * fontScale;
 
   return (
     <View
