@@ -32,7 +32,7 @@ export function BulkConnectionSheet({
     <EditorSheet title="Connections" {...headerProps}>
       <View className="items-center">
         <AvatarStack people={people} maxCount={MAX_SHOWN_PERSON_COUNT} size={56} />
-        <Text variant="row" className="mt-1.5 text-center" numberOfLines={2}>
+        <Text variant="row" className="mt-1.5 max-w-full text-center">
           {formatFirstNames(people, MAX_SHOWN_PERSON_COUNT)}
         </Text>
         <Text variant="secondary" className="text-center" numberOfLines={3}>

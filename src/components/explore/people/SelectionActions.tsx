@@ -35,7 +35,7 @@ function ActionButton({
         <Icon name={icon} color={isDestructive ? "danger" : "accent"} />
         <Text
           className={mergeClassNames(
-            "max-w-[88px] text-center text-xs font-medium",
+            "px-2.5 text-center text-xs font-medium",
             isDestructive && "text-danger",
           )}
           maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
