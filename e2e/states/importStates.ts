@@ -147,7 +147,7 @@ export const importStates = [
   },
   {
     name: "paste-names-error",
-    steps: [openPasteNames, createTapStep("Next")],
+    steps: [openPasteNames, createTapStep("Continue")],
     heading: "Paste names",
   },
   { name: "export", steps: [openExport], heading: "About the file" },

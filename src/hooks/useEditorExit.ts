@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useRef } from "react";
 
 import { useServices } from "@/context/ServicesContext";
-import { useSnackbar } from "@/context/SnackbarContext";
 
 const DISCARD_CONFIRMATION = {
   title: "Discard changes?",
@@ -18,13 +17,7 @@ const DISCARD_CONFIRMATION = {
 export function useEditorExit(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
   const { dialogs } = useServices();
-  const { hideSnackbar } = useSnackbar();
   const isFinishedRef = useRef(false);
-
-  // A pending Undo could delete the record that the editor has just opened.
-  useEffect(() => {
-    hideSnackbar();
-  }, [hideSnackbar]);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isFinishedRef.current || (await dialogs.requestConfirmation(DISCARD_CONFIRMATION))) {

@@ -1,6 +1,5 @@
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 
-import { useSnackbar } from "@/context/SnackbarContext";
 import { listNewCandidateIds, planImport } from "@/lib/import/planImport";
 import type { ImportPreview } from "@/lib/import/types";
 
@@ -9,16 +8,10 @@ import { useSelection } from "./useSelection";
 
 /** The query and the ticks of the import list, and the plan that follows from them. */
 export function useImportSelection(preview: ImportPreview, isPreselected: boolean) {
-  const { hideSnackbar } = useSnackbar();
   const search = usePersonSearch(preview.people);
   const listedNewIds = useMemo(() => listNewCandidateIds(search.results), [search.results]);
   const { selectedIds, setSelectedIds, toggleId } = useSelection(isPreselected ? listedNewIds : []);
   const plan = useMemo(() => planImport(preview, selectedIds), [preview, selectedIds]);
-
-  // A pending Undo could delete the people whom `preview` was compared with.
-  useEffect(() => {
-    hideSnackbar();
-  }, [hideSnackbar]);
 
   return {
     search,

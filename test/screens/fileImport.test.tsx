@@ -34,6 +34,15 @@ describe("Import from a file", () => {
     expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
   });
 
+  test("has no Undo once a modal opens", async () => {
+    await chooseFile("From,To\nAna,Ben");
+    await pressButton("Import 2 people and 1 connection");
+
+    await chooseMenuItem("More", "Find a path");
+
+    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+  });
+
   test("shows a skipped row before anything is imported", async () => {
     await chooseFile("Name,Notes\nAna,\n,Gym");
 
@@ -53,7 +62,7 @@ describe("Paste names", () => {
   test("imports one person a line, and closes without a question", async () => {
     const { repository, dialogs } = await pasteNames("Ana\nBen");
 
-    await pressButton("Next");
+    await pressButton("Continue");
     await pressButton("Import 2 people");
 
     expect((await repository.loadDataset()).people).toMatchObject([
@@ -66,7 +75,7 @@ describe("Paste names", () => {
   test("rejects a blank list", async () => {
     await pasteNames(" \n");
 
-    await pressButton("Next");
+    await pressButton("Continue");
 
     expect(screen.getByRole("alert")).toHaveTextContent("Enter at least one name.");
   });

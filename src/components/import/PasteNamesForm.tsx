@@ -23,7 +23,7 @@ export function PasteNamesForm({ control, onSubmit, onBack }: PasteNamesFormProp
     <Screen
       header={
         <Header title="Paste names" onBack={onBack}>
-          <Button label="Next" size="small" onPress={onSubmit} />
+          <Button label="Continue" size="small" onPress={onSubmit} />
         </Header>
       }
     >

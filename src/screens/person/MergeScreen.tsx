@@ -6,7 +6,6 @@ import { MergePreview } from "@/components/merge/MergePreview";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { useBackPress } from "@/hooks/useBackPress";
-import { useRouteRemoval } from "@/hooks/useRouteRemoval";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectMergePlan } from "@/redux/selectors/mergeSelectors";
 import { selectPerson } from "@/redux/selectors/personSelectors";
@@ -19,7 +18,6 @@ export function MergeScreen({ navigation, route }: RootScreenProps<"Merge">) {
   const plan = useAppSelector((state) => selectMergePlan(state, personId, mergedPersonId));
   const closePreview = useCallback(() => setMergedPersonId(undefined), []);
   useBackPress(plan !== undefined, closePreview);
-  useRouteRemoval(!keptPerson);
   if (!keptPerson) return null;
 
   if (!plan) {
