@@ -88,6 +88,14 @@ describe("Connect to…", () => {
     expect(screen.getByRole("checkbox", { name: "Ben, Connected" })).toBeDisabled();
   });
 
+  test("does not offer an existing name as a new person", async () => {
+    await openConnectTo();
+
+    await typeText("Search", "cléo");
+
+    expect(screen.queryByText("as a new person")).toBeNull();
+  });
+
   test("creates nobody when it is closed before Save", async () => {
     const { repository } = await openConnectTo();
     await addTypedName("Zoe");

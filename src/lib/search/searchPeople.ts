@@ -1,5 +1,6 @@
 import type { PersonDetails } from "@/types/entities";
 import { flattenGroupsDescending, groupBy } from "@/utils/collections";
+import { normalizeText } from "@/utils/normalizeText";
 
 import {
   getSearchEntry,
@@ -37,4 +38,10 @@ export function searchPeople<Item extends PersonDetails>(people: Item[], query: 
   const peopleByScore = groupBy(people, (person) => scoreEntry(getSearchEntry(person), terms));
   peopleByScore.delete(SCORES.none);
   return flattenGroupsDescending(peopleByScore);
+}
+
+/** Ignores case and accents. */
+export function includesName(people: PersonDetails[], name: string): boolean {
+  const normalizedName = normalizeText(name);
+  return people.some((person) => getSearchEntry(person).name === normalizedName);
 }

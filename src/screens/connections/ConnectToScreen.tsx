@@ -15,6 +15,7 @@ import { useConnectionCandidates } from "@/hooks/useConnectionCandidates";
 import { usePersonSearch } from "@/hooks/usePersonSearch";
 import { useAppSelector } from "@/hooks/useStore";
 import { formatFirstName } from "@/lib/analysis/descriptions";
+import { includesName } from "@/lib/search/searchPeople";
 import { selectPeopleById } from "@/redux/selectors/personSelectors";
 import { connectPersonToMany, type ConnectionCandidate } from "@/redux/thunks/bulkConnectionThunks";
 import type { RootScreenProps } from "@/types/routes";
@@ -90,7 +91,9 @@ export function ConnectToScreen({ navigation, route }: RootScreenProps<"ConnectT
             }
             renderRow={renderRow}
           >
-            <NewPersonRow query={search.query} onAdd={addTypedName} />
+            {!includesName(search.results, search.appliedQuery) && (
+              <NewPersonRow query={search.query} onAdd={addTypedName} />
+            )}
           </PersonSearchList>
         </Screen>
       </View>
