@@ -114,7 +114,7 @@ describe("a path", () => {
     await pressButton(/^Ana/);
     await pressButton("Find a path");
 
-    await pressButton("Dev");
+    await pressButton(/^Dev, \d connections/);
     await pressButton("Back");
 
     expect(screen.getByRole("heading", { name: "Networks" })).toBeOnTheScreen();

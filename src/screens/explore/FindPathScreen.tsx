@@ -8,6 +8,8 @@ import { PersonSearchList } from "@/components/people/PersonSearchList";
 import { Header } from "@/components/ui/Header";
 import { usePersonSearch } from "@/hooks/usePersonSearch";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { describePerson } from "@/lib/analysis/descriptions";
+import { selectConnectionsByPersonId } from "@/redux/selectors/connectionSelectors";
 import { selectPerson, selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
 import { showHighlight } from "@/redux/thunks/graphViewThunks";
 import type { RootScreenProps } from "@/types/routes";
@@ -18,6 +20,7 @@ export function FindPathScreen({ navigation, route }: RootScreenProps<"FindPath"
   const [sourceId, setSourceId] = useState(route.params.sourceId);
   const source = useAppSelector((state) => selectPerson(state, sourceId));
   const people = useAppSelector((state) => selectSortedNetworkPeople(state, networkId));
+  const connectionsByPersonId = useAppSelector(selectConnectionsByPersonId);
   const hasEnoughPeople = people.length >= 2;
   const candidates = useMemo(
     () => (hasEnoughPeople ? people.filter((person) => person !== source) : []),
@@ -57,7 +60,10 @@ export function FindPathScreen({ navigation, route }: RootScreenProps<"FindPath"
         renderRow={({ person, matchedText }) => (
           <PersonRow
             person={person}
-            subtitle={matchedText ?? person.workplace}
+            subtitle={
+              matchedText ??
+              describePerson(person, connectionsByPersonId.get(person.id)?.length ?? 0)
+            }
             onPress={choosePerson}
           />
         )}
