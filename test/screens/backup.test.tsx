@@ -88,6 +88,14 @@ describe("Restore", () => {
     return { ...services, file };
   }
 
+  test("opens from the empty Networks screen", async () => {
+    await launchApp();
+
+    await pressButton("Restore a backup");
+
+    expect(screen.getByRole("button", { name: "Choose backup file" })).toBeOnTheScreen();
+  });
+
   test("leaves a network that is already here unticked", async () => {
     await launchWithChosenFile(buildDataset());
 
