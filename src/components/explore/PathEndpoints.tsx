@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { Button } from "@/components/ui/Button";
 import { IconDisc } from "@/components/ui/IconDisc";
-import { Text } from "@/components/ui/Text";
+import { BAR_FONT_SCALE_LIMIT, Text } from "@/components/ui/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { Person } from "@/types/entities";
 
@@ -22,10 +22,12 @@ export function PathEndpoints({ source, onClearSource }: PathEndpointsProps) {
     <View className="flex-row items-center gap-3 px-4 pt-3">
       {source ? <PersonAvatar person={source} /> : <IconDisc icon="route" size={48} />}
       <View className="flex-1">
-        <Text variant="row" numberOfLines={2}>
+        <Text variant="row" numberOfLines={2} maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
           {title}
         </Text>
-        <Text variant="secondary">{instruction}</Text>
+        <Text variant="secondary" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+          {instruction}
+        </Text>
       </View>
       {source && (
         <Button

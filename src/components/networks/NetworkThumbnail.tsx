@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { useWindowDimensions } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/context/ThemeContext";
@@ -9,9 +10,12 @@ import { selectNetworkPeople, selectPeopleById } from "@/redux/selectors/personS
 import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeSelectors";
 
 const SIZE = { width: 56, height: 44 };
+/** Below this window width, at a font scale of 1, the row's text needs the thumbnail's space. */
+const MIN_WINDOW_WIDTH = 290;
 
 export function NetworkThumbnail({ networkId }: { networkId: string }) {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const people = useAppSelector((state) => selectNetworkPeople(state, networkId));
   const connections = useAppSelector((state) => selectNetworkConnections(state, networkId));
   const peopleById = useAppSelector(selectPeopleById);
@@ -20,7 +24,7 @@ export function NetworkThumbnail({ networkId }: { networkId: string }) {
     () => createThumbnail(people, connections, peopleById, SIZE),
     [people, connections, peopleById],
   );
-  if (people.length === 0) return null;
+  if (people.length === 0 || width / fontScale < MIN_WINDOW_WIDTH) return null;
 
   return (
     <Svg {...SIZE}>

@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 
 import { Badge } from "@/components/ui/Badge";
 import { CheckMark } from "@/components/ui/CheckMark";
+import { useRowLineCount } from "@/hooks/useRowLineCount";
 import { joinLabelParts } from "@/utils/accessibilityLabel";
 
 import { PersonSummary, type PersonSummaryProps } from "./PersonSummary";
@@ -23,6 +24,9 @@ export const SelectablePersonRow = memo(function SelectablePersonRow({
   isDisabled = false,
   onToggle,
 }: SelectablePersonRowProps) {
+  const lineCount = useRowLineCount();
+  // Beside a check mark or enlarged text, a badge would leave the name no room.
+  const isBadgeBelow = !isDisabled || lineCount > 1;
   const badgeElement = badge !== undefined && <Badge label={badge} />;
   return (
     <Pressable
@@ -34,10 +38,10 @@ export const SelectablePersonRow = memo(function SelectablePersonRow({
       onPress={() => onToggle(person.id)}
     >
       <PersonSummary person={person} subtitle={subtitle}>
-        {/* Beside a check mark, a badge would leave the name no room on a narrow screen. */}
-        {badgeElement && !isDisabled && <View className="mt-1 items-start">{badgeElement}</View>}
+        {badgeElement && isBadgeBelow && <View className="mt-1 items-start">{badgeElement}</View>}
       </PersonSummary>
-      {isDisabled ? badgeElement : <CheckMark isChecked={isSelected} />}
+      {!isBadgeBelow && badgeElement}
+      {!isDisabled && <CheckMark isChecked={isSelected} />}
     </Pressable>
   );
 });
