@@ -6,6 +6,7 @@ import { Icon } from "@/components/ui/Icon";
 import { IconDisc } from "@/components/ui/IconDisc";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useNetworkSizeText } from "@/hooks/useNetworkSizeText";
+import { isolateDirection } from "@/utils/textDirection";
 
 const FILE_FACTS = [
   {
@@ -33,7 +34,7 @@ export function ExportOverview({ networkId, fileName }: { networkId: string; fil
       <Card>
         <CardRow
           leading={<IconDisc icon="description" color="accent" />}
-          title={fileName}
+          title={isolateDirection(fileName)}
           subtitle={sizeText}
           maxLineCount={2}
         />

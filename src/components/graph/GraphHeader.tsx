@@ -7,6 +7,7 @@ import type { MenuAction } from "@/context/ActionMenuContext";
 import { useNetworkSizeText } from "@/hooks/useNetworkSizeText";
 import type { Network } from "@/types/entities";
 import type { NetworksScreenProps } from "@/types/routes";
+import { isolateDirection } from "@/utils/textDirection";
 
 const MENU_ROUTES = [
   { label: "Insights", icon: "insights", routeName: "Insights" },
@@ -28,7 +29,7 @@ export function GraphHeader({ network }: { network: Network }) {
 
   return (
     <Header
-      title={`${network.icon} ${network.name}`}
+      title={isolateDirection(`${network.icon} ${network.name}`)}
       subtitle={sizeText}
       onBack={navigation.goBack}
     >

@@ -2,6 +2,7 @@ import { groupByWorkplace } from "@/lib/search/personSections";
 import type { Person } from "@/types/entities";
 import { groupBy } from "@/utils/collections";
 import { getFirstName } from "@/utils/names";
+import { isolateDirection } from "@/utils/textDirection";
 
 import type { Partition } from "./findCommunities";
 
@@ -18,7 +19,10 @@ function createNameOptions(members: Person[]) {
     ({ people }) => people.length > members.length / 2,
   );
   return workplace
-    ? { shortName: workplace.name, longName: `${workplace.name}, around ${centralName}` }
+    ? {
+        shortName: workplace.name,
+        longName: `${isolateDirection(workplace.name)}, around ${centralName}`,
+      }
     : { shortName: `Around ${getFirstName(centralName)}`, longName: `Around ${centralName}` };
 }
 

@@ -16,3 +16,11 @@ test("a long subject is abbreviated", () => {
 
   expect(examples).toBe(`${"a".repeat(48)}…`);
 });
+
+test("an Arabic subject does not reorder the list of examples", () => {
+  const warnings = ["ليلى", "Ana"].map((subject) => ({ kind: "failedPhoto", subject }));
+
+  const [{ examples }] = summarizeWarnings(warnings);
+
+  expect(examples).toBe("\u200eليلى\u200e, Ana");
+});

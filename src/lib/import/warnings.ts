@@ -1,6 +1,7 @@
 import { groupBy } from "@/utils/collections";
 import { formatNumber } from "@/utils/counts";
 import { truncateGraphemes } from "@/utils/graphemes";
+import { isolateDirection } from "@/utils/textDirection";
 
 const MAX_EXAMPLE_COUNT = 5;
 const MAX_EXAMPLE_LENGTH = 48;
@@ -32,7 +33,7 @@ export interface ImportWarning {
 
 function formatExample(subject: string): string {
   const example = truncateGraphemes(subject, MAX_EXAMPLE_LENGTH);
-  return example === subject ? example : `${example}…`;
+  return isolateDirection(example === subject ? example : `${example}…`);
 }
 
 function formatExamples(warnings: ImportWarning[]): string {
