@@ -46,7 +46,7 @@ export function FileSourceChooser({ onChooseFile, onPasteNames }: FileSourceChoo
         <CardRow
           leading={<IconDisc icon="content-paste" color="accent" />}
           title="Paste names"
-          subtitle="One name a line"
+          subtitle="One name per line"
           onPress={onPasteNames}
         />
       </Card>

@@ -42,7 +42,9 @@ export function ImportSummary({ result }: { result: ImportResult }) {
         tone="success"
         title={message}
         message={
-          hasWarnings ? "Not everything came in as it was." : "Everything came in as it was."
+          hasWarnings
+            ? "Some details were changed or left out."
+            : "Nothing was changed or left out."
         }
       >
         {hasWarnings && (

@@ -33,7 +33,7 @@ export function PasteNamesForm({ control, onSubmit, onBack }: PasteNamesFormProp
             control={control}
             name="names"
             label="Names"
-            placeholder="One name a line"
+            placeholder="One name per line"
             multiline
             autoFocus
             autoCapitalize="words"

@@ -18,7 +18,7 @@ export function WarningReview({ warnings, onBack }: WarningReviewProps) {
   return (
     <Screen header={<Header title="Before you import" onBack={onBack} />}>
       <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
-        <Text variant="secondary">Everything that isn’t listed here comes in as it is.</Text>
+        <Text variant="secondary">Anything not listed here is imported unchanged.</Text>
         <WarningList warnings={warnings} />
       </ScrollView>
     </Screen>
