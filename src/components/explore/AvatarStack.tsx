@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { PersonAvatar, type AvatarSubject } from "@/components/people/PersonAvatar";
 
-const OVERLAP_RATIO = 0.3;
+const OVERLAP_RATIO = 0.24;
 
 interface AvatarStackProps {
   people: AvatarSubject[];

@@ -5,10 +5,13 @@ import { PhotoCarousel } from "@/components/photos/PhotoCarousel";
 import { Text } from "@/components/ui/Text";
 import { getPhotoSetKey } from "@/lib/model/photoSet";
 import type { Person } from "@/types/entities";
+import { countGraphemes } from "@/utils/graphemes";
 
 const AVATAR_SIZE = 112;
 /** At a font scale of 1. With less space beside the avatar, the name moves under it. */
 const MIN_NAME_WIDTH = 150;
+/** A longer name always goes under the avatar. */
+const MAX_SHORT_NAME_LENGTH = 40;
 
 function NameAndWorkplace({ person }: { person: Person }) {
   return (
@@ -30,10 +33,14 @@ export function ProfileIdentity({ person }: { person: Person }) {
   const { fontScale } = useWindowDimensions();
 
   if (person.photoUris.length === 0) {
+    const isShortName = countGraphemes(person.name) <= MAX_SHORT_NAME_LENGTH;
     return (
       <View className="flex-row flex-wrap gap-4 pb-1">
         <PersonAvatar person={person} size={AVATAR_SIZE} />
-        <View className="shrink grow justify-center" style={{ width: MIN_NAME_WIDTH * fontScale }}>
+        <View
+          className="shrink grow justify-center"
+          style={{ width: isShortName ? MIN_NAME_WIDTH * fontScale : "100%" }}
+        >
           <NameAndWorkplace person={person} />
         </View>
       </View>

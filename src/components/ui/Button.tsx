@@ -19,7 +19,7 @@ const CONTENT_COLORS = {
 
 const getPillClassName = cva("flex-row items-center justify-center gap-2 rounded-full", {
   variants: {
-    size: { regular: "min-h-12 px-7 py-2", small: "min-h-9 px-4 py-1" },
+    size: { regular: "min-h-12 px-6 py-2", small: "min-h-9 px-4 py-1" },
     variant: {
       primary: "bg-buttonBackground",
       outline: "border border-border",
