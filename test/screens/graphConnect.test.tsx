@@ -25,6 +25,12 @@ describe("Connect mode", () => {
     expect(screen.getByText("Tap second person")).toBeOnTheScreen();
   });
 
+  test("tells a screen reader which node is selected", async () => {
+    await launchAndPick("Ana");
+
+    expect(screen.getByRole("button", { name: "Ana" })).toBeSelected();
+  });
+
   test("confirms a tap with a haptic and an announcement", async () => {
     const { system } = await launchAndPick("Ana");
 

@@ -33,11 +33,12 @@ function getCircleStyle(diameter: number) {
   return { width: diameter, height: diameter, borderRadius: diameter / 2 };
 }
 
-function getButtonProps(label: string, activateButton: () => void): ViewProps {
+function getButtonProps(label: string, isSelected: boolean, activateButton: () => void): ViewProps {
   return {
     accessible: true,
     role: "button",
     "aria-label": label,
+    accessibilityState: { selected: isSelected },
     // TalkBack sends the action, and VoiceOver the tap.
     accessibilityActions: ACCESSIBILITY_ACTIONS,
     onAccessibilityAction: activateButton,
@@ -59,7 +60,7 @@ export function NodeFigure(props: NodeFigureProps) {
 
   return (
     <View
-      {...(onActivate && getButtonProps(person.name, () => onActivate(person.id)))}
+      {...(onActivate && getButtonProps(person.name, isRinged, () => onActivate(person.id)))}
       style={[styles.backing, getCircleStyle(BACKING_DIAMETER * scale), backingStyle]}
     >
       {isRinged && (
