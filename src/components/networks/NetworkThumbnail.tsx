@@ -3,7 +3,7 @@ import { useWindowDimensions } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/context/ThemeContext";
-import { useAppSelector } from "@/hooks/useStore";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { createThumbnail } from "@/lib/graph/thumbnail";
 import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
 import { selectNetworkPeople, selectPeopleById } from "@/redux/selectors/personSelectors";
@@ -16,10 +16,10 @@ const MIN_WINDOW_WIDTH = 290;
 export function NetworkThumbnail({ networkId }: { networkId: string }) {
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const people = useAppSelector((state) => selectNetworkPeople(state, networkId));
-  const connections = useAppSelector((state) => selectNetworkConnections(state, networkId));
-  const peopleById = useAppSelector(selectPeopleById);
-  const typesById = useAppSelector(selectRelationshipTypesById);
+  const people = useFocusedSelector((state) => selectNetworkPeople(state, networkId));
+  const connections = useFocusedSelector((state) => selectNetworkConnections(state, networkId));
+  const peopleById = useFocusedSelector(selectPeopleById);
+  const typesById = useFocusedSelector(selectRelationshipTypesById);
   const { dotPath, dotDiameter, linePaths } = useMemo(
     () => createThumbnail(people, connections, peopleById, SIZE),
     [people, connections, peopleById],
