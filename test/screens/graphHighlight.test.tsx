@@ -80,6 +80,15 @@ test("Focus dims the people outside the neighbourhood", async () => {
   expect(["Ana", "Ben", "Cy"].filter(isDimmed)).toEqual(["Cy"]);
 });
 
+test("a screen reader hears who is outside the highlight", async () => {
+  await launchGraph(DATASET);
+  await tapPerson("Ana");
+
+  await pressButton("Focus");
+
+  expect(screen.getByHintText("Not highlighted")).toHaveAccessibleName("Cy");
+});
+
 describe("a filter", () => {
   beforeEach(async () => {
     await launchGraph(DATASET);

@@ -33,12 +33,16 @@ function getCircleStyle(diameter: number) {
   return { width: diameter, height: diameter, borderRadius: diameter / 2 };
 }
 
-function getButtonProps(label: string, isSelected: boolean, activateButton: () => void): ViewProps {
+function getButtonProps(
+  { person, isRinged, isDimmed }: NodeAppearance,
+  activateButton: () => void,
+): ViewProps {
   return {
     accessible: true,
     role: "button",
-    "aria-label": label,
-    accessibilityState: { selected: isSelected },
+    "aria-label": person.name,
+    accessibilityState: { selected: isRinged },
+    accessibilityHint: isDimmed ? "Not highlighted" : undefined,
     // TalkBack sends the action, and VoiceOver the tap.
     accessibilityActions: ACCESSIBILITY_ACTIONS,
     onAccessibilityAction: activateButton,
@@ -60,7 +64,7 @@ export function NodeFigure(props: NodeFigureProps) {
 
   return (
     <View
-      {...(onActivate && getButtonProps(person.name, isRinged, () => onActivate(person.id)))}
+      {...(onActivate && getButtonProps(props, () => onActivate(person.id)))}
       style={[styles.backing, getCircleStyle(BACKING_DIAMETER * scale), backingStyle]}
     >
       {isRinged && (
