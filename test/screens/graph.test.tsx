@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import {
   chooseMenuItem,
@@ -45,6 +46,15 @@ async function loadAna({ repository }) {
 async function loadViewport({ repository }) {
   return (await repository.loadDataset()).networks[0].viewport;
 }
+
+test("a menu moves the screen reader to one item when it opens", async () => {
+  await launchGraph(DATASET);
+  await pressButton("Add person");
+
+  for (const item of screen.getAllByRole("menuitem")) await fireEvent(item, "layout");
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledTimes(1);
+});
 
 describe("the empty Graph", () => {
   test("asks for the first person", async () => {
