@@ -69,24 +69,23 @@ describe("a located person", () => {
   });
 });
 
-test("Focus dims the people outside the neighbourhood", async () => {
-  const people = buildPeopleAt({ Ana: [0, 0], Ben: [160, 0], Cy: [80, 120] });
-  await launchGraph({ ...DATASET, people });
-  await tapPerson("Ana");
+describe("Focus", () => {
+  beforeEach(async () => {
+    const people = buildPeopleAt({ Ana: [0, 0], Ben: [160, 0], Cy: [80, 120] });
+    await launchGraph({ ...DATASET, people });
+    await tapPerson("Ana");
+    await pressButton("Focus");
+  });
 
-  await pressButton("Focus");
+  test("dims the people outside the neighbourhood", () => {
+    const isDimmed = (name) => within(getNode(name)).queryByTestId("dimmed-node") !== null;
 
-  const isDimmed = (name) => within(getNode(name)).queryByTestId("dimmed-node") !== null;
-  expect(["Ana", "Ben", "Cy"].filter(isDimmed)).toEqual(["Cy"]);
-});
+    expect(["Ana", "Ben", "Cy"].filter(isDimmed)).toEqual(["Cy"]);
+  });
 
-test("a screen reader hears who is outside the highlight", async () => {
-  await launchGraph(DATASET);
-  await tapPerson("Ana");
-
-  await pressButton("Focus");
-
-  expect(screen.getByHintText("Not highlighted")).toHaveAccessibleName("Cy");
+  test("tells a screen reader who is outside the neighbourhood", () => {
+    expect(screen.getByHintText("Not highlighted")).toHaveAccessibleName("Cy");
+  });
 });
 
 describe("a filter", () => {
