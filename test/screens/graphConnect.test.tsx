@@ -28,7 +28,7 @@ describe("Connect mode", () => {
   test("tells a screen reader which node is selected", async () => {
     await launchAndPick("Ana");
 
-    expect(screen.getByRole("button", { name: "Ana" })).toBeSelected();
+    expect(screen.getByHintText("Selected")).toHaveAccessibleName("Ana");
   });
 
   test("confirms a tap with a haptic and an announcement", async () => {

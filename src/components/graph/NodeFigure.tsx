@@ -33,16 +33,18 @@ function getCircleStyle(diameter: number) {
   return { width: diameter, height: diameter, borderRadius: diameter / 2 };
 }
 
-function getButtonProps(
-  { person, isRinged, isDimmed }: NodeAppearance,
-  activateButton: () => void,
-): ViewProps {
+/** ARIA gives a button no selected state, so a hint says what the ring and the dimming show. */
+function getAppearanceHint({ isRinged, isDimmed }: NodeAppearance): string | undefined {
+  if (isRinged) return "Selected";
+  return isDimmed ? "Not highlighted" : undefined;
+}
+
+function getButtonProps(appearance: NodeAppearance, activateButton: () => void): ViewProps {
   return {
     accessible: true,
     role: "button",
-    "aria-label": person.name,
-    accessibilityState: { selected: isRinged },
-    accessibilityHint: isDimmed ? "Not highlighted" : undefined,
+    "aria-label": appearance.person.name,
+    accessibilityHint: getAppearanceHint(appearance),
     // TalkBack sends the action, and VoiceOver the tap.
     accessibilityActions: ACCESSIBILITY_ACTIONS,
     onAccessibilityAction: activateButton,
