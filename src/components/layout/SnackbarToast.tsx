@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { Text } from "@/components/ui/Text";
+import { BAR_FONT_SCALE_LIMIT, Text } from "@/components/ui/Text";
 import { useSnackbar, type Snackbar } from "@/context/SnackbarContext";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
@@ -11,7 +11,9 @@ export function SnackbarToast({ snackbar: { message, onUndo } }: { snackbar: Sna
 
   return (
     <View className="min-h-12 flex-row items-center gap-3 rounded-xl border border-border bg-inputBackground px-4">
-      <Text className="flex-1 py-3 text-sm">{message}</Text>
+      <Text className="flex-1 py-3 text-sm" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
+        {message}
+      </Text>
       {onUndo && (
         <Button
           label="Undo"

@@ -35,7 +35,7 @@ function ActionButton({
         <Icon name={icon} color={isDestructive ? "danger" : "accent"} />
         <Text
           className={mergeClassNames(
-            "px-2.5 text-center text-xs font-medium",
+            "px-2 text-center text-xs font-medium",
             isDestructive && "text-danger",
           )}
           maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
@@ -82,7 +82,7 @@ export function SelectionActions({ networkId, personIds }: SelectionActionsProps
   }
 
   return (
-    <View className="-my-1 flex-row">
+    <View className="-mx-4 -my-1 flex-row">
       <ActionButton
         label="Connect to each other"
         icon="link"
