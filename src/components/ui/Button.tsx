@@ -27,8 +27,9 @@ const getPillClassName = cva("flex-row items-center justify-center gap-2 rounded
       link: "px-0",
       plain: "px-0",
     },
-    isDisabled: { true: "opacity-40" },
+    isDisabled: { true: "" },
   },
+  compoundVariants: [{ variant: "primary", isDisabled: true, className: "bg-divider" }],
 });
 
 interface ButtonProps {
@@ -55,7 +56,7 @@ export function Button({
   onPress,
 }: ButtonProps) {
   const { colors } = useTheme();
-  const contentColor = CONTENT_COLORS[variant];
+  const contentColor = isDisabled ? "textSecondary" : CONTENT_COLORS[variant];
   return (
     <Pressable
       role="button"
