@@ -14,7 +14,7 @@ const transformedPackages = [
 ];
 
 const sharedConfig = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/$1" },
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/support/$1" },
   modulePathIgnorePatterns: ["<rootDir>/(dev/)?dist/"],
   transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join("|")})`],
 };
@@ -54,6 +54,8 @@ const unitProject = {
 
 module.exports = {
   projects: [unitProject, createNativeProject("ios"), createNativeProject("android")],
+  // The default leaves one core idle, which doubles the time on two cores.
+  maxWorkers: "100%",
   // The first render of App in a cold run transpiles React Native.
   testTimeout: 120_000,
 };

@@ -11,8 +11,8 @@ import {
   pressByRole,
   restartApp,
   typeText,
-} from "./app";
-import { buildConnection, buildDataset, buildPerson } from "./factories";
+} from "@test/app";
+import { buildConnection, buildDataset, buildPerson } from "@test/factories";
 import {
   CANVAS_CENTER,
   dragPerson,
@@ -28,8 +28,8 @@ import {
   tapConnection,
   tapPerson,
   waitForAnimations,
-} from "./graph";
-import { buildPeopleAt, matchPoint } from "./scenes";
+} from "@test/graph";
+import { buildPeopleAt, matchPoint } from "@test/scenes";
 
 const FAMILY_GREEN = "#2ECC71";
 const ANA_AND_BEN = buildPeopleAt({ Ana: [-100, 0], Ben: [100, 0] });

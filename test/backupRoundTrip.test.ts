@@ -4,7 +4,6 @@ import { getPairKey } from "@/lib/model/connections";
 import { BUILT_IN_TYPES, FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
 import { getTypeNameKey } from "@/lib/model/relationshipTypes";
 import { shareBackup } from "@/redux/thunks/backupThunks";
-
 import {
   colorArbitrary,
   connectionDetailsArbitrary,
@@ -15,11 +14,11 @@ import {
   settingsArbitrary,
   typeDetailsArbitrary,
   viewportArbitrary,
-} from "./arbitraries";
-import { buildConnection, buildCustomType, buildNetwork, buildPerson } from "./factories";
-import { normalizeDataset, restoreBytes } from "./testBackups";
-import { recordSharedFiles } from "./testFiles";
-import { createTestStore } from "./testStore";
+} from "@test/arbitraries";
+import { buildConnection, buildCustomType, buildNetwork, buildPerson } from "@test/factories";
+import { normalizeDataset, restoreBytes } from "@test/testBackups";
+import { recordSharedFiles } from "@test/testFiles";
+import { createTestStore } from "@test/testStore";
 
 const ZIP_SIGNATURES = ["PK\x03\x04", "PK\x07\x08", "PK\x01\x02", "PK\x05\x06", "PK\x06\x07"];
 

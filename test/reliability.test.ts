@@ -8,17 +8,16 @@ import { selectHasSaveFailed } from "@/redux/slices/sessionSlice";
 import { loadAppStore } from "@/redux/store";
 import { saveUnsavedChanges } from "@/redux/thunks/storageThunks";
 import { createSeededRandom } from "@/utils/random";
-
 import {
   buildConnection,
   buildCustomType,
   buildDataset,
   buildNetwork,
   buildPerson,
-} from "./factories";
-import { openNodeDatabase } from "./nodeDatabase";
-import { applyEdit, editArbitrary, InjectedWriteError } from "./reliabilityEdits";
-import { createTestServices } from "./testServices";
+} from "@test/factories";
+import { openNodeDatabase } from "@test/nodeDatabase";
+import { applyEdit, editArbitrary, InjectedWriteError } from "@test/reliabilityEdits";
+import { createTestServices } from "@test/testServices";
 
 const INITIAL_DATASET = buildDataset({
   networks: [buildNetwork("Work"), buildNetwork("Home", { order: 1 })],

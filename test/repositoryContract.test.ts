@@ -1,15 +1,14 @@
 import { createSqliteRepository } from "@/api/sqlite/sqliteRepository";
 import { createUpsertChangeSet } from "@/lib/model/changeSet";
-
 import {
   buildConnection,
   buildCustomType,
   buildDataset,
   buildNetwork,
   buildPerson,
-} from "./factories";
-import { createInMemoryRepository } from "./inMemoryRepository";
-import { openNodeDatabase } from "./nodeDatabase";
+} from "@test/factories";
+import { createInMemoryRepository } from "@test/inMemoryRepository";
+import { openNodeDatabase } from "@test/nodeDatabase";
 
 const WORK = buildNetwork("Work", { showLabels: false, viewport: { x: -1.5, y: 2, zoom: 0.3 } });
 const HOME = buildNetwork("Home", { order: 1 });

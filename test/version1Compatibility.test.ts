@@ -4,12 +4,12 @@ import { readFileSync } from "node:fs";
 
 import { createSqliteRepository } from "@/api/sqlite/sqliteRepository";
 import { FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
+import { openNodeDatabase } from "@test/nodeDatabase";
+import { normalizeDataset, restoreBytes } from "@test/testBackups";
+import { createTestServices } from "@test/testServices";
+import { createTestStore } from "@test/testStore";
 
 import expectedDataset from "./fixtures/version1/dataset.json";
-import { openNodeDatabase } from "./nodeDatabase";
-import { normalizeDataset, restoreBytes } from "./testBackups";
-import { createTestServices } from "./testServices";
-import { createTestStore } from "./testStore";
 
 function readFixture(fileName) {
   return readFileSync(require.resolve(`./fixtures/version1/${fileName}`));

@@ -6,9 +6,9 @@ import { movePeople } from "@/redux/slices/peopleSlice";
 import { loadAppStore } from "@/redux/store";
 import { editPerson } from "@/redux/thunks/personThunks";
 import { saveUnsavedChanges } from "@/redux/thunks/storageThunks";
+import { openCountingDatabase } from "@test/countingDatabase";
+import { createTestServices } from "@test/testServices";
 
-import { openCountingDatabase } from "./countingDatabase";
-import { createTestServices } from "./testServices";
 import { generateDataset } from "../dev/samples/generateDataset";
 
 const DATASET = generateDataset({ personCount: 5000, connectionCount: 1000, seed: 1 });

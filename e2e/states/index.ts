@@ -1,4 +1,3 @@
-import { openScenario, waitForTransitions } from "../support/actions";
 import { backupStates } from "./backupStates";
 import { exploreStates } from "./exploreStates";
 import { graphStates } from "./graphStates";
@@ -6,6 +5,7 @@ import { importStates } from "./importStates";
 import { networkStates } from "./networkStates";
 import { personStates } from "./personStates";
 import { settingsStates } from "./settingsStates";
+import { openScenario, waitForTransitions } from "../support/actions";
 
 /** Every screen in every state, as `{ name, scenario?, enterState? }`. */
 export const SCREEN_STATES = [

@@ -8,10 +8,10 @@ import {
   pressButton,
   pressByRole,
   pressTwiceInOneFrame,
-} from "../app";
-import { buildDataset, buildNetwork, buildPerson } from "../factories";
-import { createBackupBytes, offerBackupFile } from "../testBackups";
-import { recordSharedFiles } from "../testFiles";
+} from "@test/app";
+import { buildDataset, buildNetwork, buildPerson } from "@test/factories";
+import { createBackupBytes, offerBackupFile } from "@test/testBackups";
+import { recordSharedFiles } from "@test/testFiles";
 
 const DATASET = buildDataset({
   networks: [buildNetwork("Work"), buildNetwork("Home", { order: 1 })],

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { launchApp, openNetwork, pressButton, pressByRole, typeText } from "../app";
-import { buildConnection, buildDataset, buildPerson } from "../factories";
-import { launchPeople, selectPeople } from "../people";
-import { launchProfile } from "../profile";
+import { launchApp, openNetwork, pressButton, pressByRole, typeText } from "@test/app";
+import { buildConnection, buildDataset, buildPerson } from "@test/factories";
+import { launchPeople, selectPeople } from "@test/people";
+import { launchProfile } from "@test/profile";
 
 const NAMES = ["Ana", "Ben", "Cleo", "Dev", "Eli"];
 const DATASET = buildDataset({

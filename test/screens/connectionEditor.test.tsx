@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { pressButton, pressByRole, typeText } from "../app";
-import { buildConnection, buildDataset, buildPerson } from "../factories";
-import { launchGraph, tapPerson } from "../graph";
-import { launchProfile } from "../profile";
+import { pressButton, pressByRole, typeText } from "@test/app";
+import { buildConnection, buildDataset, buildPerson } from "@test/factories";
+import { launchGraph, tapPerson } from "@test/graph";
+import { launchProfile } from "@test/profile";
 
 const CONNECTION = buildConnection("ana", "ben", { label: "cousin" });
 const DATASET = buildDataset({

@@ -10,9 +10,9 @@ import {
   pressTwiceInOneFrame,
   returnAppToForeground,
   typeText,
-} from "../app";
-import { buildDataset, buildPerson } from "../factories";
-import { UNREADABLE_IMAGE_URI } from "../inMemoryPhotoStore";
+} from "@test/app";
+import { buildDataset, buildPerson } from "@test/factories";
+import { UNREADABLE_IMAGE_URI } from "@test/inMemoryPhotoStore";
 
 const CONTACTS = [
   { id: "C1", name: "Maya Ortiz", company: "Brightline", phone: "555 0142", address: "12 Elm Row" },

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { chooseMenuItem, openTab, pressButton, pressByRole } from "../app";
-import { buildConnection, buildDataset, buildPerson } from "../factories";
-import { getDrawnEdges, launchGraph, waitForAnimations } from "../graph";
+import { chooseMenuItem, openTab, pressButton, pressByRole } from "@test/app";
+import { buildConnection, buildDataset, buildPerson } from "@test/factories";
+import { getDrawnEdges, launchGraph, waitForAnimations } from "@test/graph";
 
 const FAMILY_COLOR = "#2ECC71";
 const DATASET = buildDataset({

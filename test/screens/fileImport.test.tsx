@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { chooseMenuItem, launchApp, openNetwork, pressButton, typeText } from "../app";
-import { buildDataset, buildPerson } from "../factories";
-import { buildPickedFile, recordSharedFiles } from "../testFiles";
+import { chooseMenuItem, launchApp, openNetwork, pressButton, typeText } from "@test/app";
+import { buildDataset, buildPerson } from "@test/factories";
+import { buildPickedFile, recordSharedFiles } from "@test/testFiles";
 
 async function openFromGraph(menuItemName, people = []) {
   const services = await launchApp(buildDataset({ people }));

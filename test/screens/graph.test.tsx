@@ -7,8 +7,8 @@ import {
   pressButton,
   sendAppToBackground,
   typeText,
-} from "../app";
-import { buildConnection, buildDataset, buildNetwork } from "../factories";
+} from "@test/app";
+import { buildConnection, buildDataset, buildNetwork } from "@test/factories";
 import {
   CANVAS_CENTER,
   dragPerson,
@@ -26,8 +26,8 @@ import {
   tapConnection,
   tapPerson,
   waitForAnimations,
-} from "../graph";
-import { buildPeopleAt, matchPoint } from "../scenes";
+} from "@test/graph";
+import { buildPeopleAt, matchPoint } from "@test/scenes";
 
 const DATASET = buildDataset({
   people: buildPeopleAt({ Ana: [0, 0], Ben: [160, 0], Cy: [0, 200] }),

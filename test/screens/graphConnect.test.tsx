@@ -1,9 +1,9 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { getLastAnnouncement, pressButton, pressByRole } from "../app";
-import { buildConnection, buildDataset } from "../factories";
-import { getDrawnEdges, getNode, launchGraph, tapConnection, tapPerson } from "../graph";
-import { buildPeopleAt } from "../scenes";
+import { getLastAnnouncement, pressButton, pressByRole } from "@test/app";
+import { buildConnection, buildDataset } from "@test/factories";
+import { getDrawnEdges, getNode, launchGraph, tapConnection, tapPerson } from "@test/graph";
+import { buildPeopleAt } from "@test/scenes";
 
 const DATASET = buildDataset({
   people: buildPeopleAt({ Ana: [0, 0], Ben: [160, 0], Cy: [0, 200] }),

@@ -2,10 +2,7 @@ import { render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 
 import { rootReducer } from "@/redux/rootReducer";
-
-import { App } from "../../App";
-import { generateDataset } from "../../dev/samples/generateDataset";
-import { advanceTime } from "../app";
+import { advanceTime } from "@test/app";
 import {
   CANVAS_CENTER,
   CANVAS_SIZE,
@@ -14,8 +11,11 @@ import {
   pinchCanvas,
   startPinch,
   startTouch,
-} from "../graph";
-import { createTestServices } from "../testServices";
+} from "@test/graph";
+import { createTestServices } from "@test/testServices";
+
+import { App } from "../../App";
+import { generateDataset } from "../../dev/samples/generateDataset";
 
 jest.mock("@/redux/rootReducer", () => ({
   rootReducer: jest.fn(jest.requireActual("@/redux/rootReducer").rootReducer),

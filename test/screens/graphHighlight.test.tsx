@@ -1,8 +1,8 @@
 import { act, screen, within } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 
-import { pressButton, pressByRole } from "../app";
-import { buildConnection, buildDataset } from "../factories";
+import { pressButton, pressByRole } from "@test/app";
+import { buildConnection, buildDataset } from "@test/factories";
 import {
   CANVAS_CENTER,
   getDrawnEdges,
@@ -14,8 +14,8 @@ import {
   panCanvas,
   tapPerson,
   waitForAnimations,
-} from "../graph";
-import { buildPeopleAt } from "../scenes";
+} from "@test/graph";
+import { buildPeopleAt } from "@test/scenes";
 
 const DATASET = buildDataset({
   people: buildPeopleAt({ Ana: [0, 0], Ben: [160, 0], Cy: [3000, 3000] }),

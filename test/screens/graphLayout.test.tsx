@@ -2,9 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { computeLayout } from "@/lib/layout/computeLayout";
 import { throwIfCancelled } from "@/utils/scheduler";
-
-import { advanceTime, chooseMenuItem, getLastAnnouncement, pressButton } from "../app";
-import { buildConnection, buildDataset } from "../factories";
+import { advanceTime, chooseMenuItem, getLastAnnouncement, pressButton } from "@test/app";
+import { buildConnection, buildDataset } from "@test/factories";
 import {
   getNodePosition,
   isNodeOnScreen,
@@ -12,8 +11,8 @@ import {
   panCanvas,
   tapPerson,
   waitForAnimations,
-} from "../graph";
-import { buildPeopleAt } from "../scenes";
+} from "@test/graph";
+import { buildPeopleAt } from "@test/scenes";
 
 // A run's duration cannot be controlled otherwise: the real one reads a clock that stands still.
 jest.mock("@/lib/layout/computeLayout");

@@ -8,8 +8,8 @@ import {
   pressByRole,
   pressTwiceInOneFrame,
   typeText,
-} from "../app";
-import { buildConnection, buildDataset, buildNetwork, buildPerson } from "../factories";
+} from "@test/app";
+import { buildConnection, buildDataset, buildNetwork, buildPerson } from "@test/factories";
 
 const DATASET = buildDataset({
   people: [buildPerson("Ana"), buildPerson("Ben")],

@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
 
-import { pressButton, pressByRole, typeText } from "../app";
-import { buildConnection, buildDataset, buildNetwork, buildPerson } from "../factories";
-import { isNodeOnScreen, launchGraph, waitForAnimations } from "../graph";
-import { launchPeople, selectPeople } from "../people";
+import { pressButton, pressByRole, typeText } from "@test/app";
+import { buildConnection, buildDataset, buildNetwork, buildPerson } from "@test/factories";
+import { isNodeOnScreen, launchGraph, waitForAnimations } from "@test/graph";
+import { launchPeople, selectPeople } from "@test/people";
 
 const DATASET = buildDataset({
   people: [

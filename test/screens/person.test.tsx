@@ -7,9 +7,9 @@ import {
   pressButton,
   pressTwiceInOneFrame,
   typeText,
-} from "../app";
-import { buildConnection, buildDataset, buildPerson } from "../factories";
-import { launchProfile } from "../profile";
+} from "@test/app";
+import { buildConnection, buildDataset, buildPerson } from "@test/factories";
+import { launchProfile } from "@test/profile";
 
 const DETAILS = { workplace: "Acme", phone: "555 0142", address: "12 Elm Row", notes: "Climbs" };
 const DATASET = buildDataset({

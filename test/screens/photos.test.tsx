@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { chooseMenuItem, pressButton, typeText } from "../app";
-import { buildDataset, buildPerson } from "../factories";
-import { UNREADABLE_IMAGE_URI } from "../inMemoryPhotoStore";
-import { launchProfile } from "../profile";
+import { chooseMenuItem, pressButton, typeText } from "@test/app";
+import { buildDataset, buildPerson } from "@test/factories";
+import { UNREADABLE_IMAGE_URI } from "@test/inMemoryPhotoStore";
+import { launchProfile } from "@test/profile";
 
 const IMAGE_URIS = ["file:///cache/1.jpg", "file:///cache/2.jpg"];
 const STORED_PATHS = ["photos/a.jpg", "photos/b.jpg"];

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { launchApp, openTab, pressButton, pressByRole, restartApp, typeText } from "../app";
+import { launchApp, openTab, pressButton, pressByRole, restartApp, typeText } from "@test/app";
 import {
   buildConnection,
   buildCustomType,
   buildDataset,
   buildNetwork,
   buildPerson,
-} from "../factories";
+} from "@test/factories";
 
 const DATASET = buildDataset({
   networks: [buildNetwork("Work"), buildNetwork("Home")],

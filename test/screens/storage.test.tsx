@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
 import { NewerSchemaError } from "@/types/repository";
-
 import {
   advanceTime,
   getLastAnnouncement,
@@ -12,9 +11,9 @@ import {
   renderApp,
   sendAppToBackground,
   typeText,
-} from "../app";
-import { buildDataset } from "../factories";
-import { createTestServices } from "../testServices";
+} from "@test/app";
+import { buildDataset } from "@test/factories";
+import { createTestServices } from "@test/testServices";
 
 describe("start-up", () => {
   async function launchWithLoadError(error) {

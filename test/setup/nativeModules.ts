@@ -9,3 +9,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// React captures a stack for each element in development. At Jest's 100 frames that is slow.
+Error.stackTraceLimit = 10;

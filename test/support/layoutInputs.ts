@@ -4,7 +4,7 @@ import type { Edge, LayoutTexts } from "@/lib/layout/types";
 import type { Point } from "@/types/geometry";
 import { createSeededRandom } from "@/utils/random";
 
-import { generateDataset } from "../dev/samples/generateDataset";
+import { generateDataset } from "../../dev/samples/generateDataset";
 
 export interface LayoutInput {
   positions: Point[];

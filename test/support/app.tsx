@@ -1,8 +1,8 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, AppState } from "react-native";
 
-import { App } from "../App";
 import { createTestServices } from "./testServices";
+import { App } from "../../App";
 
 const FRAME_MS = 17;
 
