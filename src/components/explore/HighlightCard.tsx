@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { usePersonDescription } from "@/hooks/usePersonDescription";
+import { usePersonDescription } from "@/hooks/explore/usePersonDescription";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectActiveHighlight } from "@/redux/selectors/graphViewSelectors";
 import { selectPeopleById } from "@/redux/selectors/personSelectors";

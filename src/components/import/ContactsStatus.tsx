@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/Button";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { useServices } from "@/context/ServicesContext";
 import { useTheme } from "@/context/ThemeContext";
-import type { ContactsState } from "@/hooks/useContactsPreview";
+import type { ContactsState } from "@/hooks/import/useContactsPreview";
 
 interface ContactsStatusProps {
   state: ContactsState;

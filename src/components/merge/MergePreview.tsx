@@ -4,7 +4,7 @@ import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { ConnectionSummary } from "@/components/profile/ConnectionSummary";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
-import { useConnectedPeople } from "@/hooks/useConnectedPeople";
+import { useConnectedPeople } from "@/hooks/person/useConnectedPeople";
 import type { MergePlan } from "@/lib/merge/planMerge";
 import type { ConnectedPerson } from "@/lib/model/connectedPeople";
 

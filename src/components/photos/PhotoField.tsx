@@ -6,8 +6,8 @@ import { FieldLabel } from "@/components/ui/FieldLabel";
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/context/ServicesContext";
 import { useTheme } from "@/context/ThemeContext";
+import type { PhotoDraft } from "@/hooks/person/usePhotoDraft";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import type { PhotoDraft } from "@/hooks/usePhotoDraft";
 import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
 
 import { AddPhotoTile } from "./AddPhotoTile";

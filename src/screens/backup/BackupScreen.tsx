@@ -7,7 +7,7 @@ import { FailureMessage } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TaskProgress } from "@/components/ui/TaskProgress";
-import { useBackup } from "@/hooks/useBackup";
+import { useBackup } from "@/hooks/backup/useBackup";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectNetworks } from "@/redux/selectors/networkSelectors";
 import type { RootScreenProps } from "@/types/routes";

@@ -7,7 +7,7 @@ import { FailureMessage } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TaskProgress } from "@/components/ui/TaskProgress";
-import { useRestore } from "@/hooks/useRestore";
+import { useRestore } from "@/hooks/backup/useRestore";
 import type { RootScreenProps } from "@/types/routes";
 import { formatCount } from "@/utils/counts";
 

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 
 import { BulkConnectionSheet } from "@/components/explore/connect/BulkConnectionSheet";
-import { useBulkConnectionForm } from "@/hooks/useBulkConnectionForm";
+import { useBulkConnectionForm } from "@/hooks/connections/useBulkConnectionForm";
 import { useAppSelector } from "@/hooks/useStore";
 import { findUnconnectedPairs } from "@/lib/analysis/unconnectedPairs";
 import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";

@@ -5,7 +5,7 @@ import { EditorSheet } from "@/components/layout/EditorSheet";
 import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { useSnackbar } from "@/context/SnackbarContext";
-import { useConnectionForm } from "@/hooks/useConnectionForm";
+import { useConnectionForm } from "@/hooks/connections/useConnectionForm";
 import { useEditorExit } from "@/hooks/useEditorExit";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { MAX_CONNECTION_LABEL_LENGTH } from "@/lib/model/limits";

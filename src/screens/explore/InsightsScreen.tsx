@@ -3,7 +3,7 @@ import { InsightsEmptyState } from "@/components/explore/insights/InsightsEmptyS
 import { Screen } from "@/components/layout/Screen";
 import { Header } from "@/components/ui/Header";
 import { TaskProgress } from "@/components/ui/TaskProgress";
-import { useInsights } from "@/hooks/useInsights";
+import { useInsights } from "@/hooks/explore/useInsights";
 import { useAppDispatch } from "@/hooks/useStore";
 import type { Group } from "@/lib/analysis/createGroups";
 import { showHighlight } from "@/redux/thunks/graphViewThunks";

@@ -10,9 +10,9 @@ import { PersonSearchList, type PersonListItem } from "@/components/people/Perso
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { UnderlineTabs } from "@/components/ui/UnderlineTabs";
-import { usePeopleTab, type PeopleTab } from "@/hooks/usePeopleTab";
+import { usePeopleTab, type PeopleTab } from "@/hooks/explore/usePeopleTab";
+import { useSelectMode } from "@/hooks/explore/useSelectMode";
 import { usePersonSearch } from "@/hooks/usePersonSearch";
-import { useSelectMode } from "@/hooks/useSelectMode";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
 import { showHighlight } from "@/redux/thunks/graphViewThunks";

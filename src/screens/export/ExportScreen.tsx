@@ -6,7 +6,7 @@ import { FailureMessage } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TaskProgress } from "@/components/ui/TaskProgress";
-import { useExport } from "@/hooks/useExport";
+import { useExport } from "@/hooks/export/useExport";
 import { useAppSelector } from "@/hooks/useStore";
 import { getExportFileName } from "@/lib/export/fileName";
 import { selectNetwork } from "@/redux/selectors/networkSelectors";

@@ -7,7 +7,7 @@ import { ListNotice } from "@/components/import/ListNotice";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
-import { useContactsPreview } from "@/hooks/useContactsPreview";
+import { useContactsPreview } from "@/hooks/import/useContactsPreview";
 import { useAppSelector } from "@/hooks/useStore";
 import type { ImportResult } from "@/lib/import/types";
 import { selectNetwork } from "@/redux/selectors/networkSelectors";

@@ -7,7 +7,7 @@ import { NoConnectionsCard } from "@/components/profile/NoConnectionsCard";
 import { ProfileHeader } from "@/components/profile/ProfileHeader";
 import { ProfileIdentity } from "@/components/profile/ProfileIdentity";
 import { ProfileOverview } from "@/components/profile/ProfileOverview";
-import { useConnectedPeople } from "@/hooks/useConnectedPeople";
+import { useConnectedPeople } from "@/hooks/person/useConnectedPeople";
 import { useRouteRemoval } from "@/hooks/useRouteRemoval";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectPersonConnections } from "@/redux/selectors/connectionSelectors";

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { PersonRow } from "@/components/people/PersonRow";
 import { SelectablePersonRow } from "@/components/people/SelectablePersonRow";
 import { IconButton } from "@/components/ui/IconButton";
-import { usePersonDescription } from "@/hooks/usePersonDescription";
+import { usePersonDescription } from "@/hooks/explore/usePersonDescription";
 import type { Person } from "@/types/entities";
 
 interface PeopleListRowProps {

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
+import { useAppStore } from "@/hooks/useStore";
 import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
 import {
   appendPhoto,
@@ -13,7 +14,6 @@ import type { PhotoSource } from "@/lib/photos/photoErrors";
 import { selectPhotoPaths } from "@/redux/selectors/personSelectors";
 
 import { usePhotoImport } from "./usePhotoImport";
-import { useAppStore } from "./useStore";
 
 export type PhotoDraft = ReturnType<typeof usePhotoDraft>;
 

@@ -1,11 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 
+import { useAppSelector } from "@/hooks/useStore";
 import { connectionDetailsSchema } from "@/lib/validation/connectionSchema";
 import { selectLastUsedTypeId } from "@/redux/slices/sessionSlice";
 import type { ConnectionDetails } from "@/types/entities";
-
-import { useAppSelector } from "./useStore";
 
 /** A form for an existing connection, or for a strong one of the type that was used last. */
 export function useConnectionForm(connection?: ConnectionDetails) {

@@ -1,10 +1,9 @@
 import { useState } from "react";
 
+import { useCancellableTask } from "@/hooks/useCancellableTask";
+import { useAppDispatch } from "@/hooks/useStore";
 import { convertToBackupError, type BackupError } from "@/lib/backup/backupError";
 import { shareBackup, type BackupSummary } from "@/redux/thunks/backupThunks";
-
-import { useCancellableTask } from "./useCancellableTask";
-import { useAppDispatch } from "./useStore";
 
 /** `summary` and `error` describe the last attempt. Both are undefined after a cancellation. */
 export function useBackup() {

@@ -1,10 +1,9 @@
 import { useMemo } from "react";
 
+import { usePersonSearch } from "@/hooks/usePersonSearch";
+import { useSelection } from "@/hooks/useSelection";
 import { listNewCandidateIds, planImport } from "@/lib/import/planImport";
 import type { ImportPreview } from "@/lib/import/types";
-
-import { usePersonSearch } from "./usePersonSearch";
-import { useSelection } from "./useSelection";
 
 /** The query and the ticks of the import list, and the plan that follows from them. */
 export function useImportSelection(preview: ImportPreview, isPreselected: boolean) {

@@ -1,13 +1,12 @@
 import { useMemo, useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
+import { useSelection } from "@/hooks/useSelection";
+import { useAppSelector } from "@/hooks/useStore";
 import { getOtherPersonId } from "@/lib/model/connections";
 import { selectPersonConnections } from "@/redux/selectors/connectionSelectors";
 import { selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
 import type { ConnectionCandidate } from "@/redux/thunks/bulkConnectionThunks";
-
-import { useSelection } from "./useSelection";
-import { useAppSelector } from "./useStore";
 
 /** The rows of "Connect to…": typed names, then unconnected people, then connected people. */
 export function useConnectionCandidates(networkId: string, personId: string) {

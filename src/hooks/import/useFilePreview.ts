@@ -1,12 +1,11 @@
 import { useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
+import { useCancellableTask } from "@/hooks/useCancellableTask";
+import { useAppDispatch } from "@/hooks/useStore";
 import { parsePastedNames } from "@/lib/import/parsePastedNames";
 import type { ImportPreview } from "@/lib/import/types";
 import { previewFile, previewSource } from "@/redux/thunks/importThunks";
-
-import { useCancellableTask } from "./useCancellableTask";
-import { useAppDispatch } from "./useStore";
 
 /** Loads a picked file or pasted names. Each load function rejects with the cause of a failure. */
 export function useFilePreview(networkId: string) {

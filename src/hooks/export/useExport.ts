@@ -1,9 +1,8 @@
 import { useState } from "react";
 
+import { useCancellableTask } from "@/hooks/useCancellableTask";
+import { useAppDispatch } from "@/hooks/useStore";
 import { exportNetwork } from "@/redux/thunks/exportThunks";
-
-import { useCancellableTask } from "./useCancellableTask";
-import { useAppDispatch } from "./useStore";
 
 /** `outcome` describes the last attempt, and is undefined after a cancellation. */
 export function useExport(networkId: string, fileName: string) {

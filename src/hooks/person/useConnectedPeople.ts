@@ -1,11 +1,10 @@
 import { useMemo } from "react";
 
+import { useAppSelector } from "@/hooks/useStore";
 import { listConnectedPeople, type ConnectedPerson } from "@/lib/model/connectedPeople";
 import { selectPeopleById } from "@/redux/selectors/personSelectors";
 import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeSelectors";
 import type { Connection } from "@/types/entities";
-
-import { useAppSelector } from "./useStore";
 
 export function useConnectedPeople(personId: string, connections: Connection[]): ConnectedPerson[] {
   const peopleById = useAppSelector(selectPeopleById);

@@ -1,8 +1,7 @@
+import { useAppSelector } from "@/hooks/useStore";
 import { describePerson } from "@/lib/analysis/descriptions";
 import { selectPersonConnections } from "@/redux/selectors/connectionSelectors";
 import type { Person } from "@/types/entities";
-
-import { useAppSelector } from "./useStore";
 
 /** Returns a text such as "Acme · 5 connections". */
 export function usePersonDescription(person: Person): string {

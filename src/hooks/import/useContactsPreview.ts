@@ -2,10 +2,9 @@ import { useEffect, useReducer, useState } from "react";
 import { AppState } from "react-native";
 
 import { useServices } from "@/context/ServicesContext";
+import { useAppDispatch } from "@/hooks/useStore";
 import type { ImportPreview } from "@/lib/import/types";
 import { previewContacts } from "@/redux/thunks/importThunks";
-
-import { useAppDispatch } from "./useStore";
 
 export type ContactsState =
   | { status: "loading" | "undetermined" | "denied" | "failed" }

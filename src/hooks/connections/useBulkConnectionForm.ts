@@ -1,12 +1,12 @@
 import { useSnackbar } from "@/context/SnackbarContext";
+import { useEditorExit } from "@/hooks/useEditorExit";
+import { useAppDispatch } from "@/hooks/useStore";
 import type { AppThunk } from "@/redux/store";
 import { undoBulkConnection, type BulkConnectionResult } from "@/redux/thunks/bulkConnectionThunks";
 import type { ConnectionDetails } from "@/types/entities";
 import { formatConnectionCount, formatPersonCount } from "@/utils/counts";
 
 import { useConnectionForm } from "./useConnectionForm";
-import { useEditorExit } from "./useEditorExit";
-import { useAppDispatch } from "./useStore";
 
 function describeResult({ connectionIds, personIds }: BulkConnectionResult): string {
   const connectionText = `${formatConnectionCount(connectionIds.length)} added`;

@@ -1,11 +1,10 @@
 import { useCallback, useState } from "react";
 
+import { useBackgroundTask } from "@/hooks/useBackgroundTask";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { computeInsights, type Insights } from "@/lib/analysis/computeInsights";
 import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
-
-import { useBackgroundTask } from "./useBackgroundTask";
-import { useFocusedSelector } from "./useFocusedSelector";
 
 /**
  * Computes the insights of a network, and again after each edit. The previous result stays available

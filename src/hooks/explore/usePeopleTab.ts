@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import {
   createLetterSections,
   createWorkplaceSections,
@@ -7,8 +8,6 @@ import {
 } from "@/lib/search/personSections";
 import { selectConnectionsByPersonId } from "@/redux/selectors/connectionSelectors";
 import { selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
-
-import { useFocusedSelector } from "./useFocusedSelector";
 
 export type PeopleTab = "name" | "workplace" | "unconnected";
 

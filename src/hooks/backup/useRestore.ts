@@ -1,14 +1,13 @@
 import { useEffect, useState } from "react";
 
+import { useCancellableTask } from "@/hooks/useCancellableTask";
+import { useSelection } from "@/hooks/useSelection";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { convertToBackupError, type BackupError } from "@/lib/backup/backupError";
 import { isPossibleDuplicate, type ContentCounts } from "@/lib/backup/contents";
 import type { Backup } from "@/lib/backup/readBackup";
 import { selectNetworks } from "@/redux/selectors/networkSelectors";
 import { pickBackup, restoreNetworks } from "@/redux/thunks/restoreThunks";
-
-import { useCancellableTask } from "./useCancellableTask";
-import { useSelection } from "./useSelection";
-import { useAppDispatch, useAppSelector } from "./useStore";
 
 /** `backup` stays open after a failed or cancelled restore, so that the user can try again. */
 export function useRestore() {

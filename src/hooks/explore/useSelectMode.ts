@@ -1,12 +1,11 @@
 import { useCallback, useState } from "react";
 
+import { useBackPress } from "@/hooks/useBackPress";
+import { useSelection } from "@/hooks/useSelection";
+import { useAppSelector } from "@/hooks/useStore";
 import type { RootState } from "@/redux/rootReducer";
 import { selectAllConnections } from "@/redux/selectors/connectionSelectors";
 import { selectAllPeople } from "@/redux/selectors/personSelectors";
-
-import { useBackPress } from "./useBackPress";
-import { useSelection } from "./useSelection";
-import { useAppSelector } from "./useStore";
 
 function selectRecordCount(state: RootState): number {
   return selectAllPeople(state).length + selectAllConnections(state).length;
