@@ -15,6 +15,7 @@ module.exports = defineConfig([
   {
     settings: { "import/resolver": { typescript: true }, "import/internal-regex": "^@(test)?/" },
     rules: {
+      curly: ["error", "multi-line", "consistent"],
       eqeqeq: "error",
       "no-nested-ternary": "error",
       "import/order": [

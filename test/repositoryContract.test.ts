@@ -37,8 +37,9 @@ const DATASET = buildDataset({
 
 function createChangeSet({ deleted = {}, upserted = {} }) {
   const changes = createUpsertChangeSet(upserted);
-  for (const [tableName, entities] of Object.entries(deleted))
+  for (const [tableName, entities] of Object.entries(deleted)) {
     changes[tableName].deleted = entities;
+  }
   return changes;
 }
 

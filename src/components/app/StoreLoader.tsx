@@ -48,8 +48,9 @@ export function StoreLoader({ children }: { children: ReactNode }) {
     }
   }, [services, state.status]);
 
-  if (state.status === "ready")
+  if (state.status === "ready") {
     return <StoreProvider store={state.store}>{children}</StoreProvider>;
+  }
   return (
     <ThemeProvider preference="system">
       {state.status === "failed" && (

@@ -74,8 +74,9 @@ export function FileImportSteps({ networkId, onImported, onClose }: FileImportSt
       />
     );
   }
-  if (isPasting)
+  if (isPasting) {
     return <PasteNamesForm control={control} onSubmit={submitNames} onBack={showPreviousStep} />;
+  }
   if (fileErrorMessage !== undefined) {
     return (
       <Screen header={<Header title={TITLE} onBack={showPreviousStep} />}>

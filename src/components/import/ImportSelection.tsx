@@ -48,8 +48,9 @@ export function ImportSelection({
     );
   }
 
-  if (isReviewing)
+  if (isReviewing) {
     return <WarningReview warnings={plan.warnings} onBack={() => setIsReviewing(false)} />;
+  }
   if (progress !== undefined) {
     return (
       <Screen header={<Header {...headerProps} />}>

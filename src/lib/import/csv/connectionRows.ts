@@ -82,8 +82,9 @@ export async function addConnectionRows(
 
   function addConnection(row: ConnectionRow): ImportWarning | undefined {
     const matches = row.references.map(findOrAddPeople);
-    if (matches.some(({ length }) => length === 0))
+    if (matches.some(({ length }) => length === 0)) {
       return { kind: "incompleteConnection", subject: row.rowName };
+    }
     const ambiguousMatch = matches.find(({ length }) => length > 1);
     if (ambiguousMatch) return { kind: "ambiguousName", subject: ambiguousMatch[0].name };
 

@@ -57,8 +57,9 @@ export async function parseCsv(rawText: string, options: TaskOptions): Promise<I
       warnings.push({ kind: "missingName", subject: rowName });
       return;
     }
-    if (SCIENTIFIC_NOTATION.test(details.phone ?? ""))
+    if (SCIENTIFIC_NOTATION.test(details.phone ?? "")) {
       warnings.push({ kind: "roundedPhone", subject: details.name });
+    }
     const person = { ...details, id: String(people.length) };
     people.push(person);
     personRows.push({ fileId, person });
@@ -77,18 +78,22 @@ export async function parseCsv(rawText: string, options: TaskOptions): Promise<I
     const row = readRow(cells, header.columns);
     // An unquoted delimiter shifts the later cells, which would put values in the wrong fields.
     const hasExtraCells = cells.slice(header.headings.length).join("").trim() !== "";
-    if (hasExtraCells) warnings.push({ kind: "extraCells", subject: rowName });
-    else if (!hasPeople || (hasConnections && isConnectionRow(row)))
+    if (hasExtraCells) {
+      warnings.push({ kind: "extraCells", subject: rowName });
+    } else if (!hasPeople || (hasConnections && isConnectionRow(row))) {
       collectConnection(row, rowName);
-    else collectPerson(row, rowName);
+    } else {
+      collectPerson(row, rowName);
+    }
   });
-  if (hasConnections)
+  if (hasConnections) {
     await addConnectionRows(
       source,
       personRows,
       connectionRows,
       createStageOptions(options, 0.8, 1),
     );
+  }
   for (const subject of ignoredHeadings) warnings.push({ kind: "ignoredColumn", subject });
   return source;
 }
