@@ -16,28 +16,47 @@ export interface Header {
 }
 
 function countKnownRoles({ columns }: Header): number {
-  return columns.size - Number(columns.has("other"));
+  return [...columns.keys()].filter((role) => role !== "other").length;
 }
 
-/** Returns the row and the delimiter that give the most known headings. Earlier rows are titles. */
-export function findHeader(text: string): Header {
-  const candidates = DELIMITERS.flatMap((delimiter) => {
-    const config = { delimiter, newline: "\n", preview: MAX_SEARCHED_ROW_COUNT } as const;
-    const { data: rows } = Papa.parse<string[]>(text.slice(0, MAX_SEARCHED_LENGTH), config);
-    return rows.map((headings, index) => ({
+function countHeadings({ headings }: Header): number {
+  return headings.filter((heading) => heading.trim() !== "").length;
+}
+
+/**
+ * A title has fewer cells than the header below it, but a header has no fewer than its data rows.
+ * So a data row whose values are also headings, such as "Ana,Person,Email", is never better.
+ */
+function isBetterHeader(candidate: Header, best: Header): boolean {
+  return (
+    countKnownRoles(candidate) > countKnownRoles(best) &&
+    countHeadings(candidate) > countHeadings(best)
+  );
+}
+
+/** Returns the first rows of `text` that have a name column, or From and To. */
+function listHeaderCandidates(text: string, delimiter: string): Header[] {
+  const config = { delimiter, newline: "\n", preview: MAX_SEARCHED_ROW_COUNT } as const;
+  const { data: rows } = Papa.parse<string[]>(text.slice(0, MAX_SEARCHED_LENGTH), config);
+  return rows
+    .map((headings, index) => ({
       delimiter,
       rowNumber: index + 1,
       headings,
       columns: resolveColumns(headings),
-    }));
-  }).filter(({ columns }) => hasNameRole(columns) || hasConnectionColumns(columns));
+    }))
+    .filter(({ columns }) => hasNameRole(columns) || hasConnectionColumns(columns));
+}
 
+/** Returns the row and the delimiter that give the most known headings. Earlier rows are titles. */
+export function findHeader(text: string): Header {
+  const candidates = DELIMITERS.flatMap((delimiter) => listHeaderCandidates(text, delimiter));
   if (candidates.length === 0) {
     throw new ImportError(
       "This file has no name column. Put the heading “Name” above the names, or “From” and “To” above a list of connections.",
     );
   }
   return candidates.reduce((best, candidate) =>
-    countKnownRoles(candidate) > countKnownRoles(best) ? candidate : best,
+    isBetterHeader(candidate, best) ? candidate : best,
   );
 }

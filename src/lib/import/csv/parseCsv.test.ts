@@ -12,7 +12,7 @@ describe("a table of people", () => {
     ["tabs", "Name\tPhone\tMet at\nAna\t0113 496\tGym"],
     ["another header case", "NAME,phone,MET_AT\nAna,0113 496,Gym"],
     ["a byte-order mark", '\uFEFF"Name",Phone,Met at\nAna,0113 496,Gym'],
-    ["CR line ends", "Name,Phone,Met at\rAna,0113 496,Gym"],
+    ["CR line endings", "Name,Phone,Met at\rAna,0113 496,Gym"],
     ["a space before a quote", 'Name, "Phone", "Met at"\nAna, "0113 496", "Gym"'],
     ["a phone as a text formula", 'Name,Phone,Met at\nAna,="0113 496",Gym'],
     ["padded cells", "Name , Phone , Met at\n Ana , 0113 496 , Gym "],
@@ -26,6 +26,12 @@ describe("a table of people", () => {
       connections: [],
       warnings: [],
     });
+  });
+
+  test("does not use a data row whose values are known headings as the header", async () => {
+    const { people } = await parseLines("Name,Kind,Prefers", "Acme,Firm,Post", "Ana,Person,Email");
+
+    expect(people).toMatchObject([{ name: "Acme" }, { name: "Ana" }]);
   });
 
   test("keeps a comma in a single column of names", async () => {
