@@ -60,7 +60,7 @@ test.each([
   ["a soft break before a space", ["FN;QUOTED-PRINTABLE:Zo=C3=AB=", " Lee"]],
   ["a declared Windows charset", ["FN;CHARSET=Windows-1252;ENCODING=QUOTED-PRINTABLE:Zo=EB Lee"]],
   ["a folded line", ["FN:Zoë L", " ee"]],
-  ["CR CR LF line ends", ["FN:Zoë L\r", " ee\r"]],
+  ["CR CR LF line endings", ["FN:Zoë L\r", " ee\r"]],
 ])("reads a name with %s", async (_name, lines) => {
   expect((await parseCard("2.1", ...lines)).name).toBe("Zoë Lee");
 });
@@ -104,6 +104,14 @@ test.each([
   ["4.0", ["PHOTO:data:image/jpeg;base64,QUJDRA=="]],
 ])("reads the embedded photo of vCard %s", async (version, lines) => {
   expect((await parseCard(version, "FN:Ana", ...lines)).photoBase64).toBe("QUJDRA==");
+});
+
+test("reads a card that has another card inside a value", async () => {
+  const source = await parseLines(
+    buildVCard("3.0", "FN:Ana", "AGENT:BEGIN:VCARD\\nFN:Ben\\nEND:VCARD\\n", "TEL:555"),
+  );
+
+  expect(source).toMatchObject({ people: [{ name: "Ana", phone: "555" }], warnings: [] });
 });
 
 test("reports a photo URL instead of using it", async () => {

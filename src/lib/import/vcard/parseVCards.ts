@@ -8,17 +8,21 @@ import type { ImportSource } from "../types";
 import { readCard } from "./readCard";
 
 const REPLACEMENT_CHARACTER = "\uFFFD";
+const DATA_URI_PREFIX = /^data:[^,]*,/i;
+// Not anchored to a line, because concatenated files can lack the line ending between two cards.
+// A boundary before an escaped line ending belongs to a card inside a value, such as AGENT.
+const CARD_BOUNDARY = /(BEGIN|END):VCARD(?!\\n)/gi;
 
 export function isVCard(text: string): boolean {
   return /^\s*BEGIN:VCARD/i.test(text);
 }
 
-/** A card without an END line is returned as "", so that it does not absorb the next card. */
+/** Returns the text of each card. A card without an END line is "", which readCard rejects. */
 async function splitCards(text: string, options: TaskOptions): Promise<string[]> {
   const scheduler = createScheduler(options);
   const cardTexts: string[] = [];
   let startIndex = 0;
-  for (const match of text.matchAll(/(BEGIN|END):VCARD/gi)) {
+  for (const match of text.matchAll(CARD_BOUNDARY)) {
     if (match[1].toUpperCase() === "BEGIN") {
       startIndex = match.index;
       cardTexts.push("");
@@ -42,7 +46,8 @@ function addCard({ people, warnings }: ImportSource, cardText: string, cardName:
     warnings.push({ kind: "undecodableText", subject: details.name });
   }
 
-  const photo = card.photo.replace(/^data:[^,]*,/i, "");
+  const photo = card.photo.replace(DATA_URI_PREFIX, "");
+  // Base64 has no colon, and every URL has one.
   const isPhotoUrl = photo.includes(":");
   if (isPhotoUrl) warnings.push({ kind: "linkedPhoto", subject: details.name });
   const photoBase64 = isPhotoUrl || photo === "" ? undefined : photo;
