@@ -1,11 +1,11 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
 import { createSqliteRepository } from "@/api/sqlite/sqliteRepository";
-import { createUpsertChangeSet } from "@/lib/model/changeSet";
 import type { AppServices, PhotoStore } from "@/types/services";
 
 import { createFakeContactSource } from "./contacts/fakeContactSource";
 import type { Scenario } from "./scenarios";
+import { createUpsertChangeSet } from "./upsertChangeSet";
 
 /** The app leaves SQLite's user_version at 0, so the value 1 marks a database as seeded. */
 async function openSeededDatabase(scenario: Scenario, photoStore: PhotoStore) {

@@ -2,7 +2,6 @@ import * as fc from "fast-check";
 
 import { createSqliteRepository } from "@/api/sqlite/sqliteRepository";
 import { listPhotoPaths } from "@/lib/backup/contents";
-import { createUpsertChangeSet } from "@/lib/model/changeSet";
 import { selectDataset } from "@/redux/selectors/datasetSelectors";
 import { selectHasSaveFailed } from "@/redux/slices/sessionSlice";
 import { loadAppStore } from "@/redux/store";
@@ -18,6 +17,8 @@ import {
 import { openNodeDatabase } from "@test/nodeDatabase";
 import { applyEdit, editArbitrary, InjectedWriteError } from "@test/reliabilityEdits";
 import { createTestServices } from "@test/testServices";
+
+import { createUpsertChangeSet } from "../dev/upsertChangeSet";
 
 const INITIAL_DATASET = buildDataset({
   networks: [buildNetwork("Work"), buildNetwork("Home", { order: 1 })],

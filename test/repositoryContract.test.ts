@@ -1,5 +1,4 @@
 import { createSqliteRepository } from "@/api/sqlite/sqliteRepository";
-import { createUpsertChangeSet } from "@/lib/model/changeSet";
 import {
   buildConnection,
   buildCustomType,
@@ -9,6 +8,8 @@ import {
 } from "@test/factories";
 import { createInMemoryRepository } from "@test/inMemoryRepository";
 import { openNodeDatabase } from "@test/nodeDatabase";
+
+import { createUpsertChangeSet } from "../dev/upsertChangeSet";
 
 const WORK = buildNetwork("Work", { showLabels: false, viewport: { x: -1.5, y: 2, zoom: 0.3 } });
 const HOME = buildNetwork("Home", { order: 1 });

@@ -15,7 +15,7 @@ function readFixture(fileName) {
   return readFileSync(require.resolve(`./fixtures/version1/${fileName}`));
 }
 
-test("a version 1 backup restores whole", async () => {
+test("a version 1 backup restores every record", async () => {
   const store = await createTestStore(FIRST_LAUNCH_DATASET);
 
   await restoreBytes(store, readFixture("backup.zip"));
@@ -25,7 +25,7 @@ test("a version 1 backup restores whole", async () => {
   );
 });
 
-test("a version 1 database opens whole", async () => {
+test("a version 1 database loads every record", async () => {
   const database = openNodeDatabase();
   await database.execAsync(readFixture("database.sql").toString());
 

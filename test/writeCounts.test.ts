@@ -1,5 +1,4 @@
 import { createSqliteRepository } from "@/api/sqlite/sqliteRepository";
-import { createUpsertChangeSet } from "@/lib/model/changeSet";
 import { deleteNetwork } from "@/redux/actions";
 import { updateConnection } from "@/redux/slices/connectionsSlice";
 import { movePeople } from "@/redux/slices/peopleSlice";
@@ -10,6 +9,7 @@ import { openCountingDatabase } from "@test/countingDatabase";
 import { createTestServices } from "@test/testServices";
 
 import { generateDataset } from "../dev/samples/generateDataset";
+import { createUpsertChangeSet } from "../dev/upsertChangeSet";
 
 const DATASET = generateDataset({ personCount: 5000, connectionCount: 1000, seed: 1 });
 const [PERSON] = DATASET.people;

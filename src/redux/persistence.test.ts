@@ -15,7 +15,7 @@ async function createFailingStore() {
   const { saveChanges } = store.services.repository;
   const workingImplementation = saveChanges.getMockImplementation();
   saveChanges.mockRejectedValue(new Error("database or disk is full"));
-  return { ...store, repairStorage: () => saveChanges.mockImplementation(workingImplementation) };
+  return { ...store, enableWrites: () => saveChanges.mockImplementation(workingImplementation) };
 }
 
 test("one edit writes one row", async () => {
@@ -53,11 +53,11 @@ test("a failed write sets hasSaveFailed", async () => {
 });
 
 test("the write after a failure includes the failed edit", async () => {
-  const { dispatch, services, flushWrites, repairStorage } = await createFailingStore();
+  const { dispatch, services, flushWrites, enableWrites } = await createFailingStore();
   dispatch(MOVE_ANA);
   await flushWrites();
 
-  repairStorage();
+  enableWrites();
   await flushWrites();
 
   expect((await services.repository.loadDataset()).people[0]).toMatchObject({ x: 5, y: 6 });
@@ -96,11 +96,11 @@ test("a photo that was added and removed while writes fail is deleted", async ()
 });
 
 test("a photo that was removed while writes fail is deleted by the next write", async () => {
-  const { dispatch, services, flushWrites, repairStorage } = await createFailingStore();
+  const { dispatch, services, flushWrites, enableWrites } = await createFailingStore();
   dispatch(deletePeople(["ana"]));
   await flushWrites();
 
-  repairStorage();
+  enableWrites();
   await flushWrites();
 
   expect(await services.photoStore.listPhotos()).toEqual([]);

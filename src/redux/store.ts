@@ -13,6 +13,7 @@ interface ThunkServices extends AppServices {
 }
 
 function createAppStore(services: AppServices, dataset: Dataset) {
+  // A getter, because the store needs the services and persistence needs the store.
   const thunkServices: ThunkServices = { ...services, getPersistence: () => persistence };
   const store = configureStore({
     reducer: rootReducer,

@@ -50,7 +50,10 @@ export interface PersonPair {
   bId: string;
 }
 
-export interface Connection extends PersonPair, ConnectionDetails {
+/** The values that a connection editor or an import supplies. */
+export interface ConnectionDraft extends PersonPair, ConnectionDetails {}
+
+export interface Connection extends ConnectionDraft {
   id: string;
   networkId: string;
   createdAt: string;

@@ -4,7 +4,7 @@ export interface ConnectionFilter {
   isStrongOnly: boolean;
 }
 
-/** What the user asked the Graph to point out. */
+/** What the user asked the Graph to highlight. */
 export type GraphHighlight =
   | { kind: "person"; personId: string }
   | { kind: "focus"; personId: string; stepCount: 1 | 2 }

@@ -21,7 +21,7 @@ export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][
   return chunks;
 }
 
-/** Concatenates the groups from the highest key to the lowest. After groupBy, it is a stable sort. */
+/** Concatenates the groups from the highest key to the lowest, keeping the order within each. */
 export function flattenGroupsDescending<Item>(groups: Map<number, Item[]>): Item[] {
   return [...groups]
     .sort(([firstKey], [secondKey]) => secondKey - firstKey)

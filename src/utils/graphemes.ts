@@ -14,6 +14,12 @@ export function truncateGraphemes(text: string, maxCount: number): string {
   return graphemes.join("");
 }
 
+/** Like truncateGraphemes, but appends an ellipsis when it removes anything. */
+export function abbreviateText(text: string, maxCount: number): string {
+  const truncatedText = truncateGraphemes(text, maxCount);
+  return truncatedText === text ? text : `${truncatedText.trimEnd()}…`;
+}
+
 export function isWithinGraphemeLimit(text: string, maxCount: number): boolean {
   return truncateGraphemes(text, maxCount) === text;
 }

@@ -28,11 +28,11 @@ test("yieldControl reports the progress", async () => {
   expect(onProgress).toHaveBeenCalledWith(0.25);
 });
 
-test("yieldControl rejects when the signal aborts during the pause", async () => {
+test("yieldControl rejects when the signal aborts while it waits", async () => {
   const controller = new AbortController();
-  const pause = createScheduler({ signal: controller.signal }).yieldControl(0);
+  const pendingYield = createScheduler({ signal: controller.signal }).yieldControl(0);
 
   controller.abort();
 
-  await expect(pause).rejects.toThrow(CancellationError);
+  await expect(pendingYield).rejects.toThrow(CancellationError);
 });

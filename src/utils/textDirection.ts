@@ -1,3 +1,4 @@
+/** The Unicode blocks from Hebrew to Arabic Extended-A. */
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff]/;
 const LEFT_TO_RIGHT_MARK = "\u200e";
 

@@ -10,7 +10,7 @@ import {
   pressTwiceInOneFrame,
 } from "@test/app";
 import { buildDataset, buildNetwork, buildPerson } from "@test/factories";
-import { createBackupBytes, offerBackupFile } from "@test/testBackups";
+import { createBackupBytes, mockPickedBackup } from "@test/testBackups";
 import { recordSharedFiles } from "@test/testFiles";
 
 const DATASET = buildDataset({
@@ -83,7 +83,7 @@ describe("Back up", () => {
 describe("Restore", () => {
   async function launchWithChosenFile(existingDataset, content) {
     const services = await launchSettingsRow(existingDataset, /^Restore, /);
-    const file = offerBackupFile(services, content ?? (await createBackupBytes(DATASET)));
+    const file = mockPickedBackup(services, content ?? (await createBackupBytes(DATASET)));
     await pressButton("Choose backup file");
     return { ...services, file };
   }
@@ -96,14 +96,14 @@ describe("Restore", () => {
     expect(screen.getByRole("button", { name: "Choose backup file" })).toBeOnTheScreen();
   });
 
-  test("leaves a network that is already here unticked", async () => {
+  test("leaves a network that is already here unselected", async () => {
     await launchWithChosenFile(buildDataset());
 
     expect(screen.getByRole("checkbox", { name: /^Work, 2 people.*already/ })).not.toBeChecked();
     expect(screen.getByRole("checkbox", { name: /^Home/ })).toBeChecked();
   });
 
-  test("adds only the ticked networks to the Networks list", async () => {
+  test("adds only the selected networks to the Networks list", async () => {
     await launchWithChosenFile();
 
     await pressByRole("checkbox", /^Home/);

@@ -32,7 +32,7 @@ async function openImport() {
   await chooseMenuItem("Add person", "Import from Contacts");
 }
 
-test("two fast taps on Import add the ticked contact once, and return to the Graph", async () => {
+test("two fast taps on Import add the selected contact once, and return to the Graph", async () => {
   const { repository } = await launchWithContacts();
   await openImport();
   await pressByRole("checkbox", "Maya Ortiz, Brightline");
@@ -64,7 +64,7 @@ test("Select all leaves out added contacts and possible duplicates", async () =>
   expect(screen.getByRole("checkbox", { name: "Ben, Possible duplicate" })).toBeEnabled();
 });
 
-test("Select all ticks only the results of a search, which ignores case and accents", async () => {
+test("Select all selects only the results of a search, which ignores case and accents", async () => {
   await launchWithContacts();
   await openImport();
   await typeText("Search", "ZOE");
@@ -100,7 +100,7 @@ test("a denied permission is checked again on return from the system settings", 
   expect(screen.getAllByRole("checkbox")).toHaveLength(3);
 });
 
-test("allowing more contacts extends a limited list and keeps its ticks", async () => {
+test("allowing more contacts extends a limited list and keeps its selection", async () => {
   const { contacts } = await launchWithContacts({ permission: "limited" });
   contacts.listContacts.mockResolvedValueOnce(CONTACTS.slice(2));
   await openImport();
@@ -122,7 +122,7 @@ test("Try again after a read failure reads the address book, here an empty one",
   expect(screen.getByText("No contacts")).toBeOnTheScreen();
 });
 
-test("Cancel during an import returns to the ticked list and adds nobody", async () => {
+test("Cancel during an import returns to the selection and adds nobody", async () => {
   const { contacts, repository } = await launchWithContacts();
   contacts.getImageUri.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 200)));
   await openImport();

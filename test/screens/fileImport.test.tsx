@@ -59,7 +59,7 @@ describe("Import from a file", () => {
 });
 
 describe("Paste names", () => {
-  test("imports one person a line, and closes without a question", async () => {
+  test("imports one person a line, and closes without a confirmation", async () => {
     const { repository, dialogs } = await pasteNames("Ana\nBen");
 
     await pressButton("Continue");

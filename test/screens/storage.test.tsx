@@ -104,6 +104,7 @@ describe("after a failed write", () => {
 test("Retry after a render error returns to the networks", async () => {
   const { system } = await launchApp(buildDataset());
   const consoleError = jest.spyOn(console, "error").mockImplementation();
+  // React throws when Settings renders an object as text.
   system.appVersion = { isRenderable: false };
   await openTab("Settings");
   consoleError.mockRestore();

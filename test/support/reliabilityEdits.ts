@@ -1,6 +1,5 @@
 import * as fc from "fast-check";
 
-import { listNewCandidateIds, planImport } from "@/lib/import/planImport";
 import { findTypeByName } from "@/lib/model/relationshipTypes";
 import { personDetailsSchema } from "@/lib/validation/personSchema";
 import { deleteNetwork, deletePeople } from "@/redux/actions";
@@ -15,7 +14,8 @@ import { shareBackup } from "@/redux/thunks/backupThunks";
 import { connectPersonToMany, undoBulkConnection } from "@/redux/thunks/bulkConnectionThunks";
 import { createConnections, insertConnections } from "@/redux/thunks/connectionThunks";
 import { copyPeople } from "@/redux/thunks/copyPeopleThunks";
-import { previewContacts, previewFile, runImport, undoImport } from "@/redux/thunks/importThunks";
+import { previewContacts } from "@/redux/thunks/importPreviewThunks";
+import { undoImport } from "@/redux/thunks/importThunks";
 import { mergePeople } from "@/redux/thunks/mergeThunks";
 import { createNetwork } from "@/redux/thunks/networkThunks";
 import { createPeople, editPerson } from "@/redux/thunks/personThunks";
@@ -35,15 +35,16 @@ import {
   viewportArbitrary,
 } from "./arbitraries";
 import { restoreBytes } from "./testBackups";
-import { buildPickedFile, recordSharedFiles } from "./testFiles";
+import { recordSharedFiles } from "./testFiles";
+import { importNewPeople, previewFileContent } from "./testImports";
 
 export class InjectedWriteError extends Error {}
 
 const CONNECTION_LIST = "From,To,Type\nAna,Ivy,Choir\nIvy,Jon,Family";
 
 async function importPreview({ dispatch, network, undoActions }, preview) {
-  const plan = planImport(preview, new Set(listNewCandidateIds(preview.people)));
-  undoActions.push(undoImport(await dispatch(runImport(network.id, plan, {}))));
+  const result = await importNewPeople({ dispatch }, preview, { networkId: network.id });
+  undoActions.push(undoImport(result));
 }
 
 const GLOBAL_EDITS = {
@@ -94,8 +95,8 @@ const NETWORK_EDITS = {
     await importPreview(context, await dispatch(previewContacts(network.id, {})));
   },
   async importConnectionList(context) {
-    const file = buildPickedFile("connections.csv", CONNECTION_LIST);
-    await importPreview(context, await context.dispatch(previewFile(context.network.id, file, {})));
+    const networkId = context.network.id;
+    await importPreview(context, await previewFileContent(context, CONNECTION_LIST, { networkId }));
   },
   async restoreNetwork({ dispatch, services, network }) {
     const sharedFiles = recordSharedFiles(services);

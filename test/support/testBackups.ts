@@ -28,7 +28,7 @@ export function replaceEntryText(bytes, path, pattern, replacement) {
 }
 
 /** Makes the file picker return `bytes` once, and returns the PickedFile. */
-export function offerBackupFile(services, bytes) {
+export function mockPickedBackup(services, bytes) {
   const file = buildPickedFile("backup.zip", bytes);
   services.files.pickFile.mockResolvedValueOnce(file);
   return file;
@@ -36,7 +36,7 @@ export function offerBackupFile(services, bytes) {
 
 /** Restores the networks of `networkIds`, by default all, into a store of createTestStore. */
 export async function restoreBytes({ services, dispatch }, bytes, { networkIds, signal } = {}) {
-  offerBackupFile(services, bytes);
+  mockPickedBackup(services, bytes);
   const backup = await dispatch(pickBackup());
   const selectedIds = new Set(networkIds ?? backup.dataset.networks.map(({ id }) => id));
   return dispatch(restoreNetworks(backup, selectedIds, { signal }));

@@ -8,6 +8,7 @@ import {
 } from "expo-contacts";
 
 import type { ContactSource, ContactsPermission, DeviceContact } from "@/types/services";
+import { joinNonEmpty } from "@/utils/joinNonEmpty";
 
 // IMAGE is left out because iOS would write every contact's image to the cache.
 const LISTED_FIELDS = [
@@ -27,7 +28,7 @@ function trimToUndefined(text: string | null | undefined): string | undefined {
 }
 
 function formatAddress({ street, city, region, postcode, country }: ExistingAddress): string {
-  return [street, city, region, postcode, country].map(trimToUndefined).filter(Boolean).join("\n");
+  return joinNonEmpty([street, city, region, postcode, country].map(trimToUndefined), "\n");
 }
 
 function convertContact(details: PartialContactDetails<typeof LISTED_FIELDS>): DeviceContact {

@@ -103,18 +103,22 @@ test("a failed thumbnail leaves no photo", async () => {
   expect(listAllFileUris()).toEqual([]);
 });
 
-test("concurrent imports hold one context and one image at a time, and release them", async () => {
-  const imageUris = [
-    pickImage("4032", "1.jpg"),
-    pickImage("corrupt", "2.jpg"),
-    pickImage("800", "3.jpg"),
-  ];
+test("concurrent imports hold one context and one image at a time", async () => {
+  const imageUris = [pickImage("4032", "1.jpg"), pickImage("800", "2.jpg")];
 
-  await Promise.allSettled(imageUris.map(photoStore.importImage));
+  await Promise.all(imageUris.map(photoStore.importImage));
 
   expect(peakNativeObjectCount).toBe(2);
-  expect(nativeObjectCount).toBe(0);
 });
+
+test.each(["4032", "corrupt"])(
+  "importing the image %p releases every native object",
+  async (content) => {
+    await Promise.allSettled([photoStore.importImage(pickImage(content))]);
+
+    expect(nativeObjectCount).toBe(0);
+  },
+);
 
 test.each(["800", "corrupt"])("writePhoto stores the bytes %p unchanged", async (content) => {
   const photoPath = await photoStore.writePhoto(encodeText(content));

@@ -2,8 +2,8 @@ import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 
 import type { PhotoStore } from "@/types/services";
-import { createScheduler } from "@/utils/scheduler";
 import { createSerialQueue } from "@/utils/serialQueue";
+import { forEachInSlices } from "@/utils/tasks";
 
 import { MAX_PHOTO_SIZE, renderJpeg } from "./renderJpeg";
 import { createTemporaryDirectory, tryDeleteEntry } from "./temporaryFiles";
@@ -36,7 +36,7 @@ export function createPhotoStore(rootUri: string): PhotoStore {
   }
 
   function deletePhoto(photoPath: string): void {
-    // listPhotos would not find a thumbnail that outlived its photo.
+    // The thumbnail is deleted first, because listPhotos cannot find one without its photo.
     tryDeleteEntry(new File(getThumbnailUri(photoPath)));
     tryDeleteEntry(new File(getPhotoUri(photoPath)));
   }
@@ -96,13 +96,7 @@ export function createPhotoStore(rootUri: string): PhotoStore {
       const photo = new File(getPhotoUri(photoPath));
       return photo.exists ? photo.bytes() : undefined;
     },
-    async deletePhotos(photoPaths) {
-      const scheduler = createScheduler();
-      for (const [index, photoPath] of photoPaths.entries()) {
-        deletePhoto(photoPath);
-        if (scheduler.shouldYield()) await scheduler.yieldControl(index / photoPaths.length);
-      }
-    },
+    deletePhotos: (photoPaths) => forEachInSlices(photoPaths, {}, deletePhoto),
     async listPhotos() {
       // info() returns names, whereas list() would create a native object for every file.
       const fileNames = new Directory(rootUri, PHOTO_DIRECTORY_NAME).info().files ?? [];

@@ -1,10 +1,10 @@
-import { createUpsertChangeSet } from "@/lib/model/changeSet";
 import { FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
 import { NewerSchemaError } from "@/types/repository";
 import { buildConnection, buildDataset, buildPerson } from "@test/factories";
 import { openNodeDatabase } from "@test/nodeDatabase";
 
 import { createSqliteRepository } from "./sqliteRepository";
+import { createUpsertChangeSet } from "../../../dev/upsertChangeSet";
 
 const DATASET = buildDataset({
   people: [buildPerson("Ana"), buildPerson("Ben")],

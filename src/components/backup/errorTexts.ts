@@ -1,5 +1,9 @@
 import type { ErrorText } from "@/components/ui/FailureMessage";
-import type { BackupError, BackupErrorCode } from "@/lib/backup/backupError";
+import {
+  convertToBackupError,
+  type BackupError,
+  type BackupErrorCode,
+} from "@/lib/backup/backupError";
 import { MAX_ENTRY_BYTE_COUNT, MAX_ENTRY_COUNT, MAX_TOTAL_BYTE_COUNT } from "@/lib/backup/limits";
 import { formatNumber } from "@/utils/counts";
 
@@ -64,6 +68,7 @@ function getBackupErrorMessage({ code, message }: BackupError): string {
   return `One of your details isn't valid, so the file couldn't be restored later. Correct it, then try again. (${message})`;
 }
 
-export function getBackupErrorText(error: BackupError): ErrorText {
-  return { title: "Couldn't make the backup", message: getBackupErrorMessage(error) };
+export function getBackupErrorText(error: unknown): ErrorText {
+  const message = getBackupErrorMessage(convertToBackupError(error, "writeFailed"));
+  return { title: "Couldn't make the backup", message };
 }

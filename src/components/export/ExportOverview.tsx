@@ -2,8 +2,8 @@ import { ScrollView, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { CardRow } from "@/components/ui/CardRow";
-import { Icon } from "@/components/ui/Icon";
 import { IconDisc } from "@/components/ui/IconDisc";
+import { InfoCard } from "@/components/ui/InfoCard";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useNetworkSizeText } from "@/hooks/useNetworkSizeText";
 import { isolateDirection } from "@/utils/textDirection";
@@ -42,16 +42,7 @@ export function ExportOverview({ networkId, fileName }: { networkId: string; fil
 
       <View>
         <SectionHeader title="About the file" />
-        <Card>
-          {FILE_FACTS.map(({ icon, title, subtitle }) => (
-            <CardRow
-              key={title}
-              leading={<Icon name={icon} size={20} color="textSecondary" />}
-              title={title}
-              subtitle={subtitle}
-            />
-          ))}
-        </Card>
+        <InfoCard rows={FILE_FACTS} />
       </View>
     </ScrollView>
   );

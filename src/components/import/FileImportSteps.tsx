@@ -46,6 +46,7 @@ export function FileImportSteps({ networkId, onImported, onClose }: FileImportSt
   );
 
   function showPreviousStep() {
+    // From the list of pasted names, the previous step is the form, so isPasting stays set.
     if (!source) setIsPasting(false);
     clearSource();
     setFileErrorMessage(undefined);

@@ -2,8 +2,8 @@ import { ScrollView, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { CardRow } from "@/components/ui/CardRow";
-import { Icon } from "@/components/ui/Icon";
 import { IconDisc } from "@/components/ui/IconDisc";
+import { InfoCard } from "@/components/ui/InfoCard";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
 import { MAX_IMPORT_COUNTS, MAX_IMPORT_MEGABYTES } from "@/lib/import/limits";
@@ -53,16 +53,7 @@ export function FileSourceChooser({ onChooseFile, onPasteNames }: FileSourceChoo
 
       <View>
         <SectionHeader title="Files that work" />
-        <Card>
-          {SUPPORTED_FILES.map(({ icon, title, subtitle }) => (
-            <CardRow
-              key={title}
-              leading={<Icon name={icon} size={20} color="textSecondary" />}
-              title={title}
-              subtitle={subtitle}
-            />
-          ))}
-        </Card>
+        <InfoCard rows={SUPPORTED_FILES} />
       </View>
 
       <Text variant="caption" className="text-center">

@@ -11,7 +11,7 @@ interface ImportFooterProps {
   onImport: () => void;
 }
 
-/** The warnings change with each tick. Above the list, they would move rows under the finger. */
+/** The warning count changes with the selection. Above the list, it would shift the rows. */
 export function ImportFooter({
   plan: { people, connections, warnings },
   onReview,

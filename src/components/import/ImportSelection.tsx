@@ -20,7 +20,7 @@ interface ImportSelectionProps {
   preview: ImportPreview;
   headerProps: ComponentProps<typeof Header>;
   searchPlaceholder: string;
-  /** Starts with every new person ticked. */
+  /** Starts with every new person selected. */
   isPreselected?: boolean;
   notice?: ReactNode;
   onImported: (result: ImportResult) => void;
@@ -43,9 +43,10 @@ export function ImportSelection({
   const [isReviewing, setIsReviewing] = useState(false);
 
   function startImport() {
-    void runTask(async (options) =>
-      onImported(await dispatch(runImport(networkId, plan, options))),
-    );
+    void runTask(async (options) => {
+      const result = await dispatch(runImport(networkId, plan, options));
+      onImported(result);
+    });
   }
 
   if (isReviewing) {

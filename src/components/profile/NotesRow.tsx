@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { Button } from "@/components/ui/Button";
-import { truncateGraphemes } from "@/utils/graphemes";
+import { abbreviateText } from "@/utils/graphemes";
 
 import { DetailRow } from "./DetailRow";
 
@@ -10,11 +10,11 @@ const EXCERPT_LENGTH = 400;
 /** Long notes start collapsed, so that what follows them stays within reach. */
 export function NotesRow({ notes }: { notes: string }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const excerpt = truncateGraphemes(notes, EXCERPT_LENGTH);
+  const excerpt = abbreviateText(notes, EXCERPT_LENGTH);
 
   if (isExpanded || excerpt === notes) return <DetailRow label="Notes" value={notes} />;
   return (
-    <DetailRow label="Notes" value={`${excerpt.trimEnd()}…`}>
+    <DetailRow label="Notes" value={excerpt}>
       <Button
         label="Show all notes"
         variant="link"

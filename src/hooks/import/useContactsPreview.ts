@@ -4,7 +4,7 @@ import { AppState } from "react-native";
 import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch } from "@/hooks/useStore";
 import type { ImportPreview } from "@/lib/import/types";
-import { previewContacts } from "@/redux/thunks/importThunks";
+import { previewContacts } from "@/redux/thunks/importPreviewThunks";
 
 export type ContactsState =
   | { status: "loading" | "undetermined" | "denied" | "failed" }
@@ -38,15 +38,16 @@ export function useContactsPreview(networkId: string) {
     return () => controller.abort();
   }, [contacts, dispatch, networkId, reloadCount]);
 
-  const isComplete =
+  // Without a full list, the user may leave the app to grant access or to add contacts.
+  const hasAllContacts =
     state.status === "ready" && !state.isLimited && state.preview.people.length > 0;
   useEffect(() => {
-    if (isComplete) return;
+    if (hasAllContacts) return;
     const subscription = AppState.addEventListener("change", (appState) => {
       if (appState === "active") requestReload();
     });
     return () => subscription.remove();
-  }, [isComplete]);
+  }, [hasAllContacts]);
 
   function restartLoading() {
     setState({ status: "loading" });
@@ -61,7 +62,7 @@ export function useContactsPreview(networkId: string) {
     state,
     restartLoading,
     requestAccess: () => contacts.requestPermission().then(restartLoading, showFailure),
-    // The list stays on screen during this reload, so the user's ticks are kept.
+    // The list stays on screen during this reload, so the selection is kept.
     extendAccess: () => contacts.presentAccessPicker().then(requestReload, showFailure),
   };
 }

@@ -5,7 +5,7 @@ import { useCancellableTask } from "@/hooks/useCancellableTask";
 import { useAppDispatch } from "@/hooks/useStore";
 import { parsePastedNames } from "@/lib/import/parsePastedNames";
 import type { ImportPreview } from "@/lib/import/types";
-import { previewFile, previewSource } from "@/redux/thunks/importThunks";
+import { previewFile, previewSource } from "@/redux/thunks/importPreviewThunks";
 
 /** Loads a picked file or pasted names. Each load function rejects with the cause of a failure. */
 export function useFilePreview(networkId: string) {
@@ -18,10 +18,8 @@ export function useFilePreview(networkId: string) {
     return runTask(async (options) => {
       const file = await files.pickFile();
       if (!file) return;
-      setSource({
-        name: file.name,
-        preview: await dispatch(previewFile(networkId, file, options)),
-      });
+      const preview = await dispatch(previewFile(networkId, file, options));
+      setSource({ name: file.name, preview });
     });
   }
 

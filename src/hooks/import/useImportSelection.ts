@@ -5,7 +5,7 @@ import { useSelection } from "@/hooks/useSelection";
 import { listNewCandidateIds, planImport } from "@/lib/import/planImport";
 import type { ImportPreview } from "@/lib/import/types";
 
-/** The query and the ticks of the import list, and the plan that follows from them. */
+/** The search and the selection of the import list, and the plan that follows from them. */
 export function useImportSelection(preview: ImportPreview, isPreselected: boolean) {
   const search = usePersonSearch(preview.people);
   const listedNewIds = useMemo(() => listNewCandidateIds(search.results), [search.results]);

@@ -1,6 +1,6 @@
 import type { PersonDetails } from "@/types/entities";
 import { formatConnectionCount, formatCount, formatPersonCount } from "@/utils/counts";
-import { truncateGraphemes } from "@/utils/graphemes";
+import { abbreviateText } from "@/utils/graphemes";
 import { getFirstName } from "@/utils/names";
 import { isolateDirection } from "@/utils/textDirection";
 
@@ -8,9 +8,7 @@ const MAX_FIRST_NAME_LENGTH = 14;
 
 /** Returns the first name for use in a sentence, which a long name must not push out of view. */
 export function formatFirstName({ name }: PersonDetails): string {
-  const firstName = getFirstName(name);
-  const truncatedName = truncateGraphemes(firstName, MAX_FIRST_NAME_LENGTH);
-  return isolateDirection(truncatedName === firstName ? firstName : `${truncatedName}…`);
+  return isolateDirection(abbreviateText(getFirstName(name), MAX_FIRST_NAME_LENGTH));
 }
 
 /** Returns a text such as "Acme · 5 connections". */

@@ -3,7 +3,7 @@ import type { Dataset } from "@/types/entities";
 
 import type { ProgressTracker } from "./progressTracker";
 
-/** Returns a function that maps each old id to one new id. */
+/** Returns a function that creates a new id for an old id once, and returns the same one after. */
 function createIdMapper(createId: () => string) {
   const newIds = new Map<string, string>();
   return function mapId(oldId: string): string {

@@ -18,7 +18,7 @@ export function countSteps({ personCount, connectionCount, photoCount }: Content
   return personCount + connectionCount + photoCount * STEPS_PER_PHOTO;
 }
 
-/** Lets several loops share one scheduler and one progress fraction. */
+/** Unlike forEachInSlices, it lets nested, asynchronous loops share one time slice and one total. */
 export function createProgressTracker(
   totalStepCount: number,
   options: TaskOptions,

@@ -19,6 +19,10 @@ const DATASET = buildDataset({
   connections: [buildConnection("ana", "ben")],
 });
 const OTHER_BYTES = Uint8Array.of(1, 2, 3);
+/** A shorter file has no zip header, so it is a foreign file rather than a truncated one. */
+const LOCAL_HEADER_LENGTH = 30;
+/** Within a central directory header. */
+const FIELD_OFFSETS = { flags: 8, compressionMethod: 10, byteCount: 24 };
 
 let backupBytes;
 let expectedContent;
@@ -39,9 +43,9 @@ function getErrorCode(bytes) {
 }
 
 /** Overwrites a 32-bit field of the first central directory header. */
-function patchDirectoryHeader(bytes, fieldOffset, value) {
+function patchDirectoryHeader(bytes, fieldName, value) {
   const patchedBytes = Buffer.from(bytes);
-  patchedBytes.writeUInt32LE(value, patchedBytes.indexOf("PK\x01\x02") + fieldOffset);
+  patchedBytes.writeUInt32LE(value, patchedBytes.indexOf("PK\x01\x02") + FIELD_OFFSETS[fieldName]);
   return patchedBytes;
 }
 
@@ -63,9 +67,9 @@ describe("a backup that was unzipped and zipped again", () => {
   });
 
   test.each([
-    ["CRLF line ends and blank lines", /\n/g, "\r\n\r\n"],
+    ["CRLF line endings and blank lines", /\n/g, "\r\n\r\n"],
     ["a byte order mark", /^/, "\ufeff"],
-    ["no final line end", /\n$/, ""],
+    ["no final line ending", /\n$/, ""],
   ])("with %s has the same content", async (_description, pattern, replacement) => {
     const bytes = replaceEntryText(backupBytes, "people.jsonl", pattern, replacement);
 
@@ -90,7 +94,7 @@ describe("a damaged backup", () => {
     const bytes = await createBackupBytes(DATASET, async () => zipSync({ inner: OTHER_BYTES }));
     const errorCodes = new Set();
 
-    for (let length = 30; length < bytes.length; length++) {
+    for (let length = LOCAL_HEADER_LENGTH; length < bytes.length; length++) {
       errorCodes.add(await getErrorCode(bytes.subarray(0, length)));
     }
 
@@ -101,7 +105,8 @@ describe("a damaged backup", () => {
     const outcomes = new Set();
 
     for (let index = 0; index < backupBytes.length; index++) {
-      const bytes = backupBytes.with(index, backupBytes[index] ^ (1 << (index % 8)));
+      const bitMask = 1 << (index % 8);
+      const bytes = backupBytes.with(index, backupBytes[index] ^ bitMask);
       const outcome = await readContent(bytes).catch((error) => error);
       outcomes.add(outcome instanceof BackupError ? "refused" : JSON.stringify(outcome));
     }
@@ -144,12 +149,12 @@ test.each(["photos/1.jpg", "people.jsonl", "connections.jsonl"])(
 );
 
 test.each([
-  ["a password", 8, 1, "unsupportedZip"],
-  ["an unknown compression method", 10, 14, "unsupportedZip"],
-  ["an unpacked size above the limit", 24, MAX_ENTRY_BYTE_COUNT + 1, "limitExceeded"],
-  ["more content than it declares", 24, 10, "corruptFile"],
-])("an entry with %s is refused", async (_description, fieldOffset, value, expectedCode) => {
-  const bytes = patchDirectoryHeader(rezipArchive(backupBytes), fieldOffset, value);
+  ["a password", "flags", 1, "unsupportedZip"],
+  ["an unknown compression method", "compressionMethod", 14, "unsupportedZip"],
+  ["an unpacked size above the limit", "byteCount", MAX_ENTRY_BYTE_COUNT + 1, "limitExceeded"],
+  ["more content than it declares", "byteCount", 10, "corruptFile"],
+])("an entry with %s is refused", async (_description, fieldName, value, expectedCode) => {
+  const bytes = patchDirectoryHeader(rezipArchive(backupBytes), fieldName, value);
 
   expect(await getErrorCode(bytes)).toBe(expectedCode);
 });

@@ -24,6 +24,7 @@ export interface Backup {
 async function openArchive(file: PickedFile, options: TaskOptions) {
   const entries = await listZipEntries(file);
   const manifestEntry = findManifestEntry(entries);
+  // The total is unknown until the entries are indexed, so this tracker only yields.
   const manifestBytes = await readZipEntry(file, manifestEntry, createProgressTracker(0, options));
   // The version is checked before the layout, which a newer format may have changed.
   const manifest = parseManifest(decodeJson(manifestBytes));

@@ -15,6 +15,10 @@ test.each([
   expect(escapeCell(text)).toBe(`'${text}`);
 });
 
-test.each(["Ana", "12 Elm Row", "'t Hart"])("%s is neither escaped nor unescaped", (text) => {
-  expect([escapeCell(text), unescapeCell(text)]).toEqual([text, text]);
+test.each(["Ana", "12 Elm Row", "'t Hart"])("%s is not escaped", (text) => {
+  expect(escapeCell(text)).toBe(text);
+});
+
+test("unescapeCell keeps an apostrophe that is part of a name", () => {
+  expect(unescapeCell("'t Hart")).toBe("'t Hart");
 });

@@ -1,6 +1,11 @@
-// What a spreadsheet would read as a formula, a number, a date or a boolean. Leading apostrophes
-// are part of the pattern, so that a text which already looks escaped is escaped again.
-const NON_TEXT_CELL = /^'*(?:[=+\-@]|[\d(.][\d\s().,:/%e+-]*$|(?:true|false)$)/i;
+const FORMULA = /[=+\-@]/;
+const NUMBER_OR_DATE = /[\d(.][\d\s().,:/%e+-]*$/;
+const BOOLEAN = /(?:true|false)$/;
+// Leading apostrophes match too, so that a text which already looks escaped is escaped again.
+const NON_TEXT_CELL = new RegExp(
+  `^'*(?:${FORMULA.source}|${NUMBER_OR_DATE.source}|${BOOLEAN.source})`,
+  "i",
+);
 
 /** Prefixes an apostrophe where a spreadsheet would not keep `text` as text. */
 export function escapeCell(text: string): string {

@@ -21,15 +21,18 @@ const CONNECTION_HEADINGS = [
   "Strength",
   "Label",
 ];
+const EMPTY_PERSON_CELLS = PERSON_HEADINGS.map(() => undefined);
+const EMPTY_CONNECTION_CELLS = CONNECTION_HEADINGS.map(() => undefined);
 
-export interface NetworkContent {
+interface NetworkContent {
   people: Person[];
   connections: Connection[];
   typesById: Record<string, RelationshipType>;
 }
 
 function formatRows(rows: (string | undefined)[][]): string {
-  return `${Papa.unparse(rows.map((cells) => cells.map((cell) => cell && escapeCell(cell))))}\r\n`;
+  const escapedRows = rows.map((cells) => cells.map((cell) => cell && escapeCell(cell)));
+  return `${Papa.unparse(escapedRows)}\r\n`;
 }
 
 /**
@@ -41,31 +44,19 @@ export async function writeNetworkCsv(
   writeChunk: (chunk: Uint8Array) => void,
   options: TaskOptions = {},
 ): Promise<void> {
-  const identityCellsById: Record<string, string[]> = {};
-  people.forEach(({ id, name }, index) => (identityCellsById[id] = [`P${index + 1}`, name]));
+  const idAndNameByPersonId = Object.fromEntries(
+    people.map(({ id, name }, index) => [id, [`P${index + 1}`, name]]),
+  );
 
   function getPersonCells({ id, workplace, phone, address, notes }: Person) {
-    return [
-      ...identityCellsById[id],
-      workplace,
-      phone,
-      address,
-      notes,
-      ...CONNECTION_HEADINGS.map(() => undefined),
-    ];
+    const personCells = [...idAndNameByPersonId[id], workplace, phone, address, notes];
+    return [...personCells, ...EMPTY_CONNECTION_CELLS];
   }
 
   function getConnectionCells({ aId, bId, typeId, strength, label }: Connection) {
-    const { name, colorHex } = typesById[typeId];
-    const endpointCells = [...identityCellsById[aId], ...identityCellsById[bId]];
-    return [
-      ...PERSON_HEADINGS.map(() => undefined),
-      ...endpointCells,
-      name,
-      colorHex,
-      strength,
-      label,
-    ];
+    const type = typesById[typeId];
+    const endpointCells = [...idAndNameByPersonId[aId], ...idAndNameByPersonId[bId]];
+    return [...EMPTY_PERSON_CELLS, ...endpointCells, type.name, type.colorHex, strength, label];
   }
 
   const encoder = new TextEncoder();

@@ -1,4 +1,5 @@
 import type { PersonDetails } from "@/types/entities";
+import { joinNonEmpty } from "@/utils/joinNonEmpty";
 
 export interface LabelledValue {
   label: string;
@@ -19,12 +20,9 @@ export interface ContactCard {
   otherValues: LabelledValue[];
 }
 
-export function joinNonEmpty(parts: (string | undefined)[], separator: string): string {
-  return parts.filter(Boolean).join(separator);
-}
-
+/** Returns "label: value", only the value if `label` is "", or "" if `value` is "". */
 function formatLabelledValue({ label, value }: LabelledValue): string {
-  return value && joinNonEmpty([label, value], ": ");
+  return value === "" ? "" : joinNonEmpty([label, value], ": ");
 }
 
 /** Moves the values that a person has no field for into the notes. A nameless card gives undefined. */
@@ -40,12 +38,12 @@ export function convertCardToPerson(card: ContactCard): PersonDetails | undefine
     ...card.addresses.slice(1).map((value) => ({ label: "Other address", value })),
     ...card.otherValues,
   ];
+  const notes = joinNonEmpty([card.notes, ...remainingValues.map(formatLabelledValue)], "\n");
   return {
     name,
     workplace: card.company || card.team || undefined,
     phone,
     address: card.addresses.at(0),
-    notes:
-      joinNonEmpty([card.notes, ...remainingValues.map(formatLabelledValue)], "\n") || undefined,
+    notes: notes || undefined,
   };
 }

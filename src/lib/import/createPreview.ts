@@ -27,7 +27,6 @@ async function createPersonCandidates(
   options: TaskOptions,
 ): Promise<PersonCandidate[]> {
   const addedContactIds = new Set(existingPeople.map((person) => person.sourceContactId));
-  addedContactIds.delete(undefined);
   const personIdsByKey = new Map<string, string[]>();
   await forEachInSlices(existingPeople, createStageOptions(options, 0, 0.2), (person) => {
     for (const key of listMatchKeys(person)) addToGroup(personIdsByKey, key, person.id);
@@ -38,7 +37,9 @@ async function createPersonCandidates(
   await forEachInSlices(importedPeople, createStageOptions(options, 0.2, 1), (person) => {
     const candidate: PersonCandidate = { ...shortenPerson(person), status: "new" };
     const matchingIds = personIdsByKey.get(getMatchKey(candidate));
-    if (addedContactIds.has(candidate.sourceContactId)) candidate.status = "added";
+    const { sourceContactId } = candidate;
+    const isAdded = sourceContactId !== undefined && addedContactIds.has(sourceContactId);
+    if (isAdded) candidate.status = "added";
     else if (matchingIds) candidate.status = "possibleDuplicate";
     if (matchingIds?.length === 1) addToGroup(duplicatesByPersonId, matchingIds[0], candidate);
     // Fills the search cache now, so that the first keystroke does not index the whole list.

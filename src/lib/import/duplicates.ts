@@ -16,7 +16,10 @@ function getFileEntryKey(details: PersonDetails): string {
   return `${getContactKey(details)}\n${getNameKey(details.workplace ?? "")}`;
 }
 
-/** A contact matches by name and phone digits, a file's entry also by workplace, a name by itself. */
+/**
+ * A contact matches by name and phone digits, and a file's entry also by workplace. An entry with
+ * `isNameOnly` matches by name alone.
+ */
 export function getMatchKey(person: ImportedPerson): string {
   if (person.isNameOnly) return getNameKey(person.name);
   return person.sourceContactId === undefined ? getFileEntryKey(person) : getContactKey(person);

@@ -16,14 +16,18 @@ test.each([
   ["Latin-1", Buffer.from("Name\nZoë Lee", "latin1"), "CSV UTF-8"],
   ["a table without names", Buffer.from("Guest,Phone\nAna,555"), "no name column"],
   ["a header alone", Buffer.from("Name,Phone\n,\n"), "only headings"],
-  ["a file whose only card is cut off", Buffer.from(CARD.slice(0, -9)), "damaged (Card 1)"],
+  [
+    "a file whose only card is truncated",
+    Buffer.from(CARD.replace("END:VCARD", "")),
+    "damaged (Card 1)",
+  ],
   [
     "a quote that is never closed",
     Buffer.from('Name,Notes\nAna,"hi\nBen,x'),
     "Row 2 has a quotation mark",
   ],
   [
-    "a quote that swallows a row",
+    "a quote that is closed in a later row",
     Buffer.from('Name,Notes\nAna,"hi\nBen,"x"\nCy,y'),
     "Row 2 has a quotation mark",
   ],

@@ -4,7 +4,7 @@ export function describeEndpoints([first, second]: ConnectionCandidate["endpoint
   return `${first.name} – ${second.name}`;
 }
 
-/** Returns the ids that "Select all" ticks: everyone who is neither added nor a possible duplicate. */
+/** Returns the ids that "Select all" selects: those neither added nor a possible duplicate. */
 export function listNewCandidateIds(candidates: PersonCandidate[]): string[] {
   return candidates.filter(({ status }) => status === "new").map(({ id }) => id);
 }
@@ -14,8 +14,8 @@ export function hasConnectionsAndDuplicates({ people, connections }: ImportPrevi
 }
 
 /**
- * Returns what importing `selectedIds` adds. The connections of an unticked possible duplicate go
- * to the person whom it matches. Those of any other unticked person are left out.
+ * Returns what importing `selectedIds` adds. The connections of an unselected possible duplicate go
+ * to the person whom it matches. Those of any other unselected person are left out.
  */
 export function planImport(preview: ImportPreview, selectedIds: ReadonlySet<string>): ImportPlan {
   const people = preview.people.filter(

@@ -11,7 +11,7 @@ test("an over-long value is shortened and kept whole in the notes", () => {
   });
 });
 
-test("a value that does not fit in the notes is reported as cut off", () => {
+test("a value that does not fit in the notes is reported as truncated", () => {
   const notes = "n".repeat(4990);
 
   expect(shortenPerson({ name: "Ana", phone: LONG_PHONE, notes })).toMatchObject({
@@ -20,7 +20,7 @@ test("a value that does not fit in the notes is reported as cut off", () => {
   });
 });
 
-test("over-long notes are cut off", () => {
+test("over-long notes are truncated", () => {
   expect(shortenPerson({ name: "Ana", notes: "n".repeat(5001) }).notes).toHaveLength(5000);
 });
 

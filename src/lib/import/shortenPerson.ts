@@ -1,8 +1,8 @@
 import { MAX_PERSON_FIELD_LENGTHS } from "@/lib/model/limits";
 import type { PersonDetails } from "@/types/entities";
 import { isWithinGraphemeLimit, truncateGraphemes } from "@/utils/graphemes";
+import { joinNonEmpty } from "@/utils/joinNonEmpty";
 
-import { joinNonEmpty } from "./contactCard";
 import type { ImportWarning } from "./warnings";
 
 // Notes come first, so that no value is appended to notes that are then truncated.
@@ -16,21 +16,23 @@ export function shortenText(text: string, maxLength: number): string {
 export function shortenPerson<Details extends PersonDetails>(
   details: Details,
 ): Details & { warning?: ImportWarning } {
-  const shortened: PersonDetails = { ...details };
-  let kind: ImportWarning["kind"] | undefined;
+  const shortenedDetails: PersonDetails = { ...details };
+  let warningKind: ImportWarning["kind"] | undefined;
   for (const field of FIELDS) {
     const value = details[field];
     const maxLength = MAX_PERSON_FIELD_LENGTHS[field];
     if (value === undefined || isWithinGraphemeLimit(value, maxLength)) continue;
 
-    shortened[field] = shortenText(value, maxLength);
-    const notes = joinNonEmpty([shortened.notes, `Full ${field}: ${value}`], "\n");
+    shortenedDetails[field] = shortenText(value, maxLength);
+    const notes = joinNonEmpty([shortenedDetails.notes, `Full ${field}: ${value}`], "\n");
     if (isWithinGraphemeLimit(notes, MAX_PERSON_FIELD_LENGTHS.notes)) {
-      shortened.notes = notes;
-      kind ??= "shortenedValue";
+      shortenedDetails.notes = notes;
+      warningKind ??= "shortenedValue";
     } else {
-      kind = "truncatedValue";
+      warningKind = "truncatedValue";
     }
   }
-  return kind ? { ...details, ...shortened, warning: { kind, subject: shortened.name } } : details;
+  if (!warningKind) return details;
+  const warning = { kind: warningKind, subject: shortenedDetails.name };
+  return { ...details, ...shortenedDetails, warning };
 }

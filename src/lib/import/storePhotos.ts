@@ -1,3 +1,4 @@
+import { runWithPhotoRollback } from "@/lib/model/photoRollback";
 import type { AppServices } from "@/types/services";
 import type { TaskOptions } from "@/types/task";
 import { createScheduler, throwIfCancelled } from "@/utils/scheduler";
@@ -24,15 +25,14 @@ async function storePhoto(
 }
 
 /** Stores one photo at a time. A failed photo is a warning. Cancelling deletes the stored files. */
-export async function storePhotos(
+export function storePhotos(
   people: ImportedPerson[],
   services: PhotoServices,
   options: TaskOptions,
 ) {
-  const scheduler = createScheduler(options);
-  const photoPathsById = new Map<string, string>();
-  const warnings: ImportWarning[] = [];
-  try {
+  return runWithPhotoRollback(services.photoStore, async (photoPathsById) => {
+    const scheduler = createScheduler(options);
+    const warnings: ImportWarning[] = [];
     for (const [index, person] of people.entries()) {
       if (scheduler.shouldYield()) await scheduler.yieldControl(index / people.length);
       try {
@@ -43,9 +43,6 @@ export async function storePhotos(
       }
     }
     throwIfCancelled(options.signal);
-  } catch (error) {
-    await services.photoStore.deletePhotos([...photoPathsById.values()]);
-    throw error;
-  }
-  return { photoPathsById, warnings };
+    return { photoPathsById, warnings };
+  });
 }

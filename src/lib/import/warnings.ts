@@ -1,6 +1,6 @@
 import { groupBy } from "@/utils/collections";
 import { formatNumber } from "@/utils/counts";
-import { truncateGraphemes } from "@/utils/graphemes";
+import { abbreviateText } from "@/utils/graphemes";
 import { isolateDirection } from "@/utils/textDirection";
 
 const MAX_EXAMPLE_COUNT = 5;
@@ -32,8 +32,7 @@ export interface ImportWarning {
 }
 
 function formatExample(subject: string): string {
-  const example = truncateGraphemes(subject, MAX_EXAMPLE_LENGTH);
-  return isolateDirection(example === subject ? example : `${example}…`);
+  return isolateDirection(abbreviateText(subject, MAX_EXAMPLE_LENGTH));
 }
 
 function formatExamples(warnings: ImportWarning[]): string {

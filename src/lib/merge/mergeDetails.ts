@@ -1,4 +1,5 @@
 import type { PersonDetails } from "@/types/entities";
+import { joinNonEmpty } from "@/utils/joinNonEmpty";
 
 /** The label of each field's conflicting value in the notes. */
 const CONFLICT_LABELS = [
@@ -30,7 +31,7 @@ function mergeNotes(kept: PersonDetails, merged: PersonDetails): string | undefi
     hasConflict("notes", kept, merged) ? merged.notes : undefined,
     conflictLines.join("\n"),
   ];
-  return paragraphs.filter(Boolean).join("\n\n") || undefined;
+  return joinNonEmpty(paragraphs, "\n\n") || undefined;
 }
 
 /**

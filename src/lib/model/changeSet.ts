@@ -1,5 +1,4 @@
-import type { Dataset } from "@/types/entities";
-import type { ChangeSet, TableChanges } from "@/types/repository";
+import type { TableChanges } from "@/types/repository";
 
 /** Compares two maps of immutable entities by reference. */
 export function diffEntities<Entity>(
@@ -15,15 +14,4 @@ export function diffEntities<Entity>(
     if (!(id in next)) changes.deleted.push(previous[id]);
   }
   return changes;
-}
-
-/** Returns the change set that writes every record of `dataset` and deletes nothing. */
-export function createUpsertChangeSet(dataset: Partial<Dataset>): ChangeSet {
-  return {
-    networks: { upserted: dataset.networks ?? [], deleted: [] },
-    people: { upserted: dataset.people ?? [], deleted: [] },
-    connections: { upserted: dataset.connections ?? [], deleted: [] },
-    relationshipTypes: { upserted: dataset.relationshipTypes ?? [], deleted: [] },
-    settings: dataset.settings,
-  };
 }

@@ -9,7 +9,8 @@ import { createNameSchema } from "./textSchemas";
 /** Rewrites `ff9900` and `#f90` as `#FF9900`. */
 function normalizeHexColor(text: string): string {
   const digits = text.trim().replace(/^#/, "").toUpperCase();
-  return `#${digits.length === 3 ? digits.replace(/./g, "$&$&") : digits}`;
+  const isShorthand = digits.length === 3;
+  return `#${isShorthand ? digits.replace(/./g, (digit) => digit + digit) : digits}`;
 }
 
 export const typeDetailsSchema = z.object({

@@ -6,7 +6,7 @@ import { selectNetworks } from "./networkSelectors";
 import { selectAllPeople } from "./personSelectors";
 import { selectRelationshipTypes } from "./relationshipTypeSelectors";
 
-/** Not memoised: for thunks, not components. */
+/** Returns a new object on each call, so a component must select a value derived from it. */
 export function selectDataset(state: RootState): Dataset {
   return {
     networks: selectNetworks(state),

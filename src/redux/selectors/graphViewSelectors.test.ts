@@ -40,7 +40,7 @@ const GROUP = { kind: "group", name: "Band", personIds: ["cleo", "dev"] };
 
 async function computeState(...actions) {
   const { dispatch, getState } = await createTestStore(DATASET);
-  actions.forEach(dispatch);
+  for (const action of actions) dispatch(action);
   return getState();
 }
 
@@ -50,7 +50,7 @@ function getIds(records) {
 
 function getSubgraphIds(state) {
   const { personIds, connectionIds } = selectGraphEmphasis(state, NETWORK_ID).subgraph;
-  return [...personIds, ...connectionIds].join(" ");
+  return { personIds: [...personIds], connectionIds: [...connectionIds] };
 }
 
 describe("the filter", () => {
@@ -101,20 +101,42 @@ describe("the legend", () => {
 
 describe("the emphasis", () => {
   test.each([
-    ["a direct focus", FOCUS, "ana ben cleo ana-ben ana-cleo"],
+    [
+      "a direct focus",
+      FOCUS,
+      { personIds: ["ana", "ben", "cleo"], connectionIds: ["ana-ben", "ana-cleo"] },
+    ],
     [
       "a focus of two steps",
       { ...FOCUS, stepCount: 2 },
-      "ana ben cleo dev ana-ben ana-cleo ben-cleo cleo-dev",
+      {
+        personIds: ["ana", "ben", "cleo", "dev"],
+        connectionIds: ["ana-ben", "ana-cleo", "ben-cleo", "cleo-dev"],
+      },
     ],
-    ["the strongest path", PATH, "ana ben cleo dev ana-ben ben-cleo cleo-dev"],
-    ["the shortest path", { ...PATH, pathIndex: 1 }, "ana cleo dev ana-cleo cleo-dev"],
-    ["the two ends of a missing path", { ...PATH, targetId: "tom" }, "ana tom"],
-    ["a group", GROUP, "cleo dev cleo-dev"],
+    [
+      "the strongest path",
+      PATH,
+      {
+        personIds: ["ana", "ben", "cleo", "dev"],
+        connectionIds: ["ana-ben", "ben-cleo", "cleo-dev"],
+      },
+    ],
+    [
+      "the shortest path",
+      { ...PATH, pathIndex: 1 },
+      { personIds: ["ana", "cleo", "dev"], connectionIds: ["ana-cleo", "cleo-dev"] },
+    ],
+    [
+      "the two ends of a missing path",
+      { ...PATH, targetId: "tom" },
+      { personIds: ["ana", "tom"], connectionIds: [] },
+    ],
+    ["a group", GROUP, { personIds: ["cleo", "dev"], connectionIds: ["cleo-dev"] }],
   ])("covers %s", async (_description, highlight, expectedIds) => {
     const state = await computeState(showHighlight(NETWORK_ID, highlight));
 
-    expect(getSubgraphIds(state)).toBe(expectedIds);
+    expect(getSubgraphIds(state)).toEqual(expectedIds);
   });
 
   test("of a located person dims nobody", async () => {
@@ -159,7 +181,7 @@ describe("the emphasis", () => {
   test("of a group omits a deleted member", async () => {
     const state = await computeState(showHighlight(NETWORK_ID, GROUP), deletePeople(["cleo"]));
 
-    expect(getSubgraphIds(state)).toBe("dev");
+    expect(getSubgraphIds(state)).toEqual({ personIds: ["dev"], connectionIds: [] });
   });
 
   test("falls back to the strongest path when the shortest one is deleted", async () => {
@@ -168,7 +190,10 @@ describe("the emphasis", () => {
       deleteConnections(["ana-cleo"]),
     );
 
-    expect(getSubgraphIds(state)).toBe("ana ben cleo dev ana-ben ben-cleo cleo-dev");
+    expect(getSubgraphIds(state)).toEqual({
+      personIds: ["ana", "ben", "cleo", "dev"],
+      connectionIds: ["ana-ben", "ben-cleo", "cleo-dev"],
+    });
   });
 
   test("ends when it would dim a new person", async () => {

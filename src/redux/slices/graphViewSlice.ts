@@ -35,7 +35,7 @@ export const graphViewSlice = createSlice({
     },
     setHighlight(state, { payload }: PayloadAction<GraphHighlight>) {
       state.highlight = payload;
-      // A filter could hide the connections that the highlight points out.
+      // A filter could hide the highlighted connections.
       state.filter = initialState.filter;
     },
     clearHighlight(state) {
@@ -52,7 +52,7 @@ export const graphViewSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(deleteCustomType, ({ filter }, { payload }) => removeFilterType(filter, payload))
-      // A new connection must not arrive hidden, nor a new person dimmed.
+      // The filter must not hide a new connection, and the highlight must not dim a new person.
       .addCase(addRecords, (state, { payload: { people = [], connections = [] } }) => {
         const filter = current(state.filter);
         if (connections.some((connection) => !matchesFilter(connection, filter))) {

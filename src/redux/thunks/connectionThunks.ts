@@ -1,6 +1,6 @@
 import { getPairKey } from "@/lib/model/connections";
 import { FALLBACK_TYPE_ID } from "@/lib/model/defaults";
-import type { Connection, ConnectionDetails, PersonPair } from "@/types/entities";
+import type { Connection, ConnectionDraft } from "@/types/entities";
 
 import { addRecords } from "../actions";
 import type { RootState } from "../rootReducer";
@@ -46,7 +46,7 @@ export function insertConnections(candidates: Connection[]): AppThunk<Connection
 /** Returns the connections that were added. An already connected pair is left as it is. */
 export function createConnections(
   networkId: string,
-  drafts: (PersonPair & ConnectionDetails)[],
+  drafts: ConnectionDraft[],
 ): AppThunk<Connection[]> {
   return (dispatch, _getState, { system }) => {
     const createdAt = new Date().toISOString();

@@ -1,4 +1,5 @@
 import { findConnectionsAmong } from "@/lib/analysis/subgraphs";
+import { runWithPhotoRollback } from "@/lib/model/photoRollback";
 import { replacePhotoPaths } from "@/lib/model/photoSet";
 import type { Person } from "@/types/entities";
 import type { PhotoStore } from "@/types/services";
@@ -21,10 +22,9 @@ interface CopyRequest {
  * Resolves to the path of each copy by its source path. A missing file has no entry. After a failure
  * or a cancellation, no copy remains.
  */
-async function copyPhotos(photoStore: PhotoStore, sourcePaths: string[], options: TaskOptions) {
-  const scheduler = createScheduler(options);
-  const copiedPaths = new Map<string, string>();
-  try {
+function copyPhotos(photoStore: PhotoStore, sourcePaths: string[], options: TaskOptions) {
+  return runWithPhotoRollback(photoStore, async (copiedPaths) => {
+    const scheduler = createScheduler(options);
     // Lets the caller show its progress, even when there is no photo to wait for.
     await scheduler.yieldControl(0);
     for (const [index, sourcePath] of sourcePaths.entries()) {
@@ -34,10 +34,7 @@ async function copyPhotos(photoStore: PhotoStore, sourcePaths: string[], options
     }
     throwIfCancelled(options.signal);
     return copiedPaths;
-  } catch (error) {
-    await photoStore.deletePhotos([...copiedPaths.values()]);
-    throw error;
-  }
+  });
 }
 
 /**

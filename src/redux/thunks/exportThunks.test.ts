@@ -1,6 +1,5 @@
 import * as fc from "fast-check";
 
-import { listNewCandidateIds, planImport } from "@/lib/import/planImport";
 import {
   buildConnection,
   buildCustomType,
@@ -8,15 +7,17 @@ import {
   buildPerson,
   NETWORK_ID,
 } from "@test/factories";
-import { buildPickedFile, recordSharedFiles } from "@test/testFiles";
+import { recordSharedFiles } from "@test/testFiles";
+import { importFileContent } from "@test/testImports";
 import { createTestStore } from "@test/testStore";
 
 import { exportNetwork } from "./exportThunks";
-import { previewFile, runImport } from "./importThunks";
 import { selectSortedNetworkPeople } from "../selectors/personSelectors";
 
-const unit = fc.constantFrom(..."'\"=+-@,;|\t\n 0.1Eaé김ع😀", " ::: ", "true");
-const textArbitrary = fc.string({ unit, maxLength: 4 }).map((text) => text.trim() || "Alex");
+const unitArbitrary = fc.constantFrom(..."'\"=+-@,;|\t\n 0.1Eaé김ع😀", " ::: ", "true");
+const textArbitrary = fc
+  .string({ unit: unitArbitrary, maxLength: 4 })
+  .map((text) => text.trim() || "Alex");
 const optionalTextArbitrary = fc.option(textArbitrary, { nil: undefined });
 const detailsArbitrary = fc.record({
   name: textArbitrary,
@@ -60,16 +61,22 @@ function getContentWithoutIds({ getState, getDataset }) {
   const people = selectSortedNetworkPeople(getState(), NETWORK_ID);
   const personIds = people.map(({ id }) => id);
   return {
-    people: people.map(({ name, workplace, phone, address, notes }) => [
+    people: people.map(({ name, workplace, phone, address, notes }) => ({
       name,
       workplace,
       phone,
       address,
       notes,
-    ]),
+    })),
     connections: getDataset().connections.map(({ aId, bId, typeId, strength, label }) => {
       const { name, colorHex } = getState().relationshipTypes.entities[typeId];
-      return [personIds.indexOf(aId), personIds.indexOf(bId), name, colorHex, strength, label];
+      return {
+        aIndex: personIds.indexOf(aId),
+        bIndex: personIds.indexOf(bId),
+        type: { name, colorHex },
+        strength,
+        label,
+      };
     }),
   };
 }
@@ -98,11 +105,8 @@ test("importing an export into a fresh install gives back the people, connection
   const roundTripProperty = fc.asyncProperty(datasetArbitrary, async (dataset) => {
     const source = await createTestStore(dataset);
     const target = await createTestStore();
-    const file = buildPickedFile("Work.csv", await exportFile(source));
 
-    const preview = await target.dispatch(previewFile(NETWORK_ID, file, {}));
-    const plan = planImport(preview, new Set(listNewCandidateIds(preview.people)));
-    await target.dispatch(runImport(NETWORK_ID, plan, {}));
+    await importFileContent(target, await exportFile(source));
 
     expect(getContentWithoutIds(target)).toEqual(getContentWithoutIds(source));
   });

@@ -1,37 +1,19 @@
-import { listNewCandidateIds, planImport } from "@/lib/import/planImport";
+import { planImport } from "@/lib/import/planImport";
 import { CancellationError } from "@/utils/scheduler";
-import {
-  buildConnection,
-  buildDataset,
-  buildNetwork,
-  buildPerson,
-  NETWORK_ID,
-} from "@test/factories";
+import { buildConnection, buildDataset, buildPerson, NETWORK_ID } from "@test/factories";
 import { buildVCard } from "@test/importFixtures";
 import { UNREADABLE_IMAGE_URI } from "@test/inMemoryPhotoStore";
-import { buildPickedFile } from "@test/testFiles";
+import { importFileContent, importNewPeople, previewFileContent } from "@test/testImports";
 import { createTestStore } from "@test/testStore";
 
-import { previewContacts, previewFile, runImport, undoImport } from "./importThunks";
+import { previewContacts } from "./importPreviewThunks";
+import { runImport, undoImport } from "./importThunks";
 import { updateConnection } from "../slices/connectionsSlice";
 import { selectPendingFitPersonIds } from "../slices/graphViewSlice";
-
-function importNewPeople({ dispatch }, preview, options = {}) {
-  const plan = planImport(preview, new Set(listNewCandidateIds(preview.people)));
-  return dispatch(runImport(NETWORK_ID, plan, options));
-}
 
 async function importContacts(store, contacts, options) {
   store.services.contacts.listContacts.mockResolvedValue(contacts);
   return importNewPeople(store, await store.dispatch(previewContacts(NETWORK_ID, {})), options);
-}
-
-function previewText({ dispatch }, text) {
-  return dispatch(previewFile(NETWORK_ID, buildPickedFile("people", text), {}));
-}
-
-async function importText(store, text) {
-  return importNewPeople(store, await previewText(store, text));
 }
 
 function createStoreWith(records) {
@@ -53,36 +35,22 @@ describe("importing contacts", () => {
     ]);
   });
 
-  test("keeps relatives who share a phone separate, each at a position of their own", async () => {
+  test("keeps people who share a phone separate", async () => {
     const store = await createStoreWith({ people: [buildPerson("Mum", { phone: "555" })] });
+    const contacts = ["Dad", "Gran"].map((name) => ({ id: name, name, phone: "555" }));
 
-    await importContacts(
-      store,
-      ["Dad", "Gran"].map((name) => ({ id: name, name, phone: "555" })),
-    );
+    await importContacts(store, contacts);
 
-    expect(new Set(store.getDataset().people.map(({ x, y }) => `${x},${y}`)).size).toBe(3);
+    expect(store.getDataset().people.map(({ name }) => name)).toEqual(["Mum", "Dad", "Gran"]);
   });
 
-  test.each([
-    ["added", "was imported and then renamed", { name: "Annie", sourceContactId: "1" }],
-    ["possibleDuplicate", "was typed in with the same digits", { phone: "(555) 01-42" }],
-    ["new", "was typed in with another phone", { phone: "555 9999" }],
-    ["new", "came from another contact", { phone: "555 0142", sourceContactId: "2" }],
-    ["new", "is in another network", { networkId: "family", sourceContactId: "1" }],
-  ])("marks a contact as %s when the person %s", async (status, _description, overrides) => {
-    const networks = [buildNetwork(), buildNetwork("Family")];
-    const { dispatch, services } = await createStoreWith({
-      networks,
-      people: [buildPerson("Ana", overrides)],
-    });
-    services.contacts.listContacts.mockResolvedValue([
-      { id: "1", name: "ANA", phone: "555 0142", company: "Acme" },
-    ]);
+  test("gives each person a distinct position", async () => {
+    const store = await createStoreWith({ people: [buildPerson("Mum")] });
 
-    const { people } = await dispatch(previewContacts(NETWORK_ID, {}));
+    await importContacts(store, [{ id: "1" }, { id: "2" }]);
 
-    expect(people).toMatchObject([{ status }]);
+    const positionKeys = store.getDataset().people.map(({ x, y }) => `${x},${y}`);
+    expect(new Set(positionKeys).size).toBe(3);
   });
 
   test("imports a contact whose image fails, and reports it", async () => {
@@ -118,7 +86,7 @@ describe("importing a file", () => {
   test("stores the bytes of an embedded photo", async () => {
     const store = await createTestStore();
 
-    await importText(store, buildVCard("3.0", "FN:Ana", "PHOTO;ENCODING=b:/9g", "  A"));
+    await importFileContent(store, buildVCard("3.0", "FN:Ana", "PHOTO;ENCODING=b:/9g", "  A"));
 
     const [photoPath] = store.getDataset().people[0].photoUris;
     expect(await store.services.photoStore.readPhoto(photoPath)).toEqual(
@@ -129,9 +97,9 @@ describe("importing a file", () => {
   test("adds nothing the second time, even where a value was shortened", async () => {
     const store = await createTestStore();
     const text = `Name,Phone\nAna,${"5".repeat(40)}\nBen,`;
-    await importText(store, text);
+    await importFileContent(store, text);
 
-    const { personIds } = await importText(store, text);
+    const { personIds } = await importFileContent(store, text);
 
     expect(personIds).toEqual([]);
   });
@@ -139,19 +107,9 @@ describe("importing a file", () => {
   test("treats the same name at another workplace as a new person", async () => {
     const store = await createStoreWith({ people: [buildPerson("Ana", { workplace: "Acme" })] });
 
-    const { personIds } = await importText(store, "Name,Workplace\nAna,Northwind");
+    const { personIds } = await importFileContent(store, "Name,Workplace\nAna,Northwind");
 
     expect(personIds).toHaveLength(1);
-  });
-
-  test("releases an oversized file without reading it", async () => {
-    const { dispatch } = await createTestStore();
-    const file = { ...buildPickedFile("film.mov", ""), byteCount: 2 ** 30 };
-
-    await expect(dispatch(previewFile(NETWORK_ID, file, {}))).rejects.toThrow("50 MB");
-
-    expect(file.readBytes).not.toHaveBeenCalled();
-    expect(file.releaseFile).toHaveBeenCalled();
   });
 });
 
@@ -165,7 +123,7 @@ describe("importing connections", () => {
   test("connects people of the network by name, with an existing type", async () => {
     const store = await createStoreWith(RECORDS);
 
-    await importText(store, "From,To,Type\nana,Cy,FAMILY");
+    await importFileContent(store, "From,To,Type\nana,Cy,FAMILY");
 
     expect(store.getDataset().connections[1]).toMatchObject({
       aId: "ana",
@@ -177,15 +135,16 @@ describe("importing connections", () => {
   test("creates a missing type once", async () => {
     const store = await createStoreWith(RECORDS);
 
-    await importText(store, NEW_CONNECTIONS);
+    await importFileContent(store, NEW_CONNECTIONS);
 
-    expect(store.getDataset().relationshipTypes.slice(5)).toMatchObject([{ name: "Band" }]);
+    const customTypes = store.getDataset().relationshipTypes.filter(({ builtIn }) => !builtIn);
+    expect(customTypes).toMatchObject([{ name: "Band" }]);
   });
 
   test("saves people, types and connections in one transaction", async () => {
     const store = await createStoreWith(RECORDS);
 
-    await importText(store, NEW_CONNECTIONS);
+    await importFileContent(store, NEW_CONNECTIONS);
     await store.flushWrites();
 
     expect(store.services.repository.saveChanges).toHaveBeenCalledTimes(1);
@@ -194,13 +153,16 @@ describe("importing connections", () => {
   test("asks the Graph to show the new people and the newly connected ones", async () => {
     const store = await createStoreWith(RECORDS);
 
-    const { personIds } = await importText(store, NEW_CONNECTIONS);
+    const { personIds } = await importFileContent(store, NEW_CONNECTIONS);
 
     expect(selectPendingFitPersonIds(store.getState())).toEqual([...personIds, "ana", "cy"]);
   });
 
   test("reports a pair that is already connected", async () => {
-    const result = await importText(await createStoreWith(RECORDS), "From,To,Type\nBen,Ana,Band");
+    const result = await importFileContent(
+      await createStoreWith(RECORDS),
+      "From,To,Type\nBen,Ana,Band",
+    );
 
     expect(result).toMatchObject({
       connectionIds: [],
@@ -209,9 +171,9 @@ describe("importing connections", () => {
     });
   });
 
-  test("connects a new person when a possible duplicate is ticked", async () => {
+  test("connects a new person when a possible duplicate is selected", async () => {
     const store = await createStoreWith(RECORDS);
-    const preview = await previewText(store, "From,To\nAna,Ben");
+    const preview = await previewFileContent(store, "From,To\nAna,Ben");
 
     const plan = planImport(preview, new Set([preview.people[0].id]));
     const { personIds } = await store.dispatch(runImport(NETWORK_ID, plan, {}));
@@ -219,8 +181,8 @@ describe("importing connections", () => {
     expect(store.getDataset().connections[1]).toMatchObject({ aId: personIds[0], bId: "ben" });
   });
 
-  test("leaves out the connections of an unticked person", async () => {
-    const preview = await previewText(await createStoreWith(RECORDS), "From,To\nAna,Dev");
+  test("leaves out the connections of an unselected person", async () => {
+    const preview = await previewFileContent(await createStoreWith(RECORDS), "From,To\nAna,Dev");
 
     expect(planImport(preview, new Set()).connections).toEqual([]);
   });
@@ -230,7 +192,7 @@ describe("importing connections", () => {
       people: [buildPerson("Alex"), buildPerson("Alex", { id: "alex-2" })],
     });
 
-    const result = await importText(store, "From,To\nAlex,Ben");
+    const result = await importFileContent(store, "From,To\nAlex,Ben");
 
     expect(result).toMatchObject({
       connectionIds: [],
@@ -241,23 +203,15 @@ describe("importing connections", () => {
   test("shortens an over-long label and reports it", async () => {
     const store = await createTestStore();
 
-    const { warnings } = await importText(store, `From,To,Label\nAna,Ben,${"x".repeat(41)}`);
+    const { warnings } = await importFileContent(store, `From,To,Label\nAna,Ben,${"x".repeat(41)}`);
 
     expect(store.getDataset().connections[0].label).toHaveLength(40);
     expect(warnings).toEqual([{ kind: "truncatedValue", subject: "Ana – Ben" }]);
   });
 
-  test("refuses more than 100 types", async () => {
-    const rows = Array.from({ length: 101 }, (_, index) => `Ana,Friend ${index},Kind ${index}`);
-
-    const task = previewText(await createTestStore(), ["From,To,Type", ...rows].join("\n"));
-
-    await expect(task).rejects.toThrow("more than 100 types");
-  });
-
   test("Undo removes the new people, connections and types", async () => {
     const store = await createStoreWith(RECORDS);
-    const result = await importText(store, NEW_CONNECTIONS);
+    const result = await importFileContent(store, NEW_CONNECTIONS);
 
     store.dispatch(undoImport(result));
 
@@ -266,7 +220,7 @@ describe("importing connections", () => {
 
   test("Undo keeps a new type that another connection has since used", async () => {
     const store = await createStoreWith(RECORDS);
-    const result = await importText(store, NEW_CONNECTIONS);
+    const result = await importFileContent(store, NEW_CONNECTIONS);
     store.dispatch(updateConnection({ id: "ana-ben", changes: { typeId: result.typeIds[0] } }));
 
     store.dispatch(undoImport(result));

@@ -1,13 +1,13 @@
 import * as fc from "fast-check";
 
 import { createSqliteRepository } from "@/api/sqlite/sqliteRepository";
-import { createUpsertChangeSet } from "@/lib/model/changeSet";
 import { getPairKey } from "@/lib/model/connections";
 import { buildConnection, buildDataset, buildNetwork, buildPerson } from "@test/factories";
 import { openNodeDatabase } from "@test/nodeDatabase";
 import { createTestStore } from "@test/testStore";
 
 import { mergePeople } from "./mergeThunks";
+import { createUpsertChangeSet } from "../../../dev/upsertChangeSet";
 
 const DRAFT = { name: "Ana Silva", photoUris: ["photos/1.jpg"], mainPhotoIndex: 0 };
 const DATASET = buildDataset({

@@ -21,7 +21,7 @@ test("createVisiblePerson leaves the view unchanged when the centre is free", as
   expect(selectPendingFitPersonIds(getState())).toBeUndefined();
 });
 
-test("createVisiblePerson brings the person into view when the centre is crowded", async () => {
+test("createVisiblePerson brings the person into view when the centre is occupied", async () => {
   const people = buildCluster(50);
   const { dispatch, getState, getDataset } = await createTestStore(buildDataset({ people }));
 

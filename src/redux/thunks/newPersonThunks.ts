@@ -1,5 +1,5 @@
+import { getDistance } from "@/lib/graph/geometry";
 import type { PersonDraft } from "@/types/entities";
-import type { Point } from "@/types/geometry";
 
 import { createPeople } from "./personThunks";
 import { selectNetwork } from "../selectors/networkSelectors";
@@ -12,13 +12,9 @@ const VISIBLE_RADIUS = 130;
 /** The nodes within this many world units of one point fit on screen with their names. */
 const NEIGHBORHOOD_RADIUS = 280;
 
-function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
 /**
  * Adds a person, and ensures that the Graph shows them. The people around the viewport centre stay
- * in view, so that successive additions form one cluster rather than a trail.
+ * in view, so that the centre does not drift outwards with each addition.
  */
 export function createVisiblePerson(networkId: string, draft: PersonDraft): AppThunk {
   return (dispatch, getState) => {

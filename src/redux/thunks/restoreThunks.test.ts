@@ -6,7 +6,7 @@ import {
   buildNetwork,
   buildPerson,
 } from "@test/factories";
-import { createBackupBytes, offerBackupFile, restoreBytes } from "@test/testBackups";
+import { createBackupBytes, mockPickedBackup, restoreBytes } from "@test/testBackups";
 import { createTestStore } from "@test/testStore";
 
 import { deleteCustomType } from "../actions";
@@ -33,7 +33,7 @@ async function restoreInto(existingDataset, options) {
 
 test("pickBackup releases a file that it refuses", async () => {
   const { dispatch, services } = await createTestStore();
-  const file = offerBackupFile(services, "not a zip");
+  const file = mockPickedBackup(services, "not a zip");
 
   await expect(dispatch(pickBackup())).rejects.toMatchObject({ code: "foreignFile" });
 
@@ -119,7 +119,9 @@ describe("the state, the database and the photos are unchanged", () => {
   }
 
   test("when the second photo is corrupt", async () => {
-    bytes[Buffer.from(bytes).indexOf("second.jpg")] ^= 1;
+    // The content of a test photo is its path.
+    const photoOffset = Buffer.from(bytes).indexOf("photos/second.jpg");
+    bytes[photoOffset] ^= 1;
 
     await expect(restoreBytes(store, bytes)).rejects.toMatchObject({ code: "corruptFile" });
 

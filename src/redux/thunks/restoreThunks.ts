@@ -10,6 +10,7 @@ import {
 import { planRestore } from "@/lib/backup/planRestore";
 import { countSteps, createProgressTracker, STEPS_PER_PHOTO } from "@/lib/backup/progressTracker";
 import { readBackup, readBackupPhoto, type Backup } from "@/lib/backup/readBackup";
+import { runWithPhotoRollback } from "@/lib/model/photoRollback";
 import type { Dataset } from "@/types/entities";
 import type { TaskOptions } from "@/types/task";
 import { createScheduler } from "@/utils/scheduler";
@@ -38,8 +39,11 @@ export function pickBackup(options: TaskOptions = {}): AppThunk<Promise<Backup |
   };
 }
 
-function createRestoreActions(restored: Dataset, state: RootState): UnknownAction[] {
-  const { newRecords, recoloredTypes, settings } = planRestore(restored, selectDataset(state));
+function createRestoreActions(restoredDataset: Dataset, state: RootState): UnknownAction[] {
+  const { newRecords, recoloredTypes, settings } = planRestore(
+    restoredDataset,
+    selectDataset(state),
+  );
   return [
     updateSettings(settings),
     ...recoloredTypes.map((type) => updateRelationshipType(type)),
@@ -54,24 +58,25 @@ export function restoreNetworks(
   options: TaskOptions = {},
 ): AppThunk<Promise<ContentCounts>> {
   return async (_dispatch, _getState, { photoStore, system, getPersistence }) => {
-    const selected = filterByNetwork(backup.dataset, networkIds);
-    const counts = countContents(selected);
+    const selectedDataset = filterByNetwork(backup.dataset, networkIds);
+    const counts = countContents(selectedDataset);
     const tracker = createProgressTracker(countSteps(counts), options);
-    const newPhotoPaths = new Map<string, string>();
-    try {
-      for (const photoPath of listPhotoPaths(selected.people)) {
+    await runWithPhotoRollback(photoStore, async (newPhotoPaths) => {
+      for (const photoPath of listPhotoPaths(selectedDataset.people)) {
         const bytes = await readBackupPhoto(backup, photoPath, tracker);
         newPhotoPaths.set(photoPath, await photoStore.writePhoto(bytes));
         await tracker.completeSteps(STEPS_PER_PHOTO);
       }
-      const restored = await assignNewIds(selected, newPhotoPaths, system.createId, tracker);
+      const restoredDataset = await assignNewIds(
+        selectedDataset,
+        newPhotoPaths,
+        system.createId,
+        tracker,
+      );
       // The commit cannot be cancelled, so a pending press on Cancel is handled first.
       await createScheduler(options).yieldControl(1);
-      await getPersistence().commitActions((state) => createRestoreActions(restored, state));
-    } catch (error) {
-      await photoStore.deletePhotos([...newPhotoPaths.values()]);
-      throw error;
-    }
+      await getPersistence().commitActions((state) => createRestoreActions(restoredDataset, state));
+    });
     return counts;
   };
 }

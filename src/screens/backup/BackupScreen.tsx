@@ -7,14 +7,15 @@ import { FailureMessage } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TaskProgress } from "@/components/ui/TaskProgress";
-import { useBackup } from "@/hooks/backup/useBackup";
 import { useAppSelector } from "@/hooks/useStore";
+import { useThunkTask } from "@/hooks/useThunkTask";
 import { selectNetworks } from "@/redux/selectors/networkSelectors";
+import { shareBackup } from "@/redux/thunks/backupThunks";
 import type { RootScreenProps } from "@/types/routes";
 
 export function BackupScreen({ navigation }: RootScreenProps<"Backup">) {
   const hasNetworks = useAppSelector((state) => selectNetworks(state).length > 0);
-  const { progress, summary, error, startBackup, cancelTask } = useBackup();
+  const { outcome, progress, startTask, cancelTask } = useThunkTask(shareBackup);
   const header = <Header title="Back up" onClose={navigation.goBack} />;
 
   if (!hasNetworks) {
@@ -46,28 +47,28 @@ export function BackupScreen({ navigation }: RootScreenProps<"Backup">) {
       </Screen>
     );
   }
-  if (error) {
+  if (outcome?.status === "rejected") {
     return (
       <Screen header={header}>
         <FailureMessage
-          {...getBackupErrorText(error)}
+          {...getBackupErrorText(outcome.reason)}
           actionLabel="Try again"
-          onAction={startBackup}
+          onAction={startTask}
         />
       </Screen>
     );
   }
-  if (summary) {
+  if (outcome?.status === "fulfilled") {
     return (
       <Screen header={header} footer={<Button label="Done" onPress={navigation.goBack} />}>
-        <BackupResult summary={summary} onRepeat={startBackup} />
+        <BackupResult summary={outcome.value} onRepeat={startTask} />
       </Screen>
     );
   }
   return (
     <Screen
       header={header}
-      footer={<Button label="Make backup file" icon="save-alt" onPress={startBackup} />}
+      footer={<Button label="Make backup file" icon="save-alt" onPress={startTask} />}
     >
       <BackupOverview />
     </Screen>

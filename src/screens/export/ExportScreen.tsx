@@ -6,11 +6,12 @@ import { FailureMessage } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TaskProgress } from "@/components/ui/TaskProgress";
-import { useExport } from "@/hooks/export/useExport";
 import { useAppSelector } from "@/hooks/useStore";
+import { useThunkTask } from "@/hooks/useThunkTask";
 import { getExportFileName } from "@/lib/export/fileName";
 import { selectNetwork } from "@/redux/selectors/networkSelectors";
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
+import { exportNetwork } from "@/redux/thunks/exportThunks";
 import type { RootScreenProps } from "@/types/routes";
 
 export function ExportScreen({ navigation, route }: RootScreenProps<"Export">) {
@@ -18,7 +19,9 @@ export function ExportScreen({ navigation, route }: RootScreenProps<"Export">) {
   const networkName = useAppSelector((state) => selectNetwork(state, networkId)?.name ?? "");
   const hasPeople = useAppSelector((state) => selectNetworkPeople(state, networkId).length > 0);
   const fileName = getExportFileName(networkName);
-  const { outcome, progress, startExport, cancelTask } = useExport(networkId, fileName);
+  const { outcome, progress, startTask, cancelTask } = useThunkTask((options) =>
+    exportNetwork(networkId, fileName, options),
+  );
   const header = <Header title="Export" onClose={navigation.goBack} />;
 
   if (!hasPeople) {
@@ -50,29 +53,29 @@ export function ExportScreen({ navigation, route }: RootScreenProps<"Export">) {
       </Screen>
     );
   }
-  if (outcome === "failed") {
+  if (outcome?.status === "rejected") {
     return (
       <Screen header={header}>
         <FailureMessage
           title="Couldn't make the file"
           message="This phone may be out of space. Free some up, then try again."
           actionLabel="Try again"
-          onAction={startExport}
+          onAction={startTask}
         />
       </Screen>
     );
   }
-  if (outcome === "shared") {
+  if (outcome?.status === "fulfilled") {
     return (
       <Screen header={header} footer={<Button label="Done" onPress={navigation.goBack} />}>
-        <ExportResult fileName={fileName} onRepeat={startExport} />
+        <ExportResult fileName={fileName} onRepeat={startTask} />
       </Screen>
     );
   }
   return (
     <Screen
       header={header}
-      footer={<Button label="Export as CSV" icon="ios-share" onPress={startExport} />}
+      footer={<Button label="Export as CSV" icon="ios-share" onPress={startTask} />}
     >
       <ExportOverview networkId={networkId} fileName={fileName} />
     </Screen>

@@ -32,14 +32,16 @@ export async function readZipEntry(
   });
 
   const content = new Uint8Array(entry.byteCount);
-  // fflate exposes its CRC-32 only through this stream. `set` throws beyond the declared size.
+  // fflate exposes its CRC-32 only through this stream.
   const checksumStream = new ZipPassThrough(entry.path);
+  // `size` already includes `chunk`. `set` throws beyond entry.byteCount, which stops a zip bomb.
   checksumStream.ondata = (_error, chunk) => content.set(chunk, checksumStream.size - chunk.length);
   const inputStream =
     entry.compressionMethod === DEFLATE_METHOD
       ? new Inflate((chunk, isFinal) => checksumStream.push(chunk, isFinal))
       : checksumStream;
 
+  // An empty entry also needs one final push.
   let offset = 0;
   do {
     const chunk = compressedBytes.subarray(offset, offset + CHUNK_BYTE_COUNT);

@@ -13,10 +13,16 @@ interface Column {
 
 export type Columns = Map<ColumnRole, Column[]>;
 
+/** The digit of "Phone 2", or the remark of "Phone (home)". */
+const HEADING_QUALIFIER = /\d|\(\w*\)/g;
+/** A quote, the suffix of Google's "Phone 1 - Value", or a final colon. */
+const LABEL_DECORATION = /"| - value$|:$/g;
+
 function getHeadingKey(heading: string): string {
   return heading.toLowerCase().replace(/[\s_.:/*#"-]/g, "");
 }
 
+/** `rank` is a heading's index in its role. Columns of one role are read by ascending rank. */
 const DEFINITIONS_BY_KEY = new Map(
   (Object.keys(HEADINGS_BY_ROLE) as ColumnRole[]).flatMap((role) =>
     HEADINGS_BY_ROLE[role].map(
@@ -25,20 +31,16 @@ const DEFINITIONS_BY_KEY = new Map(
   ),
 );
 
-/** Ignores case, punctuation, and a number or a remark as in "Phone 2" and "Phone (home)". */
+/** The exact key is tried first, because the digits of "Person 1" and "Person 2" decide the role. */
 function findDefinition(heading: string): { role: ColumnRole; rank: number } {
   const key = getHeadingKey(heading);
   const definition =
-    DEFINITIONS_BY_KEY.get(key) ?? DEFINITIONS_BY_KEY.get(key.replace(/\d|\(\w*\)/g, ""));
+    DEFINITIONS_BY_KEY.get(key) ?? DEFINITIONS_BY_KEY.get(key.replace(HEADING_QUALIFIER, ""));
   return definition ?? { role: "other", rank: 0 };
 }
 
 function formatLabel(heading: string): string {
-  const words = heading
-    .trim()
-    .toLowerCase()
-    .replaceAll("_", " ")
-    .replace(/"| - value$|:$/g, "");
+  const words = heading.trim().toLowerCase().replaceAll("_", " ").replace(LABEL_DECORATION, "");
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 

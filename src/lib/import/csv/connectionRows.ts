@@ -22,7 +22,8 @@ export interface PersonRow {
 
 export interface ConnectionRow {
   rowName: string;
-  references: PersonReference[];
+  from: PersonReference;
+  to: PersonReference;
   typeName: string;
   typeColorHex: string;
   strength: string;
@@ -36,10 +37,8 @@ export function isConnectionRow(row: Row): boolean {
 export function takeConnectionRow(row: Row, rowName: string): ConnectionRow {
   return {
     rowName,
-    references: [
-      { fileId: takeValue(row, "fromId"), name: takeValue(row, "from") },
-      { fileId: takeValue(row, "toId"), name: takeValue(row, "to") },
-    ],
+    from: { fileId: takeValue(row, "fromId"), name: takeValue(row, "from") },
+    to: { fileId: takeValue(row, "toId"), name: takeValue(row, "to") },
     typeName: takeValue(row, "type"),
     typeColorHex: takeValue(row, "typeColor"),
     strength: takeValue(row, "strength").toLowerCase() || "strong",
@@ -59,7 +58,9 @@ function createPersonIndex(people: ImportedPerson[]) {
 
   function findOrAddPeople({ fileId, name }: PersonReference): ImportedPerson[] {
     const matches = fileId ? peopleByFileId.get(fileId) : peopleByName.get(getNameKey(name));
-    if (matches || name === "") return matches ?? [];
+    if (matches) return matches;
+    if (name === "") return [];
+
     const person = { id: String(people.length), name, isNameOnly: true };
     people.push(person);
     checkCount("people", people.length);
@@ -81,14 +82,16 @@ export async function addConnectionRows(
   const pairKeys = new Set<string>();
 
   function addConnection(row: ConnectionRow): ImportWarning | undefined {
-    const matches = row.references.map(findOrAddPeople);
-    if (matches.some(({ length }) => length === 0)) {
+    const fromMatches = findOrAddPeople(row.from);
+    const toMatches = findOrAddPeople(row.to);
+    if (fromMatches.length === 0 || toMatches.length === 0) {
       return { kind: "incompleteConnection", subject: row.rowName };
     }
-    const ambiguousMatch = matches.find(({ length }) => length > 1);
-    if (ambiguousMatch) return { kind: "ambiguousName", subject: ambiguousMatch[0].name };
+    if (fromMatches.length > 1) return { kind: "ambiguousName", subject: fromMatches[0].name };
+    if (toMatches.length > 1) return { kind: "ambiguousName", subject: toMatches[0].name };
 
-    const [aId, bId] = matches.map(([person]) => person.id);
+    const aId = fromMatches[0].id;
+    const bId = toMatches[0].id;
     if (aId === bId) return { kind: "selfConnection", subject: row.rowName };
     const pairKey = getPairKey({ aId, bId });
     if (pairKeys.has(pairKey)) return { kind: "repeatedConnection", subject: row.rowName };
@@ -103,9 +106,8 @@ export async function addConnectionRows(
       strength,
       label: row.label || undefined,
     });
-    return strength === row.strength
-      ? undefined
-      : { kind: "unknownStrength", subject: row.rowName };
+    const isKnownStrength = strength === row.strength;
+    return isKnownStrength ? undefined : { kind: "unknownStrength", subject: row.rowName };
   }
 
   await forEachInSlices(personRows, createStageOptions(options, 0, 0.2), indexPerson);

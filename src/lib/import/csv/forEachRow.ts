@@ -39,7 +39,8 @@ export function forEachRow(
       visitRow(cells, rowNumber);
     });
     readLength += CHUNK_LENGTH;
-    if (readLength - meta.cursor > MAX_ROW_LENGTH) {
+    const unfinishedRowLength = readLength - meta.cursor;
+    if (unfinishedRowLength > MAX_ROW_LENGTH) {
       throw new ImportError(
         `Row ${rowNumber + 1} is too long to read. Look for a quotation mark (") that isn't closed.`,
       );
@@ -51,7 +52,7 @@ export function forEachRow(
     // Papa Parse's types omit chunked parsing of strings, which rules out an inline literal.
     const config = {
       delimiter,
-      // The detection of line ends is quadratic on Hermes.
+      // The detection of line endings is quadratic on Hermes.
       newline: "\n" as const,
       chunkSize: CHUNK_LENGTH,
       chunk(chunk: Papa.ParseResult<string[]>, parser: Papa.Parser) {

@@ -3,7 +3,7 @@ import { createStageOptions, forEachInSlices } from "@/utils/tasks";
 
 import { convertCardToPerson } from "../contactCard";
 import { checkCount, MAX_IMPORT_COUNTS } from "../limits";
-import { normalizeLineEnds } from "../lineEnds";
+import { normalizeLineEndings } from "../lineEndings";
 import type { ImportSource } from "../types";
 import { hasConnectionColumns, hasNameRole } from "./columns";
 import {
@@ -20,7 +20,15 @@ import { readRow, takeRemainingCells, takeValue, type Row } from "./row";
 
 /** Includes a rule of dashes, and the code fence around a table that was copied from a chat. */
 const BLANK_ROW = /^[-`]*$/;
+/** How a spreadsheet saves a phone that it read as a number, such as 4.47701E+11. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
+
+/** Refuses an oversized file before the slower conversion of its rows. */
+function checkRowCount(rowCount: number, hasConnections: boolean): void {
+  // With connection columns, up to MAX_IMPORT_COUNTS.people of the rows can still be people.
+  if (hasConnections) checkCount("connections", rowCount - MAX_IMPORT_COUNTS.people);
+  else checkCount("people", rowCount);
+}
 
 /** Returns the rows below `header` that are neither empty nor a repetition of it. */
 async function listDataRows(text: string, header: Header, options: TaskOptions) {
@@ -31,16 +39,14 @@ async function listDataRows(text: string, header: Header, options: TaskOptions) 
     const rowText = cells.join("").trim();
     if (rowNumber <= header.rowNumber || BLANK_ROW.test(rowText) || rowText === headerText) return;
     rows.push({ cells, rowName: `Row ${rowNumber}` });
-    // Refuses an oversized file before the slower conversion of its rows.
-    if (hasConnections) checkCount("connections", rows.length - MAX_IMPORT_COUNTS.people);
-    else checkCount("people", rows.length);
+    checkRowCount(rows.length, hasConnections);
   });
   return rows;
 }
 
 /** Reads a table of people, a list of connections, or an export that holds both. */
 export async function parseCsv(rawText: string, options: TaskOptions): Promise<ImportSource> {
-  const text = normalizeLineEnds(rawText);
+  const text = normalizeLineEndings(rawText);
   const header = findHeader(text);
   const hasPeople = hasNameRole(header.columns);
   const hasConnections = hasConnectionColumns(header.columns);

@@ -1,4 +1,6 @@
-import { joinNonEmpty, type ContactCard, type LabelledValue } from "../contactCard";
+import { joinNonEmpty } from "@/utils/joinNonEmpty";
+
+import type { ContactCard, LabelledValue } from "../contactCard";
 import { takeCells, takeRemainingCells, takeValue, takeValues, type Row } from "./row";
 
 const GOOGLE_VALUE_SEPARATOR = " ::: ";
@@ -15,6 +17,11 @@ function splitGoogleCells(cells: LabelledValue[]): LabelledValue[] {
   });
 }
 
+/** Matches whole words only, so "Lisa" does not contain "Li", but "Li, Lisa" does. */
+function containsWords(name: string, words: string): boolean {
+  return ` ${name.replace(",", "")} `.includes(` ${words} `);
+}
+
 function takeFullName(row: Row): string {
   const name = takeValue(row, "name");
   const firstName = takeValue(row, "firstName");
@@ -23,8 +30,7 @@ function takeFullName(row: Row): string {
   if (name && firstName && lastName) return name;
 
   // Beside a Surname column, Name holds either the first name or the whole name.
-  const omitIfRepeated = (part: string) =>
-    ` ${name.replace(",", "")} `.includes(` ${part} `) ? "" : part;
+  const omitIfRepeated = (part: string) => (containsWords(name, part) ? "" : part);
   return joinNonEmpty(
     [omitIfRepeated(firstName), name, omitIfRepeated(middleName), omitIfRepeated(lastName)],
     " ",

@@ -2,8 +2,9 @@ import ICAL from "ical.js";
 
 import { sanitizeText } from "@/lib/validation/textSchemas";
 import { groupBy } from "@/utils/collections";
+import { joinNonEmpty } from "@/utils/joinNonEmpty";
 
-import { joinNonEmpty, type ContactCard, type LabelledValue } from "../contactCard";
+import type { ContactCard, LabelledValue } from "../contactCard";
 import { rewriteCard } from "./rewriteCard";
 
 // ical.js returns jCard (RFC 7095). It splits a value at each unescaped semicolon and comma.
@@ -39,7 +40,8 @@ function formatName(property: Property | undefined): string {
 }
 
 function readPhone(property: Property): LabelledValue {
-  const types = String(property[1].type).toLowerCase();
+  const [, parameters] = property;
+  const types = String(parameters.type).toLowerCase();
   return {
     label: PHONE_LABELS.find(({ type }) => types.includes(type))?.label ?? "Phone",
     value: getText(property).replace(/^tel:/i, "").replace(";ext=", " ext. "),
@@ -55,7 +57,7 @@ export function readCard(cardText: string): ContactCard & { photo: string } {
 
   const [mainOrganization = [], ...otherOrganizations] = getProperties("org").map(getComponents);
   const [company = "", ...departments] = mainOrganization;
-  const numbers = getProperties("tel")
+  const phoneAndFaxNumbers = getProperties("tel")
     .map(readPhone)
     .filter(({ value }) => value !== "");
   return {
@@ -63,13 +65,13 @@ export function readCard(cardText: string): ContactCard & { photo: string } {
     nickname: getTexts("nickname").join(", "),
     company,
     notes: getTexts("note").join("\n"),
-    phones: numbers.filter(({ label }) => label !== FAX_LABEL),
+    phones: phoneAndFaxNumbers.filter(({ label }) => label !== FAX_LABEL),
     emails: getTexts("email"),
     addresses: getProperties("adr")
       .map((address) => joinNonEmpty(getComponents(address), "\n"))
       .filter(Boolean),
     otherValues: [
-      ...numbers.filter(({ label }) => label === FAX_LABEL),
+      ...phoneAndFaxNumbers.filter(({ label }) => label === FAX_LABEL),
       { label: "Department", value: joinNonEmpty(departments, ", ") },
       { label: "Other workplace", value: joinNonEmpty(otherOrganizations.flat(), ", ") },
       ...OTHER_PROPERTIES.map(({ name, label }) => ({ label, value: getTexts(name).join(", ") })),
