@@ -12,7 +12,7 @@ const AXE_OPTIONS = {
     },
   },
 };
-/** A highlight fades the people outside it on purpose. */
+/** The low contrast of the nodes outside a highlight is intended. */
 const DIMMED_NODE_SELECTOR = '[data-testid="dimmed-node"]';
 
 async function findSeriousViolations(page) {
@@ -27,10 +27,13 @@ for (const state of SCREEN_STATES) {
   test(`${state.name} has no serious axe violation in either theme`, async ({ page }) => {
     await showState(page, state);
 
-    const dark = await findSeriousViolations(page);
+    const darkViolations = await findSeriousViolations(page);
     await switchColorScheme(page, "light");
-    const light = await findSeriousViolations(page);
+    const lightViolations = await findSeriousViolations(page);
 
-    expect({ dark, light }).toEqual({ dark: [], light: [] });
+    expect({ darkViolations, lightViolations }).toEqual({
+      darkViolations: [],
+      lightViolations: [],
+    });
   });
 }

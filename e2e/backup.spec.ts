@@ -1,12 +1,7 @@
 import { unzipSync } from "fflate";
 
-import {
-  chooseBackupFile,
-  downloadBackup,
-  startRestore,
-  transferBackup,
-} from "./states/backupStates";
 import { getNetworkRow, openScenario, restartApp } from "./support/actions";
+import { chooseBackupFile, downloadBackup, startRestore, transferBackup } from "./support/backup";
 import { expect, test } from "./support/fixtures";
 
 function listPhotosAsBase64(backupBytes) {

@@ -1,13 +1,13 @@
 import { readFile } from "node:fs/promises";
 
-import { chooseImportFile, importAllContacts, startExport } from "./states/importStates";
 import { getControl, getNetworkRow, openScenario, restartApp, tapButton } from "./support/actions";
+import { startExport } from "./support/export";
 import { expect, test } from "./support/fixtures";
+import { chooseImportFile, importAllContacts } from "./support/import";
 
 async function downloadExport(page) {
-  const download = page.waitForEvent("download");
-  await startExport(page);
-  return readFile(await (await download).path(), "utf8");
+  const [download] = await Promise.all([page.waitForEvent("download"), startExport(page)]);
+  return readFile(await download.path(), "utf8");
 }
 
 test("an export that is imported into an empty network exports the same rows after a restart", async ({
@@ -28,7 +28,7 @@ test("an export that is imported into an empty network exports the same rows aft
 test("cancelling the import of 5,000 contacts adds nobody", async ({ page }) => {
   await openScenario(page, "contacts-5000");
   const expectedLabel = await getNetworkRow(page, "Work").getAttribute("aria-label");
-  await importAllContacts(page);
+  await importAllContacts(page, "Importing…");
 
   await tapButton(page, "Cancel");
   await getControl(page, "button", "Clear all").waitFor();

@@ -1,14 +1,22 @@
-import { swipeNetworkRow } from "./states/networkStates";
 import {
   createNetwork,
   getControl,
   getNetworkRow,
   openScenario,
   restartApp,
+  swipeNetworkRow,
   tapButton,
+  waitForTransitions,
 } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { getCenter, performTouchGesture } from "./support/touch";
+
+const LONG_PRESS_MS = 800;
+
+/** A trial tap only waits until its target has stopped moving. */
+async function waitForStableRow(page, name) {
+  await getNetworkRow(page, name).tap({ trial: true });
+}
 
 test.beforeEach(async ({ page }) => {
   await openScenario(page, "empty");
@@ -17,11 +25,13 @@ test.beforeEach(async ({ page }) => {
 
 test("a dragged network keeps its order after a restart", async ({ page }) => {
   await createNetwork(page, "Family");
-  await getNetworkRow(page, "Family").tap({ trial: true });
+  await waitForStableRow(page, "Family");
   const from = await getCenter(getNetworkRow(page, "Family"));
 
-  await performTouchGesture(page, [{ from, to: { x: from.x, y: from.y - 100 } }], { holdMs: 800 });
-  await getNetworkRow(page, "Family").tap({ trial: true });
+  await performTouchGesture(page, [{ from, to: { x: from.x, y: from.y - 100 } }], {
+    holdMs: LONG_PRESS_MS,
+  });
+  await waitForStableRow(page, "Family");
   await restartApp(page);
 
   await expect(getNetworkRow(page, "(Work|Family)")).toHaveText([/Family/, /Work/]);
@@ -38,7 +48,8 @@ test("a swipe reveals Edit", async ({ page }) => {
 test("a long press without a drag does not open the network", async ({ page }) => {
   const center = await getCenter(getNetworkRow(page, "Work"));
 
-  await performTouchGesture(page, [{ from: center, to: center }], { holdMs: 800 });
+  await performTouchGesture(page, [{ from: center, to: center }], { holdMs: LONG_PRESS_MS });
+  await waitForTransitions(page);
 
   await expect(getControl(page, "heading", "Networks")).toBeVisible();
 });

@@ -1,6 +1,6 @@
-import { openPersonEditor, openProfile, pickPhoto } from "./states/personStates";
 import { getControl, openScenario, restartApp, tapButton } from "./support/actions";
 import { expect, test } from "./support/fixtures";
+import { openPersonEditor, openProfile, pickPhoto } from "./support/people";
 import { getCenter, performTouchGesture } from "./support/touch";
 
 test.beforeEach(({ page }) => openScenario(page));

@@ -1,56 +1,13 @@
-import { readFile } from "node:fs/promises";
-
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 
-import { getControl, openScenario, openTab, tapButton } from "../support/actions";
-
-async function openSettingsRow(page, title) {
-  await openTab(page, "Settings");
-  await tapButton(page, new RegExp(`^${title}, `));
-}
-
-async function waitForHeading(page, name) {
-  await getControl(page, "heading", name).waitFor();
-}
-
-async function startBackup(page, expectedHeading) {
-  await openSettingsRow(page, "Back up");
-  await tapButton(page, "Make backup file");
-  await waitForHeading(page, expectedHeading);
-}
-
-/** Makes a backup of the open scenario, and returns its bytes. */
-export async function downloadBackup(page) {
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    startBackup(page, "Backup file made"),
-  ]);
-  await tapButton(page, "Done");
-  return readFile(await download.path());
-}
-
-export async function chooseBackupFile(page, bytes, expectedHeading = "Networks to add") {
-  await openSettingsRow(page, "Restore");
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    tapButton(page, "Choose backup file"),
-  ]);
-  const buffer = Buffer.from(bytes);
-  await fileChooser.setFiles({ name: "Kithmap backup.zip", mimeType: "application/zip", buffer });
-  await waitForHeading(page, expectedHeading);
-}
-
-/** Opens a backup of the open scenario in `targetScenario`. */
-export async function transferBackup(page, targetScenario, expectedHeading) {
-  const bytes = await downloadBackup(page);
-  await openScenario(page, targetScenario);
-  await chooseBackupFile(page, bytes, expectedHeading);
-}
-
-export async function startRestore(page, expectedHeading = "Backup restored") {
-  await tapButton(page, /^Restore \d+ network/);
-  await waitForHeading(page, expectedHeading);
-}
+import { getControl, openSettingsItem, tapButton } from "../support/actions";
+import {
+  chooseBackupFile,
+  downloadBackup,
+  startBackup,
+  startRestore,
+  transferBackup,
+} from "../support/backup";
 
 /** The preview keeps its photo files in the browser's Cache Storage. */
 async function deleteStoredPhotos(page) {
@@ -67,7 +24,7 @@ function editEntryText(bytes, path, editText) {
   return zipSync({ ...entries, [path]: strToU8(editText(strFromU8(entries[path]))) });
 }
 
-function createRefusalState(name, expectedHeading, editBytes) {
+function createInvalidBackupState(name, expectedHeading, editBytes) {
   return {
     name,
     scenario: "people-10",
@@ -79,11 +36,11 @@ function createRefusalState(name, expectedHeading, editBytes) {
 
 export const backupStates = [
   { name: "backup-reminder", scenario: "people-500" },
-  { name: "backup", enterState: (page) => openSettingsRow(page, "Back up") },
+  { name: "backup", enterState: (page) => openSettingsItem(page, /^Back up, /) },
   {
     name: "backup-empty",
     scenario: "empty",
-    enterState: (page) => openSettingsRow(page, "Back up"),
+    enterState: (page) => openSettingsItem(page, /^Back up, /),
   },
   {
     name: "backup-progress",
@@ -133,14 +90,18 @@ export const backupStates = [
       await startRestore(page, "Couldn't restore");
     },
   },
-  createRefusalState("restore-foreign-file", "This isn't a Kithmap backup", () => "Name,Phone"),
-  createRefusalState("restore-truncated-file", "This file is incomplete", (bytes) =>
+  createInvalidBackupState(
+    "restore-foreign-file",
+    "This isn't a Kithmap backup",
+    () => "Name,Phone",
+  ),
+  createInvalidBackupState("restore-truncated-file", "This file is incomplete", (bytes) =>
     bytes.subarray(0, -100),
   ),
-  createRefusalState("restore-newer-version", "Update Kithmap first", (bytes) =>
+  createInvalidBackupState("restore-newer-version", "Update Kithmap first", (bytes) =>
     editEntryText(bytes, "kithmap.json", (text) => text.replace('"version": 1', '"version": 99')),
   ),
-  createRefusalState("restore-missing-person", "Someone is missing", (bytes) =>
+  createInvalidBackupState("restore-missing-person", "Someone is missing", (bytes) =>
     editEntryText(bytes, "people.jsonl", () => ""),
   ),
 ];

@@ -1,11 +1,10 @@
+import { fillField, fillSearch, getControl, tapButton, waitForHeading } from "../support/actions";
 import {
-  chooseMenuItem,
-  fillField,
-  fillSearch,
-  getControl,
-  openNetwork,
-  tapButton,
-} from "../support/actions";
+  chooseImportFile,
+  importAllContacts,
+  openContactsImport,
+  openFileImport,
+} from "../support/import";
 
 const PEOPLE_CSV = `Climbing club
 Name,Workplace,Phone,Met at
@@ -22,146 +21,105 @@ Ana Silva,Tom Reed,Climbing,Strong,belay partner
 Tom Reed,Ada Lindqvist,Climbing,Weak,
 Ada Lindqvist,Finn Berg,Family,Strong,cousin`;
 
-function waitForHeading(page, name) {
-  return getControl(page, "heading", name).waitFor();
-}
-
-async function openContactsImport(page) {
-  await openNetwork(page, "Work");
-  await chooseMenuItem(page, "Add person", "Import from Contacts");
-}
-
-export async function importAllContacts(page) {
-  await openContactsImport(page);
-  await tapButton(page, "Select all");
-  await tapButton(page, /^Import [\d,]+ people$/);
-}
-
-async function openFileImport(page) {
-  await openNetwork(page, "Work");
-  await chooseMenuItem(page, "More", "Import from a file");
-}
-
-export async function chooseImportFile(page, name, content) {
-  await openFileImport(page);
-  const fileChooser = page.waitForEvent("filechooser");
-  await tapButton(page, /^Choose a file/);
-  await (await fileChooser).setFiles({ name, mimeType: "text/csv", buffer: Buffer.from(content) });
-}
-
-function choosePeopleFile(page) {
-  return chooseImportFile(page, "Climbing club.csv", PEOPLE_CSV);
+async function choosePeopleFile(page, expectedHeading) {
+  await chooseImportFile(page, "Climbing club.csv", PEOPLE_CSV, expectedHeading);
 }
 
 async function openPasteNames(page) {
   await openFileImport(page);
   await tapButton(page, /^Paste names/);
+  await waitForHeading(page, "Paste names");
 }
 
-async function openExport(page) {
-  await openNetwork(page, "Work");
-  await chooseMenuItem(page, "More", "Export");
+/** Returns the state in which `scenario` replaces the list of contacts with a status message. */
+function createContactsStatusState(scenario, expectedHeading) {
+  return {
+    name: scenario,
+    scenario,
+    async enterState(page) {
+      await openContactsImport(page);
+      await waitForHeading(page, expectedHeading);
+    },
+  };
 }
 
-export async function startExport(page) {
-  await openExport(page);
-  await tapButton(page, "Export as CSV");
-}
-
-/** Returns a state that runs `steps` in order, and is on screen once `heading` is. */
-function defineState({ name, scenario, steps, heading }) {
-  async function enterState(page) {
-    for (const runStep of steps) await runStep(page);
-    await waitForHeading(page, heading);
-  }
-  return { name, scenario, enterState };
-}
-
-function createTapStep(buttonName) {
-  return (page) => tapButton(page, buttonName);
-}
-
-export const importStates = [
+const contactsStates = [
   {
     name: "contacts",
-    steps: [openContactsImport, createTapStep("Select all")],
-    heading: "Import from Contacts",
+    async enterState(page) {
+      await openContactsImport(page);
+      await tapButton(page, "Select all");
+    },
   },
   {
     name: "contacts-limited",
     scenario: "contacts-limited",
-    steps: [openContactsImport, (page) => getControl(page, "button", "Allow more").waitFor()],
-    heading: "Import from Contacts",
+    async enterState(page) {
+      await openContactsImport(page);
+      await getControl(page, "button", "Allow more").waitFor();
+    },
   },
-  ...[
-    ["contacts-undetermined", "Bring in people you know"],
-    ["contacts-denied", "No access to Contacts"],
-    ["contacts-slow", "Reading your contacts…"],
-    ["contacts-none", "No contacts"],
-    ["contacts-fail", "Couldn't read your contacts"],
-  ].map(([scenario, heading]) => ({
-    name: scenario,
-    scenario,
-    steps: [openContactsImport],
-    heading,
-  })),
+  createContactsStatusState("contacts-undetermined", "Bring in people you know"),
+  createContactsStatusState("contacts-denied", "No access to Contacts"),
+  createContactsStatusState("contacts-slow", "Reading your contacts…"),
+  createContactsStatusState("contacts-none", "No contacts"),
+  createContactsStatusState("contacts-fail", "Couldn't read your contacts"),
   {
     name: "contacts-no-results",
-    steps: [openContactsImport, (page) => fillSearch(page, "xyz")],
-    heading: "Nobody found",
+    async enterState(page) {
+      await openContactsImport(page);
+      await fillSearch(page, "xyz");
+      await waitForHeading(page, "Nobody found");
+    },
   },
   {
     name: "contacts-progress",
     scenario: "contacts-5000",
-    steps: [importAllContacts],
-    heading: "Importing…",
+    enterState: (page) => importAllContacts(page, "Importing…"),
   },
-  { name: "contacts-summary", steps: [importAllContacts], heading: "Import finished" },
-  { name: "file-import", steps: [openFileImport], heading: "Files that work" },
+  { name: "contacts-summary", enterState: (page) => importAllContacts(page, "Import finished") },
+];
+
+const fileStates = [
+  { name: "file-import", enterState: openFileImport },
   {
     name: "file-import-progress",
     scenario: "files-slow",
-    steps: [choosePeopleFile],
-    heading: "Reading your file…",
+    enterState: (page) => choosePeopleFile(page, "Reading your file…"),
   },
-  { name: "file-import-people", steps: [choosePeopleFile], heading: "Choose people" },
+  { name: "file-import-people", enterState: choosePeopleFile },
   {
     name: "file-import-review",
-    steps: [choosePeopleFile, createTapStep(/^Review/)],
-    heading: "Before you import",
+    async enterState(page) {
+      await choosePeopleFile(page);
+      await tapButton(page, /^Review/);
+      await waitForHeading(page, "Before you import");
+    },
   },
   {
     name: "file-import-connections",
-    steps: [(page) => chooseImportFile(page, "Who knows who.csv", CONNECTIONS_CSV)],
-    heading: "Choose people",
+    enterState: (page) => chooseImportFile(page, "Who knows who.csv", CONNECTIONS_CSV),
   },
   {
     name: "file-import-error",
-    steps: [(page) => chooseImportFile(page, "Team.xlsx", "PK\x03\x04")],
-    heading: "Couldn't import this file",
+    enterState: (page) =>
+      chooseImportFile(page, "Team.xlsx", "PK\x03\x04", "Couldn't import this file"),
   },
   {
     name: "paste-names",
-    steps: [openPasteNames, (page) => fillField(page, "Names", "Ada Lindqvist\n김민지\nFinn Berg")],
-    heading: "Paste names",
+    async enterState(page) {
+      await openPasteNames(page);
+      await fillField(page, "Names", "Ada Lindqvist\n김민지\nFinn Berg");
+    },
   },
   {
     name: "paste-names-error",
-    steps: [openPasteNames, createTapStep("Continue")],
-    heading: "Paste names",
+    async enterState(page) {
+      await openPasteNames(page);
+      await tapButton(page, "Continue");
+      await page.getByRole("alert").waitFor();
+    },
   },
-  { name: "export", steps: [openExport], heading: "About the file" },
-  {
-    name: "export-empty",
-    scenario: "blank-network",
-    steps: [openExport],
-    heading: "Nothing to export yet",
-  },
-  { name: "export-done", steps: [startExport], heading: "File made" },
-  {
-    name: "export-error",
-    scenario: "disk-full",
-    steps: [startExport],
-    heading: "Couldn't make the file",
-  },
-].map(defineState);
+];
+
+export const importStates = [...contactsStates, ...fileStates];

@@ -1,8 +1,11 @@
 import { backupStates } from "./backupStates";
+import { bulkConnectionStates } from "./bulkConnectionStates";
 import { exploreStates } from "./exploreStates";
+import { exportStates } from "./exportStates";
 import { graphStates } from "./graphStates";
 import { importStates } from "./importStates";
 import { networkStates } from "./networkStates";
+import { peopleStates } from "./peopleStates";
 import { personStates } from "./personStates";
 import { settingsStates } from "./settingsStates";
 import { openScenario, waitForTransitions } from "../support/actions";
@@ -12,8 +15,11 @@ export const SCREEN_STATES = [
   ...networkStates,
   ...graphStates,
   ...personStates,
+  ...peopleStates,
+  ...bulkConnectionStates,
   ...exploreStates,
   ...importStates,
+  ...exportStates,
   ...backupStates,
   ...settingsStates,
 ];

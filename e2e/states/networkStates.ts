@@ -1,10 +1,4 @@
-import { fillField, getNetworkRow, tapButton, tapControl } from "../support/actions";
-import { getCenter, performTouchGesture } from "../support/touch";
-
-export async function swipeNetworkRow(page, name) {
-  const from = await getCenter(getNetworkRow(page, name));
-  await performTouchGesture(page, [{ from, to: { x: 5, y: from.y } }]);
-}
+import { fillField, swipeNetworkRow, tapButton, tapControl } from "../support/actions";
 
 export const networkStates = [
   { name: "networks" },

@@ -1,56 +1,32 @@
 import {
   chooseMenuItem,
+  createPrefixPattern,
+  EXTREMES_NETWORK,
   fillField,
   fillSearch,
   getControl,
   openNetwork,
   tapButton,
+  waitForHeading,
 } from "../support/actions";
-
-const PORTRAIT_PATH = "dev/samples/portraits/maya.jpg";
-const EXTREMES_NETWORK = "Extremes.*";
-
-export async function openProfile(page, name, networkName = "Work") {
-  await openNetwork(page, networkName);
-  await tapButton(page, "Search people");
-  await fillSearch(page, name);
-  await tapButton(page, new RegExp(`^${name}`));
-  await getControl(page, "button", "Edit").waitFor();
-}
-
-export async function openPersonEditor(page, name, networkName) {
-  await openProfile(page, name, networkName);
-  await tapButton(page, "Edit");
-  await getControl(page, "heading", "Edit person").waitFor();
-}
+import { openPersonEditor, openPhotoLibrary, openProfile, pickPhoto } from "../support/people";
 
 async function openNewPersonEditor(page) {
   await openNetwork(page, "Work");
   await chooseMenuItem(page, "Add person", "New person");
-  await getControl(page, "heading", "New person").waitFor();
-}
-
-async function openPhotoLibrary(page) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await chooseMenuItem(page, "Add photo", "Choose from library");
-  return fileChooser;
-}
-
-export async function pickPhoto(page) {
-  const fileChooser = await openPhotoLibrary(page);
-  await fileChooser.setFiles(PORTRAIT_PATH);
+  await waitForHeading(page, "New person");
 }
 
 async function openMergeList(page) {
   await chooseMenuItem(page, "More", "Merge with…");
-  await getControl(page, "heading", "Merge with…").waitFor();
+  await waitForHeading(page, "Merge with…");
 }
 
 async function openMergePreview(page, keptName, mergedName, networkName) {
   await openProfile(page, keptName, networkName);
   await openMergeList(page);
   await fillSearch(page, mergedName);
-  await tapButton(page, new RegExp(`^${mergedName}`));
+  await tapButton(page, createPrefixPattern(mergedName));
   await getControl(page, "button", "Continue").waitFor();
 }
 
@@ -184,7 +160,7 @@ const mergeStates = [
     async enterState(page) {
       await openMergePreview(page, "Grace Liu", "Priya Nair");
       await tapButton(page, "Continue");
-      await getControl(page, "heading", "Merge people").waitFor();
+      await waitForHeading(page, "Merge people");
     },
   },
 ];

@@ -1,9 +1,4 @@
-import { fillField, openTab, tapButton, tapControl } from "../support/actions";
-
-async function openSettingsRow(page, name) {
-  await openTab(page, "Settings");
-  await tapButton(page, name);
-}
+import { fillField, openSettingsItem, openTab, tapButton, tapControl } from "../support/actions";
 
 export const settingsStates = [
   { name: "settings", enterState: (page) => openTab(page, "Settings") },
@@ -14,12 +9,12 @@ export const settingsStates = [
       await page.getByText(/^Kithmap \d/).scrollIntoViewIfNeeded();
     },
   },
-  { name: "appearance", enterState: (page) => openSettingsRow(page, /^Appearance/) },
-  { name: "type-editor", enterState: (page) => openSettingsRow(page, /^Band/) },
+  { name: "appearance", enterState: (page) => openSettingsItem(page, /^Appearance/) },
+  { name: "type-editor", enterState: (page) => openSettingsItem(page, /^Band/) },
   {
     name: "type-editor-errors",
     async enterState(page) {
-      await openSettingsRow(page, "Add type");
+      await openSettingsItem(page, "Add type");
       await fillField(page, "Name", "family");
       await fillField(page, "Hex code", "orange");
       await tapButton(page, "Save");
@@ -29,7 +24,7 @@ export const settingsStates = [
     name: "type-editor-built-in-save-failed",
     scenario: "save-fails",
     async enterState(page) {
-      await openSettingsRow(page, /^Family/);
+      await openSettingsItem(page, /^Family/);
       await tapControl(page, "radio", "Teal");
       await tapButton(page, "Save");
       await tapButton(page, /^Family/);

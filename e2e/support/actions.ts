@@ -1,3 +1,8 @@
+import { getCenter, performTouchGesture } from "./touch";
+
+/** Matches the name of the main network of the scenario "extremes". */
+export const EXTREMES_NETWORK = "Extremes.*";
+
 /** The app shows nothing when a write completes, so a restart waits for this long. */
 const WRITE_DELAY_MS = 1000;
 const TRANSITION_MS = 500;
@@ -10,6 +15,14 @@ export async function openScenario(page, scenario) {
 
 export function getControl(page, role, name) {
   return page.getByRole(role, { name, exact: true });
+}
+
+export function createPrefixPattern(prefix) {
+  return new RegExp(`^${prefix}`);
+}
+
+export async function waitForHeading(page, name) {
+  await getControl(page, "heading", name).waitFor();
 }
 
 export async function tapControl(page, role, name) {
@@ -33,16 +46,40 @@ export async function fillSearch(page, query) {
   await page.getByRole("searchbox").fill(query);
 }
 
+/** Taps `buttonName`, and gives the file chooser that it opens a file with `content`. */
+export async function pickFile(page, buttonName, { name, mimeType, content }) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    tapButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
+}
+
 export async function openTab(page, name) {
   await page.getByRole("tab", { name }).tap();
 }
 
-export function getNetworkRow(page, name) {
-  return page.getByRole("button", { name: new RegExp(`^${name}, `) });
+export async function openSettingsItem(page, buttonName) {
+  await openTab(page, "Settings");
+  await tapButton(page, buttonName);
 }
 
-export async function openNetwork(page, name) {
-  await getNetworkRow(page, name).tap();
+export function getNetworkRow(page, namePattern) {
+  return getControl(page, "button", createPrefixPattern(`${namePattern}, `));
+}
+
+export async function openNetwork(page, namePattern) {
+  await getNetworkRow(page, namePattern).tap();
+}
+
+export async function swipeNetworkRow(page, namePattern) {
+  const from = await getCenter(getNetworkRow(page, namePattern));
+  await performTouchGesture(page, [{ from, to: { x: 5, y: from.y } }]);
+}
+
+export async function openGraphMenuItem(page, itemName, networkName = "Work") {
+  await openNetwork(page, networkName);
+  await chooseMenuItem(page, "More", itemName);
 }
 
 export async function createNetwork(page, name) {
