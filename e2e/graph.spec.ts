@@ -1,11 +1,4 @@
 import {
-  getCanvas,
-  getNode,
-  pickPeople,
-  pinchCanvas,
-  tapCanvasElement,
-} from "./states/graphStates";
-import {
   fillField,
   getControl,
   openNetwork,
@@ -14,6 +7,13 @@ import {
   tapButton,
   waitForTransitions,
 } from "./support/actions";
+import {
+  getCanvas,
+  getNode,
+  pinchCanvas,
+  selectInConnectMode,
+  tapCanvasElement,
+} from "./support/canvas";
 import { expect, test } from "./support/fixtures";
 import { getCenter, performTouchGesture } from "./support/touch";
 
@@ -45,7 +45,7 @@ test("a dragged person is at the new position after a restart", async ({ page })
   expect(await getDistanceToPoint(getNode(page, "Ben Okafor"), to)).toBeLessThan(2);
 });
 
-test("a pinch enlarges the person between the fingers and keeps them there", async ({ page }) => {
+test("a pinch enlarges the node at its focus without moving it", async ({ page }) => {
   const node = getNode(page, "Ana Silva");
   const focus = await getCenter(node);
   const initialWidth = (await node.boundingBox()).width;
@@ -57,7 +57,7 @@ test("a pinch enlarges the person between the fingers and keeps them there", asy
   expect(await getDistanceToPoint(node, focus)).toBeLessThan(15);
 });
 
-test("in an overview a long press picks a person up", async ({ page }) => {
+test("in an overview a long press starts a drag, not a pan", async ({ page }) => {
   const node = getNode(page, "Ana Silva");
   await pinchCanvas(page, await getCenter(node), 0.2);
   const from = await getCenter(node);
@@ -70,7 +70,7 @@ test("in an overview a long press picks a person up", async ({ page }) => {
   expect(await getDistanceToPoint(getNode(page, "Tom Reed"), expectedPosition)).toBeLessThan(2);
 });
 
-test("Recenter brings everybody back after a long pan", async ({ page }) => {
+test("Recenter shows all nodes after a long pan", async ({ page }) => {
   const nodes = getCanvas(page).getByRole("button");
   const personCount = await nodes.count();
   await panCanvasRight(page);
@@ -85,7 +85,7 @@ test("Recenter brings everybody back after a long pan", async ({ page }) => {
 });
 
 test("two taps in Connect mode connect two people", async ({ page }) => {
-  await pickPeople(page, "Tom Reed", "Sofia Rossi");
+  await selectInConnectMode(page, "Tom Reed", "Sofia Rossi");
 
   await fillField(page, "Label (optional)", "cousin");
   await tapButton(page, "Save");

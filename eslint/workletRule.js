@@ -12,8 +12,8 @@ function hasWorkletDirective({ body }) {
 
 /** Returns the call that receives `node` as an argument, or as a property of one. */
 function findReceivingCall(node) {
-  const { parent } = ts.isPropertyAssignment(node.parent) ? node.parent.parent : node;
-  return ts.isCallExpression(parent) ? parent : undefined;
+  const argument = ts.isPropertyAssignment(node.parent) ? node.parent.parent : node;
+  return ts.isCallExpression(argument.parent) ? argument.parent : undefined;
 }
 
 function isWorklet(node) {
@@ -39,7 +39,10 @@ function listInvokedExpressions(call, isInsideWorklet) {
   return [call.expression, ...call.arguments];
 }
 
-/** Both faults pass in Jest and in a browser, which have a single runtime, and throw on a phone. */
+/**
+ * Reports a worklet that calls a plain function, or a worklet declared later in its file. Both calls
+ * work in Jest and in a browser, which have a single runtime, and throw on a phone.
+ */
 module.exports = {
   meta: {
     type: "problem",

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
+import { NAME_METRICS } from "@/lib/graph/metrics";
 import {
   chooseMenuItem,
   performAccessibilityAction,
@@ -103,10 +104,13 @@ describe("a tap", () => {
 });
 
 describe("pan and pinch", () => {
+  const PAN_DISTANCE = 20;
+  const FLING_SPEED = 600;
+
   async function flingCanvas() {
     const touch = await startTouch({ x: 10, y: 10 });
-    await touch.moveFinger({ x: 20, y: 0 });
-    await touch.liftFinger({ x: 600, y: 0 });
+    await touch.movePointer({ x: PAN_DISTANCE, y: 0 });
+    await touch.releasePointer({ x: FLING_SPEED, y: 0 });
   }
 
   test("a fling continues the pan and then stops", async () => {
@@ -115,7 +119,9 @@ describe("pan and pinch", () => {
     await flingCanvas();
     await waitForAnimations();
 
-    expect(getNodePosition("Ana").x).toBeCloseTo(CANVAS_CENTER.x + 20 + 140);
+    // A cubic ease-out of 0.7 s averages a third of its initial speed.
+    const flingDistance = (0.7 * FLING_SPEED) / 3;
+    expect(getNodePosition("Ana").x).toBeCloseTo(CANVAS_CENTER.x + PAN_DISTANCE + flingDistance);
   });
 
   test("a tap that stops a fling opens nothing", async () => {
@@ -127,13 +133,14 @@ describe("pan and pinch", () => {
     expect(screen.queryByRole("heading", { name: "Ana" })).toBeNull();
   });
 
-  test("a pinch zooms around the fingers", async () => {
+  test("a pinch zooms around its focus", async () => {
     await launchGraph(DATASET);
     const focus = getNodePosition("Ben");
 
     await pinchCanvas(2, focus);
 
-    expect([getZoom(), getNodePosition("Ben")]).toEqual([2, matchPoint(focus)]);
+    expect(getZoom()).toBe(2);
+    expect(getNodePosition("Ben")).toEqual(matchPoint(focus));
   });
 
   test("a pinch stops at 0.2×", async () => {
@@ -149,7 +156,7 @@ describe("pan and pinch", () => {
 
     await pinchCanvas(4);
 
-    expect(screen.getByText("Ana")).toHaveStyle({ fontSize: 52 });
+    expect(screen.getByText("Ana")).toHaveStyle({ fontSize: 4 * NAME_METRICS.fontSize });
   });
 
   test("Recenter centres the network between the controls", async () => {
@@ -160,7 +167,8 @@ describe("pan and pinch", () => {
     await pressButton("Recenter");
     await waitForAnimations();
 
-    expect(getNodePosition("Ana")).toEqual(matchPoint({ x: CANVAS_CENTER.x, y: 250 }));
+    const expectedPosition = { x: CANVAS_CENTER.x, y: CANVAS_CENTER.y + (50 - 250) / 2 };
+    expect(getNodePosition("Ana")).toEqual(matchPoint(expectedPosition));
   });
 });
 
@@ -181,7 +189,7 @@ describe("a drag", () => {
     expect(system.playLightHaptic).toHaveBeenCalledTimes(1);
   });
 
-  test("moves nobody below 0.3×", async () => {
+  test("moves no node below 0.3×", async () => {
     const services = await launchAtZoom(0.25);
 
     await dragPerson("Ana", { x: 40, y: 0 });
@@ -193,24 +201,25 @@ describe("a drag", () => {
     const services = await launchAtZoom(0.25);
     const touch = await startTouch(getNodePosition("Ana"));
 
-    await touch.holdFinger();
-    await touch.moveFinger({ x: 0, y: -40 });
-    await touch.liftFinger();
+    await touch.activateLongPress();
+    await touch.movePointer({ x: 0, y: -40 });
+    await touch.releasePointer();
 
     expect(await loadAna(services)).toMatchObject({ x: 0, y: -160 });
   });
 
-  test("becomes a pinch under a second finger, and leaves the node where it was", async () => {
+  test("ends at its current position when a pinch starts", async () => {
     const services = await launchGraph(DATASET);
     const touch = await startTouch(getNodePosition("Ana"));
-    await touch.moveFinger({ x: 30, y: 0 });
+    await touch.movePointer({ x: 30, y: 0 });
 
     const pinch = await startPinch();
     await pinch.setScale(2);
-    await touch.moveFinger({ x: 90, y: 0 });
-    await touch.liftFinger();
+    await touch.movePointer({ x: 90, y: 0 });
+    await touch.releasePointer();
 
-    expect([getZoom(), (await loadAna(services)).x]).toEqual([2, 30]);
+    expect(getZoom()).toBe(2);
+    expect(await loadAna(services)).toMatchObject({ x: 30, y: 0 });
   });
 });
 
@@ -234,7 +243,7 @@ describe("the viewport", () => {
     expect(await loadViewport(services)).toEqual({ x: -50, y: -30, zoom: 1 });
   });
 
-  test("receives a new person after a pan", async () => {
+  test("determines where a new person is placed", async () => {
     await launchGraph(DATASET);
     await panCanvas({ x: 2000, y: 0 });
 
@@ -243,6 +252,7 @@ describe("the viewport", () => {
     await pressButton("Save");
     await waitForAnimations();
 
-    expect(["Ana", "Di"].filter(isNodeOnScreen)).toEqual(["Di"]);
+    expect(isNodeOnScreen("Di")).toBe(true);
+    expect(isNodeOnScreen("Ana")).toBe(false);
   });
 });

@@ -1,6 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { getLastAnnouncement, pressButton, pressByRole } from "@test/app";
+import { chooseMenuItem, getLastAnnouncement, pressButton, pressByRole, typeText } from "@test/app";
 import { buildConnection, buildDataset } from "@test/factories";
 import { getDrawnEdges, getNode, launchGraph, tapConnection, tapPerson } from "@test/graph";
 import { buildPeopleAt } from "@test/scenes";
@@ -11,7 +11,7 @@ const DATASET = buildDataset({
 });
 
 describe("Connect mode", () => {
-  async function launchAndPick(...names) {
+  async function launchAndSelect(...names) {
     const services = await launchGraph(DATASET);
     await pressByRole("switch", "Connect");
     for (const name of names) await tapPerson(name);
@@ -19,33 +19,33 @@ describe("Connect mode", () => {
   }
 
   test("rings the first person and asks for the second", async () => {
-    await launchAndPick("Ana");
+    await launchAndSelect("Ana");
 
     expect(within(getNode("Ana")).getByTestId("node-ring")).toBeOnTheScreen();
     expect(screen.getByText("Tap second person")).toBeOnTheScreen();
   });
 
   test("tells a screen reader which node is selected", async () => {
-    await launchAndPick("Ana");
+    await launchAndSelect("Ana");
 
     expect(screen.getByHintText("Selected")).toHaveAccessibleName("Ana");
   });
 
   test("confirms a tap with a haptic and an announcement", async () => {
-    const { system } = await launchAndPick("Ana");
+    const { system } = await launchAndSelect("Ana");
 
     expect(system.playLightHaptic).toHaveBeenCalledTimes(1);
     expect(getLastAnnouncement()).toBe("Ana selected. Tap second person");
   });
 
   test("cancels the selection on a second tap of the same node", async () => {
-    await launchAndPick("Ana", "Ana");
+    await launchAndSelect("Ana", "Ana");
 
     expect(screen.getByText("Tap first person")).toBeOnTheScreen();
   });
 
   test("ignores an edge while it waits for the second person", async () => {
-    await launchAndPick("Cy");
+    await launchAndSelect("Cy");
 
     await tapConnection("Ana", "Ben");
 
@@ -53,7 +53,7 @@ describe("Connect mode", () => {
   });
 
   test("stays on after Save", async () => {
-    await launchAndPick("Ana", "Cy");
+    await launchAndSelect("Ana", "Cy");
 
     await pressButton("Save");
 
@@ -61,8 +61,22 @@ describe("Connect mode", () => {
     expect(screen.getByText("Tap first person")).toBeOnTheScreen();
   });
 
+  test("does not resume after the network had fewer than two people", async () => {
+    await launchGraph(buildDataset({ people: buildPeopleAt({ Ana: [0, 0], Ben: [160, 0] }) }));
+    await pressByRole("switch", "Connect");
+    await pressButton("Search people");
+    await pressButton(/^Ben/);
+    await chooseMenuItem("More", "Delete");
+
+    await chooseMenuItem("Add person", "New person");
+    await typeText("Name", "Cy");
+    await pressButton("Save");
+
+    expect(screen.getByRole("switch", { name: "Connect" })).not.toBeChecked();
+  });
+
   test("ends with Done", async () => {
-    await launchAndPick("Ana");
+    await launchAndSelect("Ana");
 
     await pressButton("Done");
 

@@ -68,16 +68,17 @@ describe.each([
   test("a pan within the margin neither renders nor dispatches", async () => {
     const touch = await startTouch(POINT_BETWEEN_NODES);
 
-    const work = await countFrameWork((frame) => touch.moveFinger({ x: 2 * frame, y: 0 }));
+    const work = await countFrameWork((frame) => touch.movePointer({ x: 2 * frame, y: 0 }));
 
     expect(work).toEqual(NO_WORK);
   });
 
-  test("a long pan renders once each time the margin runs out", async () => {
+  test("a long pan renders once each time the margin is exhausted", async () => {
     const touch = await startTouch(POINT_BETWEEN_NODES);
 
-    const work = await countFrameWork((frame) => touch.moveFinger({ x: 0, y: 10 * frame }));
+    const work = await countFrameWork((frame) => touch.movePointer({ x: 0, y: 10 * frame }));
 
+    // The pan covers 300 pt, and the vertical margin is about 120 pt.
     expect(work).toEqual({ renderCount: 2, dispatchCount: 0 });
   });
 
@@ -90,14 +91,14 @@ describe.each([
     expect(work).toEqual(NO_WORK);
   });
 
-  test("a drag does no work until it writes one person on lift", async () => {
+  test("a drag neither renders nor dispatches until its end writes one person", async () => {
     const touch = await startTouch(CANVAS_CENTER);
-    await touch.moveFinger({ x: 10, y: 0 });
+    await touch.movePointer({ x: 10, y: 0 });
 
-    const work = await countFrameWork((frame) => touch.moveFinger({ x: 10, y: 5 * frame }));
-    await touch.liftFinger();
+    const work = await countFrameWork((frame) => touch.movePointer({ x: 10, y: 5 * frame }));
+    await touch.releasePointer();
 
-    const expectedChanges = { people: { upserted: [{ x: x + 10, y: y + 150 }] } };
+    const expectedChanges = { people: { upserted: [{ x: x + 10, y: y + 5 * FRAME_COUNT }] } };
     expect(work).toEqual(NO_WORK);
     expect(services.repository.saveChanges.mock.calls).toMatchObject([[expectedChanges]]);
   });

@@ -17,6 +17,8 @@ import {
 } from "@test/graph";
 import { buildPeopleAt } from "@test/scenes";
 
+const PERSONAL_COLOR = "#4A90E2";
+const CARD_HEIGHT = 200;
 const DATASET = buildDataset({
   people: buildPeopleAt({ Ana: [0, 0], Ben: [160, 0], Cy: [3000, 3000] }),
   connections: [buildConnection("ana", "ben", { strength: "weak" })],
@@ -39,10 +41,13 @@ describe("a located person", () => {
     await launchAndLocate("Cy");
     await waitForAnimations();
 
-    await layOutView("graph-bottom-controls", 200);
+    await layOutView("graph-bottom-controls", CARD_HEIGHT);
     await waitForAnimations();
 
-    expect(getNodePosition("Cy")).toEqual({ x: CANVAS_CENTER.x, y: CANVAS_CENTER.y - 100 });
+    expect(getNodePosition("Cy")).toEqual({
+      x: CANVAS_CENTER.x,
+      y: CANVAS_CENTER.y - CARD_HEIGHT / 2,
+    });
   });
 
   test("is not centred again when the card grows after a pan", async () => {
@@ -50,7 +55,7 @@ describe("a located person", () => {
     await waitForAnimations();
     await panCanvas({ x: 50, y: 0 });
 
-    await layOutView("graph-bottom-controls", 200);
+    await layOutView("graph-bottom-controls", CARD_HEIGHT);
     await waitForAnimations();
 
     expect(getNodePosition("Cy")).toEqual({ x: CANVAS_CENTER.x + 50, y: CANVAS_CENTER.y });
@@ -104,7 +109,7 @@ describe("a filter", () => {
     await pressButton("Back");
     await openGraph();
 
-    expect(getDrawnEdges()).toEqual([{ color: "#4A90E2", isDashed: true, isDimmed: false }]);
+    expect(getDrawnEdges()).toEqual([{ color: PERSONAL_COLOR, isDashed: true, isDimmed: false }]);
   });
 });
 

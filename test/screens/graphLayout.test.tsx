@@ -14,7 +14,7 @@ import {
 } from "@test/graph";
 import { buildPeopleAt } from "@test/scenes";
 
-// A run's duration cannot be controlled otherwise: the real one reads a clock that stands still.
+// Under fake timers the real computeLayout takes no time, so a mock sets the duration.
 jest.mock("@/lib/layout/computeLayout");
 
 const DATASET = buildDataset({
@@ -46,8 +46,9 @@ describe("Auto Layout", () => {
   test("receives index pairs, names and labels", async () => {
     await launchAndArrange();
 
-    const expectedArguments = [[[1, 0]], { names: ["Ana", "Ben"], labels: ["cousin"] }];
-    expect(computeLayout.mock.lastCall.slice(1)).toMatchObject(expectedArguments);
+    const [, edges, options] = computeLayout.mock.lastCall;
+    expect(edges).toEqual([[1, 0]]);
+    expect(options).toMatchObject({ names: ["Ana", "Ben"], labels: ["cousin"] });
   });
 
   test("saves the result before the animation ends", async () => {
@@ -57,13 +58,14 @@ describe("Auto Layout", () => {
     expect((await repository.loadDataset()).people).toMatchObject(ARRANGED_POSITIONS);
   });
 
-  test("ends with everybody on screen", async () => {
+  test("ends with all nodes on screen", async () => {
     await launchAndArrange();
 
     await waitForAnimations();
 
     expect(screen.queryByTestId("layout-transition", { hidden: true })).toBeNull();
-    expect(["Ana", "Ben"].every(isNodeOnScreen)).toBe(true);
+    expect(isNodeOnScreen("Ana")).toBe(true);
+    expect(isNodeOnScreen("Ben")).toBe(true);
   });
 
   test("ignores a second tap during the animation", async () => {
@@ -129,10 +131,9 @@ describe("Undo", () => {
 
   test("disappears after 5 seconds", async () => {
     await launchAndArrange();
-    await waitForAnimations();
     const undoButton = screen.getByRole("button", { name: "Undo" });
 
-    await advanceTime(4100);
+    await advanceTime(5000);
 
     expect(undoButton).not.toBeOnTheScreen();
   });
@@ -157,7 +158,7 @@ describe("Undo", () => {
     expect(await repository.loadDataset()).toEqual(DATASET);
   });
 
-  test("does not bring back a deleted person", async () => {
+  test("does not restore a deleted person", async () => {
     const repository = await launchAndArrange();
     await waitForAnimations();
     await tapPerson("Ben");

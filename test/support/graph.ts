@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 import { getAnimatedStyle } from "react-native-reanimated";
 
-import { interpolatePoint } from "@/lib/graph/geometry";
+import { interpolatePoint, ORIGIN } from "@/lib/graph/geometry";
 
 import { advanceTime, launchApp, openNetwork } from "./app";
 import { parseSegments } from "./scenes";
@@ -11,7 +11,7 @@ import { parseSegments } from "./scenes";
 // Every point is in screen space: points from the canvas's top left corner.
 
 export const CANVAS_SIZE = { width: 390, height: 700 };
-export const CANVAS_CENTER = { x: 195, y: 350 };
+export const CANVAS_CENTER = { x: CANVAS_SIZE.width / 2, y: CANVAS_SIZE.height / 2 };
 const CORNER_POINT = { x: 2, y: 2 };
 const FRAME_MS = 17;
 const GESTURE_FRAME_COUNT = 4;
@@ -66,6 +66,7 @@ export function getZoom() {
 
 function applyWorldTransform({ x, y }) {
   const { scale, translateX, translateY } = mergeTransforms(getAnimatedStyle(getWorldView()));
+  // A view scales about its centre.
   return interpolatePoint(CANVAS_CENTER, { x: x + translateX, y: y + translateY }, scale);
 }
 
@@ -90,12 +91,16 @@ export function isNodeOnScreen(name) {
   return x >= 0 && x <= CANVAS_SIZE.width && y >= 0 && y <= CANVAS_SIZE.height;
 }
 
+function formatHexColor(argb) {
+  return `#${(argb & 0xffffff).toString(16).padStart(6, "0").toUpperCase()}`;
+}
+
 /** Returns `{ color, isDashed, isDimmed }` for each line in the Svg. */
 export function getDrawnEdges() {
   const paths = getWorldView().queryAll(({ type }) => type === "RNSVGPath");
   return paths.flatMap(({ props }) =>
     parseSegments(props.d).map(() => ({
-      color: `#${(props.stroke.payload & 0xffffff).toString(16).padStart(6, "0").toUpperCase()}`,
+      color: formatHexColor(props.stroke.payload),
       isDashed: Boolean(props.strokeDasharray),
       isDimmed: props.strokeOpacity < 1,
     })),
@@ -107,20 +112,20 @@ async function runFrame(sendEvents) {
   await advanceTime(FRAME_MS);
 }
 
-/** Puts a finger on `startPoint`, and returns the functions that continue the gesture. */
+/** Starts a touch at `startPoint`, and returns the functions that continue the gesture. */
 export async function startTouch(startPoint) {
   const pan = createGestureController("canvas-pan");
   let isPanActive = false;
   await runFrame(() => pan.begin(startPoint));
 
   return {
-    async holdFinger() {
+    async activateLongPress() {
       const longPress = createGestureController("canvas-long-press");
       longPress.begin(startPoint);
       await runFrame(() => longPress.activate(startPoint));
     },
     /** Takes one frame. `offset` is measured from `startPoint`. */
-    async moveFinger(offset) {
+    async movePointer(offset) {
       if (!isPanActive) await runFrame(() => pan.activate(startPoint));
       isPanActive = true;
       const point = { x: startPoint.x + offset.x, y: startPoint.y + offset.y };
@@ -128,7 +133,7 @@ export async function startTouch(startPoint) {
         pan.update({ ...point, translationX: offset.x, translationY: offset.y }),
       );
     },
-    async liftFinger(velocity = { x: 0, y: 0 }) {
+    async releasePointer(velocity = { x: 0, y: 0 }) {
       const event = { velocityX: velocity.x, velocityY: velocity.y };
       await runFrame(() => (isPanActive ? pan.end(event) : pan.fail(event)));
       await waitForRedraw();
@@ -144,7 +149,7 @@ export async function startPinch(focus = CANVAS_CENTER) {
 
   return {
     setScale: (scale) => runFrame(() => pinch.update({ scale, focalX: focus.x, focalY: focus.y })),
-    async liftFingers() {
+    async endPinch() {
       await runFrame(() => pinch.end());
       await waitForRedraw();
     },
@@ -154,15 +159,15 @@ export async function startPinch(focus = CANVAS_CENTER) {
 export async function pinchCanvas(scale, focus) {
   const pinch = await startPinch(focus);
   await pinch.setScale(scale);
-  await pinch.liftFingers();
+  await pinch.endPinch();
 }
 
 async function dragFinger(startPoint, offset) {
   const touch = await startTouch(startPoint);
   for (let frame = 1; frame <= GESTURE_FRAME_COUNT; frame++) {
-    await touch.moveFinger(interpolatePoint({ x: 0, y: 0 }, offset, frame / GESTURE_FRAME_COUNT));
+    await touch.movePointer(interpolatePoint(ORIGIN, offset, frame / GESTURE_FRAME_COUNT));
   }
-  await touch.liftFinger();
+  await touch.releasePointer();
 }
 
 /** Drags from the canvas's top left corner, which must be empty. */
@@ -179,7 +184,7 @@ async function tapCanvas(point) {
   const tap = createGestureController("canvas-tap");
   tap.begin(point);
   await runFrame(() => tap.activate(point));
-  await touch.liftFinger();
+  await touch.releasePointer();
 }
 
 export async function tapPerson(name) {

@@ -1,5 +1,5 @@
+import { ORIGIN } from "@/lib/graph/geometry";
 import { findFreePositions } from "@/lib/graph/placement";
-import { ORIGIN } from "@/lib/layout/points";
 import type { Edge, LayoutTexts } from "@/lib/layout/types";
 import type { Point } from "@/types/geometry";
 import { createSeededRandom } from "@/utils/random";

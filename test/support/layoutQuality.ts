@@ -1,13 +1,18 @@
 import { computeFitViewport } from "@/lib/graph/fit";
-import { getDistanceToSegment, getMidpoint } from "@/lib/graph/geometry";
-import { estimateTextWidth, LABEL_METRICS, NAME_METRICS, NODE_RADIUS } from "@/lib/graph/metrics";
-import { getDistance } from "@/lib/layout/points";
+import { getDistance, getDistanceToSegment, getMidpoint } from "@/lib/graph/geometry";
+import {
+  estimateTextWidth,
+  LABEL_METRICS,
+  NAME_CENTER_OFFSET,
+  NAME_METRICS,
+  NODE_RADIUS,
+  type TextMetrics,
+} from "@/lib/graph/metrics";
 import { countCrossings } from "@/lib/layout/refinement/crossings";
 import type { Edge, LayoutTexts } from "@/lib/layout/types";
 import type { Point } from "@/types/geometry";
 
-/** The canvas of a 390 × 844 phone, with its safe areas, the chips and the toolbar. */
-const PHONE_FRAME = { size: { width: 390, height: 660 }, topInset: 56, bottomInset: 80 };
+import { PHONE_FRAME } from "../../dev/samples/generatedRecords";
 
 export function getFitZoom(positions: Point[]): number {
   return computeFitViewport(positions, PHONE_FRAME).zoom;
@@ -31,6 +36,7 @@ export function getMeanDisplacement(before: Point[], after: Point[]): number {
 
 function getHopCounts(neighborLists: number[][], sourceIndex: number): Map<number, number> {
   const hopCounts = new Map([[sourceIndex, 0]]);
+  // Breadth-first search: the iteration also visits the entries that it adds.
   for (const [index, hopCount] of hopCounts) {
     for (const neighborIndex of neighborLists[index]) {
       if (!hopCounts.has(neighborIndex)) hopCounts.set(neighborIndex, hopCount + 1);
@@ -79,7 +85,7 @@ interface Box extends Point {
   halfHeight: number;
 }
 
-function createTextBox({ x, y }: Point, text: string, metrics: typeof LABEL_METRICS): Box {
+function createTextBox({ x, y }: Point, text: string, metrics: TextMetrics): Box {
   return { x, y, halfWidth: estimateTextWidth(text, metrics) / 2, halfHeight: metrics.height / 2 };
 }
 
@@ -95,9 +101,8 @@ export function countCoveredTexts(
   edges: Edge[],
   { names, labels }: Required<LayoutTexts>,
 ): number {
-  const nameOffsetY = NODE_RADIUS + NAME_METRICS.gap + NAME_METRICS.height / 2;
   const nameBoxes = positions.map(({ x, y }, index) =>
-    createTextBox({ x, y: y + nameOffsetY }, names[index], NAME_METRICS),
+    createTextBox({ x, y: y + NAME_CENTER_OFFSET }, names[index], NAME_METRICS),
   );
   const labelBoxes = edges.flatMap(([from, to], index) => {
     const midpoint = getMidpoint({ from: positions[from], to: positions[to] });

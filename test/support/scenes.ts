@@ -4,6 +4,9 @@ import { BUILT_IN_TYPES } from "@/lib/model/defaults";
 
 import { buildPerson } from "./factories";
 
+/** Its surface is 600 × 900. */
+export const SCENE_CANVAS_SIZE = { width: 400, height: 600 };
+
 const TYPES_BY_ID = Object.fromEntries(BUILT_IN_TYPES.map((type) => [type.id, type]));
 
 /** Builds people from `{ Name: [x, y] }`. */
@@ -20,12 +23,10 @@ export function buildScene({ people, connections = [], emphasis }) {
   return createScene({ people, connections, emphasis, typesById: TYPES_BY_ID });
 }
 
-/** Draws on a canvas of 400 × 600, whose surface is 600 × 900. */
 export function drawScene(scene, { x = 0, y = 0, zoom = 1, ...options } = {}) {
-  const canvasSize = { width: 400, height: 600 };
   return computeDrawing(scene, {
     viewport: { x, y, zoom },
-    canvasSize,
+    canvasSize: SCENE_CANVAS_SIZE,
     showLabels: true,
     ...options,
   });

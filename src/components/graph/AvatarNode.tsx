@@ -9,14 +9,14 @@ import { getCenteredStyle } from "./canvasStyles";
 
 interface AvatarNodeProps extends NodeAppearance {
   layoutScale: number;
-  showName: boolean;
+  isNameVisible: boolean;
   isHidden: boolean;
   onActivate: (personId: string) => void;
 }
 
 /** A node that scales with the zoom. */
 export const AvatarNode = memo(function AvatarNode(props: AvatarNodeProps) {
-  const { layoutScale, showName, isHidden, ...figureProps } = props;
+  const { layoutScale, isNameVisible, isHidden, ...figureProps } = props;
   return (
     <View
       style={[
@@ -27,7 +27,7 @@ export const AvatarNode = memo(function AvatarNode(props: AvatarNodeProps) {
       <NodeFigure
         {...figureProps}
         scale={layoutScale}
-        nameMetrics={showName ? scaleNameMetrics(layoutScale) : undefined}
+        nameMetrics={isNameVisible ? scaleNameMetrics(layoutScale) : undefined}
       />
     </View>
   );

@@ -1,12 +1,13 @@
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
 import { scaleNameMetrics } from "@/lib/graph/detailLevel";
+import { ORIGIN } from "@/lib/graph/geometry";
 import { NODE_DIAMETER } from "@/lib/graph/metrics";
 import type { Person } from "@/types/entities";
 import type { Point } from "@/types/geometry";
 
 import { NodeFigure } from "./NodeFigure";
-import { getCenteredStyle, ORIGIN } from "./canvasStyles";
+import { getCenteredStyle } from "./canvasStyles";
 
 /** A smaller node would be hidden under the finger. */
 const MIN_SCREEN_SCALE = 0.8;

@@ -24,11 +24,13 @@ interface DrawingLayerProps {
 export const DrawingLayer = memo(function DrawingLayer(props: DrawingLayerProps) {
   const { drawing, liveViewport, draggedNode, onPersonActivate } = props;
   const drawnZoom = drawing.surface.viewport.zoom;
+  const layoutScale = getLayoutScale(drawnZoom);
+  // Above OVERVIEW_ZOOM a marker grows like an avatar, which replaces it at the next redraw.
   const counterScale = useDerivedValue(() => 1 / Math.min(liveViewport.get().zoom, OVERVIEW_ZOOM));
 
   function getNodeProps(node: SceneNode) {
     const { person, isRinged, isDimmed } = node;
-    // A dragged node stays mounted, so that its photo need not load again when it is dropped.
+    // A dragged node stays mounted, so that its photo need not load again when the drag ends.
     const isHidden = node === draggedNode;
     return { person, isRinged, isDimmed, isHidden, onActivate: onPersonActivate };
   }
@@ -46,15 +48,15 @@ export const DrawingLayer = memo(function DrawingLayer(props: DrawingLayerProps)
           {...getLabelCenter(edge)}
           label={edge.connection.label ?? ""}
           color={edge.color}
-          layoutScale={getLayoutScale(drawnZoom)}
+          layoutScale={layoutScale}
         />
       ))}
       {drawing.avatarNodes.map((node) => (
         <AvatarNode
           key={node.person.id}
           {...getNodeProps(node)}
-          layoutScale={getLayoutScale(drawnZoom)}
-          showName={!isOverview(drawnZoom)}
+          layoutScale={layoutScale}
+          isNameVisible={!isOverview(drawnZoom)}
         />
       ))}
       {drawing.markerNodes.map((node) => (

@@ -58,9 +58,10 @@ export const GraphCanvas = memo(function GraphCanvas({
 
   function onTap(worldPoint: Point) {
     const target = findTapTarget(scene, drawing, worldPoint);
-    if (target?.kind === "person") onPersonPress(target.personId);
     // A tap that narrowly misses the second person must not open one of their connections.
-    else if (target && selectedPersonId === undefined) onConnectionPress(target.connection);
+    const canOpenConnection = selectedPersonId === undefined;
+    if (target?.kind === "person") onPersonPress(target.personId);
+    if (target?.kind === "connection" && canOpenConnection) onConnectionPress(target.connection);
   }
 
   const gesture = useCanvasGesture({ camera, canvasSize, minZoom, hitMap, nodeDrag, onTap });

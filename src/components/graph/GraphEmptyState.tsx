@@ -8,29 +8,34 @@ import { useTheme } from "@/context/ThemeContext";
 import { useGraphNavigation } from "@/hooks/graph/useGraphNavigation";
 import type { CanvasFrame } from "@/lib/graph/fit";
 
-/** At a font scale of 1. A shorter canvas has no room for the illustration and the long arrow. */
+/** At a font scale of 1. A shorter canvas cannot fit the illustration and the long arrow. */
 const MIN_FULL_LAYOUT_HEIGHT = 580;
 /** The horizontal centre of the toolbar's Add button. */
 const ARROW_TIP_X = 48;
+/** The distance between the tip and the toolbar. */
+const ARROW_TIP_GAP = 10;
+const ARROW_STROKE_WIDTH = 2;
 
 function AddButtonArrow({ size }: { size: number }) {
   const { colors } = useTheme();
   const tailX = ARROW_TIP_X + size;
-  const tipY = size - 10;
-  const curve = `M${tailX} 2C${tailX} ${0.6 * size} ${ARROW_TIP_X} ${0.25 * size} ${ARROW_TIP_X} ${tipY}`;
+  const tip = `${ARROW_TIP_X} ${size - ARROW_TIP_GAP}`;
+  const controlPoints = `${tailX} ${0.6 * size} ${ARROW_TIP_X} ${0.25 * size}`;
+  const curvePath = `M${tailX} ${ARROW_STROKE_WIDTH}C${controlPoints} ${tip}`;
+  const headPath = `M${tip}l-8 -9M${tip}l8 -9`;
   return (
     <View aria-hidden>
       <Svg
-        width={tailX + 2}
+        width={tailX + ARROW_STROKE_WIDTH}
         height={size}
         fill="none"
         stroke={colors.accent}
-        strokeWidth={2}
+        strokeWidth={ARROW_STROKE_WIDTH}
         strokeLinecap="round"
         strokeLinejoin="round"
       >
-        <Path d={curve} strokeDasharray={[3, 7]} />
-        <Path d={`M${ARROW_TIP_X - 8} ${tipY - 9}l8 9l8 -9`} />
+        <Path d={curvePath} strokeDasharray={[3, 7]} />
+        <Path d={headPath} />
       </Svg>
     </View>
   );

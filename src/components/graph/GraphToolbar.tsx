@@ -55,15 +55,15 @@ export function GraphToolbar({
       <ToolbarButton
         icon="link"
         label="Connect"
-        isSelected={isConnectModeActive}
-        selectedColor="active"
+        isChecked={isConnectModeActive}
+        checkedColor="active"
         isDisabled={personCount < 2}
         onPress={onConnect}
       />
       <ToolbarButton
         icon={showLabels ? "label" : "label-off"}
         label="Labels"
-        isSelected={showLabels}
+        isChecked={showLabels}
         isDisabled={personCount === 0}
         onPress={() => dispatch(updateNetwork({ id, changes: { showLabels: !showLabels } }))}
       />

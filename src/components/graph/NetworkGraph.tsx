@@ -25,7 +25,7 @@ import { GraphHeader } from "./GraphHeader";
 import { GraphToolbar } from "./GraphToolbar";
 import { LayoutProgressCard } from "./LayoutProgressCard";
 
-/** The canvas of one network, with the controls that float over it. */
+/** The canvas of one network, with the controls that overlay it. */
 export function NetworkGraph({ network }: { network: Network }) {
   const networkId = network.id;
   const personCount = useAppSelector((state) => selectNetworkPeople(state, networkId).length);
@@ -52,7 +52,7 @@ export function NetworkGraph({ network }: { network: Network }) {
             selectedPersonId={connectMode.firstPerson?.id}
             transition={autoLayout.transition}
             onTransitionEnd={autoLayout.endTransition}
-            onPersonPress={connectMode.isActive ? connectMode.pickPerson : openProfile}
+            onPersonPress={connectMode.isActive ? connectMode.handlePersonPress : openProfile}
             onConnectionPress={openConnectionEditor}
           />
         )}

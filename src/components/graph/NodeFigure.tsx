@@ -1,16 +1,17 @@
-import { StyleSheet, Text, View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { useTheme } from "@/context/ThemeContext";
 import { DIMMED_NODE_OPACITY } from "@/lib/graph/dotPaths";
-import { NODE_DIAMETER, type NAME_METRICS } from "@/lib/graph/metrics";
+import { NODE_DIAMETER, type NameMetrics } from "@/lib/graph/metrics";
 import type { Person } from "@/types/entities";
 
-// In world units.
-const BACKING_DIAMETER = NODE_DIAMETER + 6;
-const RING_DIAMETER = NODE_DIAMETER + 11;
-const RING_WIDTH = 2.5;
-const HALO_DIAMETER = NODE_DIAMETER + 28;
+import { NodeName } from "./NodeName";
+import { NodeRing } from "./NodeRing";
+import { getCircleStyle } from "./canvasStyles";
+
+/** In world units. A circle in the background colour separates the avatar from its edges. */
+const BACKGROUND_DIAMETER = NODE_DIAMETER + 6;
 
 const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
 
@@ -24,13 +25,9 @@ interface NodeFigureProps extends NodeAppearance {
   /** Layout points per world unit. */
   scale: number;
   /** In layout points. Without it the name is hidden. */
-  nameMetrics?: typeof NAME_METRICS;
+  nameMetrics?: NameMetrics;
   /** Called by a screen reader. Touches go to the canvas, which does its own hit testing. */
   onActivate?: (personId: string) => void;
-}
-
-function getCircleStyle(diameter: number) {
-  return { width: diameter, height: diameter, borderRadius: diameter / 2 };
 }
 
 /** ARIA gives a button no selected state, so a hint says what the ring and the dimming show. */
@@ -56,56 +53,26 @@ function getButtonProps(appearance: NodeAppearance, activateButton: () => void):
 export function NodeFigure(props: NodeFigureProps) {
   const { person, isRinged, isDimmed, scale, nameMetrics, onActivate } = props;
   const { colors } = useTheme();
-  const backingStyle = { backgroundColor: colors.background };
-  const haloStyle = { backgroundColor: colors.active };
-  const ringStyle = {
-    ...backingStyle,
-    borderColor: colors.active,
-    borderWidth: RING_WIDTH * scale,
-  };
+  const avatarDiameter = NODE_DIAMETER * scale;
+  const buttonProps = onActivate ? getButtonProps(props, () => onActivate(person.id)) : undefined;
 
   return (
     <View
-      {...(onActivate && getButtonProps(props, () => onActivate(person.id)))}
-      style={[styles.backing, getCircleStyle(BACKING_DIAMETER * scale), backingStyle]}
+      {...buttonProps}
+      style={[
+        styles.background,
+        getCircleStyle(BACKGROUND_DIAMETER * scale),
+        { backgroundColor: colors.background },
+      ]}
     >
-      {isRinged && (
-        <>
-          <View style={[styles.halo, getCircleStyle(HALO_DIAMETER * scale), haloStyle]} />
-          <View
-            testID="node-ring"
-            style={[styles.ring, getCircleStyle(RING_DIAMETER * scale), ringStyle]}
-          />
-        </>
-      )}
+      {isRinged && <NodeRing scale={scale} />}
       <View
         testID={isDimmed ? "dimmed-node" : undefined}
         style={[styles.content, isDimmed && styles.dimmed]}
       >
-        <PersonAvatar person={person} size={NODE_DIAMETER * scale} />
+        <PersonAvatar person={person} size={avatarDiameter} />
         {nameMetrics && (
-          <View
-            style={[
-              styles.nameRow,
-              { top: NODE_DIAMETER * scale + nameMetrics.gap, width: nameMetrics.maxWidth },
-            ]}
-          >
-            <Text
-              numberOfLines={1}
-              allowFontScaling={false}
-              style={{
-                ...backingStyle,
-                ...styles.name,
-                color: colors.textPrimary,
-                fontSize: nameMetrics.fontSize,
-                lineHeight: nameMetrics.height,
-                paddingHorizontal: nameMetrics.paddingX,
-                borderRadius: nameMetrics.height / 3,
-              }}
-            >
-              {person.name}
-            </Text>
-          </View>
+          <NodeName name={person.name} avatarDiameter={avatarDiameter} metrics={nameMetrics} />
         )}
       </View>
     </View>
@@ -113,11 +80,7 @@ export function NodeFigure(props: NodeFigureProps) {
 }
 
 const styles = StyleSheet.create({
-  backing: { alignItems: "center", justifyContent: "center" },
-  halo: { position: "absolute", opacity: 0.22 },
-  ring: { position: "absolute" },
+  background: { alignItems: "center", justifyContent: "center" },
   content: { alignItems: "center" },
   dimmed: { opacity: DIMMED_NODE_OPACITY },
-  nameRow: { position: "absolute", alignItems: "center" },
-  name: { fontWeight: "500", overflow: "hidden" },
 });

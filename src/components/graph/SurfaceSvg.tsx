@@ -2,9 +2,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 
+import { ORIGIN } from "@/lib/graph/geometry";
 import type { Surface } from "@/lib/graph/surface";
 
-import { getCenteredStyle, ORIGIN } from "./canvasStyles";
+import { getCenteredStyle } from "./canvasStyles";
 
 /** Places an Svg in world space, scaled so that one unit is one screen point at its zoom. */
 export function SurfaceSvg({ surface, children }: { surface: Surface; children: ReactNode }) {

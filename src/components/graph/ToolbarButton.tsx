@@ -11,8 +11,8 @@ interface ToolbarButtonProps {
   icon: IconName;
   label: string;
   /** Undefined for a button that is not a toggle. */
-  isSelected?: boolean;
-  selectedColor?: ColorToken;
+  isChecked?: boolean;
+  checkedColor?: ColorToken;
   isDisabled: boolean;
   onPress: () => void;
 }
@@ -20,18 +20,18 @@ interface ToolbarButtonProps {
 export function ToolbarButton({
   icon,
   label,
-  isSelected,
-  selectedColor = "accent",
+  isChecked,
+  checkedColor = "accent",
   isDisabled,
   onPress,
 }: ToolbarButtonProps) {
   const { colors } = useTheme();
-  const color = isSelected && !isDisabled ? selectedColor : "textLabel";
+  const color = isChecked && !isDisabled ? checkedColor : "textLabel";
   return (
     <Pressable
-      role={isSelected === undefined ? "button" : "switch"}
+      role={isChecked === undefined ? "button" : "switch"}
       aria-label={label}
-      aria-checked={isSelected}
+      aria-checked={isChecked}
       disabled={isDisabled}
       className={mergeClassNames(
         "min-h-12 min-w-11 shrink grow items-center justify-center gap-0.5 active:opacity-60",

@@ -5,15 +5,20 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { getDotDiameter } from "@/lib/graph/dotPaths";
-import { interpolatePoint } from "@/lib/graph/geometry";
+import { interpolatePoint, ORIGIN } from "@/lib/graph/geometry";
 import { NAME_METRICS, NODE_DIAMETER } from "@/lib/graph/metrics";
 import type { SceneNode } from "@/lib/graph/scene";
-import type { PathStyle } from "@/lib/graph/surface";
-import { formatMovingDots, formatMovingEdges, type Trajectory } from "@/lib/graph/transition";
+import type { PathStyle } from "@/lib/graph/svgPath";
+import {
+  formatMovingDots,
+  formatMovingEdges,
+  type Trajectory,
+  type TrajectoryPair,
+} from "@/lib/graph/transition";
 
 import { AnimatedPath } from "./AnimatedPath";
 import { NodeFigure } from "./NodeFigure";
-import { getCenteredStyle, ORIGIN } from "./canvasStyles";
+import { getCenteredStyle } from "./canvasStyles";
 
 /** The completed fraction of the movement, and the zoom that belongs to it. */
 type Motion = DerivedValue<{ progress: number; zoom: number }>;
@@ -33,14 +38,20 @@ export function MovingNode({ node, trajectory, motion }: MovingNodeProps) {
   });
   return (
     <Animated.View style={[getCenteredStyle(ORIGIN, NODE_DIAMETER), positionStyle]}>
-      <NodeFigure {...{ person, isRinged, isDimmed }} scale={1} nameMetrics={NAME_METRICS} />
+      <NodeFigure
+        person={person}
+        isRinged={isRinged}
+        isDimmed={isDimmed}
+        scale={1}
+        nameMetrics={NAME_METRICS}
+      />
     </Animated.View>
   );
 }
 
 interface MovingEdgesProps {
   style: PathStyle;
-  trajectoryPairs: Trajectory[][];
+  trajectoryPairs: TrajectoryPair[];
   motion: Motion;
 }
 

@@ -2,7 +2,9 @@ import type { ViewStyle } from "react-native";
 
 import type { Point } from "@/types/geometry";
 
-export const ORIGIN: Point = { x: 0, y: 0 };
+export function getCircleStyle(diameter: number): ViewStyle {
+  return { width: diameter, height: diameter, borderRadius: diameter / 2 };
+}
 
 /** Positions a view by its centre, about which a `scale` transform then acts. */
 export function getCenteredStyle(center: Point, width: number, height = width) {

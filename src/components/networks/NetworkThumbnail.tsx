@@ -4,12 +4,11 @@ import Svg, { Path } from "react-native-svg";
 
 import { useTheme } from "@/context/ThemeContext";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
-import { createThumbnail } from "@/lib/graph/thumbnail";
+import { createThumbnail, THUMBNAIL_SIZE } from "@/lib/graph/thumbnail";
 import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
 import { selectNetworkPeople, selectPeopleById } from "@/redux/selectors/personSelectors";
 import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeSelectors";
 
-const SIZE = { width: 56, height: 44 };
 /** Below this window width, at a font scale of 1, the row's text needs the thumbnail's space. */
 const MIN_WINDOW_WIDTH = 290;
 
@@ -21,13 +20,13 @@ export function NetworkThumbnail({ networkId }: { networkId: string }) {
   const peopleById = useFocusedSelector(selectPeopleById);
   const typesById = useFocusedSelector(selectRelationshipTypesById);
   const { dotPath, dotDiameter, linePaths } = useMemo(
-    () => createThumbnail(people, connections, peopleById, SIZE),
+    () => createThumbnail(people, connections, peopleById),
     [people, connections, peopleById],
   );
   if (people.length === 0 || width / fontScale < MIN_WINDOW_WIDTH) return null;
 
   return (
-    <Svg {...SIZE}>
+    <Svg {...THUMBNAIL_SIZE}>
       {linePaths.map(({ typeId, path }) => (
         <Path
           key={typeId}

@@ -12,11 +12,16 @@ const INITIAL_SPEED_RATIO = 3;
 /** Beyond this progress an animation looks finished. */
 const SETTLED_PROGRESS = 0.98;
 
+export interface CameraAnimation {
+  from: Viewport;
+  to: Viewport;
+}
+
 /** The live viewport. The worklets below change it on the UI thread, without a React render. */
 export interface Camera {
   viewport: SharedValue<Viewport>;
   isGestureActive: SharedValue<boolean>;
-  animation: SharedValue<{ from: Viewport; to: Viewport } | undefined>;
+  animation: SharedValue<CameraAnimation | undefined>;
   animationProgress: SharedValue<number>;
 }
 

@@ -4,12 +4,12 @@ import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { interpolateViewport } from "@/lib/graph/viewport";
 import type { Viewport } from "@/types/geometry";
 
-import type { Camera } from "./camera";
+import type { Camera, CameraAnimation } from "./camera";
 
 export function useCamera(initialViewport: Viewport): Camera {
   const viewport = useSharedValue(initialViewport);
   const isGestureActive = useSharedValue(false);
-  const animation = useSharedValue<Camera["animation"]["value"]>(undefined);
+  const animation = useSharedValue<CameraAnimation | undefined>(undefined);
   const animationProgress = useSharedValue(0);
 
   useAnimatedReaction(

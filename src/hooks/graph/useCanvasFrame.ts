@@ -16,7 +16,7 @@ function useMeasuredSize() {
   return [size, handleLayout] as const;
 }
 
-/** Measures the canvas and the controls that float over it. `frame` is undefined until layout. */
+/** Measures the canvas and the controls that overlay it. `frame` is undefined until layout. */
 export function useCanvasFrame() {
   const [size, onCanvasLayout] = useMeasuredSize();
   const [topSize, onTopControlsLayout] = useMeasuredSize();

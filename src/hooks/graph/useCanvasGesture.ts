@@ -11,6 +11,7 @@ import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { MIN_DIRECT_DRAG_ZOOM } from "@/lib/graph/detailLevel";
+import { ORIGIN } from "@/lib/graph/geometry";
 import { findNodeIndex, getNodePosition, type NodeHitMap } from "@/lib/graph/hitTest";
 import { convertScreenToWorld, panViewport, scaleZoom, zoomViewport } from "@/lib/graph/viewport";
 import type { Point, Size } from "@/types/geometry";
@@ -36,8 +37,10 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
   const { camera, canvasSize, minZoom, hitMap, nodeDrag, onTap } = options;
   const { isDragging, startDrag, updateDrag, endDrag } = nodeDrag;
   const sharedHitMap = useSharedValue(hitMap);
-  const touchStartPoint = useSharedValue<Point>({ x: 0, y: 0 });
+  const touchStartWorldPoint = useSharedValue(ORIGIN);
+  // A touch that stops a camera animation is neither a tap nor the start of a direct drag.
   const hasStoppedAnimation = useSharedValue(false);
+  // The pointer that remains after a pinch starts neither a drag nor a fling.
   const hasPinched = useSharedValue(false);
 
   useEffect(() => sharedHitMap.set(hitMap), [sharedHitMap, hitMap]);
@@ -47,10 +50,10 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     return convertScreenToWorld(screenPoint, camera.viewport.get(), canvasSize);
   }
 
-  function dragTouchedNode() {
+  function startDragAtTouch() {
     "worklet";
     if (isDragging() || hasPinched.get()) return;
-    const point = touchStartPoint.get();
+    const point = touchStartWorldPoint.get();
     const nodeIndex = findNodeIndex(sharedHitMap.get(), point, camera.viewport.get().zoom);
     if (nodeIndex === undefined) return;
     startDrag(nodeIndex, getNodePosition(sharedHitMap.get(), nodeIndex), point);
@@ -64,11 +67,11 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
       hasStoppedAnimation.set(isCameraAnimating(camera));
       stopCamera(camera);
       hasPinched.set(false);
-      touchStartPoint.set(getWorldPoint(event));
+      touchStartWorldPoint.set(getWorldPoint(event));
     },
     onActivate: ({ numberOfPointers }) => {
       const canDrag = camera.viewport.get().zoom >= MIN_DIRECT_DRAG_ZOOM;
-      if (canDrag && numberOfPointers === 1 && !hasStoppedAnimation.get()) dragTouchedNode();
+      if (canDrag && numberOfPointers === 1 && !hasStoppedAnimation.get()) startDragAtTouch();
     },
     onUpdate: (event) => {
       if (event.numberOfPointers > 1) endDrag();
@@ -98,6 +101,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
       endDrag();
     },
     onUpdate: ({ numberOfPointers, scaleChange, focalX, focalY }) => {
+      // iOS continues a pinch with one touch, whose position it then reports as the focus.
       if (numberOfPointers === 1) return;
       const viewport = camera.viewport.get();
       const zoom = scaleZoom(viewport.zoom, scaleChange, minZoom);
@@ -112,7 +116,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     minDuration: LONG_PRESS_DURATION_MS,
     maxDistance: TOUCH_SLOP,
     onActivate: () => {
-      if (!camera.isGestureActive.get()) dragTouchedNode();
+      if (!camera.isGestureActive.get()) startDragAtTouch();
     },
   });
 

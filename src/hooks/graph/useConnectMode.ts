@@ -5,22 +5,22 @@ import { useAppSelector } from "@/hooks/useStore";
 import { selectPerson } from "@/redux/selectors/personSelectors";
 import type { PersonPair } from "@/types/entities";
 
-/** Collects two taps into a pair. The mode is off while `isAvailable` is false. */
+/** Collects two taps into a pair. The mode ends when `isAvailable` becomes false. */
 export function useConnectMode(isAvailable: boolean, onPairSelected: (pair: PersonPair) => void) {
   const { system } = useServices();
-  const [isEnabled, setIsEnabled] = useState(false);
+  const [isActive, setIsActive] = useState(false);
   const [firstPersonId, setFirstPersonId] = useState<string>();
-  const isActive = isEnabled && isAvailable;
+  if (isActive && !isAvailable) setIsActive(false);
   const firstPerson = useAppSelector((state) =>
     isActive ? selectPerson(state, firstPersonId) : undefined,
   );
 
   const toggleMode = useCallback(() => {
-    setIsEnabled((wasEnabled) => !wasEnabled);
+    setIsActive((wasActive) => !wasActive);
     setFirstPersonId(undefined);
   }, []);
 
-  const pickPerson = useCallback(
+  const handlePersonPress = useCallback(
     (personId: string) => {
       system.playLightHaptic();
       setFirstPersonId(firstPerson ? undefined : personId);
@@ -31,5 +31,5 @@ export function useConnectMode(isAvailable: boolean, onPairSelected: (pair: Pers
     [firstPerson, onPairSelected, system],
   );
 
-  return { isActive, firstPerson, toggleMode, pickPerson };
+  return { isActive, firstPerson, toggleMode, handlePersonPress };
 }

@@ -8,7 +8,7 @@ import type { Size, Viewport } from "@/types/geometry";
 
 import type { Camera } from "./camera";
 
-/** Returns the viewport to draw. It follows the camera when that stops or uses up the margin. */
+/** Returns the viewport to draw. It updates when the camera stops or exhausts the margin. */
 export function useDrawnViewport(
   camera: Camera,
   initialViewport: Viewport,

@@ -4,6 +4,7 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch } from "@/hooks/useStore";
+import { ORIGIN } from "@/lib/graph/geometry";
 import type { Scene } from "@/lib/graph/scene";
 import { movePeople } from "@/redux/slices/peopleSlice";
 import type { Point } from "@/types/geometry";
@@ -18,7 +19,7 @@ export function useNodeDrag(scene: Scene) {
   const dispatch = useAppDispatch();
   const { system } = useServices();
   const [draggedIndex, setDraggedIndex] = useState<number>();
-  const position = useSharedValue<Point>({ x: 0, y: 0 });
+  const position = useSharedValue(ORIGIN);
   const activeDrag = useSharedValue<{ nodeIndex: number; offset: Point } | undefined>(undefined);
 
   function showDraggedNode(nodeIndex: number) {

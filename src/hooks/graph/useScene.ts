@@ -9,7 +9,7 @@ import {
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
 import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeSelectors";
 
-/** `selectedPersonId`, the first person of Connect mode, takes the ring from a highlight. */
+/** `selectedPersonId`, the first person of Connect mode, replaces a highlight's ringed people. */
 export function useScene(networkId: string, selectedPersonId: string | undefined): Scene {
   const people = useFocusedSelector((state) => selectNetworkPeople(state, networkId));
   const connections = useFocusedSelector((state) => selectVisibleConnections(state, networkId));

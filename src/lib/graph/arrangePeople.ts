@@ -10,8 +10,8 @@ export async function arrangePeople(
   connections: Connection[],
   taskOptions: TaskOptions,
 ): Promise<PersonPosition[]> {
-  const indicesById = Object.fromEntries(people.map(({ id }, index) => [id, index]));
-  const edges = connections.map(({ aId, bId }) => [indicesById[aId], indicesById[bId]] as const);
+  const indexesById = Object.fromEntries(people.map(({ id }, index) => [id, index]));
+  const edges = connections.map(({ aId, bId }) => [indexesById[aId], indexesById[bId]] as const);
   const positions = await computeLayout(people, edges, {
     ...taskOptions,
     names: people.map(({ name }) => name),

@@ -1,11 +1,11 @@
-import { NAME_METRICS } from "./metrics";
+import { NAME_METRICS, type NameMetrics } from "./metrics";
 
 export const MAX_NODE_VIEW_COUNT = 150;
 export const MAX_LABEL_VIEW_COUNT = 150;
 
-/** Below this zoom, connection labels hide and names thin out. */
+/** Below this zoom, connection labels are hidden and only markers show a name. */
 export const OVERVIEW_ZOOM = 0.5;
-/** Below this zoom, photos and initials are illegible, so only named people keep them. */
+/** Below this zoom, photos and initials are illegible, so only markers show them. */
 const MIN_AVATAR_ZOOM = 0.2;
 /** Below this zoom, a large network has far more people on screen than can have a view. */
 const MIN_LARGE_NETWORK_AVATAR_ZOOM = 0.35;
@@ -16,7 +16,7 @@ export function isOverview(zoom: number): boolean {
   return zoom < OVERVIEW_ZOOM;
 }
 
-/** Tells whether people without a name are drawn as avatars rather than as dots. */
+/** Returns whether the nodes that are not markers are drawn as avatars rather than as dots. */
 export function areAvatarsShown(personCount: number, zoom: number): boolean {
   const isLargeNetwork = personCount > MAX_NODE_VIEW_COUNT;
   return zoom >= (isLargeNetwork ? MIN_LARGE_NETWORK_AVATAR_ZOOM : MIN_AVATAR_ZOOM);
@@ -31,7 +31,7 @@ export function getLayoutScale(zoom: number): number {
   return 2 ** Math.ceil(Math.log2(Math.max(zoom, OVERVIEW_ZOOM)));
 }
 
-export function scaleNameMetrics(scale: number): typeof NAME_METRICS {
+export function scaleNameMetrics(scale: number): NameMetrics {
   return {
     fontSize: NAME_METRICS.fontSize * scale,
     height: NAME_METRICS.height * scale,

@@ -5,11 +5,9 @@ import { areAvatarsShown } from "./detailLevel";
 import type { PathContext } from "./edgePaths";
 import { NODE_DIAMETER } from "./metrics";
 import type { SceneNode } from "./scene";
-import type { BatchedPath, PathStyle } from "./surface";
+import { DOT_SEGMENT, type BatchedPath, type PathStyle } from "./svgPath";
 
 export const DIMMED_NODE_OPACITY = 0.25;
-/** A segment of almost no length, which a round line cap draws as a circle. */
-export const DOT_SEGMENT = "h.01";
 const MIN_DOT_DIAMETER = 2;
 
 export function getDotDiameter(zoom: number): number {

@@ -2,9 +2,10 @@ import type { Point } from "@/types/geometry";
 
 import { getEdgeStyle } from "./edgeStyle";
 import { batchEdges, isIncidentEdge, type Scene, type SceneNode } from "./scene";
-import { formatWorldPoint, type PathStyle, type Surface } from "./surface";
+import { formatWorldPoint, type Surface } from "./surface";
+import type { PathStyle } from "./svgPath";
 
-/** These edges are rasterised on every frame, so only a hub's shortest ones follow the finger. */
+/** Dragged edges are rasterised on every frame, so only this many, the shortest, are drawn. */
 const MAX_DRAGGED_EDGE_COUNT = 200;
 
 export interface DraggedEdgeBatch {

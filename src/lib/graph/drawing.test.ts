@@ -1,9 +1,19 @@
 import * as fc from "fast-check";
 
 import { buildConnection } from "@test/factories";
-import { buildEmphasis, buildPeopleAt, buildScene, drawScene, parseSegments } from "@test/scenes";
+import {
+  buildEmphasis,
+  buildPeopleAt,
+  buildScene,
+  drawScene,
+  parseSegments,
+  SCENE_CANVAS_SIZE,
+} from "@test/scenes";
 
-import { DOT_SEGMENT } from "./dotPaths";
+import { containsPoint } from "./geometry";
+import { WEAK_EDGE_DASH_LENGTH } from "./metrics";
+import { DOT_SEGMENT } from "./svgPath";
+import { getWorldBounds } from "./viewport";
 import { generateDataset } from "../../../dev/samples/generateDataset";
 
 const LARGE_DATASET = generateDataset({ personCount: 400, connectionCount: 1200, seed: 1 });
@@ -42,16 +52,19 @@ describe("edges", () => {
   test("an edge between two distant people is clipped near the surface", () => {
     const scene = buildPairScene({}, { Ana: [-9000, 0], Ben: [9000, 0] });
 
+    // The surface is 600 × 900, and the clip margin is 64.
     expect(joinPathData(drawScene(scene))).toBe("M-64 450L664 450");
   });
 
   test("the dashes of a clipped edge move with a pan", () => {
     const scene = buildPairScene({ strength: "weak" }, { Ana: [-9000, 0], Ben: [9000, 0] });
-    const [before] = parseSegments(joinPathData(drawScene(scene)));
+    const panDistance = 41;
+    const [initialSegment] = parseSegments(joinPathData(drawScene(scene)));
 
-    const [after] = parseSegments(joinPathData(drawScene(scene, { x: 41 })));
+    const [pannedSegment] = parseSegments(joinPathData(drawScene(scene, { x: panDistance })));
 
-    expect((after.from.x + 41 - before.from.x) % 12).toBe(0);
+    const startOffset = pannedSegment.from.x + panDistance - initialSegment.from.x;
+    expect(startOffset % (2 * WEAK_EDGE_DASH_LENGTH)).toBe(0);
   });
 
   test("a path that loses its dashes gets a new key", () => {
@@ -67,10 +80,11 @@ describe("edges", () => {
     const { paths } = drawScene(buildScene(LARGE_DATASET), { zoom: 0.3 });
 
     const linePaths = paths.filter((path) => path.pathData.includes("L"));
+    expect(linePaths).not.toHaveLength(0);
     expect(Math.max(...linePaths.map((path) => path.style.strokeWidth))).toBeLessThan(1 / 3);
   });
 
-  test("the dragged node's edges and labels are left to the overlay", () => {
+  test("the dragged node's edges and labels are omitted", () => {
     const scene = buildPairScene({ label: "cousin" });
 
     const drawing = drawScene(scene, { draggedNode: scene.nodes[0] });
@@ -78,7 +92,7 @@ describe("edges", () => {
     expect(drawing).toMatchObject({ paths: [], labeledEdges: [] });
   });
 
-  test("path data holds only plain numbers, whatever the positions", () => {
+  test("path data has no NaN, Infinity or exponent for any positions", () => {
     const position = fc.array(fc.oneof(fc.double(), fc.integer({ min: -400, max: 400 })), {
       minLength: 2,
       maxLength: 2,
@@ -123,21 +137,23 @@ describe("nodes", () => {
     expect(drawScene(scene).avatarNodes).toEqual([scene.nodes[0]]);
   });
 
-  test("beyond 150 views, everybody else is a dot", () => {
+  test("beyond 150 views, the remaining nodes are dots", () => {
     const canvasSize = { width: 1000, height: 1000 };
 
     const drawing = drawScene(buildScene(LARGE_DATASET), { zoom: 0.4, canvasSize });
 
     const viewCount = drawing.avatarNodes.length + drawing.markerNodes.length;
     const dotCount = joinPathData(drawing).split(DOT_SEGMENT).length - 1;
-    expect({ viewCount, dotCount }).toEqual({ viewCount: 150, dotCount: 250 });
+    expect(viewCount).toBe(150);
+    expect(dotCount).toBe(LARGE_DATASET.people.length - 150);
   });
 
   test("people on the canvas get views before those in the margin", () => {
     const scene = buildScene(LARGE_DATASET);
-    const isOnCanvas = ({ x, y }) => Math.abs(x) * 0.35 <= 200 && Math.abs(y) * 0.35 <= 300;
+    const viewport = { x: 0, y: 0, zoom: 0.35 };
+    const isOnCanvas = (node) => containsPoint(getWorldBounds(viewport, SCENE_CANVAS_SIZE), node);
 
-    const { avatarNodes, markerNodes } = drawScene(scene, { zoom: 0.35 });
+    const { avatarNodes, markerNodes } = drawScene(scene, viewport);
 
     const expectedCount = scene.nodes.filter(isOnCanvas).length;
     expect([...avatarNodes, ...markerNodes].filter(isOnCanvas)).toHaveLength(expectedCount);
@@ -151,13 +167,14 @@ describe("nodes", () => {
     expect(drawing.markerNodes.map((node) => node.person.id)).toEqual(["person-399"]);
   });
 
-  test("a pan does not change who is named", () => {
+  test("a pan does not change which nodes are markers", () => {
     const scene = buildScene(LARGE_DATASET);
     const isInBothViews = ({ x }) => x > 0 && x < 500;
     const expectedNodes = drawScene(scene, { zoom: 0.3 }).markerNodes.filter(isInBothViews);
 
     const { markerNodes } = drawScene(scene, { zoom: 0.3, x: 500 });
 
+    expect(expectedNodes).not.toHaveLength(0);
     expect(markerNodes.filter(isInBothViews)).toEqual(expectedNodes);
   });
 });

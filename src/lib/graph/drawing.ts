@@ -12,7 +12,8 @@ import { containsPoint, getMidpoint, inflateBounds } from "./geometry";
 import { selectMarkerNodes } from "./markers";
 import { NAME_METRICS } from "./metrics";
 import { isIncidentEdge, type Scene, type SceneEdge, type SceneNode } from "./scene";
-import { formatWorldPoint, getSurfaceSize, type BatchedPath, type Surface } from "./surface";
+import { formatWorldPoint, getSurfaceSize, type Surface } from "./surface";
+import type { BatchedPath } from "./svgPath";
 import { getWorldBounds } from "./viewport";
 
 /** What the canvas mounts for one viewport. */
@@ -37,14 +38,18 @@ interface DrawingOptions {
 function partitionItems<Item>(items: Item[], isMatch: (item: Item) => boolean): [Item[], Item[]] {
   const matches: Item[] = [];
   const others: Item[] = [];
-  for (const item of items) (isMatch(item) ? matches : others).push(item);
+  for (const item of items) {
+    if (isMatch(item)) matches.push(item);
+    else others.push(item);
+  }
   return [matches, others];
 }
 
 /** Keeps `maxCount` items, preferred ones first. The order, and so the stacking, is unchanged. */
 function limitItems<Item>(items: Item[], maxCount: number, isPreferred: (item: Item) => boolean) {
   if (items.length <= maxCount) return items;
-  const keptItems = new Set(partitionItems(items, isPreferred).flat().slice(0, maxCount));
+  const [preferredItems, otherItems] = partitionItems(items, isPreferred);
+  const keptItems = new Set(preferredItems.concat(otherItems).slice(0, maxCount));
   return items.filter((item) => keptItems.has(item));
 }
 
@@ -98,7 +103,7 @@ export function computeDrawing(scene: Scene, options: DrawingOptions): Drawing {
   const { viewport, canvasSize, showLabels, draggedNode } = options;
   const surface = { viewport, size: getSurfaceSize(canvasSize) };
   const canvasBounds = getWorldBounds(viewport, canvasSize);
-  // A node just outside the surface can reach into it with its name.
+  // The name of a node just outside the surface can overlap the surface.
   const clipMargin = NAME_METRICS.maxWidth / 2;
   const clipBounds = inflateBounds(getWorldBounds(viewport, surface.size), clipMargin);
   const nodePoints = scene.nodes.map((node) =>

@@ -3,7 +3,8 @@ import type { Bounds } from "@/types/geometry";
 import { getEdgeStyle } from "./edgeStyle";
 import { clipSegment, interpolatePoint } from "./geometry";
 import { isIncidentEdge, type EdgeBatch, type SceneEdge, type SceneNode } from "./scene";
-import { formatWorldPoint, type BatchedPath, type Surface } from "./surface";
+import { formatWorldPoint, type Surface } from "./surface";
+import type { BatchedPath } from "./svgPath";
 
 export interface PathContext {
   surface: Surface;
@@ -21,8 +22,9 @@ function formatClippedEdge(edge: SceneEdge, context: PathContext, dashLength?: n
   if (!range) return "";
   let { start } = range;
   if (dashLength !== undefined) {
-    // Starting at a whole number of periods keeps the dashes in position from redraw to redraw.
-    start -= start % ((2 * dashLength) / (edge.length * surface.viewport.zoom));
+    // Starting at a whole number of dash periods keeps the dashes in position between redraws.
+    const periodFraction = (2 * dashLength) / (edge.length * surface.viewport.zoom);
+    start -= start % periodFraction;
   }
   const startPoint = formatWorldPoint(interpolatePoint(edge.from, edge.to, start), surface);
   const endPoint = formatWorldPoint(interpolatePoint(edge.from, edge.to, range.end), surface);

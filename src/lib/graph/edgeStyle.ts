@@ -1,6 +1,6 @@
 import { EDGE_WIDTH, WEAK_EDGE_DASH_LENGTH } from "./metrics";
-import type { EdgeBatch, SceneEdge } from "./scene";
-import type { PathStyle } from "./surface";
+import type { EdgeBatch, EdgeProminence } from "./scene";
+import type { PathStyle } from "./svgPath";
 
 /** At most one pixel on a 3.5× display. Skia draws such a line about ten times as fast. */
 const HAIRLINE_WIDTH = 0.28;
@@ -13,7 +13,7 @@ const MIN_DASH_LENGTH = 3;
 /** Below this zoom, the dashes of hairlines are indistinguishable and only cost time. */
 const MIN_HAIRLINE_DASH_ZOOM = 0.15;
 
-function getStrokeWidth(prominence: SceneEdge["prominence"], zoom: number): number {
+function getStrokeWidth(prominence: EdgeProminence, zoom: number): number {
   const scaledWidth = EDGE_WIDTH * zoom;
   // The number of edges in view grows with 1 / zoom², so thin lines narrow at the same rate.
   const thinWidth = Math.max(scaledWidth * Math.min(zoom, 1), HAIRLINE_WIDTH);
@@ -26,6 +26,7 @@ function getStrokeWidth(prominence: SceneEdge["prominence"], zoom: number): numb
     case "dimmed":
       return thinWidth;
     case "faint":
+      // thinWidth stops at HAIRLINE_WIDTH. The second term keeps narrowing below zoom 0.1.
       return Math.min(thinWidth * FAINT_WIDTH_RATIO, scaledWidth / 2);
   }
 }

@@ -1,10 +1,10 @@
 import { computeFitViewport, computeMinZoom, computeRevealViewport } from "./fit";
+import { ORIGIN } from "./geometry";
 import { NODE_RADIUS } from "./metrics";
 import { convertWorldToScreen } from "./viewport";
 
 const SIZE = { width: 400, height: 600 };
 const FRAME = { size: SIZE, topInset: 0, bottomInset: 0 };
-const ORIGIN = { x: 0, y: 0 };
 
 test("computeFitViewport resets to zoom 1 at the origin without nodes", () => {
   expect(computeFitViewport([], FRAME)).toEqual({ x: 0, y: 0, zoom: 1 });
@@ -25,8 +25,10 @@ test("computeFitViewport leaves 40 pt between a tall network and each inset", ()
 
   const viewport = computeFitViewport([ORIGIN, { x: 0, y: 1000 }], frame);
 
-  expect(convertWorldToScreen({ x: 0, y: -NODE_RADIUS }, viewport, SIZE).y).toBeCloseTo(90);
-  expect(convertWorldToScreen({ x: 0, y: 1000 + NODE_RADIUS }, viewport, SIZE).y).toBeCloseTo(360);
+  const top = convertWorldToScreen({ x: 0, y: -NODE_RADIUS }, viewport, SIZE).y;
+  const bottom = convertWorldToScreen({ x: 0, y: 1000 + NODE_RADIUS }, viewport, SIZE).y;
+  expect(top).toBeCloseTo(frame.topInset + 40);
+  expect(bottom).toBeCloseTo(SIZE.height - frame.bottomInset - 40);
 });
 
 test("computeFitViewport keeps the zoom positive when the insets cover the canvas", () => {

@@ -1,7 +1,7 @@
 import { DEFAULT_VIEWPORT } from "@/lib/model/defaults";
-import type { Bounds, Point, Size, Viewport } from "@/types/geometry";
+import type { Point, Size, Viewport } from "@/types/geometry";
 
-import { inflateBounds } from "./geometry";
+import { computeBounds, getBoundsCenter, inflateBounds } from "./geometry";
 import { NODE_RADIUS } from "./metrics";
 import { panViewport } from "./viewport";
 
@@ -19,19 +19,8 @@ export interface CanvasFrame {
   bottomInset: number;
 }
 
-function getFreeHeight({ size, topInset, bottomInset }: CanvasFrame): number {
+function getUncoveredHeight({ size, topInset, bottomInset }: CanvasFrame): number {
   return size.height - topInset - bottomInset;
-}
-
-function computeNodeBounds(positions: Point[]): Bounds {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { x, y } of positions) {
-    left = Math.min(left, x);
-    top = Math.min(top, y);
-    right = Math.max(right, x);
-    bottom = Math.max(bottom, y);
-  }
-  return inflateBounds({ x: left, y: top, width: right - left, height: bottom - top }, NODE_RADIUS);
 }
 
 /** Returns the viewport that centres the nodes at `positions` between the insets of the frame. */
@@ -41,19 +30,20 @@ export function computeFitViewport(
   maxZoom = MAX_FIT_ZOOM,
 ): Viewport {
   if (positions.length === 0) return DEFAULT_VIEWPORT;
-  const { x, y, width, height } = computeNodeBounds(positions);
+  const bounds = inflateBounds(computeBounds(positions), NODE_RADIUS);
   const availableWidth = Math.max(frame.size.width - 2 * FIT_PADDING, MIN_FIT_LENGTH);
-  const availableHeight = Math.max(getFreeHeight(frame) - 2 * FIT_PADDING, MIN_FIT_LENGTH);
-  const zoom = Math.min(availableWidth / width, availableHeight / height, maxZoom);
-  const centeredViewport = { x: x + width / 2, y: y + height / 2, zoom };
+  const availableHeight = Math.max(getUncoveredHeight(frame) - 2 * FIT_PADDING, MIN_FIT_LENGTH);
+  const zoom = Math.min(availableWidth / bounds.width, availableHeight / bounds.height, maxZoom);
+  const centeredViewport = { ...getBoundsCenter(bounds), zoom };
   return panViewport(centeredViewport, { x: 0, y: (frame.topInset - frame.bottomInset) / 2 });
 }
 
-/** Fits some of a network's people. Its lower zoom limit leaves room for their neighbours. */
+/** Fits a subset of the nodes. A lower maximum zoom keeps their neighbours in view. */
 export function computeRevealViewport(positions: Point[], frame: CanvasFrame): Viewport {
   return computeFitViewport(positions, frame, MAX_REVEAL_ZOOM);
 }
 
+/** Returns the lower zoom limit of a pinch, at which all `positions` fit in `frame`. */
 export function computeMinZoom(positions: Point[], frame: CanvasFrame): number {
   return Math.min(DEFAULT_MIN_ZOOM, computeFitViewport(positions, frame).zoom);
 }

@@ -8,10 +8,10 @@ function buildSegment([fromX, fromY, toX, toY]) {
 
 test.each([
   ["keeps a segment inside the bounds", [10, 10, 90, 50], { start: 0, end: 1 }],
-  ["cuts both ends of a horizontal segment", [-100, 50, 300, 50], { start: 0.25, end: 0.5 }],
-  ["cuts the start of an upward segment", [50, 150, 50, 50], { start: 0.5, end: 1 }],
-  ["drops a segment beside the bounds", [-10, -50, -10, 150], undefined],
-  ["drops a segment that passes a corner", [-50, 20, 20, -50], undefined],
+  ["clips both ends of a horizontal segment", [-100, 50, 300, 50], { start: 0.25, end: 0.5 }],
+  ["clips the start of an upward segment", [50, 150, 50, 50], { start: 0.5, end: 1 }],
+  ["rejects a segment beside the bounds", [-10, -50, -10, 150], undefined],
+  ["rejects a segment that passes a corner", [-50, 20, 20, -50], undefined],
 ])("clipSegment %s", (_name, coordinates, expectedRange) => {
   expect(clipSegment(buildSegment(coordinates), BOUNDS)).toEqual(expectedRange);
 });

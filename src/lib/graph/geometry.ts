@@ -1,4 +1,7 @@
 import type { Bounds, Point } from "@/types/geometry";
+import { clampNumber } from "@/utils/clampNumber";
+
+export const ORIGIN: Point = { x: 0, y: 0 };
 
 export interface Segment {
   from: Point;
@@ -8,6 +11,21 @@ export interface Segment {
 export function isFinitePoint({ x, y }: Point): boolean {
   "worklet";
   return Number.isFinite(x) && Number.isFinite(y);
+}
+
+export function getDistance(first: Point, second: Point): number {
+  "worklet";
+  const deltaX = first.x - second.x;
+  const deltaY = first.y - second.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+}
+
+/** Returns a random point that is at most `maxOffset` from `point` on each axis. */
+export function addRandomOffset(point: Point, maxOffset: number, getRandom: () => number): Point {
+  return {
+    x: point.x + (2 * getRandom() - 1) * maxOffset,
+    y: point.y + (2 * getRandom() - 1) * maxOffset,
+  };
 }
 
 export function interpolatePoint(from: Point, to: Point, fraction: number): Point {
@@ -26,6 +44,25 @@ export function containsPoint(bounds: Bounds, { x, y }: Point): boolean {
   );
 }
 
+/** Returns the smallest rectangle that contains all `points`. */
+export function computeBounds(points: Point[]): Bounds {
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+export function getBoundsCenter({ x, y, width, height }: Bounds): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 export function getCenteredBounds(center: Point, width: number, height: number): Bounds {
   return { x: center.x - width / 2, y: center.y - height / 2, width, height };
 }
@@ -39,9 +76,8 @@ export function getDistanceToSegment(point: Point, { from, to }: Segment): numbe
   const deltaY = to.y - from.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
   const dotProduct = (point.x - from.x) * deltaX + (point.y - from.y) * deltaY;
-  const fraction = squaredLength === 0 ? 0 : Math.min(Math.max(dotProduct / squaredLength, 0), 1);
-  const nearestPoint = interpolatePoint(from, to, fraction);
-  return Math.hypot(point.x - nearestPoint.x, point.y - nearestPoint.y);
+  const fraction = squaredLength === 0 ? 0 : clampNumber(dotProduct / squaredLength, 0, 1);
+  return getDistance(point, interpolatePoint(from, to, fraction));
 }
 
 /** Returns the part of a segment inside `bounds`, as fractions of its length (Liang–Barsky). */

@@ -14,11 +14,11 @@ function findTargetId(point, drawingOptions, records = RECORDS) {
   return target?.personId ?? target?.connection.id;
 }
 
-test("a node wins over the edge under it", () => {
+test("a node takes precedence over the edge under it", () => {
   expect(findTargetId({ x: -125, y: 0 })).toBe("ana");
 });
 
-test("a name belongs to its person", () => {
+test("a tap on a name targets its person", () => {
   expect(findTargetId({ x: 150, y: 45 })).toBe("ben");
 });
 
@@ -26,15 +26,16 @@ test("a small node keeps a touch target of 44 pt", () => {
   expect(findTargetId({ x: 150, y: -43 }, { zoom: 0.5 })).toBe("ben");
 });
 
-test("a marker wins over the nearer node that it covers", () => {
+test("a marker takes precedence over the nearer node that it covers", () => {
   expect(findTargetId({ x: -150, y: 90 }, { zoom: 0.1 })).toBe("ana");
 });
 
-test.each([
-  [0.5, "ana-ben"],
-  [2, undefined],
-])("the tolerance of an edge is in screen points at zoom %d", (zoom, expectedId) => {
-  expect(findTargetId({ x: 0, y: 20 }, { zoom })).toBe(expectedId);
+test("a tap 20 world units from an edge hits it at zoom 0.5", () => {
+  expect(findTargetId({ x: 0, y: 20 }, { zoom: 0.5 })).toBe("ana-ben");
+});
+
+test("a tap 20 world units from an edge misses it at zoom 2", () => {
+  expect(findTargetId({ x: 0, y: 20 }, { zoom: 2 })).toBeUndefined();
 });
 
 test("a dimmed edge ignores taps", () => {
@@ -43,17 +44,18 @@ test("a dimmed edge ignores taps", () => {
   expect(findTargetId({ x: 0, y: 0 }, {}, { ...RECORDS, emphasis })).toBeUndefined();
 });
 
-test.each([
-  [true, "ana-ben"],
-  [false, undefined],
-])(
-  "the end of a label is a target only while it shows (showLabels %s)",
-  (showLabels, expectedId) => {
-    const records = {
-      people: buildPeopleAt({ Ana: [0, -150], Ben: [0, 150] }),
-      connections: [buildConnection("ana", "ben", { label: "met at university" })],
-    };
+describe("a tap on the end of a label, away from the line,", () => {
+  const point = { x: 50, y: 0 };
+  const records = {
+    people: buildPeopleAt({ Ana: [0, -150], Ben: [0, 150] }),
+    connections: [buildConnection("ana", "ben", { label: "met at university" })],
+  };
 
-    expect(findTargetId({ x: 50, y: 0 }, { showLabels }, records)).toBe(expectedId);
-  },
-);
+  test("targets the connection", () => {
+    expect(findTargetId(point, { showLabels: true }, records)).toBe("ana-ben");
+  });
+
+  test("targets nothing while labels are hidden", () => {
+    expect(findTargetId(point, { showLabels: false }, records)).toBeUndefined();
+  });
+});

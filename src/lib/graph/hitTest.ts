@@ -3,7 +3,7 @@ import type { Bounds, Point } from "@/types/geometry";
 
 import { isOverview } from "./detailLevel";
 import type { Drawing } from "./drawing";
-import { containsPoint, getDistanceToSegment } from "./geometry";
+import { containsPoint, getDistance, getDistanceToSegment } from "./geometry";
 import { getMarkerBounds } from "./markers";
 import { NODE_RADIUS } from "./metrics";
 import type { Scene, SceneEdge, SceneNode } from "./scene";
@@ -13,9 +13,9 @@ import { getLabelBounds, getNameBounds } from "./textBounds";
 const MIN_NODE_TOUCH_RADIUS = 22;
 const EDGE_TOUCH_DISTANCE = 16;
 
-/** Where the nodes are, in a form that is cheap to copy to the UI thread. */
+/** The node positions, in a form that is cheap to copy to the UI thread. */
 export interface NodeHitMap {
-  /** x and y of each node in turn. */
+  /** Interleaved by node index: x0, y0, x1, y1, … */
   coordinates: Float64Array;
   markers: { nodeIndex: number; bounds: Bounds }[];
 }
@@ -41,7 +41,7 @@ export function getNodePosition({ coordinates }: NodeHitMap, nodeIndex: number):
   return { x: coordinates[2 * nodeIndex], y: coordinates[2 * nodeIndex + 1] };
 }
 
-/** Returns the node whose marker covers `point`, or else the nearest one within reach. */
+/** Returns the index of the marker at `point`, or else of the nearest node within touch radius. */
 export function findNodeIndex(hitMap: NodeHitMap, point: Point, zoom: number): number | undefined {
   "worklet";
   const marker = hitMap.markers.find(({ bounds }) => containsPoint(bounds, point));
@@ -50,8 +50,7 @@ export function findNodeIndex(hitMap: NodeHitMap, point: Point, zoom: number): n
   let nearestIndex: number | undefined;
   let minDistance = Math.max(NODE_RADIUS, MIN_NODE_TOUCH_RADIUS / zoom);
   for (let index = 0; index < hitMap.coordinates.length / 2; index++) {
-    const { x, y } = getNodePosition(hitMap, index);
-    const distance = Math.hypot(x - point.x, y - point.y);
+    const distance = getDistance(getNodePosition(hitMap, index), point);
     if (distance <= minDistance) {
       nearestIndex = index;
       minDistance = distance;

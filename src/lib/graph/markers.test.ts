@@ -21,17 +21,17 @@ function areOverlapping(first, second) {
   );
 }
 
-test("of two colliding names, the better-connected person's stays", () => {
+test("of two colliding nodes, the one with the higher degree is a marker", () => {
   expect(getMarkerNames(RECORDS)).toEqual(["Ben", "Cy"]);
 });
 
-test("ringed people are named even when they collide", () => {
+test("ringed nodes are markers even when they collide", () => {
   const emphasis = { ringedPersonIds: ["ana", "ben"] };
 
   expect(getMarkerNames({ ...RECORDS, emphasis })).toEqual(["Ana", "Ben", "Cy"]);
 });
 
-test("a highlight names only its own people", () => {
+test("a dimmed node is never a marker", () => {
   const emphasis = buildEmphasis({ personIds: ["ana"] });
 
   expect(getMarkerNames({ ...RECORDS, emphasis })).toEqual(["Ana"]);

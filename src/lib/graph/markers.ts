@@ -11,8 +11,10 @@ export const MARKER_NAME_METRICS = { fontSize: 11, height: 16, paddingX: 4, maxW
 
 const MARKER_HEIGHT = MARKER_DIAMETER + MARKER_NAME_METRICS.gap + MARKER_NAME_METRICS.height;
 const NAME_WIDTH_RATIO = MARKER_NAME_METRICS.maxWidth / NAME_METRICS.maxWidth;
+// The gap between two markers, in screen points.
 const MIN_SPACING = 2;
 const MAX_SPACING = 20;
+/** The amount by which the gap has grown at half of OVERVIEW_ZOOM. */
 const SPACING_GROWTH = 12;
 /** Up to this many people, every name that fits is shown. */
 const SMALL_GROUP_SIZE = 40;
@@ -36,7 +38,7 @@ function getSpacing(candidateCount: number, zoom: number): number {
 
 /**
  * Returns the ringed nodes, and the best-ranked others whose markers do not collide. It considers
- * the whole network, so that a pan never changes who is named.
+ * the whole network, so that a pan never changes the selection.
  */
 export function selectMarkerNodes(rankedNodes: SceneNode[], zoom: number): SceneNode[] {
   const candidates = rankedNodes.filter((node) => !node.isDimmed);
@@ -59,6 +61,7 @@ export function selectMarkerNodes(rankedNodes: SceneNode[], zoom: number): Scene
     if (!node.isRinged && nearbyMarkers?.some((marker) => areColliding(marker, node))) continue;
 
     markerNodes.push(node);
+    // A marker is listed in all 9 surrounding cells, so that a candidate needs only one lookup.
     for (let rowOffset = -1; rowOffset <= 1; rowOffset++) {
       for (let columnOffset = -1; columnOffset <= 1; columnOffset++) {
         addToGroup(nearbyMarkersByCell, `${row + rowOffset},${column + columnOffset}`, node);

@@ -1,30 +1,27 @@
 import * as fc from "fast-check";
 
+import { getDistance } from "./geometry";
 import { MIN_NODE_DISTANCE } from "./metrics";
 import { addJitter, findFreePositions } from "./placement";
 
-const ORIGIN = { x: 10, y: 20 };
-
-function getDistance(first, second) {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
+const LATTICE_ORIGIN = { x: 10, y: 20 };
 
 test("addJitter moves a point by at most 20 on each axis", () => {
-  expect(addJitter(ORIGIN, () => 0)).toEqual({ x: -10, y: 0 });
+  expect(addJitter({ x: 100, y: 100 }, () => 0)).toEqual({ x: 80, y: 80 });
 });
 
 test("findFreePositions returns the origin when it is free", () => {
-  expect(findFreePositions([{ x: 500, y: 500 }], ORIGIN, 1)).toEqual([ORIGIN]);
+  expect(findFreePositions([{ x: 500, y: 500 }], LATTICE_ORIGIN, 1)).toEqual([LATTICE_ORIGIN]);
 });
 
-test("findFreePositions returns an adjacent position when the origin is occupied", () => {
-  const [position] = findFreePositions([ORIGIN], ORIGIN, 1);
+test("findFreePositions returns a position at distance 120 when the origin is occupied", () => {
+  const [position] = findFreePositions([LATTICE_ORIGIN], LATTICE_ORIGIN, 1);
 
-  expect(getDistance(position, ORIGIN)).toBeCloseTo(120);
+  expect(getDistance(position, LATTICE_ORIGIN)).toBeCloseTo(120);
 });
 
 test("findFreePositions returns the requested number of positions", () => {
-  expect(findFreePositions([ORIGIN], ORIGIN, 5000)).toHaveLength(5000);
+  expect(findFreePositions([LATTICE_ORIGIN], LATTICE_ORIGIN, 5000)).toHaveLength(5000);
 });
 
 test("a free position overlaps no occupied position and no other free position", () => {
@@ -33,7 +30,7 @@ test("a free position overlaps no occupied position and no other free position",
 
   fc.assert(
     fc.property(points, (occupiedPositions) => {
-      const positions = findFreePositions(occupiedPositions, ORIGIN, 30);
+      const positions = findFreePositions(occupiedPositions, LATTICE_ORIGIN, 30);
 
       const distances = positions.flatMap((position, index) =>
         [...occupiedPositions, ...positions.slice(0, index)].map((other) =>

@@ -1,5 +1,7 @@
 import type { Point } from "@/types/geometry";
 
+import { addRandomOffset } from "./geometry";
+
 /** The distance between placed neighbours, at which two ordinary names do not touch. */
 const LATTICE_SPACING = 120;
 const ROW_HEIGHT = (LATTICE_SPACING * Math.sqrt(3)) / 2;
@@ -10,10 +12,7 @@ const HORIZONTAL_DISTANCE_WEIGHT = 1.3;
 const MAX_JITTER = 20;
 
 export function addJitter(point: Point, getRandom: () => number): Point {
-  return {
-    x: point.x + (2 * getRandom() - 1) * MAX_JITTER,
-    y: point.y + (2 * getRandom() - 1) * MAX_JITTER,
-  };
+  return addRandomOffset(point, MAX_JITTER, getRandom);
 }
 
 function getLatticeOffset(row: number, column: number): Point {

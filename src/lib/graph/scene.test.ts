@@ -1,6 +1,7 @@
-import { buildConnection } from "@test/factories";
+import { buildConnection, buildPerson } from "@test/factories";
 import { buildEmphasis, buildPeopleAt, buildScene } from "@test/scenes";
 
+const FAMILY_COLOR = "#2ECC71";
 const RECORDS = {
   people: buildPeopleAt({ Ana: [0, 0], Ben: [100, 0], Cy: [200, 0], Di: [300, 0] }),
   connections: [
@@ -35,12 +36,22 @@ test("a subgraph makes its edges bold and dims the others", () => {
   expect(edges.map((edge) => edge.prominence)).toEqual(["dimmed", "dimmed", "bold"]);
 });
 
-test("a ring without a subgraph dims nobody", () => {
+test("a ring without a subgraph dims no node", () => {
   const { nodes } = buildScene({ ...RECORDS, emphasis: { ringedPersonIds: ["ana"] } });
 
   expect(nodes.filter((node) => node.isDimmed)).toEqual([]);
 });
 
-test("a node takes the colour of the majority of its connections", () => {
-  expect(buildScene(RECORDS).nodes[1].typeColor).toBe("#2ECC71");
+test.each([
+  ["most of its edges", ["personal", "family", "family"]],
+  ["under half of its edges", ["family", "family", "personal", "romantic", "professional"]],
+])("a node takes the colour of its most frequent type, which has %s", (_name, typeIds) => {
+  const neighbors = typeIds.map((_typeId, index) => buildPerson(`Neighbour${index}`));
+  const connections = neighbors.map(({ id }, index) =>
+    buildConnection("ana", id, { typeId: typeIds[index] }),
+  );
+
+  const { nodes } = buildScene({ people: [buildPerson("Ana"), ...neighbors], connections });
+
+  expect(nodes[0].typeColor).toBe(FAMILY_COLOR);
 });

@@ -3,6 +3,7 @@ import type { Point } from "@/types/geometry";
 import type { GraphEmphasis } from "@/types/graphView";
 import { groupBy } from "@/utils/collections";
 
+import { getDistance } from "./geometry";
 import { estimateTextWidth, NAME_METRICS } from "./metrics";
 
 /** A scene with more edges than this is drawn with thinner lines. */
@@ -17,11 +18,17 @@ export interface SceneNode extends Point {
   /** In world units. */
   nameWidth: number;
   degree: number;
-  /** The colour of the type that most of the person's connections have. */
+  /** The most frequent colour of the node's edges. Undefined without edges. */
   typeColor: string | undefined;
   isRinged: boolean;
   isDimmed: boolean;
 }
+
+/**
+ * A highlight makes its own edges "bold" and the others "dimmed". In a dense scene, "thin" replaces
+ * "regular" and "bold", and long edges are "faint".
+ */
+export type EdgeProminence = "dimmed" | "faint" | "thin" | "regular" | "bold";
 
 export interface SceneEdge {
   connection: Connection;
@@ -29,7 +36,7 @@ export interface SceneEdge {
   to: SceneNode;
   length: number;
   color: string;
-  prominence: "dimmed" | "faint" | "thin" | "regular" | "bold";
+  prominence: EdgeProminence;
 }
 
 /** Edges of one type, strength and prominence. `edges` is never empty. */
@@ -57,6 +64,13 @@ interface SceneInput {
 
 function createNodes({ people, emphasis }: SceneInput): SceneNode[] {
   const ringedPersonIds = new Set(emphasis?.ringedPersonIds);
+  const emphasizedIds = emphasis?.subgraph?.personIds;
+
+  function isDimmed(personId: string): boolean {
+    if (!emphasizedIds) return false;
+    return !emphasizedIds.has(personId) && !ringedPersonIds.has(personId);
+  }
+
   return people.map((person, index) => ({
     index,
     person,
@@ -66,8 +80,7 @@ function createNodes({ people, emphasis }: SceneInput): SceneNode[] {
     degree: 0,
     typeColor: undefined,
     isRinged: ringedPersonIds.has(person.id),
-    isDimmed:
-      emphasis?.subgraph?.personIds.has(person.id) === false && !ringedPersonIds.has(person.id),
+    isDimmed: isDimmed(person.id),
   }));
 }
 
@@ -77,8 +90,8 @@ function createEdges({ connections, typesById, emphasis }: SceneInput, nodes: Sc
   const emphasizedIds = emphasis?.subgraph?.connectionIds;
   const isDense = (emphasizedIds?.size ?? connections.length) > DENSE_EDGE_COUNT;
 
-  function getProminence(connectionId: string, length: number): SceneEdge["prominence"] {
-    if (emphasizedIds?.has(connectionId) === false) return "dimmed";
+  function getProminence(connectionId: string, length: number): EdgeProminence {
+    if (emphasizedIds && !emphasizedIds.has(connectionId)) return "dimmed";
     if (isDense) return length > LONG_EDGE_LENGTH ? "faint" : "thin";
     return emphasizedIds ? "bold" : "regular";
   }
@@ -86,26 +99,37 @@ function createEdges({ connections, typesById, emphasis }: SceneInput, nodes: Sc
   return connections.map((connection): SceneEdge => {
     const from = nodesById[connection.aId];
     const to = nodesById[connection.bId];
-    const length = Math.hypot(to.x - from.x, to.y - from.y);
+    const length = getDistance(from, to);
     const color = typesById[connection.typeId].colorHex;
     const prominence = getProminence(connection.id, length);
     return { connection, from, to, length, color, prominence };
   });
 }
 
-/** Sets `degree` and `typeColor`, the latter by Boyer–Moore majority vote. */
-function summarizeEdges(nodes: SceneNode[], edges: SceneEdge[]): void {
-  const voteCounts = new Int32Array(nodes.length);
+function assignDegrees(edges: SceneEdge[]): void {
+  for (const { from, to } of edges) {
+    from.degree++;
+    to.degree++;
+  }
+}
 
-  function countEdge(node: SceneNode, color: string) {
-    node.degree++;
-    if (voteCounts[node.index] === 0) node.typeColor = color;
-    voteCounts[node.index] += node.typeColor === color ? 1 : -1;
+function assignTypeColors(edges: SceneEdge[], nodeCount: number): void {
+  // By node index, the number of the node's edges that have its current typeColor.
+  const maxEdgeCounts = new Int32Array(nodeCount);
+
+  function countEdge(node: SceneNode, color: string, edgeCounts: Int32Array) {
+    const edgeCount = ++edgeCounts[node.index];
+    if (edgeCount <= maxEdgeCounts[node.index]) return;
+    maxEdgeCounts[node.index] = edgeCount;
+    node.typeColor = color;
   }
 
-  for (const { from, to, color } of edges) {
-    countEdge(from, color);
-    countEdge(to, color);
+  for (const [color, colorEdges] of groupBy(edges, (edge) => edge.color)) {
+    const edgeCounts = new Int32Array(nodeCount);
+    for (const { from, to } of colorEdges) {
+      countEdge(from, color, edgeCounts);
+      countEdge(to, color, edgeCounts);
+    }
   }
 }
 
@@ -126,7 +150,8 @@ export function batchEdges(edges: SceneEdge[]): EdgeBatch[] {
 export function createScene(input: SceneInput): Scene {
   const nodes = createNodes(input);
   const edges = createEdges(input, nodes);
-  summarizeEdges(nodes, edges);
+  assignDegrees(edges);
+  assignTypeColors(edges, nodes.length);
   const rankedNodes = [...nodes].sort(compareByRank);
   return { nodes, rankedNodes, edges, edgeBatches: batchEdges(edges) };
 }

@@ -1,4 +1,4 @@
-import { formatPoint, isMarginExhausted } from "./surface";
+import { isMarginExhausted } from "./surface";
 
 const CANVAS_SIZE = { width: 400, height: 600 };
 const DRAWN_VIEWPORT = { x: 0, y: 0, zoom: 1 };
@@ -10,12 +10,4 @@ test.each([
   ["zooming out", true, { x: 0, y: 0, zoom: 0.7 }],
 ])("after %s isMarginExhausted is %s", (_name, expectedResult, viewport) => {
   expect(isMarginExhausted(viewport, DRAWN_VIEWPORT, CANVAS_SIZE)).toBe(expectedResult);
-});
-
-test("formatPoint rounds to a tenth of a point", () => {
-  expect(formatPoint({ x: 1.26, y: -300.04 })).toBe("1.3 -300");
-});
-
-test("formatPoint replaces NaN and Infinity", () => {
-  expect(formatPoint({ x: NaN, y: Infinity })).toBe("0 0");
 });

@@ -25,14 +25,16 @@ function getLabelWidth({ connection }: SceneEdge): number {
  * then moves along the edge to below the name, or beside the name if the edge is too short for that.
  */
 export function getLabelCenter(edge: SceneEdge): Point {
-  const [upperNode, lowerNode] = [edge.from, edge.to].sort((first, second) => first.y - second.y);
+  const { from, to } = edge;
+  const [upperNode, lowerNode] = from.y <= to.y ? [from, to] : [to, from];
   const deltaX = lowerNode.x - upperNode.x;
   const deltaY = lowerNode.y - upperNode.y;
   const sideOffset = (upperNode.nameWidth + getLabelWidth(edge)) / 2;
   const midpoint = getMidpoint(edge);
 
-  const isLevelWithName = deltaY / 2 > NAME_TOP_OFFSET && deltaY / 2 < LABEL_OFFSET;
-  if (!isLevelWithName || Math.abs(deltaX / 2) >= sideOffset) return midpoint;
+  const overlapsVertically = deltaY / 2 > NAME_TOP_OFFSET && deltaY / 2 < LABEL_OFFSET;
+  const overlapsHorizontally = Math.abs(deltaX / 2) < sideOffset;
+  if (!overlapsVertically || !overlapsHorizontally) return midpoint;
   if (deltaY >= LOWER_NODE_OFFSET) {
     return interpolatePoint(upperNode, lowerNode, LABEL_OFFSET / deltaY);
   }

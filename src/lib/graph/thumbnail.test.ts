@@ -1,33 +1,31 @@
 import { buildConnection, buildPerson } from "@test/factories";
 
-import { createThumbnail } from "./thumbnail";
+import { DOT_SEGMENT } from "./svgPath";
+import { createThumbnail, THUMBNAIL_SIZE } from "./thumbnail";
 
-const SIZE = { width: 60, height: 40 };
+const { width, height } = THUMBNAIL_SIZE;
 
 test("a single person is drawn at the centre", () => {
   const ana = buildPerson("Ana", { x: 900, y: -300 });
 
-  expect(createThumbnail([ana], [], { ana }, SIZE).dotPath).toBe("M30.0 20.0h0.01");
+  const { dotPath } = createThumbnail([ana], [], { ana });
+
+  expect(dotPath).toBe(`M${width / 2} ${height / 2}${DOT_SEGMENT}`);
 });
 
-test("a wide network is scaled to the padded size", () => {
+test("distant people are scaled to 3 pt inside the border", () => {
   const ana = buildPerson("Ana");
   const ben = buildPerson("Ben", { x: 5000, y: 5000 });
 
-  const { linePaths } = createThumbnail(
-    [ana, ben],
-    [buildConnection("ana", "ben")],
-    { ana, ben },
-    SIZE,
-  );
+  const { linePaths } = createThumbnail([ana, ben], [buildConnection("ana", "ben")], { ana, ben });
 
-  expect(linePaths).toEqual([{ typeId: "personal", path: "M3.0 3.0L57.0 37.0" }]);
+  expect(linePaths).toEqual([{ typeId: "personal", path: `M3 3L${width - 3} ${height - 3}` }]);
 });
 
-test("a large network is sampled", () => {
+test("a large network is sampled down to 90 dots", () => {
   const people = Array.from({ length: 5000 }, (_, x) => buildPerson(`Person ${x}`, { x }));
 
-  const { dotPath } = createThumbnail(people, [], {}, SIZE);
+  const { dotPath } = createThumbnail(people, [], {});
 
   expect(dotPath.match(/M/g)).toHaveLength(90);
 });

@@ -33,7 +33,7 @@ test("a dot follows its trajectory", () => {
   expect(formatMovingDots([trajectory], 0.25)).toBe("M25 10h.01");
 });
 
-test("above 100 people, dots move alone", () => {
+test("above 100 people, only dots are animated", () => {
   const scene = buildScene(generateDataset({ personCount: 101, connectionCount: 200, seed: 1 }));
 
   const plan = planTransition(scene, TRANSITION, CANVAS_SIZE);

@@ -1,10 +1,10 @@
 import type { Point, Size, Viewport } from "@/types/geometry";
 
-import { batchDots, DOT_SEGMENT } from "./dotPaths";
+import { batchDots } from "./dotPaths";
 import { getEdgeStyle } from "./edgeStyle";
 import { interpolatePoint, type Segment } from "./geometry";
 import type { Scene, SceneNode } from "./scene";
-import { formatPoint, type PathStyle } from "./surface";
+import { DOT_SEGMENT, formatPoint, type PathStyle } from "./svgPath";
 import { convertWorldToScreen } from "./viewport";
 
 // Every frame updates each view and rasterises each line and dot, which bounds their numbers.
@@ -19,16 +19,22 @@ export interface LayoutTransition {
   viewport: Viewport;
 }
 
-/** The straight route of a node during a transition, in screen space. */
+/** The start and end position of a node in a transition, in screen space. */
 export type Trajectory = Segment;
+
+/** The trajectories of the two ends of an edge. */
+export interface TrajectoryPair {
+  first: Trajectory;
+  second: Trajectory;
+}
 
 interface TransitionPlan {
   nodes: { node: SceneNode; trajectory: Trajectory }[];
-  edgeBatches: { key: string; style: PathStyle; trajectoryPairs: Trajectory[][] }[];
+  edgeBatches: { key: string; style: PathStyle; trajectoryPairs: TrajectoryPair[] }[];
   dotBatches: { key: string; style: PathStyle; trajectories: Trajectory[] }[];
 }
 
-/** Decides what moves: nodes with their edges, or in a large network dots alone. */
+/** Returns the elements to animate: nodes and edges, or only dots in a large network. */
 export function planTransition(
   scene: Scene,
   { previousPositionsById, previousViewport, viewport }: LayoutTransition,
@@ -59,7 +65,10 @@ export function planTransition(
     edgeBatches: edgeBatches.map((batch) => ({
       key: batch.key,
       style: getEdgeStyle(batch, viewport.zoom),
-      trajectoryPairs: batch.edges.map(({ from, to }) => [getTrajectory(from), getTrajectory(to)]),
+      trajectoryPairs: batch.edges.map(({ from, to }) => ({
+        first: getTrajectory(from),
+        second: getTrajectory(to),
+      })),
     })),
     dotBatches: [],
   };
@@ -70,10 +79,13 @@ function formatPosition({ from, to }: Trajectory, progress: number): string {
   return formatPoint(interpolatePoint(from, to, progress));
 }
 
-export function formatMovingEdges(trajectoryPairs: Trajectory[][], progress: number): string {
+export function formatMovingEdges(trajectoryPairs: TrajectoryPair[], progress: number): string {
   "worklet";
   return trajectoryPairs
-    .map((pair) => `M${formatPosition(pair[0], progress)}L${formatPosition(pair[1], progress)}`)
+    .map(
+      ({ first, second }) =>
+        `M${formatPosition(first, progress)}L${formatPosition(second, progress)}`,
+    )
     .join("");
 }
 

@@ -11,6 +11,7 @@ import {
 
 const SIZE = { width: 400, height: 600 };
 const VIEWPORT = { x: 50, y: -20, zoom: 2 };
+const MIN_ZOOM = 0.2;
 
 test("the canvas centre shows the viewport's world point", () => {
   expect(convertScreenToWorld({ x: 200, y: 300 }, VIEWPORT, SIZE)).toEqual({ x: 50, y: -20 });
@@ -42,12 +43,12 @@ test("zoomViewport ignores a focus of NaN", () => {
 });
 
 test.each([
-  ["stops at 4", 3, 2, 4],
-  ["stops at minZoom", 0.3, 0.1, 0.2],
-  ["does not snap up to minZoom", 0.1, 0.9, 0.1],
-  ["ignores a scale of NaN", 1, NaN, 1],
-])("scaleZoom %s", (_name, zoom, scale, expectedZoom) => {
-  expect(scaleZoom(zoom, scale, 0.2)).toBe(expectedZoom);
+  ["stops at 4", { zoom: 3, scale: 2, expectedZoom: 4 }],
+  ["stops at minZoom", { zoom: 0.3, scale: 0.1, expectedZoom: MIN_ZOOM }],
+  ["does not snap up to minZoom", { zoom: 0.1, scale: 0.9, expectedZoom: 0.1 }],
+  ["ignores a scale of NaN", { zoom: 1, scale: NaN, expectedZoom: 1 }],
+])("scaleZoom %s", (_name, { zoom, scale, expectedZoom }) => {
+  expect(scaleZoom(zoom, scale, MIN_ZOOM)).toBe(expectedZoom);
 });
 
 test.each([0.05, 2])("interpolateViewport ends at a target of zoom %d", (zoom) => {

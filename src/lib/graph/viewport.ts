@@ -1,4 +1,5 @@
 import type { Bounds, Point, Size, Viewport } from "@/types/geometry";
+import { clampNumber } from "@/utils/clampNumber";
 
 import { interpolatePoint, isFinitePoint } from "./geometry";
 
@@ -25,7 +26,6 @@ export function convertWorldToScreen(point: Point, viewport: Viewport, size: Siz
 
 /** Returns the world rectangle that an area of `size` screen points shows. */
 export function getWorldBounds(viewport: Viewport, size: Size): Bounds {
-  "worklet";
   const { x, y } = convertScreenToWorld({ x: 0, y: 0 }, viewport, size);
   return { x, y, width: size.width / viewport.zoom, height: size.height / viewport.zoom };
 }
@@ -46,7 +46,7 @@ export function scaleZoom(zoom: number, scale: number, minZoom: number): number 
   "worklet";
   // A pinch reports NaN or Infinity when its two touches coincide.
   if (!Number.isFinite(scale)) return zoom;
-  return Math.min(Math.max(zoom * scale, Math.min(minZoom, zoom)), MAX_ZOOM);
+  return clampNumber(zoom * scale, Math.min(minZoom, zoom), MAX_ZOOM);
 }
 
 /** Changes the zoom, and keeps the world point under the screen point `focus` there. */

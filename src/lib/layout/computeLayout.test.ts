@@ -44,7 +44,7 @@ describe("input", () => {
     expect(await computeLayout([], [])).toEqual([]);
   });
 
-  test("a single node stays where it is", async () => {
+  test("a single node keeps its position", async () => {
     expect(await computeLayout([{ x: 3, y: 4 }], [])).toEqual([{ x: 3, y: 4 }]);
   });
 
@@ -86,13 +86,13 @@ describe("minimum distance", () => {
     ["a large clique", createCoincidentPositions(40), createCliqueEdges(40)],
     ["nodes on a line", createRange(60).map((x) => ({ x, y: 0 })), createCycleEdges(60)],
     ["two distant groups", createRange(60).map((index) => ({ x: (index % 2) * 1e9, y: 0 })), []],
-  ])("it holds for %s", async (_, positions, edges) => {
+  ])("holds for %s", async (_, positions, edges) => {
     const layout = await computeLayout(positions, edges);
 
     expect(getMinDistance(layout)).toBeGreaterThanOrEqual(MIN_NODE_DISTANCE);
   });
 
-  test("it holds, with finite coordinates, for any positions and edges", async () => {
+  test("holds, with finite coordinates, for any positions and edges", async () => {
     const coordinate = fc.oneof(fc.double(), fc.integer(), fc.constantFrom(0, NaN, Infinity));
     const graph = fc.integer({ min: 2, max: 60 }).chain((nodeCount) =>
       fc.record({
@@ -136,7 +136,7 @@ describe("large graphs", () => {
     expect(getStress(layout, edges)).toBeLessThan(getStress(positions, edges) / 2);
   });
 
-  test("a distant outlier joins the other nodes", async () => {
+  test("a distant outlier does not enlarge the layout", async () => {
     const positions = [...createImportedPositions(99), { x: 1e7, y: 0 }];
 
     const layout = await computeLayout(positions, []);
@@ -155,7 +155,7 @@ describe("small graphs", () => {
     expect(countCoveredTexts(layout, edges, allTexts)).toBe(0);
   });
 
-  test("a graph grows when its labels need more room than a phone has", async () => {
+  test("no text is covered when all names and labels have the maximum width", async () => {
     const edges = createStarEdges(25);
     const longText = "The longest text that the canvas shows";
     const texts = { names: Array(25).fill(longText), labels: Array(24).fill(longText) };
@@ -165,7 +165,7 @@ describe("small graphs", () => {
     expect(countCoveredTexts(layout, edges, texts)).toBe(0);
   });
 
-  test("ordinary names have room when no names are given", async () => {
+  test("a default name width is reserved when no names are given", async () => {
     const { positions, edges } = generateLayoutInput(20, 30);
     const texts = { names: Array(20).fill("Sofia Rossi"), labels: [] };
 
@@ -182,7 +182,7 @@ describe("small graphs", () => {
     expect(countEdgesThroughNodes(layout, edges)).toBe(0);
   });
 
-  test("a tangled cycle ends without crossings", async () => {
+  test("a shuffled cycle ends without crossings", async () => {
     const edges = createCycleEdges(12);
 
     const layout = await computeLayout(createImportedPositions(12), edges);

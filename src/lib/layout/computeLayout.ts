@@ -14,11 +14,16 @@ import { spreadNodes } from "./spreadNodes";
 import { createStageRunner } from "./stageRunner";
 import type { Edge, LayoutTexts } from "./types";
 
-export type LayoutOptions = TaskOptions & LayoutTexts;
+type LayoutOptions = TaskOptions & LayoutTexts;
 
 // The time that refinement takes grows with the square of these counts.
 const MAX_REFINED_NODE_COUNT = 40;
 const MAX_REFINED_LINK_COUNT = 80;
+
+// The progress at the end of a stage. A small graph spends most of its time in refinement.
+const TRIAL_END_PROGRESS = 0.1;
+const SMALL_SIMULATION_END_PROGRESS = 0.2;
+const LONGEST_STAGE_END_PROGRESS = 0.95;
 
 /**
  * Arranges a graph with a force-directed simulation that starts from `positions`. The result is
@@ -38,14 +43,15 @@ export async function computeLayout(
   const centroid = getCentroid(nodes);
 
   await runStage(normalizePositions(nodes));
-  const wasSettled = await runStage(isSettled(graph), 0.1);
+  const wasSettled = await runStage(isSettled(graph), TRIAL_END_PROGRESS);
   const schedule = wasSettled ? getAdjustSchedule(nodes.length) : REARRANGE_SCHEDULE;
-  await runStage(simulateForces(graph, schedule), isSmall ? 0.2 : 0.95);
-  // A restart would discard an arrangement that the user already knows.
+  const endProgress = isSmall ? SMALL_SIMULATION_END_PROGRESS : LONGEST_STAGE_END_PROGRESS;
+  await runStage(simulateForces(graph, schedule), endProgress);
+  // reduceCrossings restarts from random positions, which would discard a settled arrangement.
   if (isSmall && !wasSettled) await runStage(reduceCrossings(graph));
 
   await runStage(spreadNodes(nodes));
-  if (isSmall) await runStage(refineLayout(graph), 0.95);
+  if (isSmall) await runStage(refineLayout(graph), LONGEST_STAGE_END_PROGRESS);
   await runStage(removeOverlaps(nodes));
 
   centerPoints(nodes, centroid);

@@ -7,6 +7,7 @@ const MAX_COORDINATE = 1e9;
 const EDGES_PER_STEP = 1000;
 
 function sanitizeCoordinate(value: number): number {
+  // The comparison is also false for NaN.
   return Math.abs(value) <= MAX_COORDINATE ? value : 0;
 }
 
@@ -26,7 +27,7 @@ function createNode({ x, y }: Point, name: string | undefined): LayoutNode {
 export function* createLayoutGraph(
   positions: readonly Point[],
   edges: readonly Edge[],
-  { names, labels }: LayoutTexts = {},
+  { names, labels }: LayoutTexts,
 ): Steps<LayoutGraph> {
   const nodes = positions.map((position, index) => createNode(position, names?.[index]));
   const links: Link[] = [];

@@ -1,14 +1,7 @@
+import { getDistance, ORIGIN } from "@/lib/graph/geometry";
 import { getMedian } from "@/utils/median";
 
-import {
-  assignPoints,
-  centerPoints,
-  copyPoints,
-  getDistance,
-  getMeanRadius,
-  ORIGIN,
-  scalePoint,
-} from "./points";
+import { assignPoints, centerPoints, copyPoints, getMeanRadius, scalePoint } from "./points";
 import { TRIAL_SCHEDULE } from "./schedules";
 import { simulateForces } from "./simulateForces";
 import type { LayoutGraph, Steps } from "./types";
@@ -19,7 +12,7 @@ const MAX_DISPLACEMENT_RATIO = 0.3;
 const MAX_DISPLACEMENT = 800;
 
 /**
- * Tests whether the positions are close to an equilibrium, as they are after an earlier layout:
+ * Returns whether the positions are close to an equilibrium, as they are after an earlier layout:
  * a short simulation then changes little but their scale. Leaves the positions as they were.
  */
 export function* isSettled(graph: LayoutGraph): Steps<boolean> {

@@ -1,9 +1,10 @@
+import { ORIGIN } from "@/lib/graph/geometry";
 import type { Point } from "@/types/geometry";
 import { getMedian } from "@/utils/median";
 import { createSeededRandom } from "@/utils/random";
 
 import { AREA_PER_NODE, getEllipseRadius, getRadiusForArea } from "./ellipse";
-import { centerPoints, ORIGIN, scalePoint, translatePoint } from "./points";
+import { centerPoints, scalePoint, translatePoint } from "./points";
 import type { Steps } from "./types";
 
 const JITTER_SEED = 1;
@@ -30,6 +31,7 @@ export function* normalizePositions(points: Point[]): Steps {
   const radii = points.map(getEllipseRadius);
   const maxRadius = getRadiusForArea(points.length * AREA_PER_NODE);
   const scale = (MEDIAN_RADIUS_RATIO * maxRadius) / (getMedian(radii) || 1);
+  // An outlier gets a smaller factor, which puts it on the border of the ellipse.
   points.forEach((point, index) => scalePoint(point, Math.min(scale, maxRadius / radii[index])));
   yield;
 

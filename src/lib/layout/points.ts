@@ -1,6 +1,5 @@
+import { getDistance } from "@/lib/graph/geometry";
 import type { Point } from "@/types/geometry";
-
-export const ORIGIN: Point = { x: 0, y: 0 };
 
 export function getCentroid(points: readonly Point[]): Point {
   let sumX = 0;
@@ -10,12 +9,6 @@ export function getCentroid(points: readonly Point[]): Point {
     sumY += y;
   }
   return { x: sumX / points.length, y: sumY / points.length };
-}
-
-export function getDistance(first: Point, second: Point): number {
-  const deltaX = first.x - second.x;
-  const deltaY = first.y - second.y;
-  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 /** Returns the mean distance of `points` from their centroid. */
@@ -57,6 +50,7 @@ export function separatePoints(first: Point, second: Point, minDistance: number)
   const distance = getDistance(first, second);
   if (distance >= minDistance) return;
   const offset = (minDistance - distance) / 2;
+  // Coincident points define no direction, so they separate along the x axis.
   const offsetX = distance > 0 ? (offset * (first.x - second.x)) / distance : offset;
   const offsetY = distance > 0 ? (offset * (first.y - second.y)) / distance : 0;
   translatePoint(first, offsetX, offsetY);

@@ -1,14 +1,15 @@
+import { getDistance } from "@/lib/graph/geometry";
 import { MIN_NODE_DISTANCE } from "@/lib/graph/metrics";
 import type { Point } from "@/types/geometry";
 import { splitIntoChunks } from "@/utils/collections";
 
 import { findNearbyPairs } from "./findNearbyPairs";
-import { getDistance, scalePoint, separatePoints } from "./points";
+import { scalePoint, separatePoints } from "./points";
 import type { Steps } from "./types";
 
 /** At this distance, in any direction, an ordinary name touches no other node or name. */
 const NODE_SEPARATION = 100;
-/** The extra point keeps MIN_NODE_DISTANCE when a translation rounds the coordinates. */
+/** The margin of 1 preserves MIN_NODE_DISTANCE when a translation rounds the coordinates. */
 const OVERLAP_DISTANCE = MIN_NODE_DISTANCE + 1;
 /** Includes the pairs that the passes of one round are likely to move together. */
 const SEARCH_RANGE = 120;

@@ -1,10 +1,14 @@
-import type { Schedule } from "./simulateForces";
+export interface Schedule {
+  iterationCount: number;
+  /** The mobility is the distance that one unit of force moves a node in one iteration. */
+  initialMobility: number;
+}
 
 const ITERATION_COUNT = 300;
 const MIN_ADJUST_MOBILITY = 0.007;
 const TOTAL_ADJUST_MOBILITY = 0.2;
 
-/** Untangles arbitrary positions: nodes overshoot at first, which frees them from local minima. */
+/** For arbitrary positions. Nodes overshoot at first, which moves them out of local minima. */
 export const REARRANGE_SCHEDULE: Schedule = {
   iterationCount: ITERATION_COUNT,
   initialMobility: 0.12,

@@ -4,6 +4,7 @@ import { addAttraction } from "./forces/attraction";
 import { updateFarRepulsion } from "./forces/farRepulsion";
 import { addGravity } from "./forces/gravity";
 import { addRepulsion } from "./forces/repulsion";
+import type { Schedule } from "./schedules";
 import type { LayoutGraph, LayoutNode, Pair, Steps } from "./types";
 
 /** The temperature is the largest distance that a node moves in one iteration. */
@@ -11,12 +12,6 @@ const INITIAL_TEMPERATURE = 120;
 /** Repulsion from distant nodes is the costliest force, and the one that changes most slowly. */
 const FAR_UPDATE_INTERVAL = 10;
 const PAIRS_PER_STEP = 2000;
-
-export interface Schedule {
-  iterationCount: number;
-  /** The mobility is the distance that one unit of force moves a node in one iteration. */
-  initialMobility: number;
-}
 
 function moveNodes(nodes: LayoutNode[], mobility: number, temperature: number): void {
   const maxSquaredForce = (temperature / mobility) ** 2;

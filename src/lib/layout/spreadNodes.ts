@@ -4,7 +4,7 @@ import type { LayoutNode, Steps } from "./types";
 
 /** Well above the area of a tightly packed node, which leaves gaps between communities. */
 const MIN_AREA_PER_NODE = 13_500;
-/** A smaller graph has room to spare on the screen, and is enlarged to make room for its labels. */
+/** A smaller graph does not fill the screen, and is enlarged to give its labels more space. */
 const MIN_UNSCALED_NODE_COUNT = 75;
 const MAX_SCALE = 1.45;
 

@@ -8,7 +8,7 @@ function* yieldFractions(fractions) {
 }
 
 beforeEach(() => {
-  // Each reading of the clock uses up a time slice.
+  // Each call advances the time by more than a time slice, so that every step yields.
   let time = 0;
   jest.spyOn(performance, "now").mockImplementation(() => (time += 100));
 });

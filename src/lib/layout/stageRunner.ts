@@ -15,7 +15,9 @@ export function createStageRunner(options: TaskOptions) {
     const startProgress = progress;
     let step = steps.next();
     while (!step.done) {
-      if (step.value) progress = startProgress + (endProgress - startProgress) * step.value;
+      if (step.value !== undefined) {
+        progress = startProgress + (endProgress - startProgress) * step.value;
+      }
       if (scheduler.shouldYield()) await scheduler.yieldControl(progress);
       step = steps.next();
     }

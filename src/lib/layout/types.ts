@@ -26,6 +26,7 @@ export interface Pair<Item> {
   second: Item;
 }
 
+/** An Edge with its indexes resolved to nodes. */
 export interface Link extends Pair<LayoutNode> {
   label: string | undefined;
 }

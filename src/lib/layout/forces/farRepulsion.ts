@@ -5,6 +5,7 @@ import { createCell, splitCell, type Cell } from "./kdTree";
 
 /** Two cells are distant when the sum of their radii is below this fraction of their distance. */
 const THETA = 0.9;
+/** Nodes that are closer than this form a near pair. */
 const SQUARED_NEAR_DISTANCE = 100 ** 2;
 /** A pair of cells with more nodes than this is divided over several steps. */
 const MAX_STEP_NODE_COUNT = 200;
@@ -68,6 +69,7 @@ function visitCellPair(first: Cell, second: Cell, traversal: Traversal): void {
   } else if (first.isLeaf && second.isLeaf) {
     visitLeafPair(first, second, traversal);
   } else if (second.isLeaf || (!first.isLeaf && first.radius > second.radius)) {
+    // The larger cell is split, unless it is a leaf.
     visitChildren(first, second, traversal);
   } else {
     visitChildren(second, first, traversal);

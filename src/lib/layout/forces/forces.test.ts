@@ -6,6 +6,9 @@ import { updateFarRepulsion } from "./farRepulsion";
 import { addGravity } from "./gravity";
 import { addRepulsion } from "./repulsion";
 
+const K = 120;
+const DISTANCE = 240;
+
 const runStage = createStageRunner({});
 
 function createNode({ x, y }) {
@@ -34,22 +37,26 @@ function getRelativeError(nodes, exactNodes) {
 }
 
 test("a link attracts its ends with the force d² / k", () => {
-  const link = createPair(240);
+  const link = createPair(DISTANCE);
 
   addAttraction([link]);
 
-  expect([link.first.forceX, link.second.forceX]).toEqual([480, -480]);
+  const expectedForce = DISTANCE ** 2 / K;
+  expect(link.first.forceX).toBe(expectedForce);
+  expect(link.second.forceX).toBe(-expectedForce);
 });
 
 test("two nodes repel each other with the force k² / d", () => {
-  const pair = createPair(240);
+  const pair = createPair(DISTANCE);
 
   addRepulsion([pair]);
 
-  expect([pair.first.forceX, pair.second.forceX]).toEqual([-60, 60]);
+  const expectedForce = K ** 2 / DISTANCE;
+  expect(pair.first.forceX).toBe(-expectedForce);
+  expect(pair.second.forceX).toBe(expectedForce);
 });
 
-test("the repulsion between coincident nodes is finite", () => {
+test("coincident nodes do not repel each other", () => {
   const pair = createPair(0);
 
   addRepulsion([pair]);
@@ -57,7 +64,7 @@ test("the repulsion between coincident nodes is finite", () => {
   expect(pair.first.forceX).toBe(0);
 });
 
-test("gravity pulls towards the origin, more strongly across the screen than along it", () => {
+test("gravity pulls towards the origin, more strongly on the x axis than on the y axis", () => {
   const node = createNode({ x: -100, y: -100 });
 
   addGravity([node]);

@@ -1,6 +1,6 @@
+import { getDistance } from "@/lib/graph/geometry";
 import { NODE_RADIUS } from "@/lib/graph/metrics";
 
-import { getDistance } from "../points";
 import type { LayoutNode, Link } from "../types";
 import type { Shape } from "./shapes";
 
@@ -10,7 +10,7 @@ import type { Shape } from "./shapes";
 const PREFERRED_GAP = 12;
 const OVERLAP_TOLERANCE = 5;
 const NODE_OBSTRUCTION_TOLERANCE = 7;
-/** Text is drawn on a backing above the links, so a link behind it does little harm. */
+/** Text has an opaque background, so it stays legible when a link passes behind it. */
 const TEXT_OBSTRUCTION_TOLERANCE = 65;
 const PREFERRED_NODE_DISTANCE = 135;
 const NODE_DISTANCE_TOLERANCE = 25;
@@ -26,6 +26,7 @@ export function getOverlapCost(shape: Shape, others: Shape[]): number {
   for (let index = 0; index < others.length; index++) {
     const other = others[index];
     if (other.y < minY || other.y > maxY) continue;
+    // Skips `shape` itself, and the pair of a node and its own name.
     if (other.first === first && other.second === second) continue;
     const minDistance = paddedRadius + other.radius;
     const gapX = Math.abs(other.x - x) - halfLength - other.halfLength;
@@ -58,7 +59,8 @@ export function getObstructionCost(link: Link, shapes: Shape[]): number {
     const projection = deltaX * directionX + deltaY * directionY;
     if (projection <= 0 || projection >= length) continue;
     const minDistance = shape.radius + shape.halfLength * Math.abs(directionY) + PREFERRED_GAP;
-    const depth = minDistance - Math.abs(deltaY * directionX - deltaX * directionY);
+    const distanceToLink = Math.abs(deltaY * directionX - deltaX * directionY);
+    const depth = minDistance - distanceToLink;
     if (depth <= 0 || isPartOfLink(shape, link)) continue;
     cost += (depth / (shape.isText ? TEXT_OBSTRUCTION_TOLERANCE : NODE_OBSTRUCTION_TOLERANCE)) ** 2;
   }

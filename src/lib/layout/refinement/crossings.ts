@@ -2,7 +2,7 @@ import type { Point } from "@/types/geometry";
 
 import type { Pair } from "../types";
 
-/** Tests whether the ends of `segment` are on opposite sides of the line through a pair. */
+/** Returns whether the ends of `segment` are on opposite sides of the line through a pair. */
 function crossesLine(segment: Pair<Point>, { first, second }: Pair<Point>): boolean {
   const { x, y } = first;
   const deltaX = second.x - x;

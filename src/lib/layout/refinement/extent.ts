@@ -1,11 +1,13 @@
 import type { Point } from "@/types/geometry";
+import { clampNumber } from "@/utils/clampNumber";
 
 // An extent is the largest distance from the origin, on each axis, that a node may have.
 
 /** Fits the canvas of a 390 × 844 phone at zoom 0.5, below which the labels are hidden. */
 const PHONE_EXTENT: Point = { x: 276, y: 405 };
+/** The number of nodes that fit in PHONE_EXTENT. The area grows in proportion beyond it. */
 const PHONE_NODE_CAPACITY = 25;
-/** Clamping the outermost nodes fills the corners, which leaves more room at the centre. */
+/** Clamping the outermost nodes fills the corners, which leaves more space at the centre. */
 const MAX_OVERFLOW_RATIO = 1.1;
 
 export function getInitialExtent(nodeCount: number): Point {
@@ -14,10 +16,7 @@ export function getInitialExtent(nodeCount: number): Point {
 }
 
 export function clampToExtent({ x, y }: Point, extent: Point): Point {
-  return {
-    x: Math.min(Math.max(x, -extent.x), extent.x),
-    y: Math.min(Math.max(y, -extent.y), extent.y),
-  };
+  return { x: clampNumber(x, -extent.x, extent.x), y: clampNumber(y, -extent.y, extent.y) };
 }
 
 /** Compresses `points` on each axis on which they exceed `extent`. */

@@ -13,21 +13,23 @@ const RESTART_SEED = 1;
 
 /**
  * Repeats the simulation from random positions and keeps the result with the fewest crossings,
- * because one simulation often ends in a local minimum. The current positions win a tie.
+ * because one simulation often ends in a local minimum. A tie keeps the earlier result.
  */
 export function* reduceCrossings(graph: LayoutGraph): Steps {
   const { nodes, links } = graph;
   const getRandom = createSeededRandom(RESTART_SEED);
-  let best = { positions: copyPoints(nodes), crossingCount: countCrossings(links) };
+  let bestResult = { positions: copyPoints(nodes), crossingCount: countCrossings(links) };
 
-  for (let restart = 0; restart < MAX_RESTART_COUNT && best.crossingCount > 0; restart++) {
+  for (let restart = 0; restart < MAX_RESTART_COUNT && bestResult.crossingCount > 0; restart++) {
     const randomPositions = nodes.map(() => ({ x: getRandom(), y: getRandom() * ASPECT_RATIO }));
     assignPoints(nodes, randomPositions);
     yield* normalizePositions(nodes);
     yield* simulateForces(graph, REARRANGE_SCHEDULE);
 
     const crossingCount = countCrossings(links);
-    if (crossingCount < best.crossingCount) best = { positions: copyPoints(nodes), crossingCount };
+    if (crossingCount < bestResult.crossingCount) {
+      bestResult = { positions: copyPoints(nodes), crossingCount };
+    }
   }
-  assignPoints(nodes, best.positions);
+  assignPoints(nodes, bestResult.positions);
 }

@@ -1,3 +1,4 @@
+import { addRandomOffset } from "@/lib/graph/geometry";
 import type { Point } from "@/types/geometry";
 import { createSeededRandom } from "@/utils/random";
 
@@ -14,16 +15,16 @@ import {
 } from "./searchNodes";
 
 const SEARCH_SEED = 1;
-/** The largest offset, on each axis, of each of the candidate moves that a node tries in a pass. */
+/** The largest offset, on each axis, of each candidate move of a node in one pass. */
 const MOVE_RANGES = [160, 70, 30, 12];
 
-// Under a high weight from the start, nodes would jump across links to escape small overlaps.
+// With a high initial weight, nodes would move across links to remove small overlaps.
 const INITIAL_SPACING_WEIGHT = 0.03;
 const SPACING_WEIGHT_GROWTH = 1.3;
 const FULL_PASS_COUNT = 14;
 
 const REPAIR_SPACING_WEIGHT = 4;
-/** Bounds the time of a repair. A node's turn costs 1, plus 1 for each of its links. */
+/** Bounds the time of a repair. Each improvePosition call uses 1, plus the node's degree. */
 const REPAIR_BUDGET = 700;
 const MAX_EXPANSION_COUNT = 4;
 const EXPANSION_FACTOR = 1.15;
@@ -39,9 +40,7 @@ function* improvePosition(searchNode: SearchNode, spacingWeight: number, search:
   let bestPosition = { x: searchNode.node.x, y: searchNode.node.y };
   let bestCost = getCost(searchNode, spacingWeight);
   for (const range of MOVE_RANGES) {
-    const x = bestPosition.x + (2 * getRandom() - 1) * range;
-    const y = bestPosition.y + (2 * getRandom() - 1) * range;
-    const position = clampToExtent({ x, y }, extent);
+    const position = clampToExtent(addRandomOffset(bestPosition, range, getRandom), extent);
     setPosition(searchNode, position);
     const cost = getCost(searchNode, spacingWeight, bestCost);
     if (cost < bestCost) {
@@ -71,7 +70,7 @@ function* repairCollisions(graph: LayoutGraph, search: Search): Steps<boolean> {
     if (collidingNodes.length === 0) return true;
     for (const node of collidingNodes) {
       yield* improvePosition(node, REPAIR_SPACING_WEIGHT, search);
-      remainingBudget -= 1 + node.ownLinks.length;
+      remainingBudget -= 1 + node.incidentLinks.length;
     }
   }
   return !searchNodes.some(hasOverlap);

@@ -1,6 +1,6 @@
+import { getDistance } from "@/lib/graph/geometry";
 import type { Point } from "@/types/geometry";
 
-import { getDistance } from "../points";
 import { areOverlapping } from "../removeOverlaps";
 import type { LayoutGraph, LayoutNode, Link, Pair } from "../types";
 import { getObstructionCost, getOverlapCost, getProximityCost } from "./costs";
@@ -19,7 +19,7 @@ export interface SearchNode {
   /** The position that the simulation gave the node. */
   anchor: Point;
   ownShapes: Shape[];
-  ownLinks: Link[];
+  incidentLinks: Link[];
   otherLinks: Link[];
   allShapes: Shape[];
   allNodes: LayoutNode[];
@@ -35,7 +35,7 @@ export function createSearchNodes(graph: LayoutGraph): SearchNode[] {
     node,
     anchor: { x: node.x, y: node.y },
     ownShapes: allShapes.filter((shape) => includesNode(shape, node)),
-    ownLinks: graph.links.filter((link) => includesNode(link, node)),
+    incidentLinks: graph.links.filter((link) => includesNode(link, node)),
     otherLinks: graph.links.filter((link) => !includesNode(link, node)),
     allShapes,
     allNodes: graph.nodes,
@@ -53,9 +53,9 @@ export function setPosition({ node, ownShapes }: SearchNode, { x, y }: Point): v
  * `spacingWeight`. Stops at `maxCost`, which rejects most candidate positions after little work.
  */
 export function getCost(searchNode: SearchNode, spacingWeight: number, maxCost = Infinity): number {
-  const { node, anchor, ownShapes, ownLinks, otherLinks, allShapes, allNodes } = searchNode;
-  // A well-connected node that leaves its anchor stretches many links.
-  const anchorWeight = (2 + ownLinks.length) / 4;
+  const { node, anchor, ownShapes, incidentLinks, otherLinks, allShapes, allNodes } = searchNode;
+  // Moving a node changes the length of all its links, so the weight grows with its degree.
+  const anchorWeight = (2 + incidentLinks.length) / 4;
   let cost = anchorWeight * (getDistance(node, anchor) / ANCHOR_TOLERANCE) ** 2;
 
   for (const shape of ownShapes) {
@@ -64,7 +64,7 @@ export function getCost(searchNode: SearchNode, spacingWeight: number, maxCost =
   }
   // Proximity is only a preference, which must not outweigh the repair of an overlap.
   cost += Math.min(spacingWeight, 1) * getProximityCost(node, allNodes);
-  for (const link of ownLinks) {
+  for (const link of incidentLinks) {
     if (cost >= maxCost) return cost;
     cost += spacingWeight * getObstructionCost(link, allShapes);
     cost += CROSSING_COST * countCrossingsWith(link, otherLinks);
@@ -76,7 +76,7 @@ export function getCost(searchNode: SearchNode, spacingWeight: number, maxCost =
   return cost;
 }
 
-/** Tests whether the node, its name or one of its labels touches another shape. */
+/** Returns whether the node, its name or one of its labels touches another shape. */
 export function hasOverlap({ node, ownShapes, allShapes, allNodes }: SearchNode): boolean {
   return (
     ownShapes.some((shape) => getOverlapCost(shape, allShapes) > COLLISION_COST) ||
@@ -84,7 +84,7 @@ export function hasOverlap({ node, ownShapes, allShapes, allNodes }: SearchNode)
   );
 }
 
-/** Tests whether a link between two other nodes touches the node. */
+/** Returns whether a link between two other nodes touches the node. */
 export function isObstructing({ ownShapes, otherLinks }: SearchNode): boolean {
   const circles = ownShapes.filter(({ isText }) => !isText);
   return otherLinks.some((link) => getObstructionCost(link, circles) > COLLISION_COST);
