@@ -23,15 +23,16 @@ function countHeadings({ headings }: Header): number {
   return headings.filter((heading) => heading.trim() !== "").length;
 }
 
-/**
- * A title has fewer cells than the header below it, but a header has no fewer than its data rows.
- * So a data row whose values are also headings, such as "Ana,Person,Email", is never better.
- */
 function isBetterHeader(candidate: Header, best: Header): boolean {
-  return (
-    countKnownRoles(candidate) > countKnownRoles(best) &&
-    countHeadings(candidate) > countHeadings(best)
-  );
+  const hasMoreRoles = countKnownRoles(candidate) > countKnownRoles(best);
+  const hasMoreHeadings = countHeadings(candidate) > countHeadings(best);
+  // Values can equal headings, as in "Ana,Person,Email", but a data row is no wider than its header.
+  const mayBeDataRow = !candidate.headings.some((heading) => /name\b/i.test(heading));
+  if (mayBeDataRow) return hasMoreRoles && hasMoreHeadings;
+
+  // A title such as "Names" has as many roles as a header whose only known heading is "Name".
+  const followsTitle = countHeadings(best) === 1 && hasMoreHeadings;
+  return hasMoreRoles || followsTitle;
 }
 
 /** Returns the first rows of `text` that have a name column, or From and To. */

@@ -19,6 +19,8 @@ describe("a table of people", () => {
     ["empty rows and columns", "\n,Name,Phone,Met at,\n,,,,\n,Ana,0113 496,Gym,\n\n"],
     ["a title with commas", "Friends, family, others\n\nName;Phone;Met at\nAna;0113 496;Gym"],
     ["a title that is a heading", "Names\nName,Phone,Met at\nAna,0113 496,Gym"],
+    ["a title as wide as the header", "Name:,My list,2026\nName,Phone,Met at\nAna,0113 496,Gym"],
+    ["Markdown syntax", "| Name | Phone | Met at |\n| :-- | --: | --- |\n| Ana | 0113 496 | Gym |"],
     ["a repeated header", "Name,Phone,Met at\nAna,0113 496,Gym\nName,Phone,Met at"],
   ])("reads the same with %s", async (_name, text) => {
     expect(await parseLines(text)).toEqual({
@@ -34,10 +36,16 @@ describe("a table of people", () => {
     expect(people).toMatchObject([{ name: "Acme" }, { name: "Ana" }]);
   });
 
-  test("keeps a comma in a single column of names", async () => {
-    const { people } = await parseLines("Name", "Silva, Ana");
+  test("skips the title Names above a header whose only known heading is Name", async () => {
+    const { people } = await parseLines("Names,", "Name,Met at", "Ana,Gym");
 
-    expect(people).toMatchObject([{ name: "Silva, Ana" }]);
+    expect(people).toMatchObject([{ name: "Ana", notes: "Met at: Gym" }]);
+  });
+
+  test.each(["Silva, Ana", "Person, Ana"])("keeps %j whole in a single column", async (name) => {
+    const { people } = await parseLines("Name", name);
+
+    expect(people).toMatchObject([{ name }]);
   });
 
   test.each([
@@ -48,6 +56,12 @@ describe("a table of people", () => {
     { Name: "Lisa Li", "Given Name": "Lisa", "Family Name": "Li" },
   ])("builds the full name from %j", async (record) => {
     expect((await parseRecord(record)).name).toBe("Lisa Li");
+  });
+
+  test("keeps a name part that the full name lacks in the notes", async () => {
+    const person = await parseRecord({ Name: "Bob Lee", "First name": "Robert", Surname: "Lee" });
+
+    expect(person).toMatchObject({ name: "Bob Lee", notes: "First name: Robert" });
   });
 
   test("uses the team as the workplace of a row without a company", async () => {

@@ -18,8 +18,8 @@ import { forEachRow } from "./forEachRow";
 import { takeContactCard } from "./personRow";
 import { readRow, takeRemainingCells, takeValue, type Row } from "./row";
 
-/** Includes a rule of dashes, and the code fence around a table that was copied from a chat. */
-const BLANK_ROW = /^[-`]*$/;
+/** Includes the separator row and the code fence of a Markdown table. */
+const BLANK_ROW = /^[-:`\s]*$/;
 /** How a spreadsheet saves a phone that it read as a number, such as 4.47701E+11. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 

@@ -1,8 +1,16 @@
 import { joinNonEmpty } from "@/utils/joinNonEmpty";
 
 import type { ContactCard, LabelledValue } from "../contactCard";
-import { takeCells, takeRemainingCells, takeValue, takeValues, type Row } from "./row";
+import {
+  removeRepeatedCells,
+  takeCells,
+  takeRemainingCells,
+  takeValue,
+  takeValues,
+  type Row,
+} from "./row";
 
+const NAME_PART_ROLES = ["firstName", "middleName", "lastName"] as const;
 const GOOGLE_VALUE_SEPARATOR = " ::: ";
 /** The group that Google gives every contact. */
 const GOOGLE_DEFAULT_GROUP = /^\* my ?contacts$/i;
@@ -24,17 +32,18 @@ function containsWords(name: string, words: string): boolean {
 
 function takeFullName(row: Row): string {
   const name = takeValue(row, "name");
-  const firstName = takeValue(row, "firstName");
-  const middleName = takeValue(row, "middleName");
-  const lastName = takeValue(row, "lastName");
-  if (name && firstName && lastName) return name;
+  if (name && row.has("firstName") && row.has("lastName")) {
+    // Name is the whole name. A part that it lacks stays in `row`, and so goes into the notes.
+    for (const role of NAME_PART_ROLES) removeRepeatedCells(row, role, name);
+    return name;
+  }
 
   // Beside a Surname column, Name holds either the first name or the whole name.
-  const omitIfRepeated = (part: string) => (containsWords(name, part) ? "" : part);
-  return joinNonEmpty(
-    [omitIfRepeated(firstName), name, omitIfRepeated(middleName), omitIfRepeated(lastName)],
-    " ",
-  );
+  const [firstName, middleName, lastName] = NAME_PART_ROLES.map((role) => {
+    const part = takeValue(row, role);
+    return containsWords(name, part) ? "" : part;
+  });
+  return joinNonEmpty([firstName, name, middleName, lastName], " ");
 }
 
 function takeAddresses(row: Row): string[] {

@@ -41,6 +41,12 @@ export function takeValue(row: Row, role: ColumnRole): string {
   return row.get(role)?.shift()?.value ?? "";
 }
 
+/** Removes the cells of `role` whose value `text` already contains. */
+export function removeRepeatedCells(row: Row, role: ColumnRole, text: string): void {
+  const otherCells = takeCells(row, role).filter(({ value }) => !text.includes(value));
+  row.set(role, otherCells);
+}
+
 export function takeRemainingCells(row: Row): LabelledValue[] {
   return [...row.keys()].flatMap((role) => takeCells(row, role));
 }
