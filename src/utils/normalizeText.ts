@@ -26,6 +26,11 @@ export function normalizeText(text: string): string {
     .replace(REPLACEABLE_CHARACTER, (character) => REPLACEMENTS[character]);
 }
 
+/** Removes case but keeps accents, whether they are precomposed or combining characters. */
+export function foldCase(text: string): string {
+  return text.normalize().toLowerCase();
+}
+
 export function extractDigits(text: string): string {
   return text.replace(/\D/g, "");
 }

@@ -1,11 +1,11 @@
 import type { Person, PersonDetails } from "@/types/entities";
-import { extractDigits } from "@/utils/normalizeText";
+import { extractDigits, foldCase } from "@/utils/normalizeText";
 
 import type { ImportedPerson } from "./types";
 
 /** Ignores case and spacing. It keeps accents: "Hùng" and "Hưng" are different people. */
 export function getNameKey(name: string): string {
-  return name.normalize().toLowerCase().replace(/\s+/g, " ");
+  return foldCase(name).replace(/\s+/g, " ");
 }
 
 function getContactKey({ name, phone = "" }: PersonDetails): string {

@@ -1,4 +1,5 @@
 import type { RelationshipType } from "@/types/entities";
+import { foldCase } from "@/utils/normalizeText";
 
 import { BUILT_IN_TYPES } from "./defaults";
 
@@ -28,7 +29,7 @@ export function suggestTypeColor(types: Pick<RelationshipType, "colorHex">[]): s
 
 /** Returns a key that is equal for type names that differ only in case. */
 export function getTypeNameKey(name: string): string {
-  return name.normalize().toLowerCase();
+  return foldCase(name);
 }
 
 export function findTypeByName(
