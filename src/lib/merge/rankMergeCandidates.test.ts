@@ -23,7 +23,15 @@ test.each([
   expect(reasonsByPersonId.get(candidate.id)).toBe(expectedReason);
 });
 
-test("two people without a phone do not share one", () => {
+test("an initial that also starts the surname matches the given name", () => {
+  const candidate = buildPerson("S. Silva");
+
+  const { reasonsByPersonId } = rankMergeCandidates(buildPerson("Silva, Sara"), [candidate]);
+
+  expect(reasonsByPersonId.get(candidate.id)).toBe("Similar name");
+});
+
+test("two missing phones do not count as the same phone", () => {
   const { reasonsByPersonId } = rankMergeCandidates(buildPerson("Ana"), [buildPerson("Ben")]);
 
   expect(reasonsByPersonId.size).toBe(0);

@@ -3,7 +3,7 @@ import type { Person } from "@/types/entities";
 import { groupBy } from "@/utils/collections";
 
 /** From the strongest evidence to the weakest. */
-const REASONS = [
+const DUPLICATE_REASONS = [
   "Same name and phone",
   "Similar name, same phone",
   "Same name",
@@ -11,7 +11,7 @@ const REASONS = [
   "Same phone",
 ] as const;
 
-type DuplicateReason = (typeof REASONS)[number];
+type DuplicateReason = (typeof DUPLICATE_REASONS)[number];
 
 /** A shorter number is an extension or a short code, which unrelated people share. */
 const MIN_PHONE_DIGIT_COUNT = 6;
@@ -37,7 +37,9 @@ function endsWithPhone(digits: string, suffix: string): boolean {
 /** "ana", "ana s" and "silva ana" are all short forms of "ana silva". */
 function isShortForm(words: string[], fullWords: string[]): boolean {
   const unmatchedWords = [...fullWords];
-  for (const word of words) {
+  // In "s silva", the initial must not consume the only match of the longer word.
+  const wordsLongestFirst = [...words].sort((first, second) => second.length - first.length);
+  for (const word of wordsLongestFirst) {
     const matchIndex = unmatchedWords.findIndex((fullWord) => fullWord.startsWith(word));
     if (matchIndex < 0) return false;
     unmatchedWords.splice(matchIndex, 1);
@@ -45,7 +47,7 @@ function isShortForm(words: string[], fullWords: string[]): boolean {
   return true;
 }
 
-function findReason(first: MatchKeys, second: MatchKeys): DuplicateReason | undefined {
+function findDuplicateReason(first: MatchKeys, second: MatchKeys): DuplicateReason | undefined {
   const isSamePhone =
     endsWithPhone(first.phoneDigits, second.phoneDigits) ||
     endsWithPhone(second.phoneDigits, first.phoneDigits);
@@ -73,13 +75,16 @@ export function rankMergeCandidates(person: Person, people: Person[]): MergeCand
   const matchKeys = getMatchKeys(person);
   const peopleByReason = groupBy(
     people.filter((candidate) => candidate.id !== person.id),
-    (candidate) => findReason(matchKeys, getMatchKeys(candidate)),
+    (candidate) => findDuplicateReason(matchKeys, getMatchKeys(candidate)),
   );
-  const reasonEntries = REASONS.flatMap((reason) =>
-    (peopleByReason.get(reason) ?? []).map(({ id }) => [id, reason] as const),
-  );
-  return {
-    people: [...REASONS, undefined].flatMap((reason) => peopleByReason.get(reason) ?? []),
-    reasonsByPersonId: new Map(reasonEntries),
-  };
+  const likelyDuplicates: Person[] = [];
+  const reasonsByPersonId = new Map<string, DuplicateReason>();
+  for (const reason of DUPLICATE_REASONS) {
+    for (const candidate of peopleByReason.get(reason) ?? []) {
+      likelyDuplicates.push(candidate);
+      reasonsByPersonId.set(candidate.id, reason);
+    }
+  }
+  const otherPeople = peopleByReason.get(undefined) ?? [];
+  return { people: [...likelyDuplicates, ...otherPeople], reasonsByPersonId };
 }
