@@ -2,7 +2,11 @@ import { useCallback, useState } from "react";
 
 import { useBackgroundTask } from "@/hooks/useBackgroundTask";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
-import { computeInsights, type Insights } from "@/lib/analysis/computeInsights";
+import {
+  computeInsights,
+  includesDeletedPerson,
+  type Insights,
+} from "@/lib/analysis/computeInsights";
 import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
 
@@ -23,6 +27,6 @@ export function useInsights(networkId: string): { insights?: Insights; progress:
   );
   useBackgroundTask(updateInsights);
 
-  const hasDeletedPeople = insights !== undefined && insights.personCount > people.length;
-  return { insights: hasDeletedPeople ? undefined : insights, progress };
+  const isStale = insights !== undefined && includesDeletedPerson(insights, people);
+  return { insights: isStale ? undefined : insights, progress };
 }

@@ -5,7 +5,7 @@ import karateClub from "graphology-generators/social/karate-club";
 import { CancellationError } from "@/utils/scheduler";
 import { buildConnection, buildPerson } from "@test/factories";
 
-import { computeInsights } from "./computeInsights";
+import { computeInsights, includesDeletedPerson } from "./computeInsights";
 import { findUnconnectedPairs } from "./unconnectedPairs";
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 20 };
@@ -134,9 +134,9 @@ describe("suggested pairs", () => {
     [100, true],
     [101, false],
   ])("count an intermediary of degree %i: %s", async (degree, isCounted) => {
-    const spokes = Array.from({ length: degree - 2 }, (_, index) => ["x", `spoke ${index}`]);
+    const leafEdges = Array.from({ length: degree - 2 }, (_, index) => ["x", `leaf ${index}`]);
 
-    const { suggestedPairs } = await analyzeCliques([...parseCliques("ax bx ay by"), ...spokes]);
+    const { suggestedPairs } = await analyzeCliques([...parseCliques("ax bx ay by"), ...leafEdges]);
 
     expect(suggestedPairs.some((pair) => joinIds(pair.people) === "ab")).toBe(isCounted);
   });
@@ -164,6 +164,17 @@ test("the result does not depend on the row order, even when names are equal", a
     },
   );
   await fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test.each([
+  ["an added person", "abcd", false],
+  ["a deleted person without connections", "ab", true],
+  ["one deleted and one added person", "acd", true],
+])("includesDeletedPerson with %s (%s) is %s", async (_description, currentIds, expectedResult) => {
+  const insights = await analyzeCliques(parseCliques("ab c"));
+  const currentPeople = [...currentIds].map((id) => buildPerson(id));
+
+  expect(includesDeletedPerson(insights, currentPeople)).toBe(expectedResult);
 });
 
 test("an aborted signal cancels the computation", async () => {

@@ -51,3 +51,9 @@ export async function computeInsights(
     unconnectedPeople: sortedPeople.filter(({ id }) => !graph.hasNode(id)),
   };
 }
+
+export function includesDeletedPerson(insights: Insights, currentPeople: Person[]): boolean {
+  const currentIds = new Set(currentPeople.map((person) => person.id));
+  const connectedPeople = insights.groups.flatMap((group) => group.members);
+  return [...connectedPeople, ...insights.unconnectedPeople].some(({ id }) => !currentIds.has(id));
+}
