@@ -22,18 +22,18 @@ export interface Scenario {
   overrideServices?(services: AppServices): Partial<AppServices>;
 }
 
-function seedSamples(samples: SampleNetwork[]): Scenario["createRecords"] {
+function createSampleSeeder(samples: SampleNetwork[]): Scenario["createRecords"] {
   return (photoStore) => createSampleRecords(samples, photoStore);
 }
 
-function seedLaidOutNetwork(personCount: number): Scenario["createRecords"] {
+function createLaidOutNetworkSeeder(personCount: number): Scenario["createRecords"] {
   return async () => {
     const dataset = generateDataset({ personCount, connectionCount: 3 * personCount, seed: 1 });
     return fitViewport(await applyLayout(dataset));
   };
 }
 
-function rejectWith(error: Error): () => Promise<never> {
+function createFailingOperation(error: Error): () => Promise<never> {
   return () => Promise.reject(error);
 }
 
@@ -47,27 +47,27 @@ function addDelay<Arguments extends unknown[], Result>(
   };
 }
 
-const rejectRead = rejectWith(new Error("EIO: input/output error"));
-const rejectWrite = rejectWith(new Error("ENOSPC: no space left on device"));
+const rejectRead = createFailingOperation(new Error("EIO: input/output error"));
+const rejectWrite = createFailingOperation(new Error("ENOSPC: no space left on device"));
 const denyPhotoAccess = async (): Promise<PhotoPickResult> => ({ status: "denied" });
 
 /** A scenario without `createRecords` starts with the sample networks. */
 const SCENARIOS: Record<string, Partial<Scenario>> = {
   samples: {},
-  empty: { createRecords: seedSamples([]) },
+  empty: { createRecords: createSampleSeeder([]) },
   "blank-network": {
-    createRecords: seedSamples([
+    createRecords: createSampleSeeder([
       { ...WORK_NETWORK, viewport: DEFAULT_VIEWPORT, people: [], connections: [] },
     ]),
   },
-  extremes: { createRecords: seedSamples(EXTREME_NETWORKS) },
+  extremes: { createRecords: createSampleSeeder(EXTREME_NETWORKS) },
   // Left on a grid, so that Auto Layout has an effect.
   "people-10": {
     createRecords: async () =>
       fitViewport(generateDataset({ personCount: 10, connectionCount: 12, seed: 1 })),
   },
-  "people-500": { createRecords: seedLaidOutNetwork(500) },
-  "people-5000": { createRecords: seedLaidOutNetwork(5000) },
+  "people-500": { createRecords: createLaidOutNetworkSeeder(500) },
+  "people-5000": { createRecords: createLaidOutNetworkSeeder(5000) },
 
   "load-fails": {
     overrideServices: ({ repository }) => ({
@@ -76,7 +76,10 @@ const SCENARIOS: Record<string, Partial<Scenario>> = {
   },
   "newer-database": {
     overrideServices: ({ repository }) => ({
-      repository: { ...repository, loadDataset: rejectWith(new NewerSchemaError(2, 1)) },
+      repository: {
+        ...repository,
+        loadDataset: createFailingOperation(new NewerSchemaError(2, 1)),
+      },
     }),
   },
   "save-fails": {
@@ -150,6 +153,6 @@ export function getScenario(name = "samples"): Scenario {
   if (!Object.hasOwn(SCENARIOS, name)) {
     throw new Error(`Scenario "${name}" is not one of: ${Object.keys(SCENARIOS).join(", ")}`);
   }
-  const createRecords = seedSamples([WORK_NETWORK, FAMILY_NETWORK, FRIENDS_NETWORK]);
+  const createRecords = createSampleSeeder([WORK_NETWORK, FAMILY_NETWORK, FRIENDS_NETWORK]);
   return { name, createRecords, ...SCENARIOS[name] };
 }

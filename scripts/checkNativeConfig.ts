@@ -88,7 +88,7 @@ await test("an Android release build has only the allowed permissions", async ()
   assert.deepEqual([...permissions.keys()].sort(), ALLOWED_ANDROID_PERMISSIONS);
 });
 
-await test("the storage permission ends with Android 9", async () => {
+await test("the storage permission has a maxSdkVersion of 28", async () => {
   const permissions = await readPermissions(["main"]);
 
   const attributes = permissions.get("android.permission.WRITE_EXTERNAL_STORAGE");

@@ -13,7 +13,7 @@ const BRAND_COLORS = { graph: "#1D9BF0", hub: "#F0407C", person: "#FFFFFF" };
 const TINTED_COLORS = { graph: "#B3B3B3", hub: "#FFFFFF", person: "none" };
 const MONOCHROME_COLORS = { graph: "#FFFFFF", hub: "#FFFFFF", person: "none" };
 
-const PERSON = `<circle cx="-150" cy="-34" r="44"/><path d="M-226 72a82 70 0 0 1 152 0a105 105 0 0 1 -152 0Z"/>`;
+const PERSON_SVG = `<circle cx="-150" cy="-34" r="44"/><path d="M-226 72a82 70 0 0 1 152 0a105 105 0 0 1 -152 0Z"/>`;
 
 /** Draws a K as a graph: a person at the hub, with three strong connections and one weak one. */
 function drawIcon(colors: typeof BRAND_COLORS, scale: number, background = "none"): string {
@@ -21,7 +21,7 @@ function drawIcon(colors: typeof BRAND_COLORS, scale: number, background = "none
     <mask id="hub-gap" maskUnits="userSpaceOnUse" x="-512" y="-512">
       <circle r="512" fill="#FFF"/><circle cx="-150" r="156"/>
     </mask>
-    <mask id="person-cutout"><circle r="512" fill="#FFF"/>${PERSON}</mask>
+    <mask id="person-cutout"><circle r="512" fill="#FFF"/>${PERSON_SVG}</mask>
     <rect x="-512" y="-512" width="1024" height="1024" fill="${background}"/>
     <g transform="scale(${scale}) translate(-24 0)">
       <g mask="url(#hub-gap)" fill="none" stroke="${colors.graph}" stroke-width="56">

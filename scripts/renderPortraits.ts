@@ -7,7 +7,7 @@ import { renderSvgImages } from "./renderSvgImages.ts";
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, "../dev/samples/portraits");
 const PORTRAIT_SIZE = 768;
 
-const SKIN = {
+const SKIN_COLORS = {
   fair: "#F8D5BC",
   light: "#EDBC96",
   tan: "#D69C6B",
@@ -15,7 +15,7 @@ const SKIN = {
   dark: "#84522F",
 };
 
-const HAIR = {
+const HAIR_COLORS = {
   black: "#1C1719",
   brown: "#46291B",
   auburn: "#A8481F",
@@ -37,8 +37,8 @@ const THEMES = {
 };
 
 type PortraitRow = [
-  skin: keyof typeof SKIN,
-  hair: keyof typeof HAIR,
+  skin: keyof typeof SKIN_COLORS,
+  hair: keyof typeof HAIR_COLORS,
   hairStyle: Portrait["hairStyle"],
   theme: keyof typeof THEMES,
   ...accessories: Portrait["accessories"],
@@ -76,8 +76,8 @@ const PORTRAITS: Record<string, PortraitRow> = {
 await renderSvgImages(
   Object.entries(PORTRAITS).map(([name, [skin, hair, hairStyle, theme, ...accessories]]) => ({
     svg: drawPortrait({
-      skin: SKIN[skin],
-      hair: HAIR[hair],
+      skin: SKIN_COLORS[skin],
+      hair: HAIR_COLORS[hair],
       hairStyle,
       accessories,
       ...THEMES[theme],

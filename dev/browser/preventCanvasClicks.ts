@@ -1,4 +1,4 @@
-/** A browser follows a tap with a click, which would land on the screen that the tap has opened. */
+/** A browser follows a tap with a click, which would target the screen that the tap has opened. */
 export function preventCanvasClicks(): void {
   document.addEventListener("touchend", (event) => {
     const isOnCanvas =

@@ -10,7 +10,7 @@ import { TYPE_PALETTE } from "@/lib/model/relationshipTypes";
 
 import type { SampleNetwork } from "./sampleRecords";
 
-/** Repeats `text` to exactly `length` characters. The last is no space, which a form would trim. */
+/** Repeats `text` to `length` characters, without a trailing space, which a form would trim. */
 function repeatToLength(text: string, length: number): string {
   return "".padEnd(length, `${text} `).replace(/\s$/, ".");
 }

@@ -57,10 +57,10 @@ function getGridPosition(index: number, personCount: number): Point {
   const columnCount = Math.ceil(Math.sqrt(personCount));
   const bandColumnIndex = Math.floor(index / GRID_BAND_ROW_COUNT);
   const bandIndex = Math.floor(bandColumnIndex / columnCount);
-  const row = bandIndex * GRID_BAND_ROW_COUNT + (index % GRID_BAND_ROW_COUNT);
+  const rowIndex = bandIndex * GRID_BAND_ROW_COUNT + (index % GRID_BAND_ROW_COUNT);
   return {
     x: ((bandColumnIndex % columnCount) - columnCount / 2) * GRID_SPACING,
-    y: (row - columnCount / 2) * GRID_SPACING,
+    y: (rowIndex - columnCount / 2) * GRID_SPACING,
   };
 }
 
@@ -81,10 +81,10 @@ function generatePeople(personCount: number, getRandom: GetRandom): Person[] {
 function assignCommunities(people: Person[], getRandom: GetRandom): Community[] {
   const typicalSize = Math.sqrt(people.length);
   const communities: Community[] = [];
-  let start = 0;
-  while (start < people.length) {
-    const size = MIN_COMMUNITY_SIZE + Math.floor(typicalSize * (0.2 + 2 * getRandom() ** 2));
-    const members = people.slice(start, start + size);
+  let startIndex = 0;
+  while (startIndex < people.length) {
+    const memberCount = MIN_COMMUNITY_SIZE + Math.floor(typicalSize * (0.2 + 2 * getRandom() ** 2));
+    const members = people.slice(startIndex, startIndex + memberCount);
     const relationship =
       COMMUNITY_RELATIONSHIPS[communities.length % COMMUNITY_RELATIONSHIPS.length];
     if (relationship === COLLEAGUES) {
@@ -92,30 +92,30 @@ function assignCommunities(people: Person[], getRandom: GetRandom): Community[] 
       for (const member of members) member.workplace = workplace;
     }
     communities.push({ relationship, members });
-    start += size;
+    startIndex += memberCount;
   }
   return communities;
 }
 
 /** Favours low indexes, which makes the first members of a community its hubs. */
-function pickPopularMember(members: Person[], getRandom: GetRandom): Person {
+function pickLowIndexMember(members: Person[], getRandom: GetRandom): Person {
   return pickRandom(members, () => getRandom() ** 2);
 }
 
 type Candidate = [Person, Person, Relationship];
 
-/** Yields a spanning tree of all communities, then random pairs without end. Pairs can repeat. */
+/** Yields a spanning tree of all communities, then random pairs indefinitely. Pairs can repeat. */
 function* generateCandidates(
   communities: Community[],
   getRandom: GetRandom,
 ): Generator<Candidate, never> {
   for (const [communityIndex, { members, relationship }] of communities.entries()) {
     for (let index = 1; index < members.length; index++) {
-      yield [members[index], pickPopularMember(members.slice(0, index), getRandom), relationship];
+      yield [members[index], pickLowIndexMember(members.slice(0, index), getRandom), relationship];
     }
     if (communityIndex > 0) {
       const earlierCommunity = pickRandom(communities.slice(0, communityIndex), getRandom);
-      yield [members[0], pickPopularMember(earlierCommunity.members, getRandom), ACQUAINTANCES];
+      yield [members[0], pickLowIndexMember(earlierCommunity.members, getRandom), ACQUAINTANCES];
     }
   }
 
@@ -127,7 +127,7 @@ function* generateCandidates(
     const isBridge = getRandom() < BRIDGE_RATIO;
     const { members } = isBridge ? pickRandom(communities, getRandom) : community;
     const relationship = isBridge ? ACQUAINTANCES : community.relationship;
-    yield [person, pickPopularMember(members, getRandom), relationship];
+    yield [person, pickLowIndexMember(members, getRandom), relationship];
   }
 }
 

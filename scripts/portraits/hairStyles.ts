@@ -17,7 +17,8 @@ function getCurlsPath(count: number, arcAngle: number, arcRadius: number, curlRa
   }).join("");
 }
 
-const CROPPED = "M63 94C57 58 76 41 100 41S143 58 137 94L133 90C132 72 126 63 100 63S68 72 67 90Z";
+const CROPPED_HAIR_PATH =
+  "M63 94C57 58 76 41 100 41S143 58 137 94L133 90C132 72 126 63 100 63S68 72 67 90Z";
 
 export const HAIR_STYLES = {
   long: {
@@ -33,9 +34,9 @@ export const HAIR_STYLES = {
     back: getCirclePath(100, 33, 17),
     front: "M62 96C55 56 76 39 100 39S145 56 138 96C132 76 112 74 100 58C88 74 68 76 62 96Z",
   },
-  afro: { back: getCurlsPath(11, 4.5, 41, 17), front: CROPPED },
-  curls: { front: CROPPED + getCurlsPath(8, 2.7, 32, 11.5) },
-  cropped: { front: CROPPED },
+  afro: { back: getCurlsPath(11, 4.5, 41, 17), front: CROPPED_HAIR_PATH },
+  curls: { front: CROPPED_HAIR_PATH + getCurlsPath(8, 2.7, 32, 11.5) },
+  cropped: { front: CROPPED_HAIR_PATH },
   quiff: {
     front:
       "M62 96C54 68 60 48 76 43C86 28 122 29 132 46C145 54 143 76 138 96L133 92C133 80 130 72 125 65C108 74 86 72 75 66C70 72 67 80 67 92Z",

@@ -4,7 +4,7 @@ import { useServices } from "./ServicesContext";
 import { useRequiredContext } from "./useRequiredContext";
 
 const SNACKBAR_DURATION_MS = 5000;
-/** A screen reader needs most of the usual duration to speak the message. */
+/** A screen reader needs most of SNACKBAR_DURATION_MS to speak the message. */
 const SCREEN_READER_DURATION_MS = 30_000;
 
 export interface Snackbar {
@@ -32,11 +32,11 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!snackbar) return;
-    const pendingTimeout = system.isScreenReaderEnabled().then((isEnabled) => {
+    const timeoutIdPromise = system.isScreenReaderEnabled().then((isEnabled) => {
       const durationMs = isEnabled ? SCREEN_READER_DURATION_MS : SNACKBAR_DURATION_MS;
       return setTimeout(controls.hideSnackbar, durationMs);
     });
-    return () => void pendingTimeout.then(clearTimeout);
+    return () => void timeoutIdPromise.then(clearTimeout);
   }, [snackbar, controls, system]);
 
   return (

@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 
-/** Has the screen reader speak `message`, if there is one, on mount and whenever it changes. */
+/** Announces a defined `message` to the screen reader, on mount and whenever it changes. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message === undefined) return;

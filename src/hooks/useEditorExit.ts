@@ -11,8 +11,8 @@ const DISCARD_CONFIRMATION = {
 };
 
 /**
- * Asks before an editor with unsaved changes closes. The returned `finishEditing` runs
- * `applyChanges` and closes the editor without asking. It ignores a second call.
+ * Requires a confirmation to close the editor while `hasUnsavedChanges`. The returned
+ * `finishEditing` runs `applyChanges` and closes it without one. It ignores a second call.
  */
 export function useEditorExit(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 
-/** The ticked rows of a multi-select list. */
+/** The ids of the selected rows of a multi-select list. */
 export function useSelection(initialIds: Iterable<string> = []) {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(() => new Set(initialIds));
 

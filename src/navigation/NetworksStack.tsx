@@ -15,7 +15,7 @@ export function NetworksStack() {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="NetworkList" component={NetworkListScreen} />
-      {/* The iOS back swipe starts anywhere on the screen, and would take the canvas's pan. */}
+      {/* The iOS back swipe starts anywhere on the screen, and would capture the canvas's pan. */}
       <Stack.Screen name="Graph" component={GraphScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="People" component={PeopleScreen} />

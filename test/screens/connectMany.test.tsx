@@ -12,7 +12,7 @@ const DATASET = buildDataset({
 });
 
 describe("Connect to each other", () => {
-  test("connects a household of five in at most 12 taps from the Graph", async () => {
+  test("connects five people in 10 taps from the Graph", async () => {
     const { repository } = await launchApp({ ...DATASET, connections: [] });
     await openNetwork();
     const pressSpy = jest.spyOn(fireEvent, "press");

@@ -29,8 +29,9 @@ describe("a new connection", () => {
 
     await pressButton("Save");
 
-    const [, { typeId, strength, label }] = await loadConnections(services);
-    expect({ typeId, strength, label }).toEqual({ typeId: "personal", strength: "strong" });
+    const newConnection = (await loadConnections(services)).find(({ id }) => id !== CONNECTION.id);
+    expect(newConnection).toMatchObject({ typeId: "personal", strength: "strong" });
+    expect(newConnection.label).toBeUndefined();
   });
 
   test("starts with the type that was used last", async () => {
@@ -65,7 +66,7 @@ describe("an existing connection", () => {
     ]);
   });
 
-  test("has its sample line mounted again when the strength changes", async () => {
+  test("remounts its sample line when the strength changes", async () => {
     const getSampleLine = () => screen.container.queryAll(({ type }) => type === "RNSVGLine")[0];
     await launchEditor();
     const solidLine = getSampleLine();
@@ -94,7 +95,7 @@ describe("an existing connection", () => {
     expect(screen.getByRole("radio", { name: "Family" })).toBeChecked();
   });
 
-  test("leaves the Profile when it is deleted", async () => {
+  test("is removed from the Profile when it is deleted", async () => {
     await launchEditor();
 
     await pressButton("Delete connection");

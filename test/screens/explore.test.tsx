@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { chooseMenuItem, openTab, pressButton, pressByRole } from "@test/app";
 import { buildConnection, buildDataset, buildPerson } from "@test/factories";
 import { getDrawnEdges, launchGraph, waitForAnimations } from "@test/graph";
+import { launchProfile } from "@test/profile";
 
 const FAMILY_COLOR = "#2ECC71";
 const DATASET = buildDataset({
@@ -54,9 +55,7 @@ describe("the filter", () => {
 });
 
 test("Focus extends from direct connections to two steps", async () => {
-  await launchGraph(DATASET);
-  await pressButton("Search people");
-  await pressButton(/^Ana/);
+  await launchProfile(DATASET);
   await pressButton("Focus");
 
   await pressByRole("radio", "Two steps");
@@ -109,9 +108,7 @@ describe("a path", () => {
   });
 
   test("that starts in a Profile returns to the open Graph, not to a second one", async () => {
-    await launchGraph(DATASET);
-    await pressButton("Search people");
-    await pressButton(/^Ana/);
+    await launchProfile(DATASET);
     await pressButton("Find a path");
 
     await pressButton(/^Dev, \d connections/);

@@ -123,11 +123,12 @@ describe("the Network editor", () => {
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Club");
   });
 
-  test("closes without a question when nothing changed", async () => {
+  test("closes without a confirmation when nothing changed", async () => {
     const { dialogs } = await openEditorWithName("");
 
     await pressButton("Cancel");
 
+    expect(screen.queryByLabelText("Name")).toBeNull();
     expect(dialogs.requestConfirmation).not.toHaveBeenCalled();
   });
 });

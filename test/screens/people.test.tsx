@@ -77,14 +77,22 @@ describe("the People list", () => {
 });
 
 describe("deleting a selection", () => {
-  test("asks with the count, and keeps the selection on Cancel", async () => {
+  test("states the count in the confirmation", async () => {
+    const { dialogs } = await launchPeople(DATASET);
+    await selectPeople("Ana", "Tom");
+
+    await pressButton("Delete");
+
+    expect(dialogs.requestConfirmation.mock.lastCall[0].title).toBe("Delete 2 people?");
+  });
+
+  test("keeps the selection when the confirmation is cancelled", async () => {
     const { dialogs } = await launchPeople(DATASET);
     dialogs.requestConfirmation.mockResolvedValue(false);
     await selectPeople("Ana", "Tom");
 
     await pressButton("Delete");
 
-    expect(dialogs.requestConfirmation.mock.lastCall[0].title).toBe("Delete 2 people?");
     expect(screen.getByRole("heading", { name: "2 selected" })).toBeOnTheScreen();
   });
 
@@ -102,7 +110,7 @@ describe("deleting a selection", () => {
 });
 
 describe("copying a selection", () => {
-  test("can create the other network on the way", async () => {
+  test("can create the target network first", async () => {
     await launchPeople(DATASET);
     await selectPeople("Ana");
     await pressButton("Copy to another network");
@@ -115,7 +123,7 @@ describe("copying a selection", () => {
     expect(await screen.findByText("1 person copied to “Home”")).toBeOnTheScreen();
   });
 
-  test("can be retried after a failure, and copies once into the chosen network", async () => {
+  test("creates exactly one copy in the target network after a retry", async () => {
     const networks = ["Work", "Club", "Home"].map((name, order) => buildNetwork(name, { order }));
     const { photoStore, repository } = await launchPeople({ ...DATASET, networks });
     jest.spyOn(photoStore, "writePhoto").mockRejectedValueOnce(new Error("ENOSPC"));

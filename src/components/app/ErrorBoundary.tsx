@@ -2,7 +2,7 @@ import { Component, type ReactNode } from "react";
 
 import { FatalError } from "./FatalError";
 
-/** Sits below the store, so that a retry keeps any edit that has not been saved yet. */
+/** Must be a descendant of the store's provider, so that a retry keeps the unsaved edits. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
   override state = { hasError: false };
 

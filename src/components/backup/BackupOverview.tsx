@@ -1,16 +1,16 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { shallowEqual } from "react-redux";
 
 import { Card } from "@/components/ui/Card";
 import { CardRow } from "@/components/ui/CardRow";
+import { CardSection } from "@/components/ui/CardSection";
 import { IconDisc } from "@/components/ui/IconDisc";
-import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
 import { useAppSelector } from "@/hooks/useStore";
 import { countContents } from "@/lib/backup/contents";
+import { describeLastBackup } from "@/lib/backup/describeLastBackup";
 import { selectDataset } from "@/redux/selectors/datasetSelectors";
 import { selectSettings } from "@/redux/slices/settingsSlice";
-import { formatDate } from "@/utils/dates";
 
 import { ContentCountGrid } from "./ContentCountGrid";
 
@@ -23,7 +23,7 @@ export function BackupOverview() {
       <Card>
         <CardRow
           leading={<IconDisc icon="history" />}
-          title={lastBackupAt ? `Last file made ${formatDate(lastBackupAt)}` : "No backup made yet"}
+          title={describeLastBackup(lastBackupAt)}
           subtitle="A backup brings everything back if you lose or change your phone."
         />
         <CardRow
@@ -33,26 +33,20 @@ export function BackupOverview() {
         />
       </Card>
 
-      <View>
-        <SectionHeader title="In the file" />
-        <Card>
-          <ContentCountGrid counts={counts} />
-          <Text variant="secondary" className="px-4 py-3">
-            With notes, positions, types and settings.
-          </Text>
-        </Card>
-      </View>
+      <CardSection title="In the file">
+        <ContentCountGrid counts={counts} />
+        <Text variant="secondary" className="px-4 py-3">
+          With notes, positions, types and settings.
+        </Text>
+      </CardSection>
 
-      <View>
-        <SectionHeader title="Where to keep it" />
-        <Card>
-          <CardRow
-            leading={<IconDisc icon="devices" />}
-            title="Off this phone"
-            subtitle="Kithmap has no cloud copy. Send the file to your computer or a drive you trust."
-          />
-        </Card>
-      </View>
+      <CardSection title="Where to keep it">
+        <CardRow
+          leading={<IconDisc icon="devices" />}
+          title="Off this phone"
+          subtitle="Kithmap has no cloud copy. Send the file to your computer or a drive you trust."
+        />
+      </CardSection>
     </ScrollView>
   );
 }

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { FlatList, View } from "react-native";
 
+import { SelectableNetworkRow } from "@/components/networks/SelectableNetworkRow";
 import { Card } from "@/components/ui/Card";
 import { CardRow } from "@/components/ui/CardRow";
 import { IconDisc } from "@/components/ui/IconDisc";
@@ -17,7 +18,6 @@ import { formatNetworkSize } from "@/utils/counts";
 import { formatDate } from "@/utils/dates";
 
 import { ContentCountGrid } from "./ContentCountGrid";
-import { RestoreNetworkRow } from "./RestoreNetworkRow";
 
 interface RestorePreviewProps {
   backup: Backup;
@@ -53,15 +53,16 @@ export function RestorePreview({ backup, selectedIds, onToggle }: RestorePreview
         </View>
       }
       renderItem={({ item: network }) => (
-        <RestoreNetworkRow
+        <SelectableNetworkRow
+          role="checkbox"
           network={network}
-          sizeText={formatNetworkSize(
+          subtitle={formatNetworkSize(
             peopleByNetworkId.get(network.id)?.length ?? 0,
             connectionsByNetworkId.get(network.id)?.length ?? 0,
           )}
-          isPossibleDuplicate={isPossibleDuplicate(network, existingNetworks)}
+          badge={isPossibleDuplicate(network, existingNetworks) ? "May already be here" : undefined}
           isSelected={selectedIds.has(network.id)}
-          onToggle={onToggle}
+          onPress={onToggle}
         />
       )}
       ListFooterComponent={

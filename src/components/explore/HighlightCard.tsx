@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { usePersonDescription } from "@/hooks/explore/usePersonDescription";
+import { usePersonDescription } from "@/hooks/person/usePersonDescription";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectActiveHighlight } from "@/redux/selectors/graphViewSelectors";
 import { selectPeopleById } from "@/redux/selectors/personSelectors";
@@ -63,7 +63,7 @@ function HighlightDetails({
   }
 }
 
-/** Explains the Graph's highlight. It renders nothing without one. */
+/** Describes the active highlight of the Graph, and renders nothing when there is none. */
 export function HighlightCard(props: HighlightCardProps) {
   const highlight = useAppSelector(selectActiveHighlight);
   if (!highlight) return null;

@@ -12,7 +12,7 @@ interface PathEndpointsProps {
   onClearSource: () => void;
 }
 
-/** Says which end of the path the list below it picks. */
+/** Indicates whether the list below it selects the source or the target of the path. */
 export function PathEndpoints({ source, onClearSource }: PathEndpointsProps) {
   const title = source ? `From ${source.name}` : "Who can introduce whom?";
   const instruction = source ? "Choose who to reach" : "Choose who to start from";

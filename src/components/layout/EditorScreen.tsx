@@ -7,7 +7,7 @@ import { EditorHeader, type EditorHeaderProps } from "@/components/ui/EditorHead
 import { Screen } from "./Screen";
 
 /** Space between the caret and the keyboard, enough for the field's error message. */
-const KEYBOARD_CLEARANCE = 64;
+const CARET_KEYBOARD_OFFSET = 64;
 
 /** A full-screen form whose focused field stays above the keyboard. */
 export function EditorScreen({
@@ -17,7 +17,7 @@ export function EditorScreen({
   return (
     <Screen header={<EditorHeader {...headerProps} />}>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={CARET_KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
       >
         <View className="gap-4 p-4">{children}</View>

@@ -8,7 +8,10 @@ import { EditorHeader, type EditorHeaderProps } from "@/components/ui/EditorHead
 
 import { ToastHost } from "./ToastHost";
 
-/** A form in a bottom sheet. Its text field must be near the end: the keyboard scrolls there. */
+/**
+ * A form in a bottom sheet. It scrolls to its end when the keyboard opens, so a text field must be
+ * among its last children.
+ */
 export function EditorSheet({
   children,
   ...headerProps
@@ -16,7 +19,7 @@ export function EditorSheet({
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
-  function revealTextField() {
+  function scrollToTextField() {
     if (KeyboardController.isVisible()) scrollViewRef.current?.scrollToEnd({ animated: false });
   }
 
@@ -36,7 +39,7 @@ export function EditorSheet({
             contentContainerClassName="gap-4 p-4"
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            onLayout={revealTextField}
+            onLayout={scrollToTextField}
           >
             {children}
           </ScrollView>

@@ -25,7 +25,8 @@ function CurrentToasts() {
   );
 }
 
-function showOnMount(container: ToastContainer | null): void {
+/** The container shows one toast while it is mounted. `renderToast` replaces the empty message. */
+function showPermanentToast(container: ToastContainer | null): void {
   container?.show("");
 }
 
@@ -50,7 +51,7 @@ export function ToastHost({ bottom, keyboardOffset }: ToastHostProps) {
       style={{ position: "absolute", left: 0, right: 0, bottom, height: HOST_HEIGHT }}
     >
       <ToastContainer
-        ref={showOnMount}
+        ref={showPermanentToast}
         duration={0}
         animationDuration={isMotionReduced ? 0 : undefined}
         swipeEnabled={false}

@@ -1,17 +1,16 @@
 import { useMemo } from "react";
 import { View } from "react-native";
 
-import { PersonRow } from "@/components/people/PersonRow";
 import { PersonSearchList, type PersonListItem } from "@/components/people/PersonSearchList";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { usePersonSearch } from "@/hooks/usePersonSearch";
 import { useAppSelector } from "@/hooks/useStore";
-import { describePerson } from "@/lib/analysis/descriptions";
 import { rankMergeCandidates } from "@/lib/merge/rankMergeCandidates";
-import { selectConnectionsByPersonId } from "@/redux/selectors/connectionSelectors";
 import { selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
 import type { Person } from "@/types/entities";
+
+import { MergeCandidateRow } from "./MergeCandidateRow";
 
 /** Returns the title of the section that starts at `rowIndex`, if one does. */
 function getSectionTitle(rowIndex: number, duplicateCount: number): string | undefined {
@@ -29,18 +28,11 @@ export function MergeCandidateList({ keptPerson, onSelect }: MergeCandidateListP
   const networkPeople = useAppSelector((state) =>
     selectSortedNetworkPeople(state, keptPerson.networkId),
   );
-  const connectionsByPersonId = useAppSelector(selectConnectionsByPersonId);
   const { people, reasonsByPersonId } = useMemo(
     () => rankMergeCandidates(keptPerson, networkPeople),
     [keptPerson, networkPeople],
   );
   const search = usePersonSearch(people);
-
-  function describeCandidate(person: Person) {
-    const description = describePerson(person, connectionsByPersonId.get(person.id)?.length ?? 0);
-    const reason = reasonsByPersonId.get(person.id);
-    return reason === undefined ? description : `${reason} · ${description}`;
-  }
 
   function renderRow({ person, index, matchedText }: PersonListItem<Person>) {
     const sectionTitle =
@@ -52,9 +44,10 @@ export function MergeCandidateList({ keptPerson, onSelect }: MergeCandidateListP
             <SectionHeader title={sectionTitle} />
           </View>
         )}
-        <PersonRow
+        <MergeCandidateRow
           person={person}
-          subtitle={matchedText ?? describeCandidate(person)}
+          matchedText={matchedText}
+          duplicateReason={reasonsByPersonId.get(person.id)}
           onPress={onSelect}
         />
       </>

@@ -6,33 +6,37 @@ import { MAX_PERSON_FIELD_LENGTHS } from "@/lib/model/limits";
 import { formatConnectionCount, formatCount, formatNumber } from "@/utils/counts";
 import { isWithinGraphemeLimit } from "@/utils/graphemes";
 
-function listLosses({ droppedPhotoPaths, droppedConnections }: MergePlan): string[] {
-  const losses: string[] = [];
-  if (droppedPhotoPaths.length > 0) losses.push(formatCount(droppedPhotoPaths.length, "photo"));
-  if (droppedConnections.length > 0) losses.push(formatConnectionCount(droppedConnections.length));
-  return losses;
+function formatDroppedCounts({ droppedPhotoPaths, droppedConnections }: MergePlan): string[] {
+  const droppedCountTexts: string[] = [];
+  if (droppedPhotoPaths.length > 0) {
+    droppedCountTexts.push(formatCount(droppedPhotoPaths.length, "photo"));
+  }
+  if (droppedConnections.length > 0) {
+    droppedCountTexts.push(formatConnectionCount(droppedConnections.length));
+  }
+  return droppedCountTexts;
 }
 
-/** Says, before any scrolling, whether everything fits into the merged person. */
+/** Summarises what `plan` drops, and warns when the combined notes exceed their limit. */
 export function MergeLossCard({ plan }: { plan: MergePlan }) {
-  const losses = listLosses(plan);
+  const droppedCountTexts = formatDroppedCounts(plan);
   const maxNotesLength = MAX_PERSON_FIELD_LENGTHS.notes;
   const areNotesTooLong = !isWithinGraphemeLimit(plan.draft.notes ?? "", maxNotesLength);
   const warningIcon = <Icon name="error-outline" color="danger" />;
 
   return (
     <Card>
-      {losses.length === 0 && !areNotesTooLong && (
+      {droppedCountTexts.length === 0 && !areNotesTooLong && (
         <CardRow
           leading={<Icon name="check-circle" color="success" />}
           title="Nothing is lost"
           subtitle="Details that differ go into the notes."
         />
       )}
-      {losses.length > 0 && (
+      {droppedCountTexts.length > 0 && (
         <CardRow
           leading={warningIcon}
-          title={`${losses.join(" and ")} can't be kept`}
+          title={`${droppedCountTexts.join(" and ")} can't be kept`}
           subtitle="See which below. Details that differ go into the notes."
         />
       )}

@@ -1,7 +1,7 @@
 import { FlatList, View } from "react-native";
 
+import { ConnectionSummary } from "@/components/connections/ConnectionSummary";
 import { PersonAvatar } from "@/components/people/PersonAvatar";
-import { ConnectionSummary } from "@/components/profile/ConnectionSummary";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
 import { useConnectedPeople } from "@/hooks/person/useConnectedPeople";

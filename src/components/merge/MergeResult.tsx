@@ -8,7 +8,7 @@ import { StatsRow } from "@/components/ui/StatsRow";
 import type { MergePlan } from "@/lib/merge/planMerge";
 import { pluralizeNoun } from "@/utils/counts";
 
-/** The person that the merge gives. */
+/** The details and counts of the person that results from `plan`. */
 export function MergeResult({ plan: { draft, connectionCount } }: { plan: MergePlan }) {
   const { name, workplace, phone, address, notes, photoUris } = draft;
 

@@ -1,16 +1,15 @@
 import { useRef, useState } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { Icon } from "@/components/ui/Icon";
-import { BAR_FONT_SCALE_LIMIT, Text } from "@/components/ui/Text";
 import { useServices } from "@/context/ServicesContext";
 import { useNetworkSizeText } from "@/hooks/useNetworkSizeText";
 import type { Network } from "@/types/entities";
-import { mergeClassNames } from "@/utils/classNames";
 
 import { NetworkSummary } from "./NetworkSummary";
 import { NetworkThumbnail } from "./NetworkThumbnail";
+import { SwipeActions, type SwipeAction } from "./SwipeActions";
 
 export const ROW_LONG_PRESS_MS = 300;
 
@@ -31,7 +30,7 @@ export function NetworkRow({ network, onOpen, onEdit, onDelete, onMove }: Networ
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwipedOpen, setIsSwipedOpen] = useState(false);
 
-  const swipeActions = [
+  const swipeActions: SwipeAction[] = [
     { name: "Edit", icon: "edit", className: "bg-neutralFill", onSelect: () => onEdit(network) },
     {
       name: "Delete",
@@ -39,46 +38,25 @@ export function NetworkRow({ network, onOpen, onEdit, onDelete, onMove }: Networ
       className: "bg-dangerFill",
       onSelect: () => onDelete(network),
     },
-  ] as const;
+  ];
   const screenReaderActions = [
     ...swipeActions,
     { name: "Move up", onSelect: () => onMove(-1) },
     { name: "Move down", onSelect: () => onMove(1) },
   ];
 
-  function renderSwipeActions() {
-    return (
-      <View className="flex-row" aria-hidden={!isSwipedOpen}>
-        {swipeActions.map(({ name, icon, className, onSelect }) => (
-          <Pressable
-            key={name}
-            role="button"
-            aria-label={`${name} ${network.name}`}
-            disabled={!isSwipedOpen}
-            className={mergeClassNames(
-              "w-[76px] items-center justify-center active:opacity-70",
-              className,
-            )}
-            onPress={() => {
-              swipeableRef.current?.close();
-              onSelect();
-            }}
-          >
-            <Icon name={icon} color="onFill" />
-            <Text className="text-sm text-onFill" maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}>
-              {name}
-            </Text>
-          </Pressable>
-        ))}
-      </View>
-    );
-  }
-
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={renderSwipeActions}
+      renderRightActions={() => (
+        <SwipeActions
+          actions={swipeActions}
+          networkName={network.name}
+          isOpen={isSwipedOpen}
+          onClose={() => swipeableRef.current?.close()}
+        />
+      )}
       onSwipeableWillOpen={() => setIsSwipedOpen(true)}
       onSwipeableWillClose={() => setIsSwipedOpen(false)}
     >

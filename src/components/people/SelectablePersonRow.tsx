@@ -11,7 +11,7 @@ import { PersonSummary, type PersonSummaryProps } from "./PersonSummary";
 interface SelectablePersonRowProps extends PersonSummaryProps {
   badge?: string;
   isSelected: boolean;
-  /** A disabled row has no check mark; its badge says why. */
+  /** A disabled row has no check mark; `badge` gives the reason. */
   isDisabled?: boolean;
   onToggle: (personId: string) => void;
 }
@@ -25,7 +25,7 @@ export const SelectablePersonRow = memo(function SelectablePersonRow({
   onToggle,
 }: SelectablePersonRowProps) {
   const lineCount = useRowLineCount();
-  // Beside a check mark or enlarged text, a badge would leave the name no room.
+  // Beside a check mark or enlarged text, a badge would leave too little width for the name.
   const isBadgeBelow = !isDisabled || lineCount > 1;
   const badgeElement = badge !== undefined && <Badge label={badge} />;
   return (

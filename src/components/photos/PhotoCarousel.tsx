@@ -18,7 +18,7 @@ export function PhotoCarousel({ person }: { person: Person }) {
   const pageSize = Math.min(windowWidth - 2 * SCREEN_GUTTER, MAX_PAGE_SIZE);
   const pageStyle = { width: pageSize, height: pageSize };
   const photoPaths = listPhotosMainFirst(person);
-  const initials = (
+  const initialsAvatar = (
     <PersonAvatar person={{ id: person.id, name: person.name }} size={pageSize / 2} />
   );
 
@@ -40,7 +40,7 @@ export function PhotoCarousel({ person }: { person: Person }) {
             <StoredPhoto
               photoPath={photoPath}
               label={`${person.name}, photo ${index + 1} of ${photoPaths.length}`}
-              fallback={initials}
+              fallback={initialsAvatar}
             />
           </View>
         )}

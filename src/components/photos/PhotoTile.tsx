@@ -7,7 +7,7 @@ import { StoredPhoto } from "./StoredPhoto";
 
 interface PhotoTileProps {
   photoPath: string;
-  /** Counted from 1. */
+  /** 1-based. */
   photoNumber: number;
   isMain: boolean;
   onMakeMain: () => void;

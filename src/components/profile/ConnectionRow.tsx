@@ -2,14 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
 
+import { ConnectionSummary, STRENGTH_LABELS } from "@/components/connections/ConnectionSummary";
 import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { Icon } from "@/components/ui/Icon";
 import type { ConnectedPerson } from "@/lib/model/connectedPeople";
 import { getOtherPersonId } from "@/lib/model/connections";
 import type { NetworksScreenProps } from "@/types/routes";
 import { joinLabelParts } from "@/utils/accessibilityLabel";
-
-import { ConnectionSummary, STRENGTH_LABELS } from "./ConnectionSummary";
 
 export const ConnectionRow = memo(function ConnectionRow({ item }: { item: ConnectedPerson }) {
   const navigation = useNavigation<NetworksScreenProps<"Profile">["navigation"]>();

@@ -7,7 +7,7 @@ import { DetailRow } from "./DetailRow";
 
 const EXCERPT_LENGTH = 400;
 
-/** Long notes start collapsed, so that what follows them stays within reach. */
+/** Notes above EXCERPT_LENGTH start collapsed, to limit the scroll distance to the connections. */
 export function NotesRow({ notes }: { notes: string }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const excerpt = abbreviateText(notes, EXCERPT_LENGTH);

@@ -8,7 +8,7 @@ import { createPhoneLinks } from "@/lib/phone/createPhoneLinks";
 import { DetailRow } from "./DetailRow";
 
 const CALL_FAILURE_MESSAGE = "Couldn't start a call. Hold the number to copy it.";
-const MESSAGE_FAILURE_MESSAGE = "Couldn't start a message. Hold the number to copy it.";
+const SMS_FAILURE_MESSAGE = "Couldn't start a message. Hold the number to copy it.";
 
 export function PhoneRow({ phone }: { phone: string }) {
   const { links } = useServices();
@@ -33,7 +33,7 @@ export function PhoneRow({ phone }: { phone: string }) {
             label="Message"
             variant="outline"
             size="small"
-            onPress={() => openLink(phoneLinks.messageUrl, MESSAGE_FAILURE_MESSAGE)}
+            onPress={() => openLink(phoneLinks.messageUrl, SMS_FAILURE_MESSAGE)}
           />
         </View>
       )}

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { HeaderMenuButton } from "@/components/ui/HeaderMenuButton";
-import { useServices } from "@/context/ServicesContext";
+import { useDeleteConfirmation } from "@/hooks/useDeleteConfirmation";
 import { useAppDispatch } from "@/hooks/useStore";
 import { deletePeople } from "@/redux/actions";
 import type { Person } from "@/types/entities";
@@ -13,33 +13,31 @@ import { formatConnectionCount } from "@/utils/counts";
 interface ProfileHeaderProps {
   person: Person;
   connectionCount: number;
-  isNameVisible: boolean;
+  shouldShowName: boolean;
 }
 
-export function ProfileHeader({ person, connectionCount, isNameVisible }: ProfileHeaderProps) {
+export function ProfileHeader({ person, connectionCount, shouldShowName }: ProfileHeaderProps) {
   const navigation = useNavigation<NetworksScreenProps<"Profile">["navigation"]>();
   const dispatch = useAppDispatch();
-  const { dialogs } = useServices();
+  const confirmDeletion = useDeleteConfirmation();
   const { id: personId, networkId } = person;
 
-  async function confirmDeletion() {
-    const lostData =
+  async function requestDeletion() {
+    const deletedDataText =
       connectionCount === 0
         ? "details and photos"
         : `details, photos and ${formatConnectionCount(connectionCount)}`;
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Delete “${person.name}”?`,
-      message: `You will lose their ${lostData}. This can't be undone.`,
-      confirmLabel: "Delete",
-      cancelLabel: "Cancel",
-    });
+    const isConfirmed = await confirmDeletion(
+      `Delete “${person.name}”?`,
+      `You will lose their ${deletedDataText}. This can't be undone.`,
+    );
     if (!isConfirmed) return;
     navigation.popTo("Graph", { networkId });
     dispatch(deletePeople([personId]));
   }
 
   return (
-    <Header title={isNameVisible ? person.name : undefined} onBack={navigation.goBack}>
+    <Header title={shouldShowName ? person.name : undefined} onBack={navigation.goBack}>
       <Button
         label="Edit"
         variant="outline"
@@ -54,7 +52,7 @@ export function ProfileHeader({ person, connectionCount, isNameVisible }: Profil
             icon: "merge",
             onPress: () => navigation.navigate("Merge", { networkId, personId }),
           },
-          { label: "Delete", icon: "delete", isDestructive: true, onPress: confirmDeletion },
+          { label: "Delete", icon: "delete", isDestructive: true, onPress: requestDeletion },
         ]}
       />
     </Header>

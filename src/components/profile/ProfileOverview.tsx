@@ -4,8 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StatsRow } from "@/components/ui/StatsRow";
-import { useAppDispatch } from "@/hooks/useStore";
-import { showHighlight } from "@/redux/thunks/graphViewThunks";
+import { useGraphHighlight } from "@/hooks/explore/useGraphHighlight";
 import type { Connection, Person } from "@/types/entities";
 import type { NetworksScreenProps } from "@/types/routes";
 import { pluralizeNoun } from "@/utils/counts";
@@ -29,13 +28,8 @@ interface ProfileOverviewProps {
 /** The part of the Profile between the name and the connection rows. */
 export function ProfileOverview({ person, connections }: ProfileOverviewProps) {
   const navigation = useNavigation<NetworksScreenProps<"Profile">["navigation"]>();
-  const dispatch = useAppDispatch();
   const { id: personId, networkId } = person;
-
-  function focusGraph() {
-    dispatch(showHighlight(networkId, { kind: "focus", personId, stepCount: 1 }));
-    navigation.popTo("Graph", { networkId });
-  }
+  const openHighlight = useGraphHighlight(networkId);
 
   return (
     <View className="gap-2 px-4 pt-2">
@@ -47,7 +41,7 @@ export function ProfileOverview({ person, connections }: ProfileOverviewProps) {
           variant="outline"
           size="small"
           className="flex-1"
-          onPress={focusGraph}
+          onPress={() => openHighlight({ kind: "focus", personId, stepCount: 1 })}
         />
         <Button
           label="Find a path"

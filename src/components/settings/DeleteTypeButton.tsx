@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
-import { useServices } from "@/context/ServicesContext";
+import { useDeleteConfirmation } from "@/hooks/useDeleteConfirmation";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectTypeUsageCount } from "@/redux/selectors/relationshipTypeSelectors";
 import type { RelationshipType } from "@/types/entities";
@@ -10,32 +10,27 @@ import { formatConnectionCount } from "@/utils/counts";
 
 interface DeleteTypeButtonProps {
   type: RelationshipType;
-  onConfirmed: () => void;
+  onDelete: () => void;
 }
 
-export function DeleteTypeButton({ type, onConfirmed }: DeleteTypeButtonProps) {
-  const { dialogs } = useServices();
+export function DeleteTypeButton({ type, onDelete }: DeleteTypeButtonProps) {
+  const confirmDeletion = useDeleteConfirmation();
   const usageCount = useAppSelector((state) => selectTypeUsageCount(state, type.id));
-  const consequence =
+  const effectText =
     usageCount === 0
       ? "No connections use this type."
       : `Its ${formatConnectionCount(usageCount)} would become Acquaintance.`;
 
-  async function confirmDeletion() {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Delete “${type.name}”?`,
-      message: consequence,
-      confirmLabel: "Delete",
-      cancelLabel: "Cancel",
-    });
-    if (isConfirmed) onConfirmed();
+  async function requestDeletion() {
+    const isConfirmed = await confirmDeletion(`Delete “${type.name}”?`, effectText);
+    if (isConfirmed) onDelete();
   }
 
   return (
     <View className="mt-3 gap-2">
-      <Button label="Delete type" icon="delete" variant="destructive" onPress={confirmDeletion} />
+      <Button label="Delete type" icon="delete" variant="destructive" onPress={requestDeletion} />
       <Text variant="caption" className="text-center">
-        {consequence}
+        {effectText}
       </Text>
     </View>
   );

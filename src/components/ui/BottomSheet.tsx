@@ -8,7 +8,7 @@ import { scheduleOnRN } from "react-native-worklets";
 const ENTRY_OFFSET = 160;
 const DRAG_START_DISTANCE = 10;
 const DISMISS_DISTANCE = 80;
-const TIMING = { duration: 200 };
+const TIMING_CONFIG = { duration: 200 };
 
 interface BottomSheetProps {
   /** Drawn under the handle. Dragging either of them down dismisses the sheet. */
@@ -24,7 +24,7 @@ export function BottomSheet({ header, onDismiss, children }: BottomSheetProps) {
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
 
   useEffect(() => {
-    offsetY.set(withTiming(0, TIMING));
+    offsetY.set(withTiming(0, TIMING_CONFIG));
   }, [offsetY]);
 
   const dragGesture = usePanGesture({
@@ -36,7 +36,7 @@ export function BottomSheet({ header, onDismiss, children }: BottomSheetProps) {
     onDeactivate: ({ translationY }) => {
       "worklet";
       // The sheet returns in either case, because an editor can refuse the dismissal.
-      offsetY.set(withTiming(0, TIMING));
+      offsetY.set(withTiming(0, TIMING_CONFIG));
       if (translationY > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
     },
   });

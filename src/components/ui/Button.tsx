@@ -44,7 +44,7 @@ interface ButtonProps {
   onPress: () => void;
 }
 
-/** A pill. A small one is drawn inside a touch target of 44 pt. */
+/** The touch target is at least 44 pt high, also when `size` is "small". */
 export function Button({
   label,
   accessibilityLabel = label,

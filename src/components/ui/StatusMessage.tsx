@@ -15,7 +15,7 @@ interface StatusMessageProps {
   tone?: keyof typeof ICON_COLORS;
   title: string;
   message: string;
-  /** The actions that lead on from this state. */
+  /** Action buttons, shown under the message. */
   children?: ReactNode;
 }
 

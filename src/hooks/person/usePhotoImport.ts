@@ -22,7 +22,7 @@ export function usePhotoImport(onPhoto: (photoPath: string) => void) {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function pickAndImport(source: PhotoSource, maxCount: number, signal: AbortSignal) {
+  async function pickAndImportImages(source: PhotoSource, maxCount: number, signal: AbortSignal) {
     const result = await (source === "camera"
       ? photoPicker.takePhoto()
       : photoPicker.pickFromLibrary(maxCount));
@@ -48,7 +48,7 @@ export function usePhotoImport(onPhoto: (photoPath: string) => void) {
     // A picker can still be copying files for seconds after it has closed.
     setPendingCount(1);
 
-    const importError = await pickAndImport(source, maxCount, signal).catch(() =>
+    const importError = await pickAndImportImages(source, maxCount, signal).catch(() =>
       describePickerFailure(source),
     );
     if (signal.aborted) return;

@@ -14,16 +14,20 @@ export interface Group {
 
 /** Returns a short name, and a long one for use when several groups have the same short name. */
 function createNameOptions(members: Person[]) {
-  const centralName = members[0].name;
-  const workplace = groupByWorkplace(members).find(
+  const firstMemberName = members[0].name;
+  const majorityWorkplace = groupByWorkplace(members).find(
     ({ people }) => people.length > members.length / 2,
   );
-  return workplace
-    ? {
-        shortName: workplace.name,
-        longName: `${isolateDirection(workplace.name)}, around ${centralName}`,
-      }
-    : { shortName: `Around ${getFirstName(centralName)}`, longName: `Around ${centralName}` };
+  if (!majorityWorkplace) {
+    return {
+      shortName: `Around ${getFirstName(firstMemberName)}`,
+      longName: `Around ${firstMemberName}`,
+    };
+  }
+  return {
+    shortName: majorityWorkplace.name,
+    longName: `${isolateDirection(majorityWorkplace.name)}, around ${firstMemberName}`,
+  };
 }
 
 /**

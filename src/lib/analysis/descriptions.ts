@@ -6,7 +6,7 @@ import { isolateDirection } from "@/utils/textDirection";
 
 const MAX_FIRST_NAME_LENGTH = 14;
 
-/** Returns the first name for use in a sentence, which a long name must not push out of view. */
+/** Returns the first name, truncated so that the sentence around it stays visible. */
 export function formatFirstName({ name }: PersonDetails): string {
   return isolateDirection(abbreviateText(getFirstName(name), MAX_FIRST_NAME_LENGTH));
 }

@@ -17,12 +17,16 @@ function findPathsFromAToZ(connections) {
 }
 
 test.each([
-  ["two strong steps beat one weak step", "a-z a=b b=z", { strongest: "abz", shortest: "az" }],
-  ["one weak step beats four strong steps", "a-z a=b b=c c=d d=z", { strongest: "az" }],
-  ["of two equally strong paths the shorter wins", "a=b b=c c=z a-z", { strongest: "az" }],
+  [
+    "two strong steps are preferred to one weak step",
+    "a-z a=b b=z",
+    { strongest: "abz", shortest: "az" },
+  ],
+  ["one weak step is preferred to four strong steps", "a-z a=b b=c c=d d=z", { strongest: "az" }],
+  ["of two equally strong paths the shorter is returned", "a=b b=c c=z a-z", { strongest: "az" }],
   ["an equally short, weaker path is omitted", "a-b b=z a=c c=z", { strongest: "acz" }],
   [
-    "of two equally short paths the stronger wins",
+    "of two equally short paths the stronger is returned",
     "a-b b-z a-c c=z a=d d=e e=z",
     { strongest: "adez", shortest: "acz" },
   ],

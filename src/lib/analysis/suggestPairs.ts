@@ -4,7 +4,7 @@ import type { ConnectionGraph } from "./connectionGraph";
 
 const MAX_SUGGESTION_COUNT = 20;
 const MIN_MUTUAL_COUNT = 2;
-/** A hub says little about any two of its neighbours, and its pair count is quadratic. */
+/** A shared node of high degree is weak evidence, and its pair count is quadratic in the degree. */
 const MAX_INTERMEDIARY_DEGREE = 100;
 
 export interface SuggestedPair {
@@ -72,7 +72,7 @@ function comparePairs(first: IndexPair, second: IndexPair): number {
 function findTopPairs(adjacencyList: AdjacencyList): IndexPair[] {
   let topPairs: IndexPair[] = [];
   for (let aIndex = 0; aIndex < adjacencyList.length; aIndex++) {
-    // Once the list is full, a candidate must beat its last pair.
+    // Once the list is full, a candidate must exceed the `mutualCount` of its last pair.
     const lastPair = topPairs.at(MAX_SUGGESTION_COUNT - 1);
     const minMutualCount = lastPair ? lastPair.mutualCount + 1 : MIN_MUTUAL_COUNT;
     const candidates = findCandidates(adjacencyList, aIndex, minMutualCount);

@@ -34,7 +34,7 @@ describe("connections", () => {
     },
   );
 
-  test("a second connection that adds nothing is not reported", () => {
+  test("a redundant second connection is not reported as dropped", () => {
     const keptConnection = buildConnection("ana", "ben", { label: "cousin" });
 
     const plan = createPlan({ connections: [keptConnection, buildConnection("annie", "ben")] });

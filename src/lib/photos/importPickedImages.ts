@@ -9,7 +9,7 @@ interface ImportOptions {
 
 export interface RejectedImageCounts {
   unreadableCount: number;
-  /** Some Android pickers ignore the selection limit. */
+  /** The images beyond `maxCount`. Some Android pickers ignore the selection limit. */
   excessCount: number;
 }
 

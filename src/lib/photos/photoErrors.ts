@@ -27,9 +27,9 @@ export function describePickerFailure(source: PhotoSource): PhotoError {
 export function describeRejectedImages(counts: RejectedImageCounts): PhotoError | undefined {
   const rejectedCount = counts.unreadableCount + counts.excessCount;
   if (rejectedCount === 0) return undefined;
-  const advice =
+  const hintText =
     counts.excessCount > 0
       ? `A person can have up to ${MAX_PHOTO_COUNT}.`
       : "Try another, or check that your phone has free space.";
-  return { message: `Couldn't add ${formatCount(rejectedCount, "photo")}. ${advice}` };
+  return { message: `Couldn't add ${formatCount(rejectedCount, "photo")}. ${hintText}` };
 }

@@ -3,7 +3,7 @@ import { groupBy } from "@/utils/collections";
 import { sortByName } from "@/utils/names";
 import { normalizeText } from "@/utils/normalizeText";
 
-/** In a shorter list, most letters would head a single row. */
+/** In a shorter list, most sections would have a single row. */
 const MIN_COUNT_FOR_LETTER_HEADINGS = 20;
 
 export interface PersonSection {
@@ -23,17 +23,18 @@ function flattenSections(sections: PersonSection[]): SectionedPeople {
   };
 }
 
-function getIndexLetter({ name: [firstCharacter] }: Person): string {
-  const letter = /^\p{L}/u.exec(normalizeText(firstCharacter));
-  return letter ? letter[0].toUpperCase() : "#";
+function getIndexLetter(person: Person): string {
+  const [firstCharacter] = person.name;
+  const letterMatch = /^\p{L}/u.exec(normalizeText(firstCharacter));
+  return letterMatch ? letterMatch[0].toUpperCase() : "#";
 }
 
 /** Ignores case and accents, and omits people without a workplace. The first spelling is kept. */
 export function groupByWorkplace(people: Person[]): PersonSection[] {
   const peopleByWorkplace = groupBy(people, (person) => normalizeText(person.workplace ?? ""));
-  return [...peopleByWorkplace.values()].flatMap((colleagues) => {
-    const name = colleagues[0].workplace;
-    return name === undefined ? [] : [{ name, people: colleagues }];
+  return [...peopleByWorkplace.values()].flatMap((members) => {
+    const name = members[0].workplace;
+    return name === undefined ? [] : [{ name, people: members }];
   });
 }
 

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { BulkConnectionSheet } from "@/components/explore/connect/BulkConnectionSheet";
+import { BulkConnectionSheet } from "@/components/connections/BulkConnectionSheet";
 import { useBulkConnectionForm } from "@/hooks/connections/useBulkConnectionForm";
 import { useAppSelector } from "@/hooks/useStore";
 import { findUnconnectedPairs } from "@/lib/analysis/unconnectedPairs";

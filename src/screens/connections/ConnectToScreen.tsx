@@ -1,23 +1,18 @@
 import { useCallback, useState } from "react";
 import { Keyboard, View } from "react-native";
 
-import { BulkConnectionSheet } from "@/components/explore/connect/BulkConnectionSheet";
-import { NewPersonRow } from "@/components/explore/connect/NewPersonRow";
+import { BulkConnectionSheet } from "@/components/connections/BulkConnectionSheet";
+import { ConnectionCandidateList } from "@/components/connections/ConnectionCandidateList";
 import { Screen } from "@/components/layout/Screen";
-import { PersonSearchList, type PersonListItem } from "@/components/people/PersonSearchList";
-import { SelectablePersonRow } from "@/components/people/SelectablePersonRow";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
-import { StatusMessage } from "@/components/ui/StatusMessage";
 import { useBulkConnectionForm } from "@/hooks/connections/useBulkConnectionForm";
 import { useConnectionCandidates } from "@/hooks/connections/useConnectionCandidates";
 import { useBackPress } from "@/hooks/useBackPress";
-import { usePersonSearch } from "@/hooks/usePersonSearch";
 import { useAppSelector } from "@/hooks/useStore";
 import { formatFirstName } from "@/lib/analysis/descriptions";
-import { includesName } from "@/lib/search/searchPeople";
 import { selectPeopleById } from "@/redux/selectors/personSelectors";
-import { connectPersonToMany, type ConnectionCandidate } from "@/redux/thunks/bulkConnectionThunks";
+import { connectPersonToMany } from "@/redux/thunks/bulkConnectionThunks";
 import type { RootScreenProps } from "@/types/routes";
 import { formatPersonCount } from "@/utils/counts";
 
@@ -28,7 +23,6 @@ export function ConnectToScreen({ navigation, route }: RootScreenProps<"ConnectT
     networkId,
     personId,
   );
-  const search = usePersonSearch(candidates);
   const targets = candidates.filter(({ id }) => selectedIds.has(id));
   const hasTargets = targets.length > 0;
   const { control, submitForm } = useBulkConnectionForm(
@@ -43,25 +37,6 @@ export function ConnectToScreen({ navigation, route }: RootScreenProps<"ConnectT
   function openSheet() {
     Keyboard.dismiss();
     setIsSheetOpen(true);
-  }
-
-  function addTypedName(name: string) {
-    addCandidate(name);
-    search.setQuery("");
-  }
-
-  function renderRow({ person: candidate, matchedText }: PersonListItem<ConnectionCandidate>) {
-    const isConnected = connectedIds.has(candidate.id);
-    return (
-      <SelectablePersonRow
-        person={candidate}
-        subtitle={candidate.isNew ? "New person" : (matchedText ?? candidate.workplace)}
-        badge={isConnected ? "Connected" : undefined}
-        isSelected={selectedIds.has(candidate.id)}
-        isDisabled={isConnected}
-        onToggle={toggleId}
-      />
-    );
   }
 
   const header = (
@@ -79,22 +54,13 @@ export function ConnectToScreen({ navigation, route }: RootScreenProps<"ConnectT
     <>
       <View className="flex-1" aria-hidden={isSheetOpen} collapsable={false}>
         <Screen header={header} footer={footer}>
-          <PersonSearchList
-            search={search}
-            placeholder="Search, or type a new name"
-            emptyState={
-              <StatusMessage
-                icon="person-add"
-                title="Nobody else here yet"
-                message="Type a name above to add someone."
-              />
-            }
-            renderRow={renderRow}
-          >
-            {!includesName(search.results, search.appliedQuery) && (
-              <NewPersonRow query={search.query} onAdd={addTypedName} />
-            )}
-          </PersonSearchList>
+          <ConnectionCandidateList
+            candidates={candidates}
+            connectedIds={connectedIds}
+            selectedIds={selectedIds}
+            onToggle={toggleId}
+            onAdd={addCandidate}
+          />
         </Screen>
       </View>
       {isSheetOpen && (

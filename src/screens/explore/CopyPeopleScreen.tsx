@@ -22,15 +22,18 @@ export function CopyPeopleScreen({ navigation, route }: RootScreenProps<"CopyPeo
   const [hasFailed, setHasFailed] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
   const networks = useAppSelector(selectNetworks).filter(({ id }) => id !== sourceNetworkId);
-  const target = networks.length === 1 ? networks[0] : networks.find(({ id }) => id === selectedId);
+  const targetNetwork =
+    networks.length === 1 ? networks[0] : networks.find(({ id }) => id === selectedId);
 
   function startCopy() {
-    if (!target) return;
+    if (!targetNetwork) return;
     setHasFailed(false);
     runTask(async (options) => {
-      const request = { sourceNetworkId, targetNetworkId: target.id, personIds };
+      const request = { sourceNetworkId, targetNetworkId: targetNetwork.id, personIds };
       const copies = await dispatch(copyPeople(request, options));
-      showSnackbar({ message: `${formatPersonCount(copies.length)} copied to “${target.name}”` });
+      showSnackbar({
+        message: `${formatPersonCount(copies.length)} copied to “${targetNetwork.name}”`,
+      });
       navigation.goBack();
     }).catch(() => setHasFailed(true));
   }
@@ -67,12 +70,14 @@ export function CopyPeopleScreen({ navigation, route }: RootScreenProps<"CopyPeo
     <Screen
       header={header}
       footer={
-        networks.length > 0 && <Button label="Copy" isDisabled={!target} onPress={startCopy} />
+        networks.length > 0 && (
+          <Button label="Copy" isDisabled={!targetNetwork} onPress={startCopy} />
+        )
       }
     >
       <NetworkPicker
         networks={networks}
-        selectedId={target?.id}
+        selectedId={targetNetwork?.id}
         onSelect={setSelectedId}
         onCreate={() => navigation.navigate("NetworkEditor", {})}
       />

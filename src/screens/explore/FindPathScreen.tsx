@@ -1,15 +1,13 @@
 import { useMemo, useState } from "react";
 
 import { AddPeopleMessage } from "@/components/explore/AddPeopleMessage";
+import { PathCandidateRow } from "@/components/explore/PathCandidateRow";
 import { PathEndpoints } from "@/components/explore/PathEndpoints";
 import { Screen } from "@/components/layout/Screen";
-import { PersonRow } from "@/components/people/PersonRow";
 import { PersonSearchList } from "@/components/people/PersonSearchList";
 import { Header } from "@/components/ui/Header";
 import { usePersonSearch } from "@/hooks/usePersonSearch";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
-import { describePerson } from "@/lib/analysis/descriptions";
-import { selectConnectionsByPersonId } from "@/redux/selectors/connectionSelectors";
 import { selectPerson, selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
 import { showHighlight } from "@/redux/thunks/graphViewThunks";
 import type { RootScreenProps } from "@/types/routes";
@@ -20,7 +18,6 @@ export function FindPathScreen({ navigation, route }: RootScreenProps<"FindPath"
   const [sourceId, setSourceId] = useState(route.params.sourceId);
   const source = useAppSelector((state) => selectPerson(state, sourceId));
   const people = useAppSelector((state) => selectSortedNetworkPeople(state, networkId));
-  const connectionsByPersonId = useAppSelector(selectConnectionsByPersonId);
   const hasEnoughPeople = people.length >= 2;
   const candidates = useMemo(
     () => (hasEnoughPeople ? people.filter((person) => person !== source) : []),
@@ -28,7 +25,7 @@ export function FindPathScreen({ navigation, route }: RootScreenProps<"FindPath"
   );
   const search = usePersonSearch(candidates);
 
-  function choosePerson(personId: string) {
+  function selectEndpoint(personId: string) {
     if (!source) {
       setSourceId(personId);
       search.setQuery("");
@@ -36,6 +33,7 @@ export function FindPathScreen({ navigation, route }: RootScreenProps<"FindPath"
     }
     const endpoints = { sourceId: source.id, targetId: personId };
     dispatch(showHighlight(networkId, { kind: "path", ...endpoints, pathIndex: 0 }));
+    // This modal is on the root stack, so the route to the Graph names each nested navigator.
     navigation.popTo("Tabs", {
       screen: "NetworksTab",
       params: { screen: "Graph", params: { networkId }, pop: true },
@@ -58,14 +56,7 @@ export function FindPathScreen({ navigation, route }: RootScreenProps<"FindPath"
           />
         }
         renderRow={({ person, matchedText }) => (
-          <PersonRow
-            person={person}
-            subtitle={
-              matchedText ??
-              describePerson(person, connectionsByPersonId.get(person.id)?.length ?? 0)
-            }
-            onPress={choosePerson}
-          />
+          <PathCandidateRow person={person} matchedText={matchedText} onPress={selectEndpoint} />
         )}
       />
     </Screen>

@@ -3,21 +3,19 @@ import { InsightsEmptyState } from "@/components/explore/insights/InsightsEmptyS
 import { Screen } from "@/components/layout/Screen";
 import { Header } from "@/components/ui/Header";
 import { TaskProgress } from "@/components/ui/TaskProgress";
+import { useGraphHighlight } from "@/hooks/explore/useGraphHighlight";
 import { useInsights } from "@/hooks/explore/useInsights";
-import { useAppDispatch } from "@/hooks/useStore";
 import type { Group } from "@/lib/analysis/createGroups";
-import { showHighlight } from "@/redux/thunks/graphViewThunks";
 import type { NetworksScreenProps } from "@/types/routes";
 
 export function InsightsScreen({ navigation, route }: NetworksScreenProps<"Insights">) {
   const { networkId } = route.params;
-  const dispatch = useAppDispatch();
+  const openHighlight = useGraphHighlight(networkId);
   const { insights, progress } = useInsights(networkId);
 
-  function showGroup({ name, members }: Group) {
+  function highlightGroup({ name, members }: Group) {
     const personIds = members.map((member) => member.id);
-    dispatch(showHighlight(networkId, { kind: "group", name, personIds }));
-    navigation.popTo("Graph", { networkId });
+    openHighlight({ kind: "group", name, personIds });
   }
 
   function renderContent() {
@@ -44,7 +42,7 @@ export function InsightsScreen({ navigation, route }: NetworksScreenProps<"Insig
       <InsightList
         insights={insights}
         onPersonPress={(personId) => navigation.navigate("Profile", { personId })}
-        onGroupPress={showGroup}
+        onGroupPress={highlightGroup}
         onConnect={(pair) => navigation.navigate("ConnectionEditor", { networkId, ...pair })}
       />
     );

@@ -10,12 +10,12 @@ import { PersonSearchList, type PersonListItem } from "@/components/people/Perso
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { UnderlineTabs } from "@/components/ui/UnderlineTabs";
+import { useGraphHighlight } from "@/hooks/explore/useGraphHighlight";
 import { usePeopleTab, type PeopleTab } from "@/hooks/explore/usePeopleTab";
 import { useSelectMode } from "@/hooks/explore/useSelectMode";
 import { usePersonSearch } from "@/hooks/usePersonSearch";
-import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useAppSelector } from "@/hooks/useStore";
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
-import { showHighlight } from "@/redux/thunks/graphViewThunks";
 import type { Person } from "@/types/entities";
 import type { NetworksScreenProps } from "@/types/routes";
 
@@ -27,7 +27,7 @@ const TABS: { label: string; value: PeopleTab }[] = [
 
 export function PeopleScreen({ navigation, route }: NetworksScreenProps<"People">) {
   const { networkId } = route.params;
-  const dispatch = useAppDispatch();
+  const openHighlight = useGraphHighlight(networkId);
   const hasPeople = useAppSelector((state) => selectNetworkPeople(state, networkId).length > 0);
   const [tab, setTab] = useState<PeopleTab>("name");
   const { people, sectionsByFirstPersonId } = usePeopleTab(networkId, tab);
@@ -40,16 +40,13 @@ export function PeopleScreen({ navigation, route }: NetworksScreenProps<"People"
     [navigation],
   );
   const locatePerson = useCallback(
-    (personId: string) => {
-      dispatch(showHighlight(networkId, { kind: "person", personId }));
-      navigation.popTo("Graph", { networkId });
-    },
-    [dispatch, navigation, networkId],
+    (personId: string) => openHighlight({ kind: "person", personId }),
+    [openHighlight],
   );
 
   function renderRow({ person, matchedText }: PersonListItem<Person>) {
     // Search results are in rank order, so they have no sections.
-    const section = search.appliedQuery === "" && sectionsByFirstPersonId.get(person.id);
+    const section = search.appliedQuery === "" ? sectionsByFirstPersonId.get(person.id) : undefined;
     return (
       <>
         {section && <PersonSectionHeading section={section} />}

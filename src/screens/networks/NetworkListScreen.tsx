@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { IconButton } from "@/components/ui/IconButton";
 import { StatusMessage } from "@/components/ui/StatusMessage";
-import { useServices } from "@/context/ServicesContext";
+import { useDeleteConfirmation } from "@/hooks/useDeleteConfirmation";
 import { useAppDispatch, useAppSelector, useAppStore } from "@/hooks/useStore";
 import { deleteNetwork } from "@/redux/actions";
 import { selectNetworks } from "@/redux/selectors/networkSelectors";
@@ -15,29 +15,26 @@ import type { Network } from "@/types/entities";
 import type { NetworksScreenProps } from "@/types/routes";
 import { formatPersonCount } from "@/utils/counts";
 
-const FLOATING_BUTTON_CLEARANCE = 72;
+const FLOATING_BUTTON_AREA_HEIGHT = 72;
 
 export function NetworkListScreen({ navigation }: NetworksScreenProps<"NetworkList">) {
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const { dialogs } = useServices();
+  const confirmDeletion = useDeleteConfirmation();
   const networks = useAppSelector(selectNetworks);
 
   function openNewNetworkEditor() {
     navigation.navigate("NetworkEditor", {});
   }
 
-  async function confirmDeletion(network: Network) {
+  async function requestDeletion(network: Network) {
     const personCount = selectNetworkPeople(store.getState(), network.id).length;
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Delete “${network.name}”?`,
-      message:
-        personCount === 0
-          ? "There are no people in this network."
-          : `You will lose ${formatPersonCount(personCount)}, with their connections and photos. This can't be undone.`,
-      confirmLabel: "Delete",
-      cancelLabel: "Cancel",
-    });
+    const isConfirmed = await confirmDeletion(
+      `Delete “${network.name}”?`,
+      personCount === 0
+        ? "There are no people in this network."
+        : `You will lose ${formatPersonCount(personCount)}, with their connections and photos. This can't be undone.`,
+    );
     if (isConfirmed) dispatch(deleteNetwork(network.id));
   }
 
@@ -61,13 +58,13 @@ export function NetworkListScreen({ navigation }: NetworksScreenProps<"NetworkLi
   }
 
   return (
-    <Screen header={<Header title="Networks" />} toastOffset={FLOATING_BUTTON_CLEARANCE}>
+    <Screen header={<Header title="Networks" />} toastOffset={FLOATING_BUTTON_AREA_HEIGHT}>
       <SortableNetworkList
         networks={networks}
         header={<BackupReminderCard onBackUp={() => navigation.navigate("Backup")} />}
         onOpen={(network) => navigation.navigate("Graph", { networkId: network.id })}
         onEdit={(network) => navigation.navigate("NetworkEditor", { networkId: network.id })}
-        onDelete={confirmDeletion}
+        onDelete={requestDeletion}
       />
       <IconButton
         icon="add"

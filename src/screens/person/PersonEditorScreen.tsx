@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import { EditorScreen } from "@/components/layout/EditorScreen";
+import { PersonFields } from "@/components/people/PersonFields";
 import { PhotoField } from "@/components/photos/PhotoField";
-import { PersonFields } from "@/components/profile/PersonFields";
 import { useSnackbar } from "@/context/SnackbarContext";
 import { usePersonForm } from "@/hooks/person/usePersonForm";
 import { usePhotoDraft } from "@/hooks/person/usePhotoDraft";

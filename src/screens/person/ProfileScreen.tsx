@@ -31,7 +31,7 @@ export function ProfileScreen({ route }: NetworksScreenProps<"Profile">) {
         <ProfileHeader
           person={person}
           connectionCount={connections.length}
-          isNameVisible={isScrolledPastName}
+          shouldShowName={isScrolledPastName}
         />
       }
     >

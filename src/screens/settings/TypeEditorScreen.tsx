@@ -107,7 +107,7 @@ export function TypeEditorScreen({ navigation, route }: RootScreenProps<"TypeEdi
       {type && !type.builtIn && (
         <DeleteTypeButton
           type={type}
-          onConfirmed={() => finishEditing(() => dispatch(deleteRelationshipType(type)))}
+          onDelete={() => finishEditing(() => dispatch(deleteRelationshipType(type)))}
         />
       )}
     </EditorScreen>

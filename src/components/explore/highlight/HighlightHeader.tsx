@@ -31,7 +31,7 @@ export function HighlightHeader({ title, subtitle, profileLink }: HighlightHeade
     numberOfLines: profileLink ? 1 : 2,
     maxFontSizeMultiplier: BAR_FONT_SCALE_LIMIT,
   };
-  const text = (
+  const textColumn = (
     <View className="flex-1">
       <Text variant="row" {...textProps}>
         {title}
@@ -54,10 +54,10 @@ export function HighlightHeader({ title, subtitle, profileLink }: HighlightHeade
           onPress={() => profileLink.onPress(profileLink.person.id)}
         >
           <PersonAvatar person={profileLink.person} size={40} />
-          {text}
+          {textColumn}
         </Pressable>
       ) : (
-        text
+        textColumn
       )}
       <IconButton icon="close" label="Clear highlight" onPress={() => dispatch(clearHighlight())} />
     </View>

@@ -1,3 +1,4 @@
+import { AvatarStack } from "@/components/people/AvatarStack";
 import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { CardRow } from "@/components/ui/CardRow";
 import { useAppSelector } from "@/hooks/useStore";
@@ -6,8 +7,6 @@ import type { KeyPerson } from "@/lib/analysis/findKeyPeople";
 import { selectPersonConnections } from "@/redux/selectors/connectionSelectors";
 import type { Person } from "@/types/entities";
 import { formatConnectionCount, formatCount, formatPersonCount, joinCounts } from "@/utils/counts";
-
-import { AvatarStack } from "../AvatarStack";
 
 const MAX_LINE_COUNT = 2;
 

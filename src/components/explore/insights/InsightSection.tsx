@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { SectionHeader } from "@/components/ui/SectionHeader";
+import { CardSection } from "@/components/ui/CardSection";
 import { Text } from "@/components/ui/Text";
 import { formatNumber } from "@/utils/counts";
 
@@ -31,36 +29,33 @@ export function InsightSection<Item>({
   const visibleItems = items.length > rowLimit + 1 ? items.slice(0, rowLimit) : items;
   const hiddenCount = items.length - visibleItems.length;
 
+  const collapseButton = rowLimit > INITIAL_ROW_COUNT && (
+    <Button
+      label="Show fewer"
+      accessibilityLabel={`Show fewer: ${title}`}
+      variant="link"
+      size="small"
+      onPress={() => setRowLimit(INITIAL_ROW_COUNT)}
+    />
+  );
+
   return (
-    <View>
-      <SectionHeader title={title}>
-        {rowLimit > INITIAL_ROW_COUNT && (
-          <Button
-            label="Show fewer"
-            accessibilityLabel={`Show fewer: ${title}`}
-            variant="link"
-            size="small"
-            onPress={() => setRowLimit(INITIAL_ROW_COUNT)}
-          />
-        )}
-      </SectionHeader>
-      <Card>
-        {items.length === 0 && (
-          <Text variant="secondary" className="p-4">
-            {emptyMessage}
-          </Text>
-        )}
-        {visibleItems.map(renderRow)}
-        {hiddenCount > 0 && (
-          <Button
-            label={`Show more (${formatNumber(hiddenCount)})`}
-            accessibilityLabel={`Show more (${formatNumber(hiddenCount)}): ${title}`}
-            variant="link"
-            size="small"
-            onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
-          />
-        )}
-      </Card>
-    </View>
+    <CardSection title={title} headerAction={collapseButton}>
+      {items.length === 0 && (
+        <Text variant="secondary" className="p-4">
+          {emptyMessage}
+        </Text>
+      )}
+      {visibleItems.map(renderRow)}
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show more (${formatNumber(hiddenCount)})`}
+          accessibilityLabel={`Show more (${formatNumber(hiddenCount)}): ${title}`}
+          variant="link"
+          size="small"
+          onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+        />
+      )}
+    </CardSection>
   );
 }

@@ -1,14 +1,13 @@
 import { useWindowDimensions, View } from "react-native";
 
+import { AvatarStack } from "@/components/people/AvatarStack";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { formatFirstNames } from "@/lib/analysis/descriptions";
 import type { SuggestedPair } from "@/lib/analysis/suggestPairs";
 import type { PersonPair } from "@/types/entities";
 
-import { AvatarStack } from "../AvatarStack";
-
-/** Below this window width, at a font scale of 1, avatars and a button leave no room for text. */
+/** Below this window width, at a font scale of 1, the row's text needs the avatars' width. */
 const MIN_WIDTH_FOR_AVATARS = 350;
 
 interface SuggestedPairRowProps extends SuggestedPair {

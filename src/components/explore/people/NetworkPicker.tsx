@@ -1,13 +1,11 @@
-import { Pressable, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
-import { NetworkSummary } from "@/components/networks/NetworkSummary";
+import { SelectableNetworkRow } from "@/components/networks/SelectableNetworkRow";
 import { Button } from "@/components/ui/Button";
-import { CheckMark } from "@/components/ui/CheckMark";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { Text } from "@/components/ui/Text";
 import { useNetworkSizeText } from "@/hooks/useNetworkSizeText";
 import type { Network } from "@/types/entities";
-import { joinLabelParts } from "@/utils/accessibilityLabel";
 
 interface NetworkOptionProps {
   network: Network;
@@ -18,16 +16,13 @@ interface NetworkOptionProps {
 function NetworkOption({ network, isSelected, onSelect }: NetworkOptionProps) {
   const sizeText = useNetworkSizeText(network.id);
   return (
-    <Pressable
+    <SelectableNetworkRow
       role="radio"
-      aria-label={joinLabelParts(network.name, sizeText)}
-      aria-checked={isSelected}
-      className="flex-row items-center gap-2 border-b border-divider px-4 active:opacity-60"
-      onPress={() => onSelect(network.id)}
-    >
-      <NetworkSummary network={network} subtitle={sizeText} />
-      <CheckMark isChecked={isSelected} />
-    </Pressable>
+      network={network}
+      subtitle={sizeText}
+      isSelected={isSelected}
+      onPress={onSelect}
+    />
   );
 }
 

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { PersonRow } from "@/components/people/PersonRow";
 import { SelectablePersonRow } from "@/components/people/SelectablePersonRow";
 import { IconButton } from "@/components/ui/IconButton";
-import { usePersonDescription } from "@/hooks/explore/usePersonDescription";
+import { usePersonDescription } from "@/hooks/person/usePersonDescription";
 import type { Person } from "@/types/entities";
 
 interface PeopleListRowProps {
@@ -26,14 +26,14 @@ export const PeopleListRow = memo(function PeopleListRow({
   onLocate,
 }: PeopleListRowProps) {
   const description = usePersonDescription(person);
-  const summary = { person, subtitle: matchedText ?? description };
+  const summaryProps = { person, subtitle: matchedText ?? description };
 
   if (isSelecting) {
-    return <SelectablePersonRow {...summary} isSelected={isSelected} onToggle={onToggle} />;
+    return <SelectablePersonRow {...summaryProps} isSelected={isSelected} onToggle={onToggle} />;
   }
   return (
     <PersonRow
-      {...summary}
+      {...summaryProps}
       trailing={
         <IconButton
           icon="my-location"

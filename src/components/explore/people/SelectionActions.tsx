@@ -1,51 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { Keyboard, Pressable, View } from "react-native";
+import { View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
-import { BAR_FONT_SCALE_LIMIT, Text } from "@/components/ui/Text";
-import type { MenuAction } from "@/context/ActionMenuContext";
-import { useServices } from "@/context/ServicesContext";
 import { useSnackbar } from "@/context/SnackbarContext";
+import { useDeleteConfirmation } from "@/hooks/useDeleteConfirmation";
 import { useAppDispatch } from "@/hooks/useStore";
 import { MAX_CONNECT_GROUP_SIZE } from "@/lib/analysis/unconnectedPairs";
 import { deletePeople } from "@/redux/actions";
 import type { NetworksScreenProps } from "@/types/routes";
-import { mergeClassNames } from "@/utils/classNames";
 import { formatPersonCount } from "@/utils/counts";
 
-function ActionButton({
-  label,
-  icon,
-  isDestructive,
-  isDisabled,
-  onPress,
-}: MenuAction & { isDisabled: boolean }) {
-  return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={isDisabled}
-      className="min-h-11 flex-1 active:opacity-60"
-      onPress={() => {
-        Keyboard.dismiss();
-        onPress();
-      }}
-    >
-      <View className={mergeClassNames("items-center gap-0.5", isDisabled && "opacity-40")}>
-        <Icon name={icon} color={isDestructive ? "danger" : "accent"} />
-        <Text
-          className={mergeClassNames(
-            "px-2 text-center text-xs font-medium",
-            isDestructive && "text-danger",
-          )}
-          maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
-        >
-          {label}
-        </Text>
-      </View>
-    </Pressable>
-  );
-}
+import { SelectionActionButton } from "./SelectionActionButton";
 
 interface SelectionActionsProps {
   networkId: string;
@@ -55,7 +19,7 @@ interface SelectionActionsProps {
 export function SelectionActions({ networkId, personIds }: SelectionActionsProps) {
   const navigation = useNavigation<NetworksScreenProps<"People">["navigation"]>();
   const dispatch = useAppDispatch();
-  const { dialogs } = useServices();
+  const confirmDeletion = useDeleteConfirmation();
   const { showSnackbar } = useSnackbar();
 
   function openConnectGroup() {
@@ -68,14 +32,12 @@ export function SelectionActions({ networkId, personIds }: SelectionActionsProps
     }
   }
 
-  async function confirmDeletion() {
+  async function requestDeletion() {
     const countText = formatPersonCount(personIds.length);
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: `Delete ${countText}?`,
-      message: "Their connections and photos will be deleted too. This can't be undone.",
-      confirmLabel: "Delete",
-      cancelLabel: "Cancel",
-    });
+    const isConfirmed = await confirmDeletion(
+      `Delete ${countText}?`,
+      "Their connections and photos will be deleted too. This can't be undone.",
+    );
     if (!isConfirmed) return;
     dispatch(deletePeople(personIds));
     showSnackbar({ message: `${countText} deleted` });
@@ -83,24 +45,24 @@ export function SelectionActions({ networkId, personIds }: SelectionActionsProps
 
   return (
     <View className="-mx-4 -my-1 flex-row">
-      <ActionButton
+      <SelectionActionButton
         label="Connect to each other"
         icon="link"
         isDisabled={personIds.length < 2}
         onPress={openConnectGroup}
       />
-      <ActionButton
+      <SelectionActionButton
         label="Copy to another network"
         icon="content-copy"
         isDisabled={personIds.length === 0}
         onPress={() => navigation.navigate("CopyPeople", { networkId, personIds })}
       />
-      <ActionButton
+      <SelectionActionButton
         label="Delete"
         icon="delete"
         isDestructive
         isDisabled={personIds.length === 0}
-        onPress={confirmDeletion}
+        onPress={requestDeletion}
       />
     </View>
   );

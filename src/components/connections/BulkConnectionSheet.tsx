@@ -1,22 +1,22 @@
 import type { Control } from "react-hook-form";
 import { View } from "react-native";
 
-import { StrengthField } from "@/components/connections/StrengthField";
-import { TypeField } from "@/components/connections/TypeField";
 import { EditorSheet } from "@/components/layout/EditorSheet";
+import { AvatarStack } from "@/components/people/AvatarStack";
 import type { AvatarSubject } from "@/components/people/PersonAvatar";
 import type { EditorHeaderProps } from "@/components/ui/EditorHeader";
 import { Text } from "@/components/ui/Text";
 import { formatFirstNames } from "@/lib/analysis/descriptions";
 import type { ConnectionDetails } from "@/types/entities";
 
-import { AvatarStack } from "../AvatarStack";
+import { StrengthField } from "./StrengthField";
+import { TypeField } from "./TypeField";
 
 const MAX_SHOWN_PERSON_COUNT = 5;
 
 interface BulkConnectionSheetProps extends Omit<EditorHeaderProps, "title"> {
   people: AvatarSubject[];
-  /** Says what Save will add. */
+  /** Describes the connections that Save will add. */
   summary: string;
   control: Control<ConnectionDetails>;
 }

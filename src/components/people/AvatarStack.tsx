@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { PersonAvatar, type AvatarSubject } from "@/components/people/PersonAvatar";
+import { PersonAvatar, type AvatarSubject } from "./PersonAvatar";
 
 const OVERLAP_RATIO = 0.24;
 

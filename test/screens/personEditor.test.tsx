@@ -1,21 +1,25 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
-import { chooseMenuItem, pressButton, typeText } from "@test/app";
+import {
+  chooseMenuItem,
+  launchApp,
+  openNetwork,
+  pressButton,
+  pressTwiceInOneFrame,
+  typeText,
+} from "@test/app";
 import { buildDataset, buildPerson } from "@test/factories";
 import { UNREADABLE_IMAGE_URI } from "@test/inMemoryPhotoStore";
 import { launchProfile } from "@test/profile";
 
+const DETAILS = { workplace: "Acme", phone: "555 0142", address: "12 Elm Row", notes: "Climbs" };
 const IMAGE_URIS = ["file:///cache/1.jpg", "file:///cache/2.jpg"];
 const STORED_PATHS = ["photos/a.jpg", "photos/b.jpg"];
 
-function launchProfileWithPhotos(photoUris, mainPhotoIndex = 0) {
-  return launchProfile(
-    buildDataset({ people: [buildPerson("Ana", { photoUris, mainPhotoIndex })] }),
+async function launchEditor(personFields = {}) {
+  const services = await launchProfile(
+    buildDataset({ people: [buildPerson("Ana", personFields)] }),
   );
-}
-
-async function launchEditor(photoUris = []) {
-  const services = await launchProfileWithPhotos(photoUris);
   await pressButton("Edit");
   return services;
 }
@@ -37,22 +41,67 @@ async function loadPerson({ repository }) {
   return (await repository.loadDataset()).people[0];
 }
 
-describe("the carousel", () => {
-  test("starts on the main photo", async () => {
-    await launchProfileWithPhotos(STORED_PATHS, 1);
+describe("the Person editor", () => {
+  async function openEditorWithName(name) {
+    const services = await launchApp(buildDataset());
+    await openNetwork();
+    await chooseMenuItem("Add person", "New person");
+    await typeText("Name", name);
+    return services;
+  }
 
-    expect(screen.getByLabelText("Ana, photo 1 of 2")).toHaveProp("source", [
-      { uri: "file:///documents/photos/b.jpg" },
-    ]);
+  test("saves every field of a new person", async () => {
+    const services = await openEditorWithName("Ana");
+
+    await typeText("Workplace", DETAILS.workplace);
+    await typeText("Phone", DETAILS.phone);
+    await typeText("Address", DETAILS.address);
+    await typeText("Notes", DETAILS.notes);
+    await pressButton("Save");
+
+    expect(await loadPerson(services)).toMatchObject({ name: "Ana", ...DETAILS });
   });
 
-  test("shows initials for a missing file", async () => {
-    await launchProfileWithPhotos(STORED_PATHS);
+  test("creates one person for two fast taps on Save", async () => {
+    const services = await openEditorWithName("Ana");
 
-    await fireEvent(screen.getByLabelText("Ana, photo 1 of 2"), "error", { nativeEvent: {} });
+    await pressTwiceInOneFrame(screen.getByRole("button", { name: "Save" }));
 
-    const page = screen.getByLabelText("Ana, photo 1 of 2, missing");
-    expect(page).toHaveTextContent("A");
+    expect((await services.repository.loadDataset()).people).toHaveLength(1);
+  });
+
+  test("explains a rejected field and keeps its text", async () => {
+    await openEditorWithName("Ana");
+    await typeText("Phone", "5".repeat(31));
+
+    await pressButton("Save");
+
+    expect(screen.getByRole("alert")).toHaveTextContent("Use 30 characters or fewer.");
+    expect(screen.getByLabelText("Phone")).toHaveDisplayValue("5".repeat(31));
+  });
+
+  test("stays open when the user declines to discard changes", async () => {
+    const { dialogs } = await openEditorWithName("Ana");
+    dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await pressButton("Cancel");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Ana");
+  });
+
+  test("clears an optional field and changes nothing else", async () => {
+    const services = await launchEditor({ ...DETAILS, sourceContactId: "C1" });
+    const originalPerson = await loadPerson(services);
+
+    await typeText("Workplace", "");
+    await pressButton("Save");
+
+    const person = await loadPerson(services);
+    expect(person).toEqual({
+      ...originalPerson,
+      workplace: undefined,
+      updatedAt: person.updatedAt,
+    });
   });
 });
 
@@ -78,9 +127,8 @@ describe("adding photos", () => {
   });
 
   test("stops at 10 photos", async () => {
-    const services = await launchEditor(
-      Array.from({ length: 9 }, (_, index) => `photos/${index}.jpg`),
-    );
+    const photoUris = Array.from({ length: 9 }, (_, index) => `photos/${index}.jpg`);
+    const services = await launchEditor({ photoUris });
 
     await pickImages(services);
 
@@ -140,7 +188,7 @@ describe("a denied permission", () => {
     expect(links.openSystemSettings).toHaveBeenCalled();
   });
 
-  test("leaves the form working", async () => {
+  test("does not prevent saving", async () => {
     const services = await denyCamera();
 
     await typeText("Name", "Ana Silva");
@@ -161,7 +209,7 @@ describe("photo files", () => {
   });
 
   test("Cancel deletes the added files and keeps a removed stored one", async () => {
-    const services = await launchEditor(STORED_PATHS);
+    const services = await launchEditor({ photoUris: STORED_PATHS });
     await pickImages(services);
     await pressButton("Remove photo 1");
 
@@ -172,12 +220,12 @@ describe("photo files", () => {
 
   test.each(["Cancel", "Stop adding photos"])(
     "%s during an import leaves no file",
-    async (name) => {
+    async (label) => {
       const services = await launchEditor();
       const unblockImports = blockImports(services);
       await pickImages(services);
 
-      await pressButton(name);
+      await pressButton(label);
       await unblockImports();
 
       expect(await services.photoStore.listPhotos()).toEqual([]);
@@ -185,7 +233,7 @@ describe("photo files", () => {
   );
 
   test("Save deletes the file of a removed stored photo", async () => {
-    const { photoStore } = await launchEditor(STORED_PATHS);
+    const { photoStore } = await launchEditor({ photoUris: STORED_PATHS });
     await pressButton("Remove photo 1");
 
     await pressButton("Save");
