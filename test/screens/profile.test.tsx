@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { chooseMenuItem, pressButton, typeText } from "@test/app";
 import { buildConnection, buildDataset, buildPerson } from "@test/factories";
