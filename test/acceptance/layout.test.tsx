@@ -1,5 +1,3 @@
-import { screen } from "@testing-library/react-native";
-
 import { getDistance } from "@/lib/graph/geometry";
 import { pressButton, restartApp } from "@test/app";
 import { buildConnection, buildDataset, buildPerson } from "@test/factories";
