@@ -14,10 +14,15 @@ export interface ContactCard {
   /** The workplace of a person without a company, as in a staff directory. */
   team?: string;
   notes: string;
+  /** Includes fax numbers, which their label identifies. */
   phones: LabelledValue[];
   emails: string[];
   addresses: string[];
   otherValues: LabelledValue[];
+}
+
+export function isFaxLabel(label: string): boolean {
+  return /fax/i.test(label);
 }
 
 /** Returns "label: value", only the value if `label` is "", or "" if `value` is "". */
@@ -27,15 +32,17 @@ function formatLabelledValue({ label, value }: LabelledValue): string {
 
 /** Moves the values that a person has no field for into the notes. A nameless card gives undefined. */
 export function convertCardToPerson(card: ContactCard): PersonDetails | undefined {
-  const phone = card.phones.at(0)?.value;
+  const phones = card.phones.filter(({ label }) => !isFaxLabel(label));
+  const phone = phones.at(0)?.value;
   const name = card.name || card.nickname || card.company || phone || card.emails.at(0);
   if (!name) return undefined;
 
   const remainingValues = [
     { label: "Nickname", value: card.nickname === name ? "" : card.nickname },
     ...card.emails.map((value) => ({ label: "Email", value })),
-    ...card.phones.slice(1),
+    ...phones.slice(1),
     ...card.addresses.slice(1).map((value) => ({ label: "Other address", value })),
+    ...card.phones.filter(({ label }) => isFaxLabel(label)),
     ...card.otherValues,
   ];
   const notes = joinNonEmpty([card.notes, ...remainingValues.map(formatLabelledValue)], "\n");

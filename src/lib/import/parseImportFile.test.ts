@@ -14,7 +14,8 @@ test.each([
   ["a PDF", Buffer.from("%PDF-1.7"), "a PDF"],
   ["UTF-16", Buffer.from("\uFEFFName\nAna", "utf16le"), "CSV UTF-8"],
   ["Latin-1", Buffer.from("Name\nZoë Lee", "latin1"), "CSV UTF-8"],
-  ["a table without names", Buffer.from("Guest,Phone\nAna,555"), "no name column"],
+  ["a table without names", Buffer.from("Table,Phone\nAna,555"), "no name column"],
+  ["a table above a card", Buffer.from(`Name\nBen\n${CARD}`), "text above its first contact"],
   ["a header alone", Buffer.from("Name,Phone\n,\n"), "only headings"],
   [
     "a file whose only card is truncated",

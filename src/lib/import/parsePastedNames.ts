@@ -4,8 +4,8 @@ import { ImportError } from "./importError";
 import { checkCount } from "./limits";
 import type { ImportSource } from "./types";
 
-/** A bullet, or a number as in "1." and "1)". The "50" of "50 Cent" is not a marker. */
-const LIST_MARKER = /^\s*(?:[-*•–]|\d{1,5}[.)])(?:\s|$)/;
+/** A bullet, or a number as in "1.", "1)" and "(1)". "50 Cent" and "2.0 Club" have no marker. */
+const LIST_MARKER = /^\s*(?:[-–—*•●○◦·▪■‣]|\(?\d{1,5}[.)](?!\d))/;
 
 /** Reads one name a line, without the bullets or numbers of a list. */
 export function parsePastedNames(text: string): ImportSource {

@@ -8,6 +8,7 @@ const MAX_EXAMPLE_LENGTH = 48;
 
 const WARNING_TITLES = {
   unreadableCard: "Skipped: the card is damaged",
+  groupCard: "Skipped: a group, not a person",
   missingName: "Skipped: no name",
   extraCells: "Skipped: more cells than headings",
   incompleteConnection: "Not connected: From or To is missing",

@@ -9,6 +9,9 @@ import type { ImportedPerson, ImportSource } from "../types";
 import type { ImportWarning } from "../warnings";
 import { takeValue, type Row } from "./row";
 
+/** What Gephi writes under Type. With a colour, as in an export, it is a relationship type. */
+const EDGE_DIRECTION = /^(un)?directed$/i;
+
 /** How a row refers to a person. `fileId` is the value of an ID column. Either can be "". */
 interface PersonReference {
   fileId: string;
@@ -35,12 +38,14 @@ export function isConnectionRow(row: Row): boolean {
 }
 
 export function takeConnectionRow(row: Row, rowName: string): ConnectionRow {
+  const typeName = takeValue(row, "type");
+  const typeColorHex = takeValue(row, "typeColor");
   return {
     rowName,
     from: { fileId: takeValue(row, "fromId"), name: takeValue(row, "from") },
     to: { fileId: takeValue(row, "toId"), name: takeValue(row, "to") },
-    typeName: takeValue(row, "type"),
-    typeColorHex: takeValue(row, "typeColor"),
+    typeName: typeColorHex === "" && EDGE_DIRECTION.test(typeName) ? "" : typeName,
+    typeColorHex,
     strength: takeValue(row, "strength").toLowerCase() || "strong",
     label: takeValue(row, "label"),
   };

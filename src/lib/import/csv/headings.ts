@@ -33,14 +33,23 @@ export const HEADINGS_BY_ROLE = {
     "names",
     "display name",
     "contact name",
-    "person",
     "employee name",
     "staff name",
     "member name",
   ],
-  firstName: ["first name", "given name", "forename", "first"],
-  middleName: ["middle name", "additional name"],
-  lastName: ["last name", "family name", "surname", "last"],
+  // The name only in a table without another: beside one, Contact is a phone and Guest a companion.
+  fallbackName: ["person", "your name", "guest name", "guest", "attendee", "who", "contact"],
+  firstName: [
+    "first name",
+    "first names",
+    "given name",
+    "given names",
+    "forename",
+    "forenames",
+    "first",
+  ],
+  middleName: ["middle name", "middle names", "additional name"],
+  lastName: ["last name", "family name", "surname", "last", "second name"],
   nickname: ["nickname"],
   company: [
     "workplace",
@@ -78,7 +87,7 @@ export const HEADINGS_BY_ROLE = {
   formattedAddress: ["address formatted"],
   address: [...ADDRESS_PARTS, ...listAddressHeadings("address")],
   homeAddress: listAddressHeadings("home"),
-  workAddress: [...listAddressHeadings("work"), ...listAddressHeadings("business")],
+  workAddress: ["work", "business", "office"].flatMap(listAddressHeadings),
   notes: ["notes", "note", "comments", "comment"],
   jobTitle: ["job title", "position", "organization title"],
   website: ["website", "website value", "web page", "url"],
@@ -95,9 +104,10 @@ export const HEADINGS_BY_ROLE = {
     "website type",
   ],
   id: ["id"],
-  from: ["from", "from name", "source", "person 1", "person a"],
+  from: ["from", "from name", "source", "person 1", "person a", "name 1"],
   fromId: ["from id", "source id"],
-  to: ["to", "to name", "target", "person 2", "person b"],
+  to: ["to", "to name", "target", "person 2", "person b", "name 2"],
+  connectedTo: ["connected to", "connected with", "linked to"],
   toId: ["to id", "target id"],
   type: ["relationship", "relationship type", "type"],
   typeColor: ["type colour", "type color"],
@@ -107,6 +117,9 @@ export const HEADINGS_BY_ROLE = {
 } satisfies Record<string, string[]>;
 
 export type ColumnRole = keyof typeof HEADINGS_BY_ROLE;
+
+/** Headings of names that are also usual values, such as the type "Person" or the class "First". */
+export const AMBIGUOUS_HEADING = /^(person|guest|attendee|who|contact|first|last|label)(?!.*name)/i;
 
 /** The values that Outlook writes in a column that the user never filled in. */
 export const OUTLOOK_DEFAULT_VALUES = new Map([

@@ -22,6 +22,12 @@ describe("a table of people", () => {
     ["a title as wide as the header", "Name:,My list,2026\nName,Phone,Met at\nAna,0113 496,Gym"],
     ["Markdown syntax", "| Name | Phone | Met at |\n| :-- | --: | --- |\n| Ana | 0113 496 | Gym |"],
     ["a repeated header", "Name,Phone,Met at\nAna,0113 496,Gym\nName,Phone,Met at"],
+    ["a header repeated in upper case", "Name,Phone,Met at\nAna,0113 496,Gym\nNAME,PHONE,MET AT"],
+    ["a header repeated with spaces", "Met at,Name,Phone\nGym,Ana,0113 496\nMet at, Name, Phone"],
+    [
+      "the header of an appended file",
+      'Name,Phone,Met at\nAna,0113 496,Gym\n\uFEFF"Name","Phone","Met at"',
+    ],
   ])("reads the same with %s", async (_name, text) => {
     expect(await parseLines(text)).toEqual({
       people: [{ id: "0", name: "Ana", phone: "0113 496", notes: "Met at: Gym" }],
@@ -34,6 +40,66 @@ describe("a table of people", () => {
     const { people } = await parseLines("Name,Kind,Prefers", "Acme,Firm,Post", "Ana,Person,Email");
 
     expect(people).toMatchObject([{ name: "Acme" }, { name: "Ana" }]);
+  });
+
+  test.each([
+    "Label,Type,Description,Tags\nAna,Person,CEO,\nBen,Person,CTO,",
+    "Guest,Class\nAna,Economy\nBen,First",
+    "Type,Name\nPerson,Ana\n\nPerson,Ben",
+    "Name,Prefers\nAna,First name\nBen,Surname",
+    "Name,\nAna,Guest\nBen,Host",
+    "Name\nAna,\nBen,",
+  ])("reads exactly Ana and Ben from %j", async (text) => {
+    expect((await parseLines(text)).people).toMatchObject([{ name: "Ana" }, { name: "Ben" }]);
+  });
+
+  test.each([
+    ["Name,Phone\nAna,1\nBen,2\nName,Company,Phone\nCy,Acme,3", "Row 4 starts a second table"],
+    ["Name,Phone\nAna,1\n\nFrom,To,Type\nAna,Ben,Family", "Row 4 starts a second table"],
+    ["Name,Company,Phone\nAna,Acme,1\nFrom,To\nAna,Ben", "Row 3 starts a second table"],
+    ["Name,Phone\nAna,1\nPhone,Name\n2,Ben", "Row 3 starts a second table"],
+    ["Name,Phone\nAna,1\n\nTable,Name\n2,Ben", "Row 4 starts a second table"],
+    ["Name,Phone,,Name,Phone\nAna,1,,Ben,2", "more than one “Name” column"],
+    ["Traveller,Class\nAna,Economy\nBen,First\nCy,Economy", "no name column"],
+  ])("rejects %j with the message %j", async (text, expectedMessage) => {
+    await expect(parseLines(text)).rejects.toThrow(expectedMessage);
+  });
+
+  test.each([
+    ['Ben, "2 Oak, York"', "2 Oak, York"],
+    ['Ben,  "2 Oak\nYork" , 555', "2 Oak\nYork"],
+    ['Ben,"2, ""The Oak"", York"', '2, "The Oak", York'],
+    ['Ben, "The Oak" York, 555', '"The Oak" York'],
+  ])("reads the quotes in the row %j", async (row, expectedAddress) => {
+    const { people } = await parseLines("Name, Address, Phone", row);
+
+    expect(people).toMatchObject([{ address: expectedAddress }]);
+  });
+
+  test.each([
+    [{ "Phone 1 - Label": "Work Fax", "Phone 1 - Value": "1", "Phone 2 - Value": "2" }, "Fax: 1"],
+    [{ "Phone (fax)": "1", "Phone (home)": "2" }, "Phone (fax): 1"],
+  ])("keeps the fax number of %j in the notes", async (record, expectedNotes) => {
+    expect(await parseRecord({ Name: "Ana", ...record })).toMatchObject({
+      phone: "2",
+      notes: expectedNotes,
+    });
+  });
+
+  test.each([
+    { "Address (work)": "2 Oak", "Address (home)": "1 Elm\nLeeds" },
+    { "Address 1 - Street": "1 Elm", "Address 1 - City": "Leeds", "Address 2 - Street": "2 Oak" },
+    { "Address 1": "1 Elm", "Address 2": "Leeds", "Office address": "2 Oak" },
+  ])("reads two addresses from %j", async (record) => {
+    const person = await parseRecord({ Name: "Ana", ...record });
+
+    expect(person).toMatchObject({ address: "1 Elm\nLeeds", notes: "Other address: 2 Oak" });
+  });
+
+  test("keeps Connected to beside a person's details as notes", async () => {
+    const person = await parseRecord({ Name: "Ana", Phone: "1", "Connected to": "Ben" });
+
+    expect(person).toMatchObject({ phone: "1", notes: "Connected to: Ben" });
   });
 
   test("skips the title Names above a header whose only known heading is Name", async () => {
@@ -51,6 +117,15 @@ describe("a table of people", () => {
   test.each([
     { "Last name": "Li", "First name": "Lisa" },
     { "Employee name": "Lisa Li" },
+    { Surname: "Li", Forenames: "Lisa" },
+    { "First names": "Lisa", "Second name": "Li" },
+    { "Given names": "Lisa", "Family name": "Li" },
+    { "Name (last)": "Li", "Name (first)": "Lisa" },
+    { "Guest name": "Lisa Li" },
+    { Who: "Lisa Li" },
+    { Contact: "Lisa Li" },
+    { Contact: "555", Guest: "Lisa Li" },
+    { "First name": "Lisa", Surname: "Li", Guest: "Ben", Contact: "555" },
     { Name: "Lisa", Surname: "Li" },
     { Name: "Lisa Li", Surname: "Li" },
     { Name: "Lisa Li", "Given Name": "Lisa", "Family Name": "Li" },
@@ -196,6 +271,21 @@ describe("a list of connections", () => {
 
     expect(connections).toHaveLength(1);
     expect(warnings).toEqual([{ kind, subject: "Row 3" }]);
+  });
+
+  test.each([
+    ["Name 1,Name 2,Relationship\nAna,Ben,Family", "Family"],
+    ["Person,Connected to,Type\nAna,Ben,Family", "Family"],
+    ["| From | To | Type |\n|:---|---:| --- |\n| Ana | Ben | Family |", "Family"],
+    ["From,To,Type,Contact\nAna,Ben,Family,Weekly", "Family"],
+    ["From,To\nPerson 1,Person 2", undefined],
+    ["Source,Target,Type\nAna,Ben,Undirected", undefined],
+    ["Source,Target,Type\nAna,Ben,Directed", undefined],
+    ["From,To,Type,Type colour\nAna,Ben,Directed,#2ECC71", "Directed"],
+  ])("reads %j as one connection of type %s", async (text, typeName) => {
+    const { connections } = await parseLines(text);
+
+    expect(connections).toMatchObject([{ aId: "0", bId: "1", typeName }]);
   });
 
   test("reports a strength that is neither Strong nor Weak", async () => {

@@ -2,7 +2,7 @@ import type { TaskOptions } from "@/types/task";
 import { createStageOptions, forEachInSlices } from "@/utils/tasks";
 
 import { convertCardToPerson } from "../contactCard";
-import { checkCount, MAX_IMPORT_COUNTS } from "../limits";
+import { checkCount } from "../limits";
 import { normalizeLineEndings } from "../lineEndings";
 import type { ImportSource } from "../types";
 import { hasConnectionColumns, hasNameRole } from "./columns";
@@ -13,36 +13,13 @@ import {
   type ConnectionRow,
   type PersonRow,
 } from "./connectionRows";
-import { findHeader, type Header } from "./findHeader";
-import { forEachRow } from "./forEachRow";
+import { findHeader } from "./findHeader";
+import { listDataRows } from "./listDataRows";
 import { takeContactCard } from "./personRow";
 import { readRow, takeRemainingCells, takeValue, type Row } from "./row";
 
-/** Includes the separator row and the code fence of a Markdown table. */
-const BLANK_ROW = /^[-:`\s]*$/;
 /** How a spreadsheet saves a phone that it read as a number, such as 4.47701E+11. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
-
-/** Refuses an oversized file before the slower conversion of its rows. */
-function checkRowCount(rowCount: number, hasConnections: boolean): void {
-  // With connection columns, up to MAX_IMPORT_COUNTS.people of the rows can still be people.
-  if (hasConnections) checkCount("connections", rowCount - MAX_IMPORT_COUNTS.people);
-  else checkCount("people", rowCount);
-}
-
-/** Returns the rows below `header` that are neither empty nor a repetition of it. */
-async function listDataRows(text: string, header: Header, options: TaskOptions) {
-  const rows: { cells: string[]; rowName: string }[] = [];
-  const headerText = header.headings.join("").trim();
-  const hasConnections = hasConnectionColumns(header.columns);
-  await forEachRow(text, header.delimiter, options, (cells, rowNumber) => {
-    const rowText = cells.join("").trim();
-    if (rowNumber <= header.rowNumber || BLANK_ROW.test(rowText) || rowText === headerText) return;
-    rows.push({ cells, rowName: `Row ${rowNumber}` });
-    checkRowCount(rows.length, hasConnections);
-  });
-  return rows;
-}
 
 /** Reads a table of people, a list of connections, or an export that holds both. */
 export async function parseCsv(rawText: string, options: TaskOptions): Promise<ImportSource> {

@@ -1,6 +1,7 @@
+import { groupBy } from "@/utils/collections";
 import { joinNonEmpty } from "@/utils/joinNonEmpty";
 
-import type { ContactCard, LabelledValue } from "../contactCard";
+import { isFaxLabel, type ContactCard, type LabelledValue } from "../contactCard";
 import {
   removeRepeatedCells,
   takeCells,
@@ -14,6 +15,8 @@ const NAME_PART_ROLES = ["firstName", "middleName", "lastName"] as const;
 const GOOGLE_VALUE_SEPARATOR = " ::: ";
 /** The group that Google gives every contact. */
 const GOOGLE_DEFAULT_GROUP = /^\* my ?contacts$/i;
+/** The "Address 2" of "Address 2 - City". On its own, "Address 2" is the second line of an address. */
+const NUMBERED_ADDRESS_PREFIX = /^Address \d+(?= [^(])/;
 
 /** Only Google's numbered columns, such as "Phone 1 - Value", hold several values. */
 function splitGoogleCells(cells: LabelledValue[]): LabelledValue[] {
@@ -46,19 +49,32 @@ function takeFullName(row: Row): string {
   return joinNonEmpty([firstName, name, middleName, lastName], " ");
 }
 
+function joinAddressParts(parts: LabelledValue[]): string[] {
+  const partsByPrefix = groupBy(parts, ({ label }) => NUMBERED_ADDRESS_PREFIX.exec(label)?.[0]);
+  return [...partsByPrefix.values()].map((group) => group.map((part) => part.value).join("\n"));
+}
+
 function takeAddresses(row: Row): string[] {
   const formattedAddresses = splitGoogleCells(takeCells(row, "formattedAddress")).map(
     (cell) => cell.value,
   );
+  const parts = [...takeCells(row, "homeAddress"), ...takeCells(row, "address")];
   // Google repeats a formatted address in one column for each part.
-  const joinedParts = [...takeValues(row, "homeAddress"), ...takeValues(row, "address")].join("\n");
-  const addresses = formattedAddresses.length > 0 ? formattedAddresses : [joinedParts];
+  const addresses = formattedAddresses.length > 0 ? formattedAddresses : joinAddressParts(parts);
   return [...addresses, takeValues(row, "workAddress").join("\n")].filter(Boolean);
+}
+
+/** Google marks a fax number in another column: "Phone 1 - Label" describes "Phone 1". */
+function takePhones(row: Row, metadata: LabelledValue[]): LabelledValue[] {
+  return splitGoogleCells(takeCells(row, "phone")).map((phone) => {
+    const description = metadata.find(({ label }) => label.startsWith(`${phone.label} - `));
+    return description && isFaxLabel(description.value) ? { ...phone, label: "Fax" } : phone;
+  });
 }
 
 /** Uses every cell of `row`. A cell without a field of its own is kept under its heading. */
 export function takeContactCard(row: Row): ContactCard {
-  row.delete("metadata");
+  const metadata = takeCells(row, "metadata");
   const company = takeValue(row, "company");
   return {
     name: takeFullName(row),
@@ -66,7 +82,7 @@ export function takeContactCard(row: Row): ContactCard {
     company,
     team: company ? undefined : takeValue(row, "team"),
     notes: takeValues(row, "notes").join("\n"),
-    phones: splitGoogleCells(takeCells(row, "phone")),
+    phones: takePhones(row, metadata),
     emails: splitGoogleCells(takeCells(row, "email")).map((cell) => cell.value),
     addresses: takeAddresses(row),
     otherValues: [

@@ -9,11 +9,11 @@ import type { ColumnRole } from "./headings";
 /** The non-empty cells of a row. */
 export type Row = Map<ColumnRole, LabelledValue[]>;
 
-/** Quotes that a CSV parser keeps: those after a space, and those of the text formula `="0113"`. */
-const QUOTED_CELL = /^(?:=| +)"([^"]*)" *$/;
+/** A formula such as `="0113"`, which keeps a leading zero in a spreadsheet. */
+const TEXT_FORMULA = /^ *="([^"]*)" *$/;
 
 function readCell(cell: string): string {
-  return sanitizeText(QUOTED_CELL.exec(cell)?.[1] ?? unescapeCell(cell));
+  return sanitizeText(TEXT_FORMULA.exec(cell)?.[1] ?? unescapeCell(cell));
 }
 
 export function readRow(cells: string[], columns: Columns): Row {

@@ -143,3 +143,64 @@ test.each([
     warnings: [{ kind, subject: "Card 1" }],
   });
 });
+
+test("reports a card without a BEGIN line and reads the cards around it", async () => {
+  const source = await parseLines(
+    buildVCard("3.0", "FN:Ana"),
+    "FN:Ben",
+    "END:VCARD",
+    buildVCard("3.0", "FN:Cy"),
+  );
+
+  expect(source).toMatchObject({
+    people: [{ name: "Ana" }, { name: "Cy" }],
+    warnings: [{ kind: "unreadableCard", subject: "Card 2" }],
+  });
+});
+
+test.each([
+  ["a vCard below a title", ["My contacts", buildVCard("3.0", "FN:Ana")]],
+  [
+    "a vCard with a soft break before its END line",
+    [buildVCard("2.1", "FN;QUOTED-PRINTABLE:Ana=")],
+  ],
+  [
+    "a CSV file with a vCard in a cell",
+    ["Name,Notes", 'Ana,"Sent:', `${buildVCard("3.0", "FN:Ben")}"`],
+  ],
+])("reads %s", async (_name, lines) => {
+  expect(await parseLines(...lines)).toMatchObject({ people: [{ name: "Ana" }], warnings: [] });
+});
+
+test.each(["KIND:group", "X-ADDRESSBOOKSERVER-KIND:group"])(
+  "skips a card with %s",
+  async (line) => {
+    const source = await parseLines(
+      buildVCard("4.0", "FN:Choir", line),
+      buildVCard("4.0", "FN:Ana"),
+    );
+
+    expect(source).toMatchObject({
+      people: [{ name: "Ana" }],
+      warnings: [{ kind: "groupCard", subject: "Choir" }],
+    });
+  },
+);
+
+test.each([
+  ["4.0", 'ADR;LABEL="1 Elm Row\\nLeeds, UK":;;;;;;', "1 Elm Row\nLeeds, UK"],
+  ["4.0", 'ADR;LABEL="1 Elm Row; Leeds; UK":;;;;;;', "1 Elm Row; Leeds; UK"],
+  ["2.1", "LABEL;HOME:1 Elm Row", "1 Elm Row"],
+])("reads the address of vCard %s from %s", async (version, line, expectedAddress) => {
+  expect((await parseCard(version, "FN:Ana", line)).address).toBe(expectedAddress);
+});
+
+test.each([
+  ["3.0", "BDAY:19850412", "1985-04-12"],
+  ["4.0", "BDAY:--0412", "--04-12"],
+  ["3.0", "BDAY;X-APPLE-OMIT-YEAR=1604:1604-04-12", "--04-12"],
+  ["3.0", "BDAY:12 April", "12 April"],
+  ["4.0", "BDAY:12 April", "12 April"],
+])("reads the birthday of vCard %s from %s", async (version, line, expectedBirthday) => {
+  expect((await parseCard(version, "FN:Ana", line)).notes).toBe(`Birthday: ${expectedBirthday}`);
+});

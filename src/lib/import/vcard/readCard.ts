@@ -5,16 +5,20 @@ import { groupBy } from "@/utils/collections";
 import { joinNonEmpty } from "@/utils/joinNonEmpty";
 
 import type { ContactCard, LabelledValue } from "../contactCard";
-import { rewriteCard } from "./rewriteCard";
+import { BIRTHDAY_TEXT_PROPERTY, rewriteCard } from "./rewriteCard";
 
 // ical.js returns jCard (RFC 7095). It splits a value at each unescaped semicolon and comma.
 type Value = string | (string | string[])[];
-type Property = [name: string, parameters: { type?: Value }, valueType: string, ...values: Value[]];
+type Property = [
+  name: string,
+  parameters: { type?: Value; label?: string },
+  valueType: string,
+  ...values: Value[],
+];
 type JCard = [name: string, properties: Property[]];
 
-const FAX_LABEL = "Fax";
 const PHONE_LABELS = [
-  { type: "fax", label: FAX_LABEL },
+  { type: "fax", label: "Fax" },
   { type: "cell", label: "Mobile" },
   { type: "work", label: "Work phone" },
   { type: "home", label: "Home phone" },
@@ -22,8 +26,11 @@ const PHONE_LABELS = [
 const OTHER_PROPERTIES = [
   { name: "title", label: "Job title" },
   { name: "url", label: "Website" },
-  { name: "bday", label: "Birthday" },
 ];
+/** 19850412, or --0412 without a year. */
+const COMPACT_DATE = /^(?:(\d{4})|(-)-)(\d\d)(\d\d)$/;
+/** The year that Apple writes in a birthday without one. */
+const PLACEHOLDER_YEAR = /^1604-/;
 
 function getText([, , , ...values]: Property): string {
   return sanitizeText(values.join(","));
@@ -39,6 +46,15 @@ function formatName(property: Property | undefined): string {
   return joinNonEmpty([prefix, givenName, middleName, familyName, suffix], " ");
 }
 
+function formatBirthday(text: string): string {
+  return text.replace(COMPACT_DATE, "$1$2-$3-$4").replace(PLACEHOLDER_YEAR, "--");
+}
+
+function formatAddress(property: Property): string {
+  const [, { label = "" }] = property;
+  return joinNonEmpty(getComponents(property), "\n") || sanitizeText(label.replaceAll("\\n", "\n"));
+}
+
 function readPhone(property: Property): LabelledValue {
   const [, parameters] = property;
   const types = String(parameters.type).toLowerCase();
@@ -49,7 +65,7 @@ function readPhone(property: Property): LabelledValue {
 }
 
 /** `photo` is base64, a data URI, a URL or "". Throws when `cardText` is malformed. */
-export function readCard(cardText: string): ContactCard & { photo: string } {
+export function readCard(cardText: string): ContactCard & { photo: string; isGroup: boolean } {
   const [, properties] = ICAL.parse(rewriteCard(cardText)) as JCard;
   const propertiesByName = groupBy(properties, ([name]) => name);
   const getProperties = (name: string) => propertiesByName.get(name) ?? [];
@@ -57,25 +73,25 @@ export function readCard(cardText: string): ContactCard & { photo: string } {
 
   const [mainOrganization = [], ...otherOrganizations] = getProperties("org").map(getComponents);
   const [company = "", ...departments] = mainOrganization;
-  const phoneAndFaxNumbers = getProperties("tel")
-    .map(readPhone)
-    .filter(({ value }) => value !== "");
+  const addresses = getProperties("adr").map(formatAddress).filter(Boolean);
+  const kind = getTexts("kind").at(0) ?? getTexts("x-addressbookserver-kind").at(0);
   return {
     name: getTexts("fn").at(0) ?? formatName(getProperties("n").at(0)),
     nickname: getTexts("nickname").join(", "),
     company,
     notes: getTexts("note").join("\n"),
-    phones: phoneAndFaxNumbers.filter(({ label }) => label !== FAX_LABEL),
+    phones: getProperties("tel")
+      .map(readPhone)
+      .filter(({ value }) => value !== ""),
     emails: getTexts("email"),
-    addresses: getProperties("adr")
-      .map((address) => joinNonEmpty(getComponents(address), "\n"))
-      .filter(Boolean),
+    addresses: addresses.length > 0 ? addresses : getTexts("label"),
     otherValues: [
-      ...phoneAndFaxNumbers.filter(({ label }) => label === FAX_LABEL),
       { label: "Department", value: joinNonEmpty(departments, ", ") },
       { label: "Other workplace", value: joinNonEmpty(otherOrganizations.flat(), ", ") },
       ...OTHER_PROPERTIES.map(({ name, label }) => ({ label, value: getTexts(name).join(", ") })),
+      { label: "Birthday", value: getTexts(BIRTHDAY_TEXT_PROPERTY).map(formatBirthday).join(", ") },
     ],
     photo: getTexts("photo").at(0) ?? "",
+    isGroup: kind?.toLowerCase() === "group",
   };
 }

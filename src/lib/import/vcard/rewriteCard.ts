@@ -1,13 +1,17 @@
 import { normalizeLineEndings } from "../lineEndings";
 
+/** Replaces BDAY, which ical.js formats as a date even if its value is "12 April". */
+export const BIRTHDAY_TEXT_PROPERTY = "x-bday-text";
+
 // The property name with its parameters. A quoted parameter can contain a colon.
 const LINE_HEAD = /^[^:"]*(?:"[^"]*"[^:"]*)*(?=:)/;
 const QUOTED_PRINTABLE_LINE = /^[^:]*QUOTED-PRINTABLE/i;
 // A property whose value has components, with an optional group prefix as in `item1.ADR`.
 const STRUCTURED_PROPERTY = /^([\w-]+\.)?(N|ADR|ORG)(;|$)/i;
+const BIRTHDAY_PROPERTY = /^([\w-]+\.)?BDAY(;|$)/i;
 const CHARSET_PARAMETER = /CHARSET=([\w-]+)/i;
-// vCard 2.1 writes `TEL;CELL` for `TEL;TYPE=CELL`.
-const UNNAMED_PARAMETER = /;([^;="]*)(?=;|$)/g;
+// vCard 2.1 writes `TEL;CELL` for `TEL;TYPE=CELL`. A quoted value matches so that it is skipped.
+const UNNAMED_PARAMETER_START = /"[^"]*"|;(?=[^;="]*(?:;|$))/g;
 // Consecutive bytes are decoded together, because one character can span several.
 const ENCODED_BYTE_SEQUENCE = /(?:=[0-9A-F]{2})+/gi;
 
@@ -17,6 +21,7 @@ function unfoldLines(text: string): string[] {
   let isQuotedPrintable = false;
   let hasSoftBreak = false;
   for (const physicalLine of normalizeLineEndings(text).split("\n")) {
+    hasSoftBreak &&= physicalLine.toUpperCase() !== "END:VCARD";
     const isFolded = !hasSoftBreak && /^[ \t]/.test(physicalLine);
     if (!hasSoftBreak && !isFolded) {
       if (physicalLine === "") continue;
@@ -48,6 +53,11 @@ function removeUnknownEscapes(value: string, isStructured: boolean): string {
   );
 }
 
+function rewriteHead(head: string): string {
+  if (BIRTHDAY_PROPERTY.test(head)) return `${BIRTHDAY_TEXT_PROPERTY};VALUE=text`;
+  return head.replace(UNNAMED_PARAMETER_START, (match) => (match === ";" ? ";TYPE=" : match));
+}
+
 function rewriteLine(line: string): string {
   const head = LINE_HEAD.exec(line)?.[0];
   if (head === undefined) return line;
@@ -56,8 +66,7 @@ function rewriteLine(line: string): string {
   const value = QUOTED_PRINTABLE_LINE.test(head)
     ? decodeQuotedPrintable(encodedValue, CHARSET_PARAMETER.exec(head)?.[1])
     : encodedValue;
-  const rewrittenHead = head.replace(UNNAMED_PARAMETER, ";TYPE=$1");
-  return `${rewrittenHead}:${removeUnknownEscapes(value, STRUCTURED_PROPERTY.test(head))}`;
+  return `${rewriteHead(head)}:${removeUnknownEscapes(value, STRUCTURED_PROPERTY.test(head))}`;
 }
 
 /** Rewrites vCard 2.1 syntax and the exporters' deviations as the 3.0 syntax that ical.js reads. */
