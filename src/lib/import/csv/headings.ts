@@ -107,7 +107,7 @@ export const HEADINGS_BY_ROLE = {
   from: ["from", "from name", "source", "person 1", "person a", "name 1"],
   fromId: ["from id", "source id"],
   to: ["to", "to name", "target", "person 2", "person b", "name 2"],
-  connectedTo: ["connected to", "connected with", "linked to"],
+  connectedTo: ["connected to", "connected with", "linked to", "knows"],
   toId: ["to id", "target id"],
   type: ["relationship", "relationship type", "type"],
   typeColor: ["type colour", "type color"],
