@@ -12,7 +12,7 @@ const CONNECTED_PAIR = buildDataset({
   people: ANA_AND_BEN,
   connections: [buildConnection("ana", "ben", { label: "cousin" })],
 });
-/** Labels and photos on the canvas are hidden from screen readers. */
+/** Also finds what is hidden from screen readers. */
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 async function startConnection(firstName, secondName) {
@@ -26,7 +26,7 @@ test("4. A weak Family connection is a green dashed edge with its label", async 
 
   await startConnection("Ana", "Ben");
   await pressByRole("radio", "Family");
-  await fireEvent(screen.getByLabelText("Strong connection"), "valueChange", false);
+  await fireEvent.press(screen.getByText("Weak", INCLUDE_HIDDEN));
   await typeText("Label (optional)", "cousin");
   await pressButton("Save");
 

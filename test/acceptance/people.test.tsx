@@ -16,7 +16,7 @@ import {
 import { buildPeopleAt } from "@test/scenes";
 
 const ANA_AND_BEN = buildPeopleAt({ Ana: [-100, 0], Ben: [100, 0] });
-/** Labels and photos on the canvas are hidden from screen readers. */
+/** An avatar is hidden from screen readers. */
 const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 test("3. A new person's node shows her photo near the centre of the screen", async () => {
