@@ -14,11 +14,17 @@ test("findFreePositions returns the origin when it is free", () => {
   expect(findFreePositions([{ x: 500, y: 500 }], LATTICE_ORIGIN, 1)).toEqual([LATTICE_ORIGIN]);
 });
 
-test("findFreePositions returns a position at distance 120 when the origin is occupied", () => {
-  const [position] = findFreePositions([LATTICE_ORIGIN], LATTICE_ORIGIN, 1);
+test.each([
+  { nodeCount: 2, expectedSpacing: 168 },
+  { nodeCount: 6, expectedSpacing: 120 },
+])(
+  "findFreePositions spaces $nodeCount nodes $expectedSpacing apart",
+  ({ nodeCount, expectedSpacing }) => {
+    const [position] = findFreePositions([LATTICE_ORIGIN], LATTICE_ORIGIN, nodeCount - 1);
 
-  expect(getDistance(position, LATTICE_ORIGIN)).toBeCloseTo(120);
-});
+    expect(getDistance(position, LATTICE_ORIGIN)).toBeCloseTo(expectedSpacing);
+  },
+);
 
 test("findFreePositions returns the requested number of positions", () => {
   expect(findFreePositions([LATTICE_ORIGIN], LATTICE_ORIGIN, 5000)).toHaveLength(5000);

@@ -10,6 +10,9 @@ const CLEARANCE = 104;
 /** Makes a large group taller than it is wide, like the screen. */
 const HORIZONTAL_DISTANCE_WEIGHT = 1.3;
 const MAX_JITTER = 20;
+/** A few people fit on screen further apart, where a label hides less of the line between them. */
+const MAX_SPARSE_NODE_COUNT = 5;
+const SPARSE_LATTICE_SCALE = 1.4;
 
 export function addJitter(point: Point, getRandom: () => number): Point {
   return addRandomOffset(point, MAX_JITTER, getRandom);
@@ -24,11 +27,15 @@ function getCellKey(row: number, column: number): string {
   return `${row},${column}`;
 }
 
-function findBlockedCellKeys(occupiedPositions: Point[], origin: Point): Set<string> {
+function findBlockedCellKeys(
+  occupiedPositions: Point[],
+  origin: Point,
+  scale: number,
+): Set<string> {
   const blockedCellKeys = new Set<string>();
   for (const position of occupiedPositions) {
-    const x = position.x - origin.x;
-    const y = position.y - origin.y;
+    const x = (position.x - origin.x) / scale;
+    const y = (position.y - origin.y) / scale;
     const nearestRow = Math.round(y / ROW_HEIGHT);
     const nearestColumn = Math.round(x / LATTICE_SPACING);
     for (let row = nearestRow - 1; row <= nearestRow + 1; row++) {
@@ -64,7 +71,9 @@ export function findFreePositions(
   origin: Point,
   count: number,
 ): Point[] {
-  const blockedCellKeys = findBlockedCellKeys(occupiedPositions, origin);
+  const isSparse = occupiedPositions.length + count <= MAX_SPARSE_NODE_COUNT;
+  const scale = isSparse ? SPARSE_LATTICE_SCALE : 1;
+  const blockedCellKeys = findBlockedCellKeys(occupiedPositions, origin, scale);
   let maxDistance = LATTICE_SPACING;
   let cells = listFreeCells(blockedCellKeys, maxDistance);
   while (cells.length < count) {
@@ -74,5 +83,5 @@ export function findFreePositions(
   return cells
     .sort((first, second) => first.distance - second.distance)
     .slice(0, count)
-    .map(({ offset }) => ({ x: origin.x + offset.x, y: origin.y + offset.y }));
+    .map(({ offset }) => ({ x: origin.x + offset.x * scale, y: origin.y + offset.y * scale }));
 }

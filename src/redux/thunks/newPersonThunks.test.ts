@@ -30,7 +30,7 @@ test("createVisiblePerson brings the person into view when the centre is occupie
   expect(selectPendingFitPersonIds(getState())).toContain(getDataset().people.at(-1).id);
 });
 
-test("createVisiblePerson keeps the people around the centre in view", async () => {
+test("createVisiblePerson keeps all of a small network in view", async () => {
   const people = buildCluster(7);
   const { dispatch, getState } = await createTestStore(buildDataset({ people }));
 

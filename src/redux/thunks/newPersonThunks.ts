@@ -9,22 +9,18 @@ import type { AppThunk } from "../store";
 
 /** A node within this many screen points of the canvas centre is visible on the smallest phone. */
 const VISIBLE_RADIUS = 130;
-/** The nodes within this many world units of one point fit on screen with their names. */
-const NEIGHBORHOOD_RADIUS = 280;
+/** This many people, as the app places them, fit on screen with their names. */
+const MAX_FITTED_PERSON_COUNT = 15;
 
-/**
- * Adds a person, and ensures that the Graph shows them. The people around the viewport centre stay
- * in view, so that the centre does not drift outwards with each addition.
- */
+/** Adds a person, and ensures that the Graph shows them: in a small network, with everyone else. */
 export function createVisiblePerson(networkId: string, draft: PersonDraft): AppThunk {
   return (dispatch, getState) => {
     const [person] = dispatch(createPeople(networkId, [draft]));
     const viewport = selectNetwork(getState(), networkId)?.viewport;
     if (!viewport || getDistance(person, viewport) * viewport.zoom <= VISIBLE_RADIUS) return;
 
-    const neighborhoodIds = selectNetworkPeople(getState(), networkId)
-      .filter((neighbor) => getDistance(neighbor, viewport) <= NEIGHBORHOOD_RADIUS)
-      .map(({ id }) => id);
-    dispatch(requestFit(neighborhoodIds.includes(person.id) ? neighborhoodIds : [person.id]));
+    const people = selectNetworkPeople(getState(), networkId);
+    const fittedPeople = people.length <= MAX_FITTED_PERSON_COUNT ? people : [person];
+    dispatch(requestFit(fittedPeople.map(({ id }) => id)));
   };
 }
