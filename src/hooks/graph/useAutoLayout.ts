@@ -6,7 +6,7 @@ import { useSnackbar } from "@/context/SnackbarContext";
 import { useCancellableTask } from "@/hooks/useCancellableTask";
 import { useAppStore } from "@/hooks/useStore";
 import { arrangePeople, type PersonPosition } from "@/lib/graph/arrangePeople";
-import { computeFitViewport, type CanvasFrame } from "@/lib/graph/fit";
+import { computeFitAboveSnackbar, type CanvasFrame } from "@/lib/graph/fit";
 import type { LayoutTransition } from "@/lib/graph/transition";
 import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
 import { selectNetworkPeople, selectPeopleById } from "@/redux/selectors/personSelectors";
@@ -56,7 +56,7 @@ export function useAutoLayout(networkId: string, camera: Camera, frame: CanvasFr
     );
     const previousPositions = selectNetworkPeople(store.getState(), networkId);
     const previousViewport = getTargetViewport(camera);
-    applyLayout(positions, computeFitViewport(positions, frame));
+    applyLayout(positions, computeFitAboveSnackbar(positions, frame));
     showSnackbar({
       message: "Layout applied",
       onUndo: () => applyLayout(previousPositions, previousViewport),

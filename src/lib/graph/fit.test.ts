@@ -1,4 +1,9 @@
-import { computeFitViewport, computeMinZoom, computeRevealViewport } from "./fit";
+import {
+  computeFitAboveSnackbar,
+  computeFitViewport,
+  computeMinZoom,
+  computeRevealViewport,
+} from "./fit";
 import { ORIGIN } from "./geometry";
 import { NODE_RADIUS } from "./metrics";
 import { convertWorldToScreen } from "./viewport";
@@ -49,4 +54,17 @@ test("computeMinZoom is the fit zoom for a large network", () => {
   const positions = [ORIGIN, { x: 9000, y: 0 }];
 
   expect(computeMinZoom(positions, FRAME)).toBe(computeFitViewport(positions, FRAME).zoom);
+});
+
+test("computeFitAboveSnackbar leaves 88 pt below a tall network", () => {
+  const viewport = computeFitAboveSnackbar([ORIGIN, { x: 0, y: -600 }], FRAME);
+
+  const bottomEdge = convertWorldToScreen({ x: 0, y: NODE_RADIUS }, viewport, SIZE);
+  expect(SIZE.height - bottomEdge.y).toBeCloseTo(88);
+});
+
+test("computeFitAboveSnackbar ignores the snackbar when clearing it would hide the labels", () => {
+  const positions = [ORIGIN, { x: 0, y: 950 }];
+
+  expect(computeFitAboveSnackbar(positions, FRAME)).toEqual(computeFitViewport(positions, FRAME));
 });
