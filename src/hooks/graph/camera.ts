@@ -3,16 +3,16 @@ import { cancelAnimation, Easing, withTiming, type SharedValue } from "react-nat
 import { areViewportsEqual, panViewport } from "@/lib/graph/viewport";
 import type { Point, Viewport } from "@/types/geometry";
 
-const FIT_DURATION_MS = 300;
-const FLING_DURATION_MS = 700;
+const DURATIONS_MS = { fit: 300, fling: 700 };
 /** In points per second. A slower release ends the pan where it is. */
 const MIN_FLING_SPEED = 200;
 /** A cubic ease-out starts at this multiple of its average speed. */
 const INITIAL_SPEED_RATIO = 3;
-/** Beyond this progress an animation looks finished. */
+/** Beyond this progress a fling looks finished. */
 const SETTLED_PROGRESS = 0.98;
 
 export interface CameraAnimation {
+  kind: "fit" | "fling";
   from: Viewport;
   to: Viewport;
 }
@@ -37,36 +37,42 @@ export function setCameraViewport(camera: Camera, viewport: Viewport): void {
   camera.viewport.set(viewport);
 }
 
-function startAnimation(camera: Camera, to: Viewport, duration: number): void {
+function startAnimation(camera: Camera, kind: CameraAnimation["kind"], to: Viewport): void {
   "worklet";
   camera.animationProgress.set(0);
-  camera.animation.set({ from: camera.viewport.get(), to });
+  camera.animation.set({ kind, from: camera.viewport.get(), to });
   camera.animationProgress.set(
-    withTiming(1, { duration, easing: Easing.out(Easing.cubic) }, (isFinished) => {
-      if (!isFinished) return;
-      camera.animation.set(undefined);
-      camera.viewport.set(to);
-    }),
+    withTiming(
+      1,
+      { duration: DURATIONS_MS[kind], easing: Easing.out(Easing.cubic) },
+      (isFinished) => {
+        if (!isFinished) return;
+        camera.animation.set(undefined);
+        camera.viewport.set(to);
+      },
+    ),
   );
 }
 
 export function animateCamera(camera: Camera, viewport: Viewport): void {
   "worklet";
-  startAnimation(camera, viewport, FIT_DURATION_MS);
+  startAnimation(camera, "fit", viewport);
 }
 
 /** Continues a pan at `velocity`, in points per second, and slows it to a stop. */
 export function flingCamera(camera: Camera, velocity: Point): void {
   "worklet";
   if (Math.hypot(velocity.x, velocity.y) < MIN_FLING_SPEED) return;
-  const travelSeconds = FLING_DURATION_MS / 1000 / INITIAL_SPEED_RATIO;
+  const travelSeconds = DURATIONS_MS.fling / 1000 / INITIAL_SPEED_RATIO;
   const offset = { x: velocity.x * travelSeconds, y: velocity.y * travelSeconds };
-  startAnimation(camera, panViewport(camera.viewport.get(), offset), FLING_DURATION_MS);
+  startAnimation(camera, "fling", panViewport(camera.viewport.get(), offset));
 }
 
-export function isCameraAnimating(camera: Camera): boolean {
+export function isCameraFlinging(camera: Camera): boolean {
   "worklet";
-  return camera.animation.get() !== undefined && camera.animationProgress.get() < SETTLED_PROGRESS;
+  return (
+    camera.animation.get()?.kind === "fling" && camera.animationProgress.get() < SETTLED_PROGRESS
+  );
 }
 
 /** Returns the viewport at which the camera is, or at which its animation will end. */

@@ -16,7 +16,7 @@ import { findNodeIndex, getNodePosition, type NodeHitMap } from "@/lib/graph/hit
 import { convertScreenToWorld, panViewport, scaleZoom, zoomViewport } from "@/lib/graph/viewport";
 import type { Point, Size } from "@/types/geometry";
 
-import { flingCamera, isCameraAnimating, stopCamera, type Camera } from "./camera";
+import { flingCamera, isCameraFlinging, stopCamera, type Camera } from "./camera";
 import type { NodeDrag } from "./useNodeDrag";
 
 /** A touch that moves further than this many points is a pan or a drag, not a tap. */
@@ -39,7 +39,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
   const sharedHitMap = useSharedValue(hitMap);
   const touchStartWorldPoint = useSharedValue(ORIGIN);
   // A touch that stops a camera animation is neither a tap nor the start of a direct drag.
-  const hasStoppedAnimation = useSharedValue(false);
+  const hasStoppedFling = useSharedValue(false);
   // The pointer that remains after a pinch starts neither a drag nor a fling.
   const hasPinched = useSharedValue(false);
 
@@ -64,14 +64,14 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     minDistance: TOUCH_SLOP,
     averageTouches: true,
     onBegin: (event) => {
-      hasStoppedAnimation.set(isCameraAnimating(camera));
+      hasStoppedFling.set(isCameraFlinging(camera));
       stopCamera(camera);
       hasPinched.set(false);
       touchStartWorldPoint.set(getWorldPoint(event));
     },
     onActivate: ({ numberOfPointers }) => {
       const canDrag = camera.viewport.get().zoom >= MIN_DIRECT_DRAG_ZOOM;
-      if (canDrag && numberOfPointers === 1 && !hasStoppedAnimation.get()) startDragAtTouch();
+      if (canDrag && numberOfPointers === 1 && !hasStoppedFling.get()) startDragAtTouch();
     },
     onUpdate: (event) => {
       if (event.numberOfPointers > 1) endDrag();
@@ -124,7 +124,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     testID: "canvas-tap",
     maxDistance: TOUCH_SLOP,
     onActivate: (event) => {
-      if (!hasStoppedAnimation.get()) scheduleOnRN(onTap, getWorldPoint(event));
+      if (!hasStoppedFling.get()) scheduleOnRN(onTap, getWorldPoint(event));
     },
   });
 

@@ -1,0 +1,153 @@
+import { screen } from "@testing-library/react-native";
+
+import { NAME_METRICS } from "@/lib/graph/metrics";
+import { pressButton } from "@test/app";
+import { buildConnection, buildDataset, buildNetwork } from "@test/factories";
+import {
+  CANVAS_CENTER,
+  dragPerson,
+  getNodePosition,
+  getZoom,
+  launchGraph,
+  layOutView,
+  pinchCanvas,
+  startPinch,
+  startTouch,
+  tapPerson,
+  waitForAnimations,
+} from "@test/graph";
+import { buildPeopleAt, matchPoint } from "@test/scenes";
+
+const DATASET = buildDataset({
+  people: buildPeopleAt({ Ana: [0, 0], Ben: [160, 0], Cy: [0, 200] }),
+  connections: [buildConnection("ana", "ben", { label: "cousin" })],
+});
+
+function launchAtZoom(zoom, dataset = DATASET) {
+  const networks = [buildNetwork("Work", { viewport: { x: 0, y: 0, zoom } })];
+  return launchGraph({ ...dataset, networks });
+}
+
+async function loadAna({ repository }) {
+  return (await repository.loadDataset()).people[0];
+}
+
+describe("pan and pinch", () => {
+  const PAN_DISTANCE = 20;
+  const FLING_SPEED = 600;
+
+  async function flingCanvas() {
+    const touch = await startTouch({ x: 10, y: 10 });
+    await touch.movePointer({ x: PAN_DISTANCE, y: 0 });
+    await touch.releasePointer({ x: FLING_SPEED, y: 0 });
+  }
+
+  test("a fling continues the pan and then stops", async () => {
+    await launchGraph(DATASET);
+
+    await flingCanvas();
+    await waitForAnimations();
+
+    // A cubic ease-out of 0.7 s averages a third of its initial speed.
+    const flingDistance = (0.7 * FLING_SPEED) / 3;
+    expect(getNodePosition("Ana").x).toBeCloseTo(CANVAS_CENTER.x + PAN_DISTANCE + flingDistance);
+  });
+
+  test("a tap that stops a fling opens nothing", async () => {
+    await launchGraph(DATASET);
+    await flingCanvas();
+
+    await tapPerson("Ana");
+
+    expect(screen.queryByRole("heading", { name: "Ana" })).toBeNull();
+  });
+
+  test("a pinch zooms around its focus", async () => {
+    await launchGraph(DATASET);
+    const focus = getNodePosition("Ben");
+
+    await pinchCanvas(2, focus);
+
+    expect(getZoom()).toBe(2);
+    expect(getNodePosition("Ben")).toEqual(matchPoint(focus));
+  });
+
+  test("a pinch stops at 0.2×", async () => {
+    await launchGraph(DATASET);
+
+    await pinchCanvas(0.01);
+
+    expect(getZoom()).toBe(0.2);
+  });
+
+  test("a zoomed-in name is laid out at its size on screen", async () => {
+    await launchGraph(DATASET);
+
+    await pinchCanvas(4);
+
+    expect(screen.getByText("Ana")).toHaveStyle({ fontSize: 4 * NAME_METRICS.fontSize });
+  });
+
+  test("Recenter centres the network between the controls", async () => {
+    await launchGraph(buildDataset({ people: buildPeopleAt({ Ana: [900, 900] }) }));
+    await layOutView("graph-top-controls", 50);
+    await layOutView("graph-bottom-controls", 250);
+
+    await pressButton("Recenter");
+    await waitForAnimations();
+
+    const expectedPosition = { x: CANVAS_CENTER.x, y: CANVAS_CENTER.y + (50 - 250) / 2 };
+    expect(getNodePosition("Ana")).toEqual(matchPoint(expectedPosition));
+  });
+});
+
+describe("a drag", () => {
+  test("saves the distance in world units", async () => {
+    const services = await launchAtZoom(2);
+
+    await dragPerson("Ana", { x: 40, y: -80 });
+
+    expect(await loadAna(services)).toMatchObject({ x: 20, y: -40 });
+  });
+
+  test("plays one haptic", async () => {
+    const { system } = await launchGraph(DATASET);
+
+    await dragPerson("Ana", { x: 40, y: 0 });
+
+    expect(system.playLightHaptic).toHaveBeenCalledTimes(1);
+  });
+
+  test("moves no node below 0.3×", async () => {
+    const services = await launchAtZoom(0.25);
+
+    await dragPerson("Ana", { x: 40, y: 0 });
+
+    expect(await loadAna(services)).toMatchObject({ x: 0, y: 0 });
+  });
+
+  test("moves a node below 0.3× after a long press", async () => {
+    const services = await launchAtZoom(0.25);
+    const touch = await startTouch(getNodePosition("Ana"));
+
+    await touch.activateLongPress();
+    await touch.movePointer({ x: 0, y: -40 });
+    await touch.releasePointer();
+
+    expect(await loadAna(services)).toMatchObject({ x: 0, y: -160 });
+  });
+
+  test("ends at its current position when a pinch starts", async () => {
+    const services = await launchGraph(DATASET);
+    const touch = await startTouch(getNodePosition("Ana"));
+    await touch.movePointer({ x: 30, y: 0 });
+
+    const pinch = await startPinch();
+    await pinch.setScale(2);
+    await touch.movePointer({ x: 90, y: 0 });
+    await touch.releasePointer();
+
+    expect(getZoom()).toBe(2);
+    expect(await loadAna(services)).toMatchObject({ x: 30, y: 0 });
+  });
+});
