@@ -16,7 +16,7 @@ import { browserFileService } from "./browserFileService";
 import { browserPhotoPicker } from "./browserPhotoPicker";
 import { createBrowserPhotoStore } from "./browserPhotoStore";
 import { deleteOtherScenarios } from "./deleteOtherScenarios";
-import { preventCanvasClicks } from "./preventCanvasClicks";
+import { preventBrowserGestures } from "./preventBrowserGestures";
 
 function createBrowserServices(
   dialogs: DialogService,
@@ -52,7 +52,7 @@ export function BrowserApp() {
   }
 
   const [services] = useState(() => createBrowserServices({ requestConfirmation }, setTheme));
-  useEffect(() => preventCanvasClicks(), []);
+  useEffect(() => preventBrowserGestures(), []);
 
   return (
     <SafeAreaProvider>
