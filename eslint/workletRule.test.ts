@@ -25,26 +25,26 @@ function lintSource(source) {
 }
 
 test.each([
-  ["a worklet", `function run() { "worklet"; plain(); }`],
-  ["a nested callback", `function run() { "worklet"; return () => plain(); }`],
-  ["an animated style", "useAnimatedStyle(() => plain());"],
-  ["a gesture callback", "usePanGesture({ onUpdate: () => plain() });"],
-  ["scheduleOnUI", "scheduleOnUI(plain);"],
+  ["a worklet", `function runFrame() { "worklet"; readState(); }`],
+  ["a nested callback", `function runFrame() { "worklet"; return () => readState(); }`],
+  ["an animated style", "useAnimatedStyle(() => readState());"],
+  ["a gesture callback", "usePanGesture({ onUpdate: () => readState() });"],
+  ["scheduleOnUI", "scheduleOnUI(readState);"],
 ])("the rule reports a plain function that %s calls", (_name, source) => {
-  expect(lintSource(`function plain() {} ${source}`)).toEqual(["notWorklet"]);
+  expect(lintSource(`function readState() {} ${source}`)).toEqual(["notWorklet"]);
 });
 
 test("the rule reports a worklet that is declared after its caller", () => {
-  const source = `function first() { "worklet"; second(); } function second() { "worklet"; }`;
+  const source = `function runFirst() { "worklet"; runSecond(); } function runSecond() { "worklet"; }`;
 
   expect(lintSource(source)).toEqual(["notHoisted"]);
 });
 
 test("the rule accepts calls of earlier worklets and of scheduleOnRN", () => {
   const source = `
-    function plain() {}
-    function first() { "worklet"; scheduleOnRN(plain); }
-    function second() { "worklet"; first(); }`;
+    function readState() {}
+    function runFirst() { "worklet"; scheduleOnRN(readState); }
+    function runSecond() { "worklet"; runFirst(); }`;
 
   expect(lintSource(source)).toStrictEqual([]);
 });

@@ -28,11 +28,6 @@ const DATASET = buildDataset({
   connections: [buildConnection("ana", "ben", { label: "cousin" })],
 });
 
-function launchAtZoom(zoom, dataset = DATASET) {
-  const networks = [buildNetwork("Work", { viewport: { x: 0, y: 0, zoom } })];
-  return launchGraph({ ...dataset, networks });
-}
-
 async function loadViewport({ repository }) {
   return (await repository.loadDataset()).networks[0].viewport;
 }
@@ -62,7 +57,8 @@ describe("the empty Graph", () => {
   });
 
   test("resets to zoom 1 at the origin", async () => {
-    const services = await launchAtZoom(0.05, buildDataset());
+    const networks = [buildNetwork("Work", { viewport: { x: 0, y: 0, zoom: 0.05 } })];
+    const services = await launchGraph(buildDataset({ networks }));
 
     await pressButton("Back");
 

@@ -23,9 +23,9 @@ const DATASET = buildDataset({
   connections: [buildConnection("ana", "ben", { label: "cousin" })],
 });
 
-function launchAtZoom(zoom, dataset = DATASET) {
+function launchAtZoom(zoom) {
   const networks = [buildNetwork("Work", { viewport: { x: 0, y: 0, zoom } })];
-  return launchGraph({ ...dataset, networks });
+  return launchGraph({ ...DATASET, networks });
 }
 
 async function loadAna({ repository }) {
