@@ -1,4 +1,4 @@
-import type { ErrorText } from "@/components/ui/FailureMessage";
+import { STORAGE_FULL_MESSAGE, type ErrorText } from "@/components/ui/FailureMessage";
 import {
   convertToBackupError,
   type BackupError,
@@ -58,7 +58,7 @@ export const RESTORE_ERROR_TEXTS: Record<BackupErrorCode, ErrorText> = {
   },
   writeFailed: {
     title: "Couldn't restore",
-    message: "Your phone's storage may be full. Free up some space, then try again.",
+    message: STORAGE_FULL_MESSAGE,
   },
 };
 

@@ -5,6 +5,9 @@ import { Icon } from "./Icon";
 import { StatusMessage } from "./StatusMessage";
 import { Text } from "./Text";
 
+export const STORAGE_FULL_MESSAGE =
+  "Your phone's storage may be full. Free up some space, then try again.";
+
 export interface ErrorText {
   title: string;
   message: string;

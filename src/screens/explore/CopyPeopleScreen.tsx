@@ -3,7 +3,7 @@ import { useState } from "react";
 import { NetworkPicker } from "@/components/explore/people/NetworkPicker";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
-import { FailureMessage } from "@/components/ui/FailureMessage";
+import { FailureMessage, STORAGE_FULL_MESSAGE } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { TaskProgress } from "@/components/ui/TaskProgress";
 import { useSnackbar } from "@/context/SnackbarContext";
@@ -59,7 +59,7 @@ export function CopyPeopleScreen({ navigation, route }: RootScreenProps<"CopyPeo
       <Screen header={header}>
         <FailureMessage
           title="Couldn't copy the photos"
-          message="Your phone's storage may be full. Free up some space, then try again."
+          message={STORAGE_FULL_MESSAGE}
           actionLabel="Try again"
           onAction={startCopy}
         />

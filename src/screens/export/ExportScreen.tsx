@@ -2,7 +2,7 @@ import { ExportOverview } from "@/components/export/ExportOverview";
 import { ExportResult } from "@/components/export/ExportResult";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
-import { FailureMessage } from "@/components/ui/FailureMessage";
+import { FailureMessage, STORAGE_FULL_MESSAGE } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { TaskProgress } from "@/components/ui/TaskProgress";
@@ -58,7 +58,7 @@ export function ExportScreen({ navigation, route }: RootScreenProps<"Export">) {
       <Screen header={header}>
         <FailureMessage
           title="Couldn't make the file"
-          message="This phone may be out of space. Free some up, then try again."
+          message={STORAGE_FULL_MESSAGE}
           actionLabel="Try again"
           onAction={startTask}
         />
