@@ -32,6 +32,7 @@ describe("a list of connections", () => {
   test.each([
     ["Name 1,Name 2,Relationship\nAna,Ben,Family", "Family"],
     ["Person,Connected to,Type\nAna,Ben,Family", "Family"],
+    ["Name,Knows,Relationship\nAna,Ben,Family", "Family"],
     ["| From | To | Type |\n|:---|---:| --- |\n| Ana | Ben | Family |", "Family"],
     ["From,To,Type,Contact\nAna,Ben,Family,Weekly", "Family"],
     ["From,To\nPerson 1,Person 2", undefined],
