@@ -10,8 +10,11 @@ const CLEARANCE = 104;
 /** Makes a large group taller than it is wide, like the screen. */
 const HORIZONTAL_DISTANCE_WEIGHT = 1.3;
 const MAX_JITTER = 20;
-/** A few people fit on screen further apart, where a label hides less of the line between them. */
 const MAX_SPARSE_NODE_COUNT = 5;
+/**
+ * Multiplies LATTICE_SPACING and CLEARANCE in a network of at most MAX_SPARSE_NODE_COUNT nodes, so
+ * that a label covers less of its edge.
+ */
 const SPARSE_LATTICE_SCALE = 1.4;
 
 export function addJitter(point: Point, getRandom: () => number): Point {
