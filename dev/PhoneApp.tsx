@@ -7,7 +7,7 @@ import type { AppServices } from "@/types/services";
 
 import { App } from "../App";
 import { createScenarioServices } from "./scenarioServices";
-import { getScenario } from "./scenarios";
+import { getScenario } from "./scenarios/getScenario";
 
 function createPhoneServices(): AppServices {
   const scenario = getScenario(process.env.EXPO_PUBLIC_SCENARIO);

@@ -1,10 +1,11 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
 import { createSqliteRepository } from "@/api/sqlite/sqliteRepository";
-import type { AppServices, PhotoStore } from "@/types/services";
+import type { PhotoStore } from "@/types/photos";
+import type { AppServices } from "@/types/services";
 
 import { createFakeContactSource } from "./contacts/fakeContactSource";
-import type { Scenario } from "./scenarios";
+import type { Scenario } from "./scenarios/scenario";
 import { createUpsertChangeSet } from "./upsertChangeSet";
 
 /** The app leaves SQLite's user_version at 0, so the value 1 marks a database as seeded. */

@@ -7,6 +7,7 @@ export function createUpsertChangeSet(dataset: Partial<Dataset>): ChangeSet {
     networks: { upserted: dataset.networks ?? [], deleted: [] },
     people: { upserted: dataset.people ?? [], deleted: [] },
     connections: { upserted: dataset.connections ?? [], deleted: [] },
+    groups: { upserted: dataset.groups ?? [], deleted: [] },
     relationshipTypes: { upserted: dataset.relationshipTypes ?? [], deleted: [] },
     settings: dataset.settings,
   };

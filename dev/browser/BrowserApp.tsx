@@ -10,7 +10,7 @@ import type { AppServices, Confirmation, DialogService, SystemService } from "@/
 
 import { App } from "../../App";
 import { createScenarioServices } from "../scenarioServices";
-import { getScenario } from "../scenarios";
+import { getScenario } from "../scenarios/getScenario";
 import { ConfirmationDialog, type ConfirmationDialogProps } from "./ConfirmationDialog";
 import { browserFileService } from "./browserFileService";
 import { browserPhotoPicker } from "./browserPhotoPicker";

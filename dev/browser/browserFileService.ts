@@ -1,4 +1,4 @@
-import type { FileService } from "@/types/services";
+import type { FileService } from "@/types/files";
 
 import { chooseFiles } from "./chooseFiles";
 

@@ -1,4 +1,4 @@
-import type { PhotoPicker, PhotoPickResult } from "@/types/services";
+import type { PhotoPicker, PhotoPickResult } from "@/types/photos";
 
 import { chooseFiles } from "./chooseFiles";
 

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_SIZE, renderJpeg } from "@/api/device/renderJpeg";
-import type { PhotoStore } from "@/types/services";
+import type { PhotoStore } from "@/types/photos";
 
 /** Keeps photos in the browser's Cache Storage, which survives a reload. */
 export function createBrowserPhotoStore(storageName: string): PhotoStore {

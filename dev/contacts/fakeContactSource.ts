@@ -1,4 +1,4 @@
-import type { ContactSource, ContactsPermission } from "@/types/services";
+import type { ContactSource, ContactsPermission } from "@/types/contacts";
 
 import { SAMPLE_CONTACTS } from "./sampleContacts";
 

@@ -1,4 +1,4 @@
-import type { DeviceContact } from "@/types/services";
+import type { DeviceContact } from "@/types/contacts";
 import { createSeededRandom } from "@/utils/random";
 
 import { getPortraitUri } from "../samples/portraitAssets";

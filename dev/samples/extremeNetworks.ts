@@ -2,10 +2,10 @@ import { DEFAULT_VIEWPORT } from "@/lib/model/defaults";
 import {
   MAX_CONNECTION_LABEL_LENGTH,
   MAX_NETWORK_NAME_LENGTH,
-  MAX_PERSON_FIELD_LENGTHS,
   MAX_PHOTO_COUNT,
   MAX_TYPE_NAME_LENGTH,
 } from "@/lib/model/limits";
+import { PERSON_FIELDS } from "@/lib/model/personFields";
 import { TYPE_PALETTE } from "@/lib/model/relationshipTypes";
 
 import type { SampleNetwork } from "./sampleRecords";
@@ -18,20 +18,20 @@ function repeatToLength(text: string, length: number): string {
 const LONGEST_DETAILS = {
   name: repeatToLength(
     "Alexandria Wolfeschlegelsteinhausenbergerdorff-Montgomery",
-    MAX_PERSON_FIELD_LENGTHS.name,
+    PERSON_FIELDS.name.maxLength,
   ),
   workplace: repeatToLength(
     "International Institute for Interdisciplinary Research",
-    MAX_PERSON_FIELD_LENGTHS.workplace,
+    PERSON_FIELDS.workplace.maxLength,
   ),
-  phone: "+44 20 7946 0958 ext. ".padEnd(MAX_PERSON_FIELD_LENGTHS.phone, "1234"),
+  phone: "+44 20 7946 0958 ext. ".padEnd(PERSON_FIELDS.phone.maxLength, "1234"),
   address: repeatToLength(
     "Flat 12, The Old Biscuit Factory, Llanfairpwllgwyngyll,",
-    MAX_PERSON_FIELD_LENGTHS.address,
+    PERSON_FIELDS.address.maxLength,
   ),
   notes: repeatToLength(
     "We met on the night train to Vienna and talked until the border.",
-    MAX_PERSON_FIELD_LENGTHS.notes,
+    PERSON_FIELDS.notes.maxLength,
   ),
 };
 
@@ -66,7 +66,7 @@ const LONGEST_TEXTS_NETWORK: SampleNetwork = {
     {
       id: "unbroken",
       ...LONGEST_DETAILS,
-      name: "W".repeat(MAX_PERSON_FIELD_LENGTHS.name),
+      name: "W".repeat(PERSON_FIELDS.name.maxLength),
       x: 0,
       y: -270,
     },

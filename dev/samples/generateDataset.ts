@@ -72,6 +72,7 @@ function generatePeople(personCount: number, getRandom: GetRandom): Person[] {
     networkId: NETWORK.id,
     photoUris: [],
     mainPhotoIndex: 0,
+    groupIds: [],
     createdAt: SAMPLE_TIMESTAMP,
     updatedAt: SAMPLE_TIMESTAMP,
   }));

@@ -1,6 +1,6 @@
 import { Asset } from "expo-asset";
 
-import type { PhotoStore } from "@/types/services";
+import type { PhotoStore } from "@/types/photos";
 
 const requirePortrait = require.context("./portraits", false, /\.jpg$/);
 

@@ -9,7 +9,7 @@ import type {
   Strength,
 } from "@/types/entities";
 import type { Point } from "@/types/geometry";
-import type { PhotoStore } from "@/types/services";
+import type { PhotoStore } from "@/types/photos";
 
 import { SAMPLE_TIMESTAMP } from "./generateDataset";
 import { storePortrait } from "./portraitAssets";
@@ -37,6 +37,7 @@ function createPeople(sample: SampleNetwork, photoStore: PhotoStore): Promise<Pe
     networkId: sample.id,
     photoUris: await Promise.all(portraits.map((name) => storePortrait(name, photoStore))),
     mainPhotoIndex: 0,
+    groupIds: [],
     createdAt: SAMPLE_TIMESTAMP,
     updatedAt: SAMPLE_TIMESTAMP,
   }));
@@ -64,6 +65,7 @@ export async function createSampleRecords(
     networks: samples.map(createNetwork),
     people: await Promise.all(samples.flatMap((sample) => createPeople(sample, photoStore))),
     connections: samples.flatMap(createConnections),
+    groups: [],
     relationshipTypes: samples
       .flatMap((sample) => sample.customTypes ?? [])
       .map((type, index) => ({ ...type, builtIn: false, order: BUILT_IN_TYPES.length + index })),

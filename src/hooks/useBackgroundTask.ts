@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { CancellationError } from "@/utils/scheduler";
+import { CancellationError } from "@/utils/cancellation";
 
 /** Starts the memoised `task` after a render, and aborts it when it changes or on unmount. */
 export function useBackgroundTask(task: (signal: AbortSignal) => Promise<void>): void {

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 
 import type { TaskOptions } from "@/types/task";
-import { CancellationError } from "@/utils/scheduler";
+import { CancellationError } from "@/utils/cancellation";
 
 /** Progress is rounded to this many steps, to bound the number of renders. */
 const PROGRESS_STEP_COUNT = 50;

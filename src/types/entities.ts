@@ -13,8 +13,10 @@ export interface Network {
 /** The text fields of a person. An empty optional field is undefined, never "". */
 export interface PersonDetails {
   name: string;
+  jobTitle?: string;
   workplace?: string;
   phone?: string;
+  email?: string;
   address?: string;
   notes?: string;
 }
@@ -25,6 +27,10 @@ export interface PersonDraft extends PersonDetails {
   photoUris: string[];
   /** 0 when `photoUris` is empty. */
   mainPhotoIndex: number;
+  /** The groups that the person is in. The canvas draws the person in the first one. */
+  groupIds: string[];
+  /** Marks the owner of the phone. At most one person of a network has it. */
+  isMe?: true;
   sourceContactId?: string;
 }
 
@@ -50,13 +56,31 @@ export interface PersonPair {
   bId: string;
 }
 
+export type Role = "parent" | "sibling" | "partner" | "formerPartner" | "manager";
+
+export interface ConnectionRole {
+  role?: Role;
+  /** The endpoint who is the parent or the manager. Undefined for any other role. */
+  fromPersonId?: string;
+}
+
 /** The values that a connection editor or an import supplies. */
-export interface ConnectionDraft extends PersonPair, ConnectionDetails {}
+export interface ConnectionDraft extends PersonPair, ConnectionDetails, ConnectionRole {}
 
 export interface Connection extends ConnectionDraft {
   id: string;
   networkId: string;
   createdAt: string;
+}
+
+/** Its members are the people whose `groupIds` include it. */
+export interface Group {
+  id: string;
+  networkId: string;
+  /** Unique within the network, ignoring case. */
+  name: string;
+  /** Upper-case #RRGGBB. */
+  colorHex: string;
 }
 
 export interface RelationshipType {
@@ -74,13 +98,20 @@ export interface Settings {
   defaultShowLabels: boolean;
   theme: ThemePreference;
   lastBackupAt?: string;
-  isBackupReminderDismissed: boolean;
+  /** True from a backup until the next change to a network. */
+  isBackupCurrent: boolean;
+  backupReminderDismissedAt?: string;
 }
 
-export interface Records {
-  networks: Network[];
+/** The records that belong to a network. */
+export interface NetworkContent {
   people: Person[];
   connections: Connection[];
+  groups: Group[];
+}
+
+export interface Records extends NetworkContent {
+  networks: Network[];
   relationshipTypes: RelationshipType[];
 }
 

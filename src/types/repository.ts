@@ -1,15 +1,16 @@
-import type { Connection, Dataset, Network, Person, RelationshipType, Settings } from "./entities";
+import type { Dataset, Records, Settings } from "./entities";
 
 export interface TableChanges<Entity> {
   upserted: Entity[];
   deleted: Entity[];
 }
 
-export interface ChangeSet {
-  networks: TableChanges<Network>;
-  people: TableChanges<Person>;
-  connections: TableChanges<Connection>;
-  relationshipTypes: TableChanges<RelationshipType>;
+/** The changes to each table of `Tables`. */
+export type ChangesByTable<Tables extends Record<keyof Tables, unknown[]>> = {
+  [TableName in keyof Tables]: TableChanges<Tables[TableName][number]>;
+};
+
+export interface ChangeSet extends ChangesByTable<Records> {
   /** Undefined when the settings did not change. */
   settings?: Settings;
 }

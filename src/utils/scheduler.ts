@@ -1,16 +1,8 @@
 import type { TaskOptions } from "@/types/task";
 
+import { throwIfCancelled } from "./cancellation";
+
 const TIME_SLICE_MS = 12;
-
-export class CancellationError extends Error {
-  constructor() {
-    super("The operation was cancelled through its AbortSignal");
-  }
-}
-
-export function throwIfCancelled(signal: AbortSignal | undefined): void {
-  if (signal?.aborted) throw new CancellationError();
-}
 
 export interface Scheduler {
   /** True when the current time slice is used up, or the operation was cancelled. */

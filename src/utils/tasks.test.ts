@@ -1,5 +1,52 @@
-import { CancellationError } from "./scheduler";
-import { createStageOptions, forEachInSlices } from "./tasks";
+import { CancellationError } from "./cancellation";
+import { createStageOptions, forEachInSlices, runInSlices } from "./tasks";
+
+afterEach(() => jest.useRealTimers());
+
+function* simulateWork(durationMs) {
+  jest.advanceTimersByTime(durationMs);
+  yield 0.25;
+  return "result";
+}
+
+test("runInSlices sets no timer within the time slice", async () => {
+  jest.useFakeTimers();
+
+  expect(await runInSlices(simulateWork(11))).toBe("result");
+});
+
+test("runInSlices reports the progress and pauses after 12 ms", () => {
+  jest.useFakeTimers();
+  const onProgress = jest.fn();
+
+  void runInSlices(simulateWork(12), { onProgress });
+
+  expect(onProgress).toHaveBeenCalledWith(0.25);
+  expect(jest.getTimerCount()).toBe(1);
+});
+
+test("runInSlices rejects when the signal aborts during a pause", async () => {
+  jest.useFakeTimers();
+  const controller = new AbortController();
+  const task = runInSlices(simulateWork(12), { signal: controller.signal });
+
+  controller.abort();
+  jest.runAllTimers();
+
+  await expect(task).rejects.toThrow(CancellationError);
+});
+
+test("forEachInSlices finishes an async visit before it starts the next", async () => {
+  const events = [];
+
+  await forEachInSlices(["a", "b"], {}, async (item) => {
+    events.push(`start ${item}`);
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    events.push(`end ${item}`);
+  });
+
+  expect(events).toEqual(["start a", "end a", "start b", "end b"]);
+});
 
 test("createStageOptions maps the progress of a stage onto the task", () => {
   const onProgress = jest.fn();

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { computeLayout } from "@/lib/layout/computeLayout";
-import { throwIfCancelled } from "@/utils/scheduler";
+import { throwIfCancelled } from "@/utils/cancellation";
 import { advanceTime, chooseMenuItem, getLastAnnouncement, pressButton } from "@test/app";
 import { buildConnection, buildDataset } from "@test/factories";
 import {

@@ -1,4 +1,4 @@
-import { BUILT_IN_TYPES, FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
+import { BUILT_IN_TYPES, EMPTY_CONTENT, FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
 
 const CREATED_AT = "2026-01-01T00:00:00.000Z";
 
@@ -25,6 +25,7 @@ export function buildPerson(name, overrides = {}) {
     name,
     photoUris: [],
     mainPhotoIndex: 0,
+    groupIds: [],
     x: 0,
     y: 0,
     createdAt: CREATED_AT,
@@ -44,6 +45,15 @@ export function buildConnection(aId, bId, overrides = {}) {
     createdAt: CREATED_AT,
     ...overrides,
   };
+}
+
+export function buildGroup(name, overrides = {}) {
+  return { id: name.toLowerCase(), networkId: NETWORK_ID, name, colorHex: "#EC4899", ...overrides };
+}
+
+/** The people, connections and groups of one network. */
+export function buildContent(records = {}) {
+  return { ...EMPTY_CONTENT, ...records };
 }
 
 export function buildCustomType(name = "Band", overrides = {}) {

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import type { PhotoStore } from "@/types/services";
+import type { PhotoStore } from "@/types/photos";
 
 /** importImage rejects this URI, and importImageBytes rejects its bytes. */
 export const UNREADABLE_IMAGE_URI = "file:///cache/unreadable.jpg";

@@ -1,7 +1,7 @@
 import { getPairKey } from "@/lib/model/connections";
 import { FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
 
-const TABLE_NAMES = ["networks", "people", "connections", "relationshipTypes"];
+const TABLE_NAMES = ["networks", "people", "connections", "groups", "relationshipTypes"];
 
 function indexById(entities) {
   return new Map(entities.map((entity) => [entity.id, entity]));
@@ -15,6 +15,7 @@ function applyDeletes(dataset, changes) {
   }
   const networksById = indexById(result.networks);
   result.people = result.people.filter(({ networkId }) => networksById.has(networkId));
+  result.groups = result.groups.filter(({ networkId }) => networksById.has(networkId));
   const peopleById = indexById(result.people);
   result.connections = result.connections.filter(
     ({ aId, bId }) => peopleById.has(aId) && peopleById.has(bId),

@@ -7,7 +7,7 @@ import {
   type PartialContactDetails,
 } from "expo-contacts";
 
-import type { ContactSource, ContactsPermission, DeviceContact } from "@/types/services";
+import type { ContactSource, ContactsPermission, DeviceContact } from "@/types/contacts";
 import { joinNonEmpty } from "@/utils/joinNonEmpty";
 
 // IMAGE is left out because iOS would write every contact's image to the cache.

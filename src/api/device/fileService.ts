@@ -2,7 +2,7 @@ import { File, FileMode, type Directory } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-import type { FileService, OutgoingFile, PickedFile } from "@/types/services";
+import type { FileService, OutgoingFile, PickedFile } from "@/types/files";
 import { createSerialQueue } from "@/utils/serialQueue";
 
 import { clearTemporaryFiles, createTemporaryDirectory, tryDeleteEntry } from "./temporaryFiles";

@@ -5,7 +5,7 @@ import {
   type ImagePickerResult,
 } from "expo-image-picker";
 
-import type { PhotoPicker, PhotoPickResult } from "@/types/services";
+import type { PhotoPicker, PhotoPickResult } from "@/types/photos";
 
 function convertPickerResult(result: ImagePickerResult): PhotoPickResult {
   return {

@@ -1,7 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 
-import type { PhotoStore } from "@/types/services";
+import type { PhotoStore } from "@/types/photos";
 import { createSerialQueue } from "@/utils/serialQueue";
 import { forEachInSlices } from "@/utils/tasks";
 

@@ -2,7 +2,7 @@ import { Card } from "@/components/ui/Card";
 import { CardRow } from "@/components/ui/CardRow";
 import { Icon } from "@/components/ui/Icon";
 import type { MergePlan } from "@/lib/merge/planMerge";
-import { MAX_PERSON_FIELD_LENGTHS } from "@/lib/model/limits";
+import { PERSON_FIELDS } from "@/lib/model/personFields";
 import { formatConnectionCount, formatCount, formatNumber } from "@/utils/counts";
 import { isWithinGraphemeLimit } from "@/utils/graphemes";
 
@@ -20,7 +20,7 @@ function formatDroppedCounts({ droppedPhotoPaths, droppedConnections }: MergePla
 /** Summarises what `plan` drops, and warns when the combined notes exceed their limit. */
 export function MergeLossCard({ plan }: { plan: MergePlan }) {
   const droppedCountTexts = formatDroppedCounts(plan);
-  const maxNotesLength = MAX_PERSON_FIELD_LENGTHS.notes;
+  const maxNotesLength = PERSON_FIELDS.notes.maxLength;
   const areNotesTooLong = !isWithinGraphemeLimit(plan.draft.notes ?? "", maxNotesLength);
   const warningIcon = <Icon name="error-outline" color="danger" />;
 

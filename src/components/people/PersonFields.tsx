@@ -1,7 +1,7 @@
 import type { UseFormReturn } from "react-hook-form";
 
 import { FormTextField } from "@/components/ui/FormTextField";
-import { MAX_PERSON_FIELD_LENGTHS } from "@/lib/model/limits";
+import { PERSON_FIELDS } from "@/lib/model/personFields";
 import type { PersonDetails } from "@/types/entities";
 
 /** A longer text scrolls inside its field, so that the counter and the error stay in view. */
@@ -64,7 +64,7 @@ export function PersonFields({ form: { control, setFocus }, shouldFocusName }: P
         name="notes"
         label="Notes"
         multiline
-        counterLimit={MAX_PERSON_FIELD_LENGTHS.notes}
+        counterLimit={PERSON_FIELDS.notes.maxLength}
         placeholder="How you met, what to ask about next time…"
         autoComplete="off"
         contentStyle={[MULTILINE_STYLE, { minHeight: 160 }]}

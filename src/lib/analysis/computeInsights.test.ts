@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { UndirectedGraph } from "graphology";
 import karateClub from "graphology-generators/social/karate-club";
 
-import { CancellationError } from "@/utils/scheduler";
+import { CancellationError } from "@/utils/cancellation";
 import { buildConnection, buildPerson } from "@test/factories";
 
 import { computeInsights, includesDeletedPerson } from "./computeInsights";

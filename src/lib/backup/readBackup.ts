@@ -1,8 +1,8 @@
 import { compareByOrder } from "@/lib/model/order";
 import type { Dataset } from "@/types/entities";
-import type { PickedFile } from "@/types/services";
+import type { PickedFile } from "@/types/files";
 import type { TaskOptions } from "@/types/task";
-import { throwIfCancelled } from "@/utils/scheduler";
+import { throwIfCancelled } from "@/utils/cancellation";
 
 import { findManifestEntry, indexEntries, requireEntry, type EntriesByPath } from "./archiveLayout";
 import { listPhotoPaths } from "./contents";

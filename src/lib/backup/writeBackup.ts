@@ -2,9 +2,9 @@ import { strToU8 } from "fflate";
 
 import { replacePhotoPaths } from "@/lib/model/photoSet";
 import type { Dataset } from "@/types/entities";
-import type { PhotoStore } from "@/types/services";
+import type { PhotoStore } from "@/types/photos";
 import type { TaskOptions } from "@/types/task";
-import { throwIfCancelled } from "@/utils/scheduler";
+import { throwIfCancelled } from "@/utils/cancellation";
 
 import { countContents, listPhotoPaths } from "./contents";
 import {

@@ -1,5 +1,5 @@
 import { sanitizeText } from "@/lib/validation/textSchemas";
-import type { DeviceContact } from "@/types/services";
+import type { DeviceContact } from "@/types/contacts";
 
 import type { ImportedPerson, ImportSource } from "./types";
 

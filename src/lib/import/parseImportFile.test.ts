@@ -1,4 +1,4 @@
-import { CancellationError } from "@/utils/scheduler";
+import { CancellationError } from "@/utils/cancellation";
 import { buildVCard } from "@test/importFixtures";
 
 import { parseImportFile } from "./parseImportFile";

@@ -1,4 +1,4 @@
-import { MAX_PERSON_FIELD_LENGTHS } from "@/lib/model/limits";
+import { PERSON_FIELDS } from "@/lib/model/personFields";
 import type { PersonDetails } from "@/types/entities";
 import { isWithinGraphemeLimit, truncateGraphemes } from "@/utils/graphemes";
 import { joinNonEmpty } from "@/utils/joinNonEmpty";
@@ -20,12 +20,12 @@ export function shortenPerson<Details extends PersonDetails>(
   let warningKind: ImportWarning["kind"] | undefined;
   for (const field of FIELDS) {
     const value = details[field];
-    const maxLength = MAX_PERSON_FIELD_LENGTHS[field];
+    const maxLength = PERSON_FIELDS[field].maxLength;
     if (value === undefined || isWithinGraphemeLimit(value, maxLength)) continue;
 
     shortenedDetails[field] = shortenText(value, maxLength);
     const notes = joinNonEmpty([shortenedDetails.notes, `Full ${field}: ${value}`], "\n");
-    if (isWithinGraphemeLimit(notes, MAX_PERSON_FIELD_LENGTHS.notes)) {
+    if (isWithinGraphemeLimit(notes, PERSON_FIELDS.notes.maxLength)) {
       shortenedDetails.notes = notes;
       warningKind ??= "shortenedValue";
     } else {

@@ -1,7 +1,8 @@
 import { runWithPhotoRollback } from "@/lib/model/photoRollback";
 import type { AppServices } from "@/types/services";
 import type { TaskOptions } from "@/types/task";
-import { createScheduler, throwIfCancelled } from "@/utils/scheduler";
+import { throwIfCancelled } from "@/utils/cancellation";
+import { createScheduler } from "@/utils/scheduler";
 
 import type { ImportedPerson } from "./types";
 import type { ImportWarning } from "./warnings";

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 
 import { MIN_NODE_DISTANCE } from "@/lib/graph/metrics";
-import { CancellationError } from "@/utils/scheduler";
+import { CancellationError } from "@/utils/cancellation";
 import {
   addLinkedNode,
   createCoincidentPositions,

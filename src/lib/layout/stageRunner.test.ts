@@ -1,4 +1,4 @@
-import { CancellationError } from "@/utils/scheduler";
+import { CancellationError } from "@/utils/cancellation";
 
 import { createStageRunner } from "./stageRunner";
 

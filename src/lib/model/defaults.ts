@@ -1,4 +1,4 @@
-import type { Dataset, RelationshipType, Settings } from "@/types/entities";
+import type { Dataset, NetworkContent, RelationshipType, Settings } from "@/types/entities";
 import type { Viewport } from "@/types/geometry";
 
 export const DEFAULT_NETWORK_ICON = "●";
@@ -20,13 +20,14 @@ export const BUILT_IN_TYPES: RelationshipType[] = [
 const DEFAULT_SETTINGS: Settings = {
   defaultShowLabels: true,
   theme: "system",
-  isBackupReminderDismissed: false,
+  isBackupCurrent: false,
 };
+
+export const EMPTY_CONTENT: NetworkContent = { people: [], connections: [], groups: [] };
 
 export const FIRST_LAUNCH_DATASET: Dataset = {
   networks: [],
-  people: [],
-  connections: [],
+  ...EMPTY_CONTENT,
   relationshipTypes: BUILT_IN_TYPES,
   settings: DEFAULT_SETTINGS,
 };

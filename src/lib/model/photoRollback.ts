@@ -1,4 +1,4 @@
-import type { PhotoStore } from "@/types/services";
+import type { PhotoStore } from "@/types/photos";
 
 /**
  * Runs `task`, which records each photo that it creates as a value of `newPhotoPaths`. If `task`

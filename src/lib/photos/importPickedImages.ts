@@ -1,4 +1,4 @@
-import type { PhotoStore } from "@/types/services";
+import type { PhotoStore } from "@/types/photos";
 
 interface ImportOptions {
   maxCount: number;

@@ -1,4 +1,4 @@
-import { CancellationError } from "@/utils/scheduler";
+import { CancellationError } from "@/utils/cancellation";
 import { buildDataset, buildPerson } from "@test/factories";
 import { recordSharedFiles } from "@test/testFiles";
 import { createTestStore } from "@test/testStore";

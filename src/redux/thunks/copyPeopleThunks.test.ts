@@ -1,4 +1,4 @@
-import { CancellationError } from "@/utils/scheduler";
+import { CancellationError } from "@/utils/cancellation";
 import { buildConnection, buildDataset, buildNetwork, buildPerson } from "@test/factories";
 import { createTestStore } from "@test/testStore";
 

@@ -2,9 +2,10 @@ import { findConnectionsAmong } from "@/lib/analysis/subgraphs";
 import { runWithPhotoRollback } from "@/lib/model/photoRollback";
 import { replacePhotoPaths } from "@/lib/model/photoSet";
 import type { Person } from "@/types/entities";
-import type { PhotoStore } from "@/types/services";
+import type { PhotoStore } from "@/types/photos";
 import type { TaskOptions } from "@/types/task";
-import { createScheduler, throwIfCancelled } from "@/utils/scheduler";
+import { throwIfCancelled } from "@/utils/cancellation";
+import { createScheduler } from "@/utils/scheduler";
 
 import { selectNetworkConnections } from "../selectors/connectionSelectors";
 import { selectNetworkPeople } from "../selectors/personSelectors";

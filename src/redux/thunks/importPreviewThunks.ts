@@ -3,9 +3,9 @@ import { createPreview } from "@/lib/import/createPreview";
 import { checkFileSize } from "@/lib/import/limits";
 import { parseImportFile } from "@/lib/import/parseImportFile";
 import type { ImportPreview, ImportSource } from "@/lib/import/types";
-import type { PickedFile } from "@/types/services";
+import type { PickedFile } from "@/types/files";
 import type { TaskOptions } from "@/types/task";
-import { throwIfCancelled } from "@/utils/scheduler";
+import { throwIfCancelled } from "@/utils/cancellation";
 import { createStageOptions } from "@/utils/tasks";
 
 import { selectNetworkConnections } from "../selectors/connectionSelectors";

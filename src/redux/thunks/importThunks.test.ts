@@ -1,5 +1,5 @@
 import { planImport } from "@/lib/import/planImport";
-import { CancellationError } from "@/utils/scheduler";
+import { CancellationError } from "@/utils/cancellation";
 import { buildConnection, buildDataset, buildPerson, NETWORK_ID } from "@test/factories";
 import { buildVCard } from "@test/importFixtures";
 import { UNREADABLE_IMAGE_URI } from "@test/inMemoryPhotoStore";

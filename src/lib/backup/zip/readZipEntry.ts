@@ -1,6 +1,6 @@
 import { Inflate, ZipPassThrough } from "fflate";
 
-import type { PickedFile } from "@/types/services";
+import type { PickedFile } from "@/types/files";
 
 import { BackupError, convertToBackupError } from "../backupError";
 import { checkLimit, MAX_ENTRY_BYTE_COUNT } from "../limits";

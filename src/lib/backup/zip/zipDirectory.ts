@@ -3,7 +3,7 @@
 // Field offsets are those of the ZIP specification (APPNOTE.TXT, section 4.3).
 import { strFromU8 } from "fflate";
 
-import type { PickedFile } from "@/types/services";
+import type { PickedFile } from "@/types/files";
 
 import { BackupError } from "../backupError";
 import { checkLimit, MAX_ENTRY_BYTE_COUNT } from "../limits";

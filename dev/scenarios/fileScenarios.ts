@@ -1,0 +1,28 @@
+import { addDelay, rejectWrite } from "./faults";
+import type { ScenariosByName } from "./scenario";
+
+export const FILE_SCENARIOS: ScenariosByName = {
+  "disk-full": {
+    overrideServices: ({ files, photoStore }) => ({
+      files: { ...files, shareFile: rejectWrite },
+      photoStore: {
+        ...photoStore,
+        importImage: rejectWrite,
+        importImageBytes: rejectWrite,
+        writePhoto: rejectWrite,
+      },
+    }),
+  },
+  "files-slow": {
+    overrideServices: ({ files, photoStore }) => ({
+      photoStore: { ...photoStore, readPhoto: addDelay(photoStore.readPhoto, 500) },
+      files: {
+        ...files,
+        async pickFile() {
+          const file = await files.pickFile();
+          return file && { ...file, readBytes: addDelay(file.readBytes, 3000) };
+        },
+      },
+    }),
+  },
+};

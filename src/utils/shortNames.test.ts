@@ -1,0 +1,28 @@
+import { createShortNames } from "./shortNames";
+
+test.each([
+  [
+    ["Anna Moss", "Ben Reed"],
+    ["Anna", "Ben"],
+  ],
+  [
+    ["Anna Moss", "Anna Smith"],
+    ["Anna M.", "Anna S."],
+  ],
+  [
+    ["Anna Moss", "Anna Mills"],
+    ["Anna Moss", "Anna Mills"],
+  ],
+  [
+    ["Anna", "Anna Moss"],
+    ["Anna", "Anna M."],
+  ],
+  [
+    ["Dr. Patel", "Aunt May"],
+    ["Dr. Patel", "Aunt May"],
+  ],
+])("%j are shortened to %j", (names, expectedNames) => {
+  const shortNames = createShortNames(names.map((name) => ({ id: name, name })));
+
+  expect([...shortNames.values()]).toEqual(expectedNames);
+});
