@@ -1,6 +1,13 @@
-import type { PersonDetails, PersonPair, Strength } from "@/types/entities";
+import type { ConnectionRole, Group, PersonDetails, PersonPair, Strength } from "@/types/entities";
 
 import type { ImportWarning } from "./warnings";
+
+/** A relation that the source states by name, as in "Spouse: Ana Silva". */
+export interface StatedRelation {
+  /** What the named person is to the person who has the relation, in the source's words. */
+  wording: string;
+  name: string;
+}
 
 /** A person as the source describes them. A value can still exceed its length limit. */
 export interface ImportedPerson extends PersonDetails {
@@ -10,10 +17,16 @@ export interface ImportedPerson extends PersonDetails {
   photoBase64?: string;
   /** The source holds only names, so the name alone identifies this person. */
   isNameOnly?: boolean;
+  /** The file gives this person an id, so a namesake in the same source is another person. */
+  hasFileId?: boolean;
+  isMe?: true;
+  /** The person's labels, in the order of the source. */
+  groupNames?: string[];
+  relations?: StatedRelation[];
 }
 
-/** `aId` and `bId` are ids of ImportedPerson. */
-export interface ImportedConnection extends PersonPair {
+/** `aId`, `bId` and `fromPersonId` are ids of ImportedPerson. */
+export interface ImportedConnection extends PersonPair, ConnectionRole {
   typeName?: string;
   typeColorHex?: string;
   strength: Strength;
@@ -24,6 +37,11 @@ export interface ImportedConnection extends PersonPair {
 export interface ImportSource {
   people: ImportedPerson[];
   connections: ImportedConnection[];
+  /**
+   * Set only by a source that lists all of its groups, such as Kithmap's export. Workplaces then
+   * form no group, and each person is drawn in the first of their `groupNames`.
+   */
+  groups?: Pick<Group, "name" | "colorHex">[];
   warnings: ImportWarning[];
 }
 
