@@ -9,7 +9,16 @@ import { normalizeDataset, restoreBytes } from "@test/testBackups";
 import { createTestServices } from "@test/testServices";
 import { createTestStore } from "@test/testStore";
 
-import expectedDataset from "./fixtures/version1/dataset.json";
+import version1Dataset from "./fixtures/version1/dataset.json";
+
+const { isBackupReminderDismissed: _, ...keptSettings } = version1Dataset.settings;
+
+const expectedDataset = {
+  ...version1Dataset,
+  settings: keptSettings,
+  people: version1Dataset.people.map((person) => ({ ...person, groupIds: [] })),
+  groups: [],
+};
 
 function readFixture(fileName) {
   return readFileSync(require.resolve(`./fixtures/version1/${fileName}`));
@@ -25,11 +34,35 @@ test("a version 1 backup restores every record", async () => {
   );
 });
 
-test("a version 1 database loads every record", async () => {
+async function loadVersion1Database(extraSql = "") {
   const database = openNodeDatabase();
-  await database.execAsync(readFixture("database.sql").toString());
+  await database.execAsync(readFixture("database.sql").toString() + extraSql);
+  return createSqliteRepository(async () => database).loadDataset();
+}
 
-  const dataset = await createSqliteRepository(async () => database).loadDataset();
+test("a version 1 database loads every record", async () => {
+  expect(await loadVersion1Database()).toMatchObject(expectedDataset);
+});
 
-  expect(dataset).toMatchObject(expectedDataset);
+test("a version 1 dismissal of the backup reminder gets the time of the upgrade", async () => {
+  const startedAt = new Date().toISOString();
+
+  const { settings } = await loadVersion1Database();
+
+  const timestamps = [startedAt, settings.backupReminderDismissedAt, new Date().toISOString()];
+  expect(timestamps).toEqual([...timestamps].sort());
+});
+
+test("a version 1 backup reminder that was not dismissed gets no dismissal time", async () => {
+  const { settings } = await loadVersion1Database(
+    "UPDATE settings SET isBackupReminderDismissed = 0;",
+  );
+
+  expect(settings.backupReminderDismissedAt).toBeUndefined();
+});
+
+test("the last backup of a version 1 database does not count as current", async () => {
+  const { settings } = await loadVersion1Database();
+
+  expect(settings.isBackupCurrent).toBe(false);
 });

@@ -3,7 +3,7 @@ import { NewerSchemaError } from "@/types/repository";
 
 import type { Database } from "./database";
 import { upsertRows } from "./statements";
-import { relationshipTypesTable, settingsTable } from "./tables";
+import { RECORD_TABLES, settingsTable } from "./tables";
 
 // "order" and a type's name have no unique index: swapping two values would violate it halfway.
 const INITIAL_SCHEMA = `
@@ -73,8 +73,33 @@ const INITIAL_SCHEMA = `
   CREATE INDEX connectionsByPersonB ON connections (networkId, bId);
 `;
 
+// Version 1 did not record changes after a backup, nor the time of a dismissal.
+const VERSION_2_MIGRATION = `
+  CREATE TABLE groups (
+    id TEXT NOT NULL,
+    networkId TEXT NOT NULL REFERENCES networks (id) ON DELETE CASCADE,
+    name TEXT NOT NULL,
+    colorHex TEXT NOT NULL,
+    PRIMARY KEY (networkId, id)
+  );
+
+  ALTER TABLE people ADD COLUMN jobTitle TEXT;
+  ALTER TABLE people ADD COLUMN email TEXT;
+  ALTER TABLE people ADD COLUMN groupIds TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE people ADD COLUMN isMe INTEGER NOT NULL DEFAULT 0;
+
+  ALTER TABLE connections ADD COLUMN role TEXT;
+  ALTER TABLE connections ADD COLUMN fromPersonId TEXT;
+
+  ALTER TABLE settings ADD COLUMN isBackupCurrent INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE settings ADD COLUMN backupReminderDismissedAt TEXT;
+  UPDATE settings SET backupReminderDismissedAt = strftime('%Y-%m-%dT%H:%M:%fZ', 'now')
+    WHERE isBackupReminderDismissed;
+  ALTER TABLE settings DROP COLUMN isBackupReminderDismissed;
+`;
+
 /** Entry N upgrades schemaVersion N to N + 1. Append new entries; never edit a released one. */
-const MIGRATIONS = [INITIAL_SCHEMA];
+const MIGRATIONS = [INITIAL_SCHEMA, VERSION_2_MIGRATION];
 
 async function readSchemaVersion(database: Database): Promise<number> {
   const tables = await database.getAllAsync("SELECT 1 FROM sqlite_master WHERE name = ?", [
@@ -88,9 +113,14 @@ async function readSchemaVersion(database: Database): Promise<number> {
   return schemaVersion;
 }
 
+/** Writes through the current table definitions, so it must run after the last migration. */
 async function seedDatabase(database: Database): Promise<void> {
   await upsertRows(database, settingsTable, [FIRST_LAUNCH_DATASET.settings]);
-  await upsertRows(database, relationshipTypesTable, FIRST_LAUNCH_DATASET.relationshipTypes);
+  await upsertRows(
+    database,
+    RECORD_TABLES.relationshipTypes,
+    FIRST_LAUNCH_DATASET.relationshipTypes,
+  );
 }
 
 /** Applies the pending migrations in one transaction, so a failure leaves the database unchanged. */

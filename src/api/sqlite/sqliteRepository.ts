@@ -1,16 +1,10 @@
 import type { Dataset } from "@/types/entities";
-import type { ChangeSet, Repository } from "@/types/repository";
+import type { ChangeSet, Repository, TableChanges } from "@/types/repository";
 
 import type { Database } from "./database";
 import { migrateDatabase } from "./migrations";
 import { deleteRows, readNetworkRows, readRows, upsertRows } from "./statements";
-import {
-  connectionsTable,
-  networksTable,
-  peopleTable,
-  relationshipTypesTable,
-  settingsTable,
-} from "./tables";
+import { RECORD_TABLES, settingsTable, type TableName, type TableRecord } from "./tables";
 
 // Foreign keys are off by default on each SQLite connection. secure_delete zeroes deleted rows.
 const CONNECTION_PRAGMAS = `
@@ -19,38 +13,49 @@ const CONNECTION_PRAGMAS = `
   PRAGMA secure_delete = ON;
 `;
 
+const TABLE_NAMES = Object.keys(RECORD_TABLES) as TableName[];
+
+type RecordChanges = { [Name in TableName]: TableChanges<TableRecord<Name>> };
+
 async function readDataset(database: Database): Promise<Dataset> {
   const [settings] = await readRows(database, settingsTable);
-  const networks = await readRows(database, networksTable);
+  const networks = await readRows(database, RECORD_TABLES.networks);
   const networkIds = networks.map((network) => network.id);
   return {
     settings,
     networks,
-    relationshipTypes: await readRows(database, relationshipTypesTable),
-    people: await readNetworkRows(database, peopleTable, networkIds),
-    connections: await readNetworkRows(database, connectionsTable, networkIds),
+    relationshipTypes: await readRows(database, RECORD_TABLES.relationshipTypes),
+    groups: await readNetworkRows(database, RECORD_TABLES.groups, networkIds),
+    people: await readNetworkRows(database, RECORD_TABLES.people, networkIds),
+    connections: await readNetworkRows(database, RECORD_TABLES.connections, networkIds),
   };
 }
 
-async function writeDeletes(database: Database, changes: ChangeSet): Promise<void> {
+function writeDeletes<Name extends TableName>(
+  database: Database,
+  changes: RecordChanges,
+  tableName: Name,
+): Promise<void> {
   const deletedNetworkIds = new Set(changes.networks.deleted.map((network) => network.id));
-  // Deleting a network cascades, so its people and connections need no statements of their own.
-  const isInKeptNetwork = ({ networkId }: { networkId: string }) =>
-    !deletedNetworkIds.has(networkId);
+  // Deleting a network cascades, so its content needs no statements of its own.
+  const records = changes[tableName].deleted.filter(
+    (record) => !("networkId" in record && deletedNetworkIds.has(record.networkId)),
+  );
+  return deleteRows(database, RECORD_TABLES[tableName], records);
+}
 
-  await deleteRows(database, networksTable, changes.networks.deleted);
-  await deleteRows(database, connectionsTable, changes.connections.deleted.filter(isInKeptNetwork));
-  await deleteRows(database, peopleTable, changes.people.deleted.filter(isInKeptNetwork));
-  await deleteRows(database, relationshipTypesTable, changes.relationshipTypes.deleted);
+function writeUpserts<Name extends TableName>(
+  database: Database,
+  changes: RecordChanges,
+  tableName: Name,
+): Promise<void> {
+  return upsertRows(database, RECORD_TABLES[tableName], changes[tableName].upserted);
 }
 
 async function writeChanges(database: Database, changes: ChangeSet): Promise<void> {
   // Deletes run first: a pair that was disconnected and connected again would violate its index.
-  await writeDeletes(database, changes);
-  await upsertRows(database, relationshipTypesTable, changes.relationshipTypes.upserted);
-  await upsertRows(database, networksTable, changes.networks.upserted);
-  await upsertRows(database, peopleTable, changes.people.upserted);
-  await upsertRows(database, connectionsTable, changes.connections.upserted);
+  for (const tableName of TABLE_NAMES) await writeDeletes(database, changes, tableName);
+  for (const tableName of TABLE_NAMES) await writeUpserts(database, changes, tableName);
   if (changes.settings) await upsertRows(database, settingsTable, [changes.settings]);
 }
 

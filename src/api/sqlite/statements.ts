@@ -26,9 +26,9 @@ async function runWithValues<Entity>(
   }
 }
 
-export async function upsertRows<Entity, TableRow extends Row>(
+export async function upsertRows<Entity>(
   database: Database,
-  table: Table<Entity, TableRow>,
+  table: Table<Entity>,
   entities: Entity[],
 ): Promise<void> {
   if (entities.length === 0) return;
@@ -47,9 +47,9 @@ export async function upsertRows<Entity, TableRow extends Row>(
   );
 }
 
-export async function deleteRows<Entity, TableRow extends Row>(
+export async function deleteRows<Entity>(
   database: Database,
-  table: Table<Entity, TableRow>,
+  table: Table<Entity>,
   entities: Entity[],
 ): Promise<void> {
   // Without the SELECT around VALUES, SQLite scans the table instead of using its primary key.
@@ -64,26 +64,23 @@ export async function deleteRows<Entity, TableRow extends Row>(
   );
 }
 
-export async function readRows<Entity, TableRow extends Row>(
+export async function readRows<Entity>(
   database: Database,
-  table: Table<Entity, TableRow>,
+  table: Table<Entity>,
 ): Promise<Entity[]> {
-  const rows = await database.getAllAsync<TableRow>(
-    `SELECT * FROM ${table.name} ORDER BY rowid`,
-    [],
-  );
+  const rows = await database.getAllAsync<Row>(`SELECT * FROM ${table.name} ORDER BY rowid`, []);
   return rows.map(table.fromRow);
 }
 
-export async function readNetworkRows<Entity, TableRow extends Row>(
+export async function readNetworkRows<Entity>(
   database: Database,
-  table: Table<Entity, TableRow>,
+  table: Table<Entity>,
   networkIds: string[],
 ): Promise<Entity[]> {
   const statement = `SELECT * FROM ${table.name} WHERE networkId = ? ORDER BY rowid`;
   const entities: Entity[] = [];
   for (const networkId of networkIds) {
-    const rows = await database.getAllAsync<TableRow>(statement, [networkId]);
+    const rows = await database.getAllAsync<Row>(statement, [networkId]);
     for (const row of rows) entities.push(table.fromRow(row));
   }
   return entities;
