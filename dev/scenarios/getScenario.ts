@@ -3,6 +3,7 @@ import { FILE_SCENARIOS } from "./fileScenarios";
 import { NETWORK_SCENARIOS } from "./networkScenarios";
 import { PHOTO_SCENARIOS } from "./photoScenarios";
 import { STORAGE_SCENARIOS } from "./storageScenarios";
+import { TREE_SCENARIOS } from "./treeScenarios";
 import { createSampleSeeder, type Scenario } from "./scenario";
 import { FAMILY_NETWORK } from "../samples/familyNetwork";
 import { FRIENDS_NETWORK } from "../samples/friendsNetwork";
@@ -14,6 +15,7 @@ const SCENARIOS = {
   ...PHOTO_SCENARIOS,
   ...CONTACT_SCENARIOS,
   ...FILE_SCENARIOS,
+  ...TREE_SCENARIOS,
 };
 
 export function getScenario(name = "samples"): Scenario {

@@ -4,7 +4,6 @@ import { createSampleSeeder, type Scenario, type ScenariosByName } from "./scena
 import { EXTREME_NETWORKS } from "../samples/extremeNetworks";
 import { generateDataset } from "../samples/generateDataset";
 import { applyLayout, fitViewport } from "../samples/generatedRecords";
-import { WORK_NETWORK } from "../samples/workNetwork";
 
 function createLaidOutNetworkSeeder(personCount: number): Scenario["createRecords"] {
   return async () => {
@@ -18,7 +17,14 @@ export const NETWORK_SCENARIOS: ScenariosByName = {
   empty: { createRecords: createSampleSeeder([]) },
   "blank-network": {
     createRecords: createSampleSeeder([
-      { ...WORK_NETWORK, viewport: DEFAULT_VIEWPORT, people: [], connections: [] },
+      {
+        id: "work",
+        name: "Work",
+        icon: "💼",
+        viewport: DEFAULT_VIEWPORT,
+        people: [],
+        connections: [],
+      },
     ]),
   },
   extremes: { createRecords: createSampleSeeder(EXTREME_NETWORKS) },
