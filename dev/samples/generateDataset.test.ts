@@ -23,3 +23,12 @@ test("hasHub connects the first person to all others", () => {
 test("generateDataset rejects a connectionCount above the pair count", () => {
   expect(() => generateDataset({ ...options, personCount: 3 })).toThrow(RangeError);
 });
+
+test("groupCount puts every connected person in one of that many groups", () => {
+  const { people, groups } = generateDataset({ ...options, groupCount: 12 });
+
+  const groupIds = people.flatMap((person) => person.groupIds);
+  expect(groupIds).toHaveLength(194);
+  expect([...new Set(groupIds)]).toEqual(groups.map(({ id }) => id));
+  expect(groups).toHaveLength(12);
+});

@@ -1,19 +1,21 @@
 import { getPairKey } from "@/lib/model/connections";
 import { DEFAULT_VIEWPORT, FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
-import type { Connection, Dataset, Network, Person } from "@/types/entities";
+import { GROUP_PALETTE } from "@/lib/model/groups";
+import type { Connection, Dataset, Group, Network, Person } from "@/types/entities";
 import type { Point } from "@/types/geometry";
 import { createSeededRandom } from "@/utils/random";
 
 import {
   generatePersonDetails,
   generateWorkplace,
+  getGroupName,
   pickRandom,
   type GetRandom,
 } from "./randomDetails";
 
 export const SAMPLE_TIMESTAMP = "2026-03-14T09:00:00.000Z";
 
-const NETWORK: Network = {
+export const NETWORK: Network = {
   id: "everyone",
   name: "Everyone",
   icon: "🌍",
@@ -50,6 +52,8 @@ export interface DatasetOptions {
   seed: number;
   /** Connects the first person to all others, even when that exceeds `connectionCount`. */
   hasHub?: boolean;
+  /** Makes this many communities, each of which is a group. */
+  groupCount?: number;
 }
 
 /** Fills a square grid in bands of a few rows, so that consecutive indexes form a compact group. */
@@ -64,7 +68,7 @@ function getGridPosition(index: number, personCount: number): Point {
   };
 }
 
-function generatePeople(personCount: number, getRandom: GetRandom): Person[] {
+export function generatePeople(personCount: number, getRandom: GetRandom): Person[] {
   return Array.from({ length: personCount }, (_, index) => ({
     ...generatePersonDetails(getRandom),
     ...getGridPosition(index, personCount),
@@ -78,13 +82,36 @@ function generatePeople(personCount: number, getRandom: GetRandom): Person[] {
   }));
 }
 
+function getRelativeCommunitySize(getRandom: GetRandom): number {
+  return 0.2 + 2 * getRandom() ** 2;
+}
+
+/** Returns `groupCount` sizes whose sum is `personCount`. */
+function generateGroupSizes(personCount: number, groupCount: number, getRandom: GetRandom) {
+  let totalSize = 0;
+  const cumulativeSizes = Array.from({ length: groupCount }, () => {
+    totalSize += getRelativeCommunitySize(getRandom);
+    return totalSize;
+  });
+  const extraCount = personCount - groupCount;
+  const endIndexes = cumulativeSizes.map((size) => Math.round((size / totalSize) * extraCount));
+  return endIndexes.map((endIndex, index) => 1 + endIndex - (endIndexes[index - 1] ?? 0));
+}
+
 /** Splits `people` into many small and a few large communities. Colleagues get one workplace. */
-function assignCommunities(people: Person[], getRandom: GetRandom): Community[] {
+function assignCommunities(
+  people: Person[],
+  groupCount: number,
+  getRandom: GetRandom,
+): Community[] {
   const typicalSize = Math.sqrt(people.length);
+  const groupSizes = generateGroupSizes(people.length, groupCount, getRandom);
   const communities: Community[] = [];
   let startIndex = 0;
   while (startIndex < people.length) {
-    const memberCount = MIN_COMMUNITY_SIZE + Math.floor(typicalSize * (0.2 + 2 * getRandom() ** 2));
+    const memberCount =
+      groupSizes[communities.length] ??
+      MIN_COMMUNITY_SIZE + Math.floor(typicalSize * getRelativeCommunitySize(getRandom));
     const members = people.slice(startIndex, startIndex + memberCount);
     const relationship =
       COMMUNITY_RELATIONSHIPS[communities.length % COMMUNITY_RELATIONSHIPS.length];
@@ -96,6 +123,11 @@ function assignCommunities(people: Person[], getRandom: GetRandom): Community[] 
     startIndex += memberCount;
   }
   return communities;
+}
+
+export function createGroup(name: string, index: number): Group {
+  const { colorHex } = GROUP_PALETTE[index % GROUP_PALETTE.length];
+  return { id: `group-${index}`, networkId: NETWORK.id, name, colorHex };
 }
 
 /** Favours low indexes, which makes the first members of a community its hubs. */
@@ -134,7 +166,7 @@ function* generateCandidates(
 
 /** Generates one network of communities, hubs and bridges. Equal options give an equal dataset. */
 export function generateDataset(options: DatasetOptions): Dataset {
-  const { personCount, connectionCount, seed, hasHub = false } = options;
+  const { personCount, connectionCount, seed, hasHub = false, groupCount = 0 } = options;
   const connectedCount = Math.ceil(personCount * (1 - UNCONNECTED_RATIO));
   const pairCount = (connectedCount * (connectedCount - 1)) / 2;
   if (connectionCount > pairCount) {
@@ -143,7 +175,12 @@ export function generateDataset(options: DatasetOptions): Dataset {
 
   const getRandom = createSeededRandom(seed);
   const people = generatePeople(personCount, getRandom);
-  const communities = assignCommunities(people.slice(0, connectedCount), getRandom);
+  const communities = assignCommunities(people.slice(0, connectedCount), groupCount, getRandom);
+  const groups = communities.slice(0, groupCount).map(({ members }, index) => {
+    const group = createGroup(getGroupName(index), index);
+    for (const member of members) member.groupIds = [group.id];
+    return group;
+  });
   const connectionsByPairKey = new Map<string, Connection>();
 
   function addConnection([personA, personB, { typeId, labels }]: Candidate): void {
@@ -167,5 +204,5 @@ export function generateDataset(options: DatasetOptions): Dataset {
   while (connectionsByPairKey.size < connectionCount) addConnection(candidates.next().value);
 
   const connections = [...connectionsByPairKey.values()];
-  return { ...FIRST_LAUNCH_DATASET, networks: [NETWORK], people, connections };
+  return { ...FIRST_LAUNCH_DATASET, networks: [NETWORK], people, connections, groups };
 }

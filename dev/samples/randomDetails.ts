@@ -26,6 +26,7 @@ const LOCALITIES = `Alder Ashgrove Beacon Birchwood Bridgewater Cedar Clearwater
   Northgate Oakfield Orchard Redwood Riverside Summit Westbrook Willow`.split(/\s+/);
 
 const WORKPLACE_KINDS = ["Labs", "Bank", "School", "Hospital", "Studio", "Logistics", "Press"];
+const GROUP_KINDS = ["Labs", "Choir", "Bank", "Runners", "School", "Club", "Studio"];
 const STREET_KINDS = ["Road", "Lane", "Street", "Close"];
 const CITIES = ["Leeds", "Bristol", "Glasgow", "Cardiff", "Manchester", "London", "York"];
 
@@ -50,13 +51,18 @@ export function generateWorkplace(getRandom: GetRandom): string {
   return `${pickRandom(LOCALITIES, getRandom)} ${pickRandom(WORKPLACE_KINDS, getRandom)}`;
 }
 
+/** The names are distinct for indexes below 203, as the two lists have coprime lengths. */
+export function getGroupName(index: number): string {
+  return `${LOCALITIES[index % LOCALITIES.length]} ${GROUP_KINDS[index % GROUP_KINDS.length]}`;
+}
+
 /** Numbers from 555 0100 to 555 0199 are reserved for fiction in every area code. */
 function generatePhone(getRandom: GetRandom): string {
   const areaCode = 200 + Math.floor(getRandom() * 800);
   return `+1 ${areaCode} 555 0${100 + Math.floor(getRandom() * 100)}`;
 }
 
-function generateAddress(getRandom: GetRandom): string {
+export function generateAddress(getRandom: GetRandom): string {
   const houseNumber = 1 + Math.floor(getRandom() * 120);
   const street = `${pickRandom(LOCALITIES, getRandom)} ${pickRandom(STREET_KINDS, getRandom)}`;
   return `${houseNumber} ${street}\n${pickRandom(CITIES, getRandom)}`;

@@ -12,8 +12,11 @@ export async function arrangePeople(
 ): Promise<PersonPosition[]> {
   const indexesById = Object.fromEntries(people.map(({ id }, index) => [id, index]));
   const edges = connections.map(({ aId, bId }) => [indexesById[aId], indexesById[bId]] as const);
+  const groupIds = [...new Set(people.flatMap((person) => person.groupIds))];
+  const groupIndexesById = new Map(groupIds.map((id, index) => [id, index]));
   const positions = await computeLayout(people, edges, {
     ...taskOptions,
+    groupIndexes: people.map((person) => groupIndexesById.get(person.groupIds[0])),
     names: people.map(({ name }) => name),
     labels: connections.map(({ label }) => label),
   });

@@ -1,6 +1,8 @@
+import type { TaskGenerator } from "@/types/task";
 import type { Point } from "@/types/geometry";
+import { groupBy } from "@/utils/collections";
 
-import type { Edge, LayoutGraph, LayoutNode, LayoutTexts, Link, Steps } from "./types";
+import type { Edge, GroupIndexes, LayoutGraph, LayoutNode, LayoutTexts, Link } from "./types";
 
 /** Beyond this magnitude, rounding errors could move separated nodes together again. */
 const MAX_COORDINATE = 1e9;
@@ -11,7 +13,11 @@ function sanitizeCoordinate(value: number): number {
   return Math.abs(value) <= MAX_COORDINATE ? value : 0;
 }
 
-function createNode({ x, y }: Point, name: string | undefined): LayoutNode {
+function createNode(
+  { x, y }: Point,
+  name: string | undefined,
+  groupIndex: number | undefined,
+): LayoutNode {
   return {
     x: sanitizeCoordinate(x),
     y: sanitizeCoordinate(y),
@@ -20,6 +26,7 @@ function createNode({ x, y }: Point, name: string | undefined): LayoutNode {
     farForceX: 0,
     farForceY: 0,
     name,
+    groupIndex,
   };
 }
 
@@ -27,9 +34,11 @@ function createNode({ x, y }: Point, name: string | undefined): LayoutNode {
 export function* createLayoutGraph(
   positions: readonly Point[],
   edges: readonly Edge[],
-  { names, labels }: LayoutTexts,
-): Steps<LayoutGraph> {
-  const nodes = positions.map((position, index) => createNode(position, names?.[index]));
+  { names, labels, groupIndexes }: LayoutTexts & { groupIndexes?: GroupIndexes },
+): TaskGenerator<LayoutGraph> {
+  const nodes = positions.map((position, index) =>
+    createNode(position, names?.[index], groupIndexes?.[index]),
+  );
   const links: Link[] = [];
   const pairKeys = new Set<number>();
 
@@ -46,5 +55,11 @@ export function* createLayoutGraph(
     pairKeys.add(pairKey);
     links.push({ first: nodes[lowIndex], second: nodes[highIndex], label: labels?.[edgeIndex] });
   }
-  return { nodes, links };
+  const members = nodes.filter(({ groupIndex }) => groupIndex !== undefined);
+  return {
+    nodes,
+    links: links.filter(({ first, second }) => first.groupIndex === second.groupIndex),
+    externalLinks: links.filter(({ first, second }) => first.groupIndex !== second.groupIndex),
+    groups: [...groupBy(members, ({ groupIndex }) => groupIndex).values()],
+  };
 }

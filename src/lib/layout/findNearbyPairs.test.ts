@@ -1,11 +1,9 @@
 import * as fc from "fast-check";
 
 import { findNearbyPairs } from "./findNearbyPairs";
-import { createStageRunner } from "./stageRunner";
+import { runInSlices } from "@/utils/tasks";
 
 const RANGE = 100;
-const runStage = createStageRunner({});
-
 function findPairsByBruteForce(points) {
   return points.flatMap((first, index) =>
     points
@@ -25,7 +23,7 @@ test("findNearbyPairs finds the same pairs as a comparison of all points", async
 
   await fc.assert(
     fc.asyncProperty(pointList, async (points) => {
-      const pairs = await runStage(findNearbyPairs(points, RANGE));
+      const pairs = await runInSlices(findNearbyPairs(points, RANGE));
 
       expect(serializePairs(pairs)).toEqual(serializePairs(findPairsByBruteForce(points)));
     }),

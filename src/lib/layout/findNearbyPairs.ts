@@ -1,7 +1,8 @@
+import type { TaskGenerator } from "@/types/task";
 import type { Point } from "@/types/geometry";
 import { addToGroup } from "@/utils/collections";
 
-import type { Pair, Steps } from "./types";
+import type { Pair } from "./types";
 
 const POINTS_PER_STEP = 100;
 /** Exceeds the column count of any layout, so that each grid cell has a key of its own. */
@@ -14,7 +15,7 @@ const ADJACENT_KEY_OFFSETS = [-1, 0, 1].flatMap((row) =>
 export function* findNearbyPairs<Item extends Point>(
   points: Item[],
   range: number,
-): Steps<Pair<Item>[]> {
+): TaskGenerator<Pair<Item>[]> {
   const pairs: Pair<Item>[] = [];
   const pointsByCellKey = new Map<number, Item[]>();
 

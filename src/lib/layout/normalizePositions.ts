@@ -1,3 +1,4 @@
+import type { TaskGenerator } from "@/types/task";
 import { ORIGIN } from "@/lib/graph/geometry";
 import type { Point } from "@/types/geometry";
 import { getMedian } from "@/utils/median";
@@ -5,7 +6,6 @@ import { createSeededRandom } from "@/utils/random";
 
 import { AREA_PER_NODE, getEllipseRadius, getRadiusForArea } from "./ellipse";
 import { centerPoints, scalePoint, translatePoint } from "./points";
-import type { Steps } from "./types";
 
 const JITTER_SEED = 1;
 /** The median radius of a typical layout, as a fraction of the radius of its ellipse. */
@@ -21,7 +21,7 @@ function jitterPoints(points: Point[]): void {
  * Moves and scales `points` into the ellipse of their layout, and keeps their arrangement.
  * Medians, unlike means, let no distant outlier determine the centre or the scale.
  */
-export function* normalizePositions(points: Point[]): Steps {
+export function* normalizePositions(points: Point[]): TaskGenerator {
   jitterPoints(points);
   const medianX = getMedian(points.map(({ x }) => x));
   const medianY = getMedian(points.map(({ y }) => y));

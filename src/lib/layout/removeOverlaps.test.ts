@@ -4,14 +4,12 @@ import { getMinDistance } from "@test/layoutQuality";
 
 import { copyPoints } from "./points";
 import { removeOverlaps } from "./removeOverlaps";
-import { createStageRunner } from "./stageRunner";
-
-const runStage = createStageRunner({});
+import { runInSlices } from "@/utils/tasks";
 
 test("removeOverlaps moves nothing when no points overlap", async () => {
   const points = createImportedPositions(20);
 
-  await runStage(removeOverlaps(points));
+  await runInSlices(removeOverlaps(points));
 
   expect(points).toEqual(createImportedPositions(20));
 });
@@ -19,7 +17,7 @@ test("removeOverlaps moves nothing when no points overlap", async () => {
 test("removeOverlaps separates points that coincide exactly", async () => {
   const points = copyPoints(createCoincidentPositions(40));
 
-  await runStage(removeOverlaps(points));
+  await runInSlices(removeOverlaps(points));
 
   expect(getMinDistance(points)).toBeGreaterThanOrEqual(MIN_NODE_DISTANCE);
 });

@@ -1,3 +1,4 @@
+import type { TaskGenerator } from "@/types/task";
 import { getDistance } from "@/lib/graph/geometry";
 import { MIN_NODE_DISTANCE } from "@/lib/graph/metrics";
 import type { Point } from "@/types/geometry";
@@ -5,7 +6,6 @@ import { splitIntoChunks } from "@/utils/collections";
 
 import { findNearbyPairs } from "./findNearbyPairs";
 import { scalePoint, separatePoints } from "./points";
-import type { Steps } from "./types";
 
 /** At this distance, in any direction, an ordinary name touches no other node or name. */
 const NODE_SEPARATION = 100;
@@ -23,7 +23,7 @@ export function areOverlapping(first: Point, second: Point): boolean {
 }
 
 /** Separates `points` until no two are closer than MIN_NODE_DISTANCE. */
-export function* removeOverlaps(points: Point[]): Steps {
+export function* removeOverlaps(points: Point[]): TaskGenerator {
   for (let roundCount = 1; ; roundCount++) {
     const pairs = yield* findNearbyPairs(points, SEARCH_RANGE);
     if (!pairs.some(({ first, second }) => areOverlapping(first, second))) return;

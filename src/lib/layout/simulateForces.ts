@@ -1,11 +1,13 @@
+import type { TaskGenerator } from "@/types/task";
 import { splitIntoChunks } from "@/utils/collections";
 
-import { addAttraction } from "./forces/attraction";
+import { addAttraction, addExternalAttraction } from "./forces/attraction";
+import { addCohesion } from "./forces/cohesion";
 import { updateFarRepulsion } from "./forces/farRepulsion";
 import { addGravity } from "./forces/gravity";
 import { addRepulsion } from "./forces/repulsion";
 import type { Schedule } from "./schedules";
-import type { LayoutGraph, LayoutNode, Pair, Steps } from "./types";
+import type { LayoutGraph, LayoutNode, Pair } from "./types";
 
 /** The temperature is the largest distance that a node moves in one iteration. */
 const INITIAL_TEMPERATURE = 120;
@@ -29,7 +31,10 @@ function moveNodes(nodes: LayoutNode[], mobility: number, temperature: number): 
 }
 
 /** Runs a Fruchterman–Reingold simulation with gravity. Temperature and mobility fall linearly. */
-export function* simulateForces({ nodes, links }: LayoutGraph, schedule: Schedule): Steps {
+export function* simulateForces(
+  { nodes, links, externalLinks, groups }: LayoutGraph,
+  schedule: Schedule,
+): TaskGenerator {
   const { iterationCount, initialMobility } = schedule;
   const linkChunks = splitIntoChunks(links, PAIRS_PER_STEP);
   let nearPairChunks: Pair<LayoutNode>[][] = [];
@@ -47,6 +52,8 @@ export function* simulateForces({ nodes, links }: LayoutGraph, schedule: Schedul
       addAttraction(chunk);
       yield;
     }
+    addExternalAttraction(externalLinks);
+    addCohesion(groups);
     addGravity(nodes);
 
     const progress = iteration / iterationCount;

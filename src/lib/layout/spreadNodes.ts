@@ -1,6 +1,7 @@
+import type { TaskGenerator } from "@/types/task";
 import { getEllipseRadius, getRadiusForArea } from "./ellipse";
 import { scalePoint } from "./points";
-import type { LayoutNode, Steps } from "./types";
+import type { LayoutNode } from "./types";
 
 /** Well above the area of a tightly packed node, which leaves gaps between communities. */
 const MIN_AREA_PER_NODE = 13_500;
@@ -13,7 +14,7 @@ const MAX_SCALE = 1.45;
  * it, then enlarges a small graph. Links compress the centre of a graph, and separating pairs of
  * nodes would take hundreds of passes to expand it.
  */
-export function* spreadNodes(nodes: LayoutNode[]): Steps {
+export function* spreadNodes(nodes: LayoutNode[]): TaskGenerator {
   const entries = nodes.map((node) => ({ node, radius: getEllipseRadius(node) }));
   yield;
   entries.sort((first, second) => first.radius - second.radius);

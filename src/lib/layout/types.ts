@@ -3,6 +3,9 @@ import type { Point } from "@/types/geometry";
 /** The indexes of two connected nodes. */
 export type Edge = readonly [number, number];
 
+/** The group of each node, by node index. Undefined for a node without a group. */
+export type GroupIndexes = readonly (number | undefined)[];
+
 export interface LayoutTexts {
   /** The text below each node, by node index. */
   names?: string[];
@@ -13,6 +16,7 @@ export interface LayoutTexts {
 // Without a JIT, the force loops run about 20% faster on objects than on typed arrays.
 export interface LayoutNode extends Point {
   name: string | undefined;
+  groupIndex: number | undefined;
   /** The sum of the forces that the current iteration has computed. */
   forceX: number;
   forceY: number;
@@ -34,11 +38,10 @@ export interface Link extends Pair<LayoutNode> {
 /** The state that each stage of the layout changes in place. Its centre is the origin. */
 export interface LayoutGraph {
   nodes: LayoutNode[];
+  /** The links within a group, and those between two nodes without a group. */
   links: Link[];
+  /** The links that leave a group. */
+  externalLinks: Link[];
+  /** The members of each group. */
+  groups: LayoutNode[][];
 }
-
-/**
- * A computation that yields after each short step, so that its caller can pause it. A step yields
- * the completed fraction of the computation, or nothing where it has no estimate.
- */
-export type Steps<Result = void> = Generator<number | undefined, Result>;

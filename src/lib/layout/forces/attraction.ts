@@ -19,3 +19,18 @@ export function addAttraction(links: Link[]): void {
     second.forceY -= forceY;
   }
 }
+
+const EXTERNAL_LINK_FORCE = 60;
+
+/** Pulls the ends of each link together with a constant force, too weak to split a group. */
+export function addExternalAttraction(links: Link[]): void {
+  for (const { first, second } of links) {
+    const deltaX = second.x - first.x;
+    const deltaY = second.y - first.y;
+    const forcePerDistance = EXTERNAL_LINK_FORCE / (Math.hypot(deltaX, deltaY) || 1);
+    first.forceX += deltaX * forcePerDistance;
+    first.forceY += deltaY * forcePerDistance;
+    second.forceX -= deltaX * forcePerDistance;
+    second.forceY -= deltaY * forcePerDistance;
+  }
+}

@@ -1,4 +1,5 @@
-import type { LayoutNode, Pair, Steps } from "../types";
+import type { TaskGenerator } from "@/types/task";
+import type { LayoutNode, Pair } from "../types";
 import { addCellRepulsion, distributeCellForce } from "./cellRepulsion";
 import { REPULSION_STRENGTH } from "./constants";
 import { createCell, splitCell, type Cell } from "./kdTree";
@@ -80,7 +81,7 @@ function visitCellPair(first: Cell, second: Cell, traversal: Traversal): void {
  * Sets the far force of each node with a dual-tree Barnes–Hut approximation, in O(n log n) time.
  * Returns the near pairs, whose repulsion it omits because that changes in every iteration.
  */
-export function* updateFarRepulsion(nodes: LayoutNode[]): Steps<Pair<LayoutNode>[]> {
+export function* updateFarRepulsion(nodes: LayoutNode[]): TaskGenerator<Pair<LayoutNode>[]> {
   for (const node of nodes) {
     node.farForceX = 0;
     node.farForceY = 0;

@@ -1,6 +1,6 @@
 import { createImportedPositions } from "@test/layoutInputs";
 
-import { createStageRunner } from "../stageRunner";
+import { runInSlices } from "@/utils/tasks";
 import { addAttraction } from "./attraction";
 import { updateFarRepulsion } from "./farRepulsion";
 import { addGravity } from "./gravity";
@@ -8,8 +8,6 @@ import { addRepulsion } from "./repulsion";
 
 const K = 120;
 const DISTANCE = 240;
-
-const runStage = createStageRunner({});
 
 function createNode({ x, y }) {
   return { x, y, forceX: 0, forceY: 0, farForceX: 0, farForceY: 0 };
@@ -78,7 +76,7 @@ test("far and near repulsion add up to within 5% of the exact repulsion", async 
   const exactNodes = nodes.map(createNode);
   addRepulsion(listAllPairs(exactNodes));
 
-  addRepulsion(await runStage(updateFarRepulsion(nodes)));
+  addRepulsion(await runInSlices(updateFarRepulsion(nodes)));
 
   expect(getRelativeError(nodes, exactNodes)).toBeLessThan(0.05);
 });
@@ -88,7 +86,7 @@ test("the count of near pairs stays linear when all nodes are near each other", 
     createNode({ x: x / 1000, y: y / 1000 }),
   );
 
-  const nearPairs = await runStage(updateFarRepulsion(nodes));
+  const nearPairs = await runInSlices(updateFarRepulsion(nodes));
 
   expect(nearPairs.length).toBeLessThan(20 * nodes.length);
 });

@@ -1,3 +1,4 @@
+import type { TaskGenerator } from "@/types/task";
 import { createSeededRandom } from "@/utils/random";
 
 import { ASPECT_RATIO } from "../ellipse";
@@ -5,7 +6,7 @@ import { normalizePositions } from "../normalizePositions";
 import { assignPoints, copyPoints } from "../points";
 import { REARRANGE_SCHEDULE } from "../schedules";
 import { simulateForces } from "../simulateForces";
-import type { LayoutGraph, Steps } from "../types";
+import type { LayoutGraph } from "../types";
 import { countCrossings } from "./crossings";
 
 const MAX_RESTART_COUNT = 8;
@@ -15,7 +16,7 @@ const RESTART_SEED = 1;
  * Repeats the simulation from random positions and keeps the result with the fewest crossings,
  * because one simulation often ends in a local minimum. A tie keeps the earlier result.
  */
-export function* reduceCrossings(graph: LayoutGraph): Steps {
+export function* reduceCrossings(graph: LayoutGraph): TaskGenerator {
   const { nodes, links } = graph;
   const getRandom = createSeededRandom(RESTART_SEED);
   let bestResult = { positions: copyPoints(nodes), crossingCount: countCrossings(links) };

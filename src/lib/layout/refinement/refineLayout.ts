@@ -1,9 +1,10 @@
+import type { TaskGenerator } from "@/types/task";
 import { addRandomOffset } from "@/lib/graph/geometry";
 import type { Point } from "@/types/geometry";
 import { createSeededRandom } from "@/utils/random";
 
 import { scalePoint } from "../points";
-import type { LayoutGraph, Steps } from "../types";
+import type { LayoutGraph } from "../types";
 import { clampToExtent, fitToExtent, getInitialExtent } from "./extent";
 import {
   createSearchNodes,
@@ -35,7 +36,11 @@ interface Search {
 }
 
 /** Tries random moves of one node, and keeps each move that lowers its cost. */
-function* improvePosition(searchNode: SearchNode, spacingWeight: number, search: Search): Steps {
+function* improvePosition(
+  searchNode: SearchNode,
+  spacingWeight: number,
+  search: Search,
+): TaskGenerator {
   const { extent, getRandom } = search;
   let bestPosition = { x: searchNode.node.x, y: searchNode.node.y };
   let bestCost = getCost(searchNode, spacingWeight);
@@ -52,7 +57,7 @@ function* improvePosition(searchNode: SearchNode, spacingWeight: number, search:
   setPosition(searchNode, bestPosition);
 }
 
-function* improveAllPositions(graph: LayoutGraph, search: Search): Steps {
+function* improveAllPositions(graph: LayoutGraph, search: Search): TaskGenerator {
   const searchNodes = createSearchNodes(graph);
   for (let pass = 0; pass < FULL_PASS_COUNT; pass++) {
     const spacingWeight = INITIAL_SPACING_WEIGHT * SPACING_WEIGHT_GROWTH ** pass;
@@ -62,7 +67,7 @@ function* improveAllPositions(graph: LayoutGraph, search: Search): Steps {
 }
 
 /** Moves only the nodes that still collide. Returns whether no shapes overlap afterwards. */
-function* repairCollisions(graph: LayoutGraph, search: Search): Steps<boolean> {
+function* repairCollisions(graph: LayoutGraph, search: Search): TaskGenerator<boolean> {
   const searchNodes = createSearchNodes(graph);
   let remainingBudget = REPAIR_BUDGET;
   while (remainingBudget > 0) {
@@ -80,7 +85,7 @@ function* repairCollisions(graph: LayoutGraph, search: Search): Steps<boolean> {
  * Makes a small layout legible by local search: nodes move a little, so that names, labels and
  * nodes do not cover each other and few links cross. The layout grows only if that fails.
  */
-export function* refineLayout(graph: LayoutGraph): Steps {
+export function* refineLayout(graph: LayoutGraph): TaskGenerator {
   const extent = getInitialExtent(graph.nodes.length);
   const search = { extent, getRandom: createSeededRandom(SEARCH_SEED) };
   fitToExtent(graph.nodes, extent);
