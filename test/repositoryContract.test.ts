@@ -3,6 +3,7 @@ import {
   buildConnection,
   buildCustomType,
   buildDataset,
+  buildGroup,
   buildNetwork,
   buildPerson,
 } from "@test/factories";
@@ -14,7 +15,12 @@ import { createUpsertChangeSet } from "../dev/upsertChangeSet";
 const WORK = buildNetwork("Work", { showLabels: false, viewport: { x: -1.5, y: 2, zoom: 0.3 } });
 const HOME = buildNetwork("Home", { order: 1 });
 const BAND = buildCustomType("Band");
+const CHOIR = buildGroup("Choir");
 const ANA = buildPerson("Ana", {
+  jobTitle: "Nurse",
+  email: "ana@example.com",
+  groupIds: [CHOIR.id],
+  isMe: true,
   workplace: "O'Neill \"&\" Co'); DROP TABLE people; --",
   phone: "0123",
   address: "12 Elm Row\nLeeds",
@@ -27,13 +33,24 @@ const ANA = buildPerson("Ana", {
 });
 const BEN = buildPerson("Ben");
 const MUM = buildPerson("Mum", { networkId: HOME.id });
-const CONNECTION = buildConnection("ana", "ben", { typeId: BAND.id, label: "bass" });
+const CONNECTION = buildConnection("ana", "ben", {
+  typeId: BAND.id,
+  label: "bass",
+  role: "manager",
+  fromPersonId: "ben",
+});
 const DATASET = buildDataset({
   networks: [WORK, HOME],
   people: [ANA, BEN, MUM],
   connections: [CONNECTION],
+  groups: [CHOIR],
   customTypes: [BAND],
-  settings: { theme: "dark", lastBackupAt: WORK.createdAt, isBackupReminderDismissed: true },
+  settings: {
+    theme: "dark",
+    lastBackupAt: WORK.createdAt,
+    isBackupCurrent: true,
+    backupReminderDismissedAt: HOME.createdAt,
+  },
 });
 
 function createChangeSet({ deleted = {}, upserted = {} }) {
@@ -100,10 +117,10 @@ describe.each([
     expect(dataset.connections).toEqual([]);
   });
 
-  test("deletes only the people and connections of a deleted network", async () => {
+  test("deletes only the content of a deleted network", async () => {
     const dataset = await loadAfterChanges({ deleted: { networks: [WORK] } });
 
-    expect(dataset).toMatchObject({ people: [MUM], connections: [] });
+    expect(dataset).toMatchObject({ people: [MUM], connections: [], groups: [] });
   });
 
   test("replaces the connection of a pair in one change set", async () => {

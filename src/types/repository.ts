@@ -28,3 +28,14 @@ export class NewerSchemaError extends Error {
     super(`schemaVersion ${schemaVersion} exceeds the supported version ${supportedVersion}`);
   }
 }
+
+/** The database is corrupt or missing, so the operation fails again on every retry. */
+export class DamagedDatabaseError extends Error {
+  /** The records that could still be read, if any. */
+  readonly readableDataset: Dataset | undefined;
+
+  constructor(message: string, readableDataset?: Dataset) {
+    super(message);
+    this.readableDataset = readableDataset;
+  }
+}
