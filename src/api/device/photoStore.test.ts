@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 
+import { classifyStorageError } from "@/utils/storageErrors";
 import { clearFileSystem, createFile, listFileUris } from "@test/mockFileSystem";
 
 import { createPhotoStore } from "./photoStore";
@@ -13,6 +14,8 @@ jest.mock("expo-image-manipulator", () => ({
 }));
 
 const photoStore = createPhotoStore(Paths.document.uri);
+const JPEG_END_MARKER = [0xff, 0xd9];
+let isDiskFull;
 let nativeObjectCount;
 let peakNativeObjectCount;
 
@@ -22,14 +25,23 @@ function createNativeObject(methods) {
   return { ...methods, release: () => nativeObjectCount-- };
 }
 
-/** In these tests, the content of an image file is its width in pixels. */
+/** In these tests, an image file starts with its width in pixels. */
+async function readWidth(uri) {
+  return parseInt(Buffer.from(await new File(uri).bytes()).toString());
+}
+
+function saveJpeg(width) {
+  const bytes = [...encodeText(String(width)), ...(isDiskFull ? [] : JPEG_END_MARKER)];
+  return createFile(Paths.cache, "ImageManipulator/1.jpg", Uint8Array.from(bytes));
+}
+
 function manipulateImage(sourceUri, { maxWidth }) {
   return createNativeObject({
     async renderAsync() {
-      const width = Math.min(Number(await new File(sourceUri).text()), maxWidth);
+      const width = Math.min(await readWidth(sourceUri), maxWidth);
       if (Number.isNaN(width)) throw new Error("Loading bitmap failed");
       return createNativeObject({
-        saveAsync: async () => createFile(Paths.cache, "ImageManipulator/1.jpg", String(width)),
+        saveAsync: async () => saveJpeg(width),
       });
     },
   });
@@ -49,6 +61,7 @@ function listAllFileUris() {
 
 beforeEach(() => {
   clearFileSystem();
+  isDiskFull = false;
   nativeObjectCount = 0;
   peakNativeObjectCount = 0;
   ImageManipulator.manipulate.mockImplementation(manipulateImage);
@@ -57,14 +70,14 @@ beforeEach(() => {
 test("importImage stores a 1024 px photo and a 256 px thumbnail", async () => {
   const photoPath = await photoStore.importImage(pickImage("4032"));
 
-  expect(await new File(photoStore.getPhotoUri(photoPath)).text()).toBe("1024");
-  expect(await new File(photoStore.getThumbnailUri(photoPath)).text()).toBe("256");
+  expect(await readWidth(photoStore.getPhotoUri(photoPath))).toBe(1024);
+  expect(await readWidth(photoStore.getThumbnailUri(photoPath))).toBe(256);
 });
 
 test("importImage does not enlarge a small image", async () => {
   const photoPath = await photoStore.importImage(pickImage("96"));
 
-  expect(await new File(photoStore.getPhotoUri(photoPath)).text()).toBe("96");
+  expect(await readWidth(photoStore.getPhotoUri(photoPath))).toBe(96);
 });
 
 test("importImage leaves no copy in the cache", async () => {
@@ -99,6 +112,22 @@ test("a failed thumbnail leaves no photo", async () => {
   });
 
   await expect(photoStore.importImage(pickImage("4032"))).rejects.toThrow("ENOSPC");
+
+  expect(listAllFileUris()).toEqual([]);
+});
+
+test("a JPEG that Android wrote in part is rejected as a full disk", async () => {
+  isDiskFull = true;
+
+  const result = await photoStore.importImage(pickImage("4032")).catch(classifyStorageError);
+
+  expect(result).toBe("full");
+});
+
+test("a JPEG that Android wrote in part leaves no file", async () => {
+  isDiskFull = true;
+
+  await Promise.allSettled([photoStore.importImage(pickImage("4032"))]);
 
   expect(listAllFileUris()).toEqual([]);
 });

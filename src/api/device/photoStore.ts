@@ -12,9 +12,18 @@ const PHOTO_DIRECTORY_NAME = "photos";
 const THUMBNAIL_DIRECTORY_NAME = "thumbnails";
 const MAX_THUMBNAIL_SIZE = 256;
 
+/** Android ignores a failed write of the encoder, which leaves the file without its end marker. */
+async function checkJpegIsComplete(file: File): Promise<void> {
+  const bytes = await file.bytes();
+  if (bytes.at(-2) !== 0xff || bytes.at(-1) !== 0xd9) {
+    throw new Error(`The JPEG ends after ${bytes.length} bytes: no space left on device`);
+  }
+}
+
 async function writeJpeg(sourceUri: string, maxSize: number, destination: File): Promise<void> {
   const cachedUri = await renderJpeg(sourceUri, maxSize);
   try {
+    await checkJpegIsComplete(new File(cachedUri));
     await new File(cachedUri).move(destination);
   } catch (error) {
     tryDeleteEntry(new File(cachedUri));
