@@ -97,6 +97,15 @@ describe.each([
     expect(await loadAfterChanges({})).toEqual(DATASET);
   });
 
+  test("replaceDataset leaves none of the previous records", async () => {
+    const repository = await createFilledRepository();
+    const replacement = buildDataset({ people: [buildPerson("Zoe")] });
+
+    await repository.replaceDataset(replacement);
+
+    expect(await repository.loadDataset()).toEqual(replacement);
+  });
+
   test("saves more rows than fit in one statement", async () => {
     const people = Array.from({ length: 3000 }, (_, index) => buildPerson(`Person ${index}`));
 

@@ -15,11 +15,16 @@ export interface ChangeSet extends ChangesByTable<Records> {
   settings?: Settings;
 }
 
+/** Calls must not overlap. */
 export interface Repository {
   /** Opens the storage, creating it on first launch. May be called again after a failure. */
   loadDataset(): Promise<Dataset>;
-  /** Applies all of `changes` or none. Calls must not overlap. */
+  /** Applies all of `changes` or none, and erases the deleted records from the files. */
   saveChanges(changes: ChangeSet): Promise<void>;
+  /** Erases from the files every copy of text that an update replaced. Never rejects. */
+  eraseRemovedText(): Promise<void>;
+  /** Replaces everything that is stored, damaged or not. On failure nothing changes. */
+  replaceDataset(dataset: Dataset): Promise<void>;
 }
 
 /** The database was written by a later release of the app. */

@@ -62,5 +62,10 @@ export function createInMemoryRepository(initialDataset = FIRST_LAUNCH_DATASET) 
       checkConstraints(nextDataset);
       dataset = nextDataset;
     },
+    async eraseRemovedText() {},
+    async replaceDataset(nextDataset) {
+      checkConstraints(nextDataset);
+      dataset = nextDataset;
+    },
   };
 }

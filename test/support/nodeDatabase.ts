@@ -1,13 +1,16 @@
 import { DatabaseSync } from "node:sqlite";
 
-import type { Database, SqlValue } from "@/api/sqlite/database";
+import type { ClosableDatabase, SqlValue } from "@/api/sqlite/database";
 
 /**
  * Opens real SQLite behind the interface of expo-sqlite, with foreign keys off as on a phone.
  * `onStatement` runs before each statement, and can throw to simulate a failed write.
  */
-export function openNodeDatabase(onStatement?: (source: string) => void): Database {
-  const database = new DatabaseSync(":memory:", { enableForeignKeyConstraints: false });
+export function openNodeDatabase(
+  onStatement?: (source: string) => void,
+  filePath = ":memory:",
+): ClosableDatabase {
+  const database = new DatabaseSync(filePath, { enableForeignKeyConstraints: false });
 
   async function execAsync(source: string) {
     onStatement?.(source);
@@ -16,6 +19,7 @@ export function openNodeDatabase(onStatement?: (source: string) => void): Databa
 
   return {
     execAsync,
+    closeAsync: async () => database.close(),
     async runAsync(source, parameters) {
       onStatement?.(source);
       return database.prepare(source).run(...parameters);

@@ -1,23 +1,22 @@
 import { Paths } from "expo-file-system";
-import { openDatabaseAsync } from "expo-sqlite";
 
 import type { AppServices } from "@/types/services";
 
 import { contactSource } from "./contactSource";
+import { databaseFiles } from "./databaseFiles";
 import { dialogService } from "./dialogService";
 import { fileService } from "./fileService";
 import { linkService } from "./linkService";
 import { photoPicker } from "./photoPicker";
 import { createPhotoStore } from "./photoStore";
 import { systemService } from "./systemService";
-import { createSqliteRepository } from "../sqlite/sqliteRepository";
-
-const DATABASE_NAME = "kithmap.db";
+import { createFileRepository } from "../sqlite/fileRepository";
 
 export function createDeviceServices(): AppServices {
+  const photoStore = createPhotoStore(Paths.document.uri);
   return {
-    repository: createSqliteRepository(() => openDatabaseAsync(DATABASE_NAME)),
-    photoStore: createPhotoStore(Paths.document.uri),
+    repository: createFileRepository(databaseFiles, photoStore),
+    photoStore,
     photoPicker,
     contacts: contactSource,
     files: fileService,

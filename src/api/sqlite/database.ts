@@ -9,3 +9,16 @@ export interface Database {
   isInTransactionAsync(): Promise<boolean>;
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
 }
+
+export interface ClosableDatabase extends Database {
+  closeAsync(): Promise<void>;
+}
+
+/** The directory of the databases. Only a closed database can be deleted or renamed. */
+export interface DatabaseFiles {
+  /** Creates an empty file if there is none. */
+  openDatabase(name: string): Promise<ClosableDatabase>;
+  /** Deletes the journal and the log too. Does nothing if the file is missing. */
+  deleteDatabase(name: string): Promise<void>;
+  renameDatabase(name: string, newName: string): Promise<void>;
+}

@@ -1,5 +1,5 @@
 import { FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
-import { NewerSchemaError } from "@/types/repository";
+import { DamagedDatabaseError, NewerSchemaError } from "@/types/repository";
 
 import type { Database } from "./database";
 import { upsertRows } from "./statements";
@@ -101,16 +101,18 @@ const VERSION_2_MIGRATION = `
 /** Entry N upgrades schemaVersion N to N + 1. Append new entries; never edit a released one. */
 const MIGRATIONS = [INITIAL_SCHEMA, VERSION_2_MIGRATION];
 
+export async function hasSchema(database: Database): Promise<boolean> {
+  return (await database.getAllAsync("SELECT 1 FROM sqlite_master LIMIT 1", [])).length > 0;
+}
+
 async function readSchemaVersion(database: Database): Promise<number> {
-  const tables = await database.getAllAsync("SELECT 1 FROM sqlite_master WHERE name = ?", [
-    settingsTable.name,
-  ]);
-  if (tables.length === 0) return 0;
-  const [{ schemaVersion }] = await database.getAllAsync<{ schemaVersion: number }>(
-    "SELECT schemaVersion FROM settings",
+  if (!(await hasSchema(database))) return 0;
+  const [row] = await database.getAllAsync<{ schemaVersion: number }>(
+    "SELECT schemaVersion FROM settings WHERE schemaVersion > 0",
     [],
   );
-  return schemaVersion;
+  if (!row) throw new DamagedDatabaseError("The settings table has no schemaVersion");
+  return row.schemaVersion;
 }
 
 /** Writes through the current table definitions, so it must run after the last migration. */
