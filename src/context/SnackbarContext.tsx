@@ -1,4 +1,10 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from "react";
+import { useSelector, useStore } from "react-redux";
+
+import type { RootState } from "@/redux/rootReducer";
+import { selectUndoStep } from "@/redux/slices/historySlice";
+import type { HistoryStep } from "@/types/history";
 
 import { useServices } from "./ServicesContext";
 import { useRequiredContext } from "./useRequiredContext";
@@ -9,13 +15,13 @@ const SCREEN_READER_DURATION_MS = 30_000;
 
 export interface Snackbar {
   message: string;
-  onUndo?: () => void;
+  /** Offers Undo for the step that the history has just recorded. */
+  canUndo?: boolean;
 }
 
 interface SnackbarControls {
   /** Replaces the current snackbar. */
   showSnackbar: (snackbar: Snackbar) => void;
-  hideSnackbar: () => void;
 }
 
 const CurrentSnackbarContext = createContext<Snackbar | undefined>(undefined);
@@ -24,24 +30,35 @@ const SnackbarControlsContext = createContext<SnackbarControls | undefined>(unde
 /** Holds the snackbar above the navigator, so that it outlives the screen that showed it. */
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const { system } = useServices();
-  const [snackbar, setSnackbar] = useState<Snackbar>();
-  const controls = useMemo(
-    () => ({ showSnackbar: setSnackbar, hideSnackbar: () => setSnackbar(undefined) }),
-    [],
+  const store = useStore<RootState>();
+  const [snackbar, setSnackbar] = useState<Snackbar & { step: HistoryStep | undefined }>();
+  const controls = useMemo<SnackbarControls>(
+    () => ({
+      showSnackbar: (newSnackbar) =>
+        setSnackbar({ ...newSnackbar, step: selectUndoStep(store.getState()) }),
+    }),
+    [store],
+  );
+  // After another edit, Undo would no longer undo what the message names.
+  const isOutdated = useSelector(
+    (state: RootState) =>
+      snackbar?.canUndo === true && (!snackbar.step || snackbar.step !== selectUndoStep(state)),
   );
 
   useEffect(() => {
     if (!snackbar) return;
     const timeoutIdPromise = system.isScreenReaderEnabled().then((isEnabled) => {
       const durationMs = isEnabled ? SCREEN_READER_DURATION_MS : SNACKBAR_DURATION_MS;
-      return setTimeout(controls.hideSnackbar, durationMs);
+      return setTimeout(() => setSnackbar(undefined), durationMs);
     });
     return () => void timeoutIdPromise.then(clearTimeout);
-  }, [snackbar, controls, system]);
+  }, [snackbar, system]);
 
   return (
     <SnackbarControlsContext value={controls}>
-      <CurrentSnackbarContext value={snackbar}>{children}</CurrentSnackbarContext>
+      <CurrentSnackbarContext value={isOutdated ? undefined : snackbar}>
+        {children}
+      </CurrentSnackbarContext>
     </SnackbarControlsContext>
   );
 }
@@ -50,6 +67,9 @@ export function useSnackbar(): SnackbarControls {
   return useRequiredContext(SnackbarControlsContext, "SnackbarProvider");
 }
 
+/** A modal offers no Undo, which could remove the records that the modal has opened. */
 export function useCurrentSnackbar(): Snackbar | undefined {
-  return useContext(CurrentSnackbarContext);
+  const snackbar = useContext(CurrentSnackbarContext);
+  const isInModal = useContext(BottomTabBarHeightContext) === undefined;
+  return snackbar?.canUndo && isInModal ? undefined : snackbar;
 }

@@ -3,7 +3,7 @@ import { useState } from "react";
 import type { AppThunk } from "@/redux/store";
 import type { TaskOptions } from "@/types/task";
 
-import { useCancellableTask } from "./useCancellableTask";
+import { useTask } from "./useTask";
 import { useAppDispatch } from "./useStore";
 
 /** Runs a cancellable thunk. `outcome` describes the last run, and is undefined if it was cancelled. */
@@ -11,7 +11,7 @@ export function useThunkTask<Result>(
   createThunk: (options: TaskOptions) => AppThunk<Promise<Result>>,
 ) {
   const dispatch = useAppDispatch();
-  const { progress, runTask, cancelTask } = useCancellableTask();
+  const { progress, runTask, cancelTask } = useTask();
   const [outcome, setOutcome] = useState<PromiseSettledResult<Result>>();
 
   function startTask() {

@@ -5,6 +5,7 @@ import { PeopleScreen } from "@/screens/explore/PeopleScreen";
 import { GraphScreen } from "@/screens/graph/GraphScreen";
 import { NetworkListScreen } from "@/screens/networks/NetworkListScreen";
 import { ProfileScreen } from "@/screens/person/ProfileScreen";
+import { TreeScreen } from "@/screens/tree/TreeScreen";
 import type { NetworksStackParams } from "@/types/routes";
 
 import { useStackOptions } from "./useStackOptions";
@@ -17,6 +18,7 @@ export function NetworksStack() {
       <Stack.Screen name="NetworkList" component={NetworkListScreen} />
       {/* The iOS back swipe starts anywhere on the screen, and would capture the canvas's pan. */}
       <Stack.Screen name="Graph" component={GraphScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="Tree" component={TreeScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="People" component={PeopleScreen} />
       <Stack.Screen name="Insights" component={InsightsScreen} />

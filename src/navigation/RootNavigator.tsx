@@ -2,7 +2,6 @@ import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { ActionMenuHost } from "@/components/layout/ActionMenuHost";
-import { useSnackbar } from "@/context/SnackbarContext";
 import { useTheme } from "@/context/ThemeContext";
 import { BackupScreen } from "@/screens/backup/BackupScreen";
 import { RestoreScreen } from "@/screens/backup/RestoreScreen";
@@ -42,15 +41,13 @@ function useNavigationTheme(): Theme {
 }
 
 export function RootNavigator() {
-  const { hideSnackbar } = useSnackbar();
   return (
-    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={useNavigationTheme()}>
       <Stack.Navigator
         screenOptions={useStackOptions("slide_from_bottom")}
         screenLayout={({ children }) => <ActionMenuHost>{children}</ActionMenuHost>}
       >
-        {/* A pending Undo could delete the records that a modal has just opened. */}
-        <Stack.Screen name="Tabs" component={TabNavigator} listeners={{ blur: hideSnackbar }} />
+        <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenOptions={{ presentation: "fullScreenModal" }}>
           <Stack.Screen name="NetworkEditor" component={NetworkEditorScreen} />
           <Stack.Screen name="PersonEditor" component={PersonEditorScreen} />

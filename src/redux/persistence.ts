@@ -1,12 +1,17 @@
 import type { Store, UnknownAction } from "@reduxjs/toolkit";
 
-import { diffEntities } from "@/lib/model/changeSet";
-import type { ChangeSet } from "@/types/repository";
 import type { AppServices } from "@/types/services";
 import { createSerialQueue } from "@/utils/serialQueue";
 
+import {
+  diffStates,
+  findRemovedPhotoPaths,
+  hasStoredChanges,
+  isEmptyChangeSet,
+} from "./diffStates";
 import { rootReducer, type RootState } from "./rootReducer";
 import { selectPhotoPaths } from "./selectors/personSelectors";
+import { selectHistoryPhotoPaths } from "./slices/historySlice";
 import { setSaveFailed } from "./slices/sessionSlice";
 
 type ActionFactory = (state: RootState) => UnknownAction[];
@@ -21,38 +26,6 @@ export interface Persistence {
   commitActions(createActions: ActionFactory): Promise<void>;
 }
 
-const STORED_SLICES = [
-  "networks",
-  "people",
-  "connections",
-  "relationshipTypes",
-  "settings",
-] as const;
-
-function hasStoredChanges(previous: RootState, next: RootState): boolean {
-  return STORED_SLICES.some((slice) => previous[slice] !== next[slice]);
-}
-
-function diffStates(previous: RootState, next: RootState): ChangeSet {
-  return {
-    networks: diffEntities(previous.networks.entities, next.networks.entities),
-    people: diffEntities(previous.people.entities, next.people.entities),
-    connections: diffEntities(previous.connections.entities, next.connections.entities),
-    relationshipTypes: diffEntities(
-      previous.relationshipTypes.entities,
-      next.relationshipTypes.entities,
-    ),
-    settings: previous.settings === next.settings ? undefined : next.settings,
-  };
-}
-
-function isEmptyChangeSet({ settings, ...tables }: ChangeSet): boolean {
-  return (
-    settings === undefined &&
-    Object.values(tables).every(({ upserted, deleted }) => upserted.length + deleted.length === 0)
-  );
-}
-
 /**
  * Keeps the database equal to the store. After each edit it writes the difference between the last
  * saved state and the current one, so a failed write is repeated by the next one.
@@ -64,8 +37,8 @@ export function createPersistence(
   const enqueueWrite = createSerialQueue();
   let savedState = store.getState();
   let observedState = savedState;
-  // Includes a photo that was added and removed again between two successful writes.
-  const knownPhotoPaths = new Set(selectPhotoPaths(savedState));
+  // The photos that have left the state. The history or the database can still reference them.
+  const removedPhotoPaths = new Set<string>();
 
   async function writeState(state: RootState): Promise<void> {
     const changes = diffStates(savedState, state);
@@ -74,12 +47,17 @@ export function createPersistence(
   }
 
   async function deleteUnreferencedPhotos(): Promise<void> {
+    const historyPaths = selectHistoryPhotoPaths(store.getState());
+    const candidatePaths = [...removedPhotoPaths].filter((path) => !historyPaths.has(path));
+    if (candidatePaths.length === 0) return;
+
     const savedPaths = selectPhotoPaths(savedState);
     const currentPaths = selectPhotoPaths(store.getState());
-    const unreferencedPaths = [...knownPhotoPaths].filter(
+    const unreferencedPaths = candidatePaths.filter(
       (path) => !savedPaths.has(path) && !currentPaths.has(path),
     );
-    for (const path of unreferencedPaths) knownPhotoPaths.delete(path);
+    const restoredPaths = candidatePaths.filter((path) => currentPaths.has(path));
+    for (const path of [...unreferencedPaths, ...restoredPaths]) removedPhotoPaths.delete(path);
     await photoStore.deletePhotos(unreferencedPaths);
   }
 
@@ -108,9 +86,9 @@ export function createPersistence(
 
   store.subscribe(() => {
     const state = store.getState();
-    if (!hasStoredChanges(observedState, state)) return;
+    if (!hasStoredChanges(observedState, state) && observedState.history === state.history) return;
+    for (const path of findRemovedPhotoPaths(observedState, state)) removedPhotoPaths.add(path);
     observedState = state;
-    for (const path of selectPhotoPaths(state)) knownPhotoPaths.add(path);
     void saveState();
   });
 

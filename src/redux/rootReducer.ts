@@ -1,21 +1,21 @@
 import { combineSlices } from "@reduxjs/toolkit";
 
-import { connectionsSlice } from "./slices/connectionsSlice";
+import { contentsSlice } from "./slices/contentsSlice";
 import { graphViewSlice } from "./slices/graphViewSlice";
+import { historySlice } from "./slices/historySlice";
 import { networksSlice } from "./slices/networksSlice";
-import { peopleSlice } from "./slices/peopleSlice";
 import { relationshipTypesSlice } from "./slices/relationshipTypesSlice";
 import { sessionSlice } from "./slices/sessionSlice";
 import { settingsSlice } from "./slices/settingsSlice";
 
 export const rootReducer = combineSlices(
   networksSlice,
-  peopleSlice,
-  connectionsSlice,
+  contentsSlice,
   relationshipTypesSlice,
   settingsSlice,
   sessionSlice,
   graphViewSlice,
+  historySlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

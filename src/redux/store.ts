@@ -3,7 +3,7 @@ import { configureStore, type ThunkAction, type UnknownAction } from "@reduxjs/t
 import type { Dataset } from "@/types/entities";
 import type { AppServices } from "@/types/services";
 
-import { createEntityState } from "./entityState";
+import { addRecords } from "./actions";
 import { createPersistence, type Persistence } from "./persistence";
 import { rootReducer, type RootState } from "./rootReducer";
 import { selectPhotoPaths } from "./selectors/personSelectors";
@@ -17,13 +17,7 @@ function createAppStore(services: AppServices, dataset: Dataset) {
   const thunkServices: ThunkServices = { ...services, getPersistence: () => persistence };
   const store = configureStore({
     reducer: rootReducer,
-    preloadedState: {
-      networks: createEntityState(dataset.networks),
-      people: createEntityState(dataset.people),
-      connections: createEntityState(dataset.connections),
-      relationshipTypes: createEntityState(dataset.relationshipTypes),
-      settings: dataset.settings,
-    },
+    preloadedState: { ...rootReducer(undefined, addRecords(dataset)), settings: dataset.settings },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: thunkServices },

@@ -1,3 +1,6 @@
+import type { Person } from "./entities";
+import type { Point, Viewport } from "./geometry";
+
 /** An empty `typeIds` matches every type. */
 export interface ConnectionFilter {
   typeIds: string[];
@@ -23,3 +26,12 @@ export interface GraphEmphasis {
   /** When present, everything outside it is dimmed. */
   subgraph?: Subgraph;
 }
+
+/** What another part of the app asks of the Graph's camera. */
+export type CameraRequest =
+  /** Centres `positions`, and zooms to them. */
+  | { kind: "fit"; positions: Point[] }
+  /** Moves only if one of `positions` is out of view. */
+  | { kind: "reveal"; positions: Point[] }
+  /** Animates everyone from their previous position. Without `viewport`, it ends fitted. */
+  | { kind: "transition"; previousPeople: Person[]; viewport?: Viewport };

@@ -4,7 +4,9 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 export type NetworksStackParams = {
   NetworkList: undefined;
   Graph: { networkId: string };
-  Profile: { personId: string };
+  Profile: { networkId: string; personId: string };
+  /** Without `personId`, the tree is around "me", or else the person with the most roles. */
+  Tree: { networkId: string; personId?: string };
   People: { networkId: string };
   Insights: { networkId: string };
 };

@@ -27,3 +27,9 @@ export function flattenGroupsDescending<Item>(groups: Map<number, Item[]>): Item
     .sort(([firstKey], [secondKey]) => secondKey - firstKey)
     .flatMap(([, group]) => group);
 }
+
+export function indexById<Item extends { id: string }>(items: Item[]): Record<string, Item> {
+  const itemsById: Record<string, Item> = {};
+  for (const item of items) itemsById[item.id] = item;
+  return itemsById;
+}

@@ -37,7 +37,7 @@ export async function runInSlices<Result>(
 export function forEachInSlices<Item>(
   items: readonly Item[],
   options: TaskOptions,
-  visitItem: (item: Item, index: number) => void | Promise<void>,
+  visitItem: (item: Item, index: number) => unknown,
 ): Promise<void> {
   function* visitItems(): TaskGenerator {
     for (let index = 0; index < items.length; index++) {

@@ -16,9 +16,11 @@ import { FilterSummary } from "./FilterSummary";
 export function FilterChips({ networkId }: { networkId: string }) {
   const dispatch = useAppDispatch();
   const types = useAppSelector((state) => selectLegendTypes(state, networkId));
-  const filter = useAppSelector(selectConnectionFilter);
+  const filter = useAppSelector((state) => selectConnectionFilter(state, networkId));
   // A path has no filter and its card names the types, so the canvas gets this space.
-  const isShowingPath = useAppSelector((state) => selectActiveHighlight(state)?.kind === "path");
+  const isShowingPath = useAppSelector(
+    (state) => selectActiveHighlight(state, networkId)?.kind === "path",
+  );
   const hasFilter = isFilterActive(filter);
   if (!hasFilter && (types.length === 0 || isShowingPath)) return null;
 
@@ -39,14 +41,14 @@ export function FilterChips({ networkId }: { networkId: string }) {
             label={type.name}
             dotColor={type.colorHex}
             isSelected={filter.typeIds.includes(type.id)}
-            onPress={() => dispatch(toggleFilterType(type.id))}
+            onPress={() => dispatch(toggleFilterType({ networkId, typeId: type.id }))}
           />
         ))}
         <Chip
           role="checkbox"
           label="Strong only"
           isSelected={filter.isStrongOnly}
-          onPress={() => dispatch(toggleStrongOnly())}
+          onPress={() => dispatch(toggleStrongOnly(networkId))}
         />
       </ScrollView>
       {hasFilter && <FilterSummary networkId={networkId} />}

@@ -21,7 +21,7 @@ export function FilterSummary({ networkId }: { networkId: string }) {
       role="button"
       aria-label={`${countText}, Clear filter`}
       className="mx-4 min-h-11 self-start active:opacity-70"
-      onPress={() => dispatch(clearConnectionFilter())}
+      onPress={() => dispatch(clearConnectionFilter(networkId))}
     >
       <View className="mt-0.5 flex-row items-center gap-3 rounded-full border border-divider bg-inputBackground px-3.5 py-1.5">
         <Text

@@ -19,7 +19,14 @@ interface HighlightCardProps {
 function LocatedPersonDetails({ profileLink }: { profileLink: ProfileLink }) {
   const { person } = profileLink;
   const description = usePersonDescription(person);
-  return <HighlightHeader title={person.name} subtitle={description} profileLink={profileLink} />;
+  return (
+    <HighlightHeader
+      networkId={person.networkId}
+      title={person.name}
+      subtitle={description}
+      profileLink={profileLink}
+    />
+  );
 }
 
 function HighlightDetails({
@@ -27,7 +34,7 @@ function HighlightDetails({
   highlight,
   onPersonPress,
 }: HighlightCardProps & { highlight: GraphHighlight }) {
-  const peopleById = useAppSelector(selectPeopleById);
+  const peopleById = useAppSelector((state) => selectPeopleById(state, networkId));
 
   function createProfileLink(personId: string): ProfileLink {
     return { person: peopleById[personId], onPress: onPersonPress };
@@ -56,6 +63,7 @@ function HighlightDetails({
     case "group":
       return (
         <HighlightHeader
+          networkId={networkId}
           title={highlight.name}
           subtitle={`A group of ${formatPersonCount(highlight.personIds.length)}`}
         />
@@ -65,7 +73,7 @@ function HighlightDetails({
 
 /** Describes the active highlight of the Graph, and renders nothing when there is none. */
 export function HighlightCard(props: HighlightCardProps) {
-  const highlight = useAppSelector(selectActiveHighlight);
+  const highlight = useAppSelector((state) => selectActiveHighlight(state, props.networkId));
   if (!highlight) return null;
   return (
     <View className="gap-0.5 overflow-hidden rounded-2xl border border-divider bg-inputBackground py-2">

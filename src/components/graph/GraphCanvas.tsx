@@ -2,7 +2,7 @@ import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
-import type { Camera } from "@/hooks/graph/camera";
+import type { Camera } from "@/hooks/camera/camera";
 import { useCanvasGesture } from "@/hooks/graph/useCanvasGesture";
 import { useDrawnViewport } from "@/hooks/graph/useDrawnViewport";
 import { useNodeDrag } from "@/hooks/graph/useNodeDrag";

@@ -12,6 +12,7 @@ import { isolateDirection } from "@/utils/textDirection";
 const MENU_ROUTES = [
   { label: "Insights", icon: "insights", routeName: "Insights" },
   { label: "Find a path", icon: "route", routeName: "FindPath" },
+  { label: "Tree", icon: "account-tree", routeName: "Tree" },
   { label: "Import from a file", icon: "upload-file", routeName: "FileImport" },
   { label: "Export", icon: "ios-share", routeName: "Export" },
   { label: "Edit network", icon: "edit", routeName: "NetworkEditor" },

@@ -1,21 +1,20 @@
+import { useEffect } from "react";
 import { View } from "react-native";
 
 import { FilterChips } from "@/components/explore/FilterChips";
 import { HighlightCard } from "@/components/explore/HighlightCard";
 import { Screen } from "@/components/layout/Screen";
 import { useAutoLayout } from "@/hooks/graph/useAutoLayout";
-import { useCamera } from "@/hooks/graph/useCamera";
 import { useCanvasFrame } from "@/hooks/graph/useCanvasFrame";
 import { useConnectMode } from "@/hooks/graph/useConnectMode";
-import { useFitRequest } from "@/hooks/graph/useFitRequest";
+import { useGraphCamera } from "@/hooks/graph/useGraphCamera";
 import { useGraphExit } from "@/hooks/graph/useGraphExit";
 import { useGraphNavigation } from "@/hooks/graph/useGraphNavigation";
-import { useRecenter } from "@/hooks/graph/useRecenter";
-import { useSavedViewport } from "@/hooks/graph/useSavedViewport";
-import { useAppSelector } from "@/hooks/useStore";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { isFilterActive } from "@/lib/analysis/connectionFilter";
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
 import { selectConnectionFilter } from "@/redux/slices/graphViewSlice";
+import { openNetwork, selectHasHistory, selectHistoryNetworkId } from "@/redux/slices/historySlice";
 import type { Network } from "@/types/entities";
 
 import { ConnectBanner } from "./ConnectBanner";
@@ -23,22 +22,35 @@ import { GraphCanvas } from "./GraphCanvas";
 import { GraphEmptyState } from "./GraphEmptyState";
 import { GraphHeader } from "./GraphHeader";
 import { GraphToolbar } from "./GraphToolbar";
+import { HistoryButtons } from "./HistoryButtons";
 import { LayoutProgressCard } from "./LayoutProgressCard";
 
 /** The canvas of one network, with the controls that overlay it. */
 export function NetworkGraph({ network }: { network: Network }) {
   const networkId = network.id;
+  const dispatch = useAppDispatch();
   const personCount = useAppSelector((state) => selectNetworkPeople(state, networkId).length);
-  const isFiltered = useAppSelector((state) => isFilterActive(selectConnectionFilter(state)));
+  const isFiltered = useAppSelector((state) =>
+    isFilterActive(selectConnectionFilter(state, networkId)),
+  );
+  const hasHistory = useAppSelector(
+    (state) => selectHistoryNetworkId(state) === networkId && selectHasHistory(state),
+  );
   const { openProfile, openConnectionEditor } = useGraphNavigation(networkId);
   const { frame, onCanvasLayout, onTopControlsLayout, onBottomControlsLayout } = useCanvasFrame();
-  const camera = useCamera(network.viewport);
-  const fitNetwork = useRecenter(networkId, camera, frame);
-  const autoLayout = useAutoLayout(networkId, camera, frame);
-  const connectMode = useConnectMode(personCount >= 2, openConnectionEditor);
-  useFitRequest(camera, frame);
-  useSavedViewport(networkId, camera);
-  useGraphExit(connectMode.isActive, connectMode.toggleMode);
+  const { camera, transition, endTransition, fitNetwork, saveViewport } = useGraphCamera(
+    network,
+    frame,
+  );
+  const autoLayout = useAutoLayout(networkId, saveViewport);
+  const connectMode = useConnectMode(networkId, personCount >= 2, openConnectionEditor);
+  useGraphExit(networkId, connectMode.isActive, connectMode.toggleMode);
+  useEffect(() => void dispatch(openNetwork(networkId)), [dispatch, networkId]);
+
+  function startLayout() {
+    // The second tap of a double tap must not add a second step.
+    if (!transition) autoLayout.startLayout();
+  }
 
   return (
     <Screen header={<GraphHeader network={network} />} toastOffset={frame?.bottomInset}>
@@ -50,8 +62,8 @@ export function NetworkGraph({ network }: { network: Network }) {
             camera={camera}
             frame={frame}
             selectedPersonId={connectMode.firstPerson?.id}
-            transition={autoLayout.transition}
-            onTransitionEnd={autoLayout.endTransition}
+            transition={transition}
+            onTransitionEnd={endTransition}
             onPersonPress={connectMode.isActive ? connectMode.handlePersonPress : openProfile}
             onConnectionPress={openConnectionEditor}
           />
@@ -83,10 +95,11 @@ export function NetworkGraph({ network }: { network: Network }) {
           personCount={personCount}
           isConnectModeActive={connectMode.isActive}
           onConnect={connectMode.toggleMode}
-          onAutoLayout={autoLayout.startLayout}
+          onAutoLayout={startLayout}
           onRecenter={fitNetwork}
         />
       </View>
+      {hasHistory && frame && <HistoryButtons bottom={frame.bottomInset} />}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { TaskProgress } from "@/components/ui/TaskProgress";
 import { useImportSelection } from "@/hooks/import/useImportSelection";
-import { useCancellableTask } from "@/hooks/useCancellableTask";
+import { useTask } from "@/hooks/useTask";
 import { useAppDispatch } from "@/hooks/useStore";
 import type { ImportPreview, ImportResult } from "@/lib/import/types";
 import { runImport } from "@/redux/thunks/importThunks";
@@ -39,7 +39,7 @@ export function ImportSelection({
   const dispatch = useAppDispatch();
   const { search, plan, selectedIds, canSelectMore, toggleId, selectAll, clearSelection } =
     useImportSelection(preview, isPreselected);
-  const { progress, runTask, cancelTask } = useCancellableTask();
+  const { progress, runTask, cancelTask } = useTask();
   const [isReviewing, setIsReviewing] = useState(false);
 
   function startImport() {

@@ -7,26 +7,22 @@ import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { useSnackbar } from "@/context/SnackbarContext";
-import { useAppDispatch } from "@/hooks/useStore";
 import { formatImportSize } from "@/lib/import/formatImportSize";
 import type { ImportResult } from "@/lib/import/types";
-import { undoImport } from "@/redux/thunks/importThunks";
 
 import { WarningList } from "./WarningList";
 
 /** Closes the screen at once, or waits for Done when there are warnings to read. */
 export function ImportSummary({ result }: { result: ImportResult }) {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const { showSnackbar } = useSnackbar();
   const message = `Imported ${formatImportSize(result.personIds.length, result.connectionIds.length)}`;
   const hasWarnings = result.warnings.length > 0;
 
   // The time for Undo starts when the Graph is visible again, however the screen closes.
   useEffect(() => {
-    const onUndo = () => dispatch(undoImport(result));
-    return navigation.addListener("beforeRemove", () => showSnackbar({ message, onUndo }));
-  }, [dispatch, message, navigation, result, showSnackbar]);
+    return navigation.addListener("beforeRemove", () => showSnackbar({ message, canUndo: true }));
+  }, [message, navigation, showSnackbar]);
 
   useEffect(() => {
     if (!hasWarnings) navigation.goBack();

@@ -24,7 +24,11 @@ function renderDroppedConnection({ item }: { item: ConnectedPerson }) {
 
 export function MergePreview({ plan }: { plan: MergePlan }) {
   const { keptPerson, mergedPerson, droppedPhotoPaths, droppedConnections } = plan;
-  const droppedItems = useConnectedPeople(mergedPerson.id, droppedConnections);
+  const droppedItems = useConnectedPeople(
+    keptPerson.networkId,
+    mergedPerson.id,
+    droppedConnections,
+  );
 
   return (
     <FlatList

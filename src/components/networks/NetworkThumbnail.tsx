@@ -17,7 +17,7 @@ export function NetworkThumbnail({ networkId }: { networkId: string }) {
   const { width, fontScale } = useWindowDimensions();
   const people = useFocusedSelector((state) => selectNetworkPeople(state, networkId));
   const connections = useFocusedSelector((state) => selectNetworkConnections(state, networkId));
-  const peopleById = useFocusedSelector(selectPeopleById);
+  const peopleById = useFocusedSelector((state) => selectPeopleById(state, networkId));
   const typesById = useFocusedSelector(selectRelationshipTypesById);
   const { dotPath, dotDiameter, linePaths } = useMemo(
     () => createThumbnail(people, connections, peopleById),

@@ -26,7 +26,7 @@ export const ConnectionRow = memo(function ConnectionRow({ item }: { item: Conne
         role="button"
         aria-label={`Open profile of ${person.name}`}
         className="justify-center py-3 pl-4 pr-3 active:opacity-60"
-        onPress={() => navigation.push("Profile", { personId: person.id })}
+        onPress={() => navigation.push("Profile", { networkId, personId: person.id })}
       >
         <PersonAvatar person={person} />
       </Pressable>

@@ -29,11 +29,11 @@ export function ProfileHeader({ person, connectionCount, shouldShowName }: Profi
         : `details, photos and ${formatConnectionCount(connectionCount)}`;
     const isConfirmed = await confirmDeletion(
       `Delete “${person.name}”?`,
-      `You will lose their ${deletedDataText}. This can't be undone.`,
+      `You will lose their ${deletedDataText}.`,
     );
     if (!isConfirmed) return;
     navigation.popTo("Graph", { networkId });
-    dispatch(deletePeople([personId]));
+    dispatch(deletePeople({ networkId, personIds: [personId] }));
   }
 
   return (

@@ -11,7 +11,7 @@ interface TaskProgressProps {
   onCancel: () => void;
 }
 
-/** Fills its parent while a task of useCancellableTask runs. */
+/** Fills its parent while a task of useTask runs. */
 export function TaskProgress({ icon, title, fraction, onCancel }: TaskProgressProps) {
   return (
     <StatusMessage icon={icon} title={title} message="Keep Kithmap open until this finishes.">

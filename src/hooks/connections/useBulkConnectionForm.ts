@@ -2,16 +2,16 @@ import { useSnackbar } from "@/context/SnackbarContext";
 import { useEditorExit } from "@/hooks/useEditorExit";
 import { useAppDispatch } from "@/hooks/useStore";
 import type { AppThunk } from "@/redux/store";
-import { undoBulkConnection, type BulkConnectionResult } from "@/redux/thunks/bulkConnectionThunks";
+import type { BulkConnectionResult } from "@/redux/thunks/bulkConnectionThunks";
 import type { ConnectionDetails } from "@/types/entities";
 import { formatConnectionCount, formatPersonCount } from "@/utils/counts";
 
 import { useConnectionForm } from "./useConnectionForm";
 
-function describeResult({ connectionIds, personIds }: BulkConnectionResult): string {
-  const connectionText = `${formatConnectionCount(connectionIds.length)} added`;
-  if (personIds.length === 0) return connectionText;
-  return `${formatPersonCount(personIds.length)} and ${connectionText}`;
+function describeResult({ connectionCount, personCount }: BulkConnectionResult): string {
+  const connectionText = `${formatConnectionCount(connectionCount)} added`;
+  if (personCount === 0) return connectionText;
+  return `${formatPersonCount(personCount)} and ${connectionText}`;
 }
 
 /** The form of a bulk connect. `submitForm` connects, closes the screen and offers Undo. */
@@ -28,7 +28,7 @@ export function useBulkConnectionForm(
     const result = dispatch(connectPeople(details));
     showSnackbar({
       message: describeResult(result),
-      onUndo: () => dispatch(undoBulkConnection(result)),
+      canUndo: true,
     });
   }
 

@@ -12,7 +12,9 @@ import type { ConnectionCandidate } from "@/redux/thunks/bulkConnectionThunks";
 export function useConnectionCandidates(networkId: string, personId: string) {
   const { system } = useServices();
   const people = useAppSelector((state) => selectSortedNetworkPeople(state, networkId));
-  const connections = useAppSelector((state) => selectPersonConnections(state, personId));
+  const connections = useAppSelector((state) =>
+    selectPersonConnections(state, networkId, personId),
+  );
   const [newCandidates, setNewCandidates] = useState<ConnectionCandidate[]>([]);
   const { selectedIds, toggleId } = useSelection();
 

@@ -3,7 +3,7 @@ import { useForm } from "react-hook-form";
 
 import { useAppSelector } from "@/hooks/useStore";
 import { connectionDetailsSchema } from "@/lib/validation/connectionSchema";
-import { selectLastUsedTypeId } from "@/redux/slices/sessionSlice";
+import { selectLastUsedTypeId } from "@/redux/selectors/relationshipTypeSelectors";
 import type { ConnectionDetails } from "@/types/entities";
 
 /** A form for an existing connection, or for a strong one of the type that was used last. */

@@ -14,7 +14,9 @@ export type PeopleTab = "name" | "workplace" | "unconnected";
 /** Returns the rows and section headings of one tab of the People screen. */
 export function usePeopleTab(networkId: string, tab: PeopleTab): SectionedPeople {
   const people = useFocusedSelector((state) => selectSortedNetworkPeople(state, networkId));
-  const connectionsByPersonId = useFocusedSelector(selectConnectionsByPersonId);
+  const connectionsByPersonId = useFocusedSelector((state) =>
+    selectConnectionsByPersonId(state, networkId),
+  );
 
   return useMemo(() => {
     switch (tab) {

@@ -3,16 +3,9 @@ import { useCallback, useState } from "react";
 import { useBackPress } from "@/hooks/useBackPress";
 import { useSelection } from "@/hooks/useSelection";
 import { useAppSelector } from "@/hooks/useStore";
-import type { RootState } from "@/redux/rootReducer";
-import { selectAllConnections } from "@/redux/selectors/connectionSelectors";
-import { selectAllPeople } from "@/redux/selectors/personSelectors";
-
-function selectRecordCount(state: RootState): number {
-  return selectAllPeople(state).length + selectAllConnections(state).length;
-}
 
 /**
- * The Select mode of the People screen. It ends when records are added or deleted: a completed bulk
+ * The Select mode of the People screen. It ends when a network is edited: a completed bulk
  * action ends it, a cancelled one keeps the selection, and no selected id refers to a deleted person.
  */
 export function useSelectMode() {
@@ -26,10 +19,10 @@ export function useSelectMode() {
   }, [setSelectedIds]);
   useBackPress(isSelecting, stopSelecting);
 
-  const recordCount = useAppSelector(selectRecordCount);
-  const [previousRecordCount, setPreviousRecordCount] = useState(recordCount);
-  if (recordCount !== previousRecordCount) {
-    setPreviousRecordCount(recordCount);
+  const contents = useAppSelector((state) => state.contents);
+  const [previousContents, setPreviousContents] = useState(contents);
+  if (contents !== previousContents) {
+    setPreviousContents(contents);
     stopSelecting();
   }
 

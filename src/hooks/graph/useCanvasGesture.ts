@@ -2,25 +2,22 @@ import { useEffect } from "react";
 import {
   useCompetingGestures,
   useLongPressGesture,
-  usePanGesture,
-  usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
 } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import type { Camera } from "@/hooks/camera/camera";
+import { TOUCH_SLOP, useCameraGestures } from "@/hooks/camera/useCameraGestures";
 import { MIN_DIRECT_DRAG_ZOOM } from "@/lib/graph/detailLevel";
 import { ORIGIN } from "@/lib/graph/geometry";
 import { findNodeIndex, getNodePosition, type NodeHitMap } from "@/lib/graph/hitTest";
-import { convertScreenToWorld, panViewport, scaleZoom, zoomViewport } from "@/lib/graph/viewport";
+import { convertScreenToWorld } from "@/lib/graph/viewport";
 import type { Point, Size } from "@/types/geometry";
 
-import { flingCamera, isCameraFlinging, stopCamera, type Camera } from "./camera";
 import type { NodeDrag } from "./useNodeDrag";
 
-/** A touch that moves further than this many points is a pan or a drag, not a tap. */
-const TOUCH_SLOP = 8;
 const LONG_PRESS_DURATION_MS = 400;
 
 interface CanvasGestureOptions {
@@ -38,10 +35,6 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
   const { isDragging, startDrag, updateDrag, endDrag } = nodeDrag;
   const sharedHitMap = useSharedValue(hitMap);
   const touchStartWorldPoint = useSharedValue(ORIGIN);
-  // A touch that stops a camera animation is neither a tap nor the start of a direct drag.
-  const hasStoppedFling = useSharedValue(false);
-  // The pointer that remains after a pinch starts neither a drag nor a fling.
-  const hasPinched = useSharedValue(false);
 
   useEffect(() => sharedHitMap.set(hitMap), [sharedHitMap, hitMap]);
 
@@ -52,63 +45,33 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
 
   function startDragAtTouch() {
     "worklet";
-    if (isDragging() || hasPinched.get()) return;
+    if (isDragging()) return;
     const point = touchStartWorldPoint.get();
     const nodeIndex = findNodeIndex(sharedHitMap.get(), point, camera.viewport.get().zoom);
     if (nodeIndex === undefined) return;
     startDrag(nodeIndex, getNodePosition(sharedHitMap.get(), nodeIndex), point);
   }
 
-  const pan = usePanGesture({
-    testID: "canvas-pan",
-    minDistance: TOUCH_SLOP,
-    averageTouches: true,
-    onBegin: (event) => {
-      hasStoppedFling.set(isCameraFlinging(camera));
-      stopCamera(camera);
-      hasPinched.set(false);
-      touchStartWorldPoint.set(getWorldPoint(event));
+  const { pan, pinch, hasStoppedFling, hasPinched } = useCameraGestures({
+    camera,
+    canvasSize,
+    minZoom,
+    drag: {
+      onTouchStart: (point) => {
+        "worklet";
+        touchStartWorldPoint.set(getWorldPoint(point));
+      },
+      onPanStart: () => {
+        "worklet";
+        if (camera.viewport.get().zoom >= MIN_DIRECT_DRAG_ZOOM) startDragAtTouch();
+      },
+      updateDrag: (point) => {
+        "worklet";
+        updateDrag(getWorldPoint(point));
+      },
+      isDragging,
+      endDrag,
     },
-    onActivate: ({ numberOfPointers }) => {
-      const canDrag = camera.viewport.get().zoom >= MIN_DIRECT_DRAG_ZOOM;
-      if (canDrag && numberOfPointers === 1 && !hasStoppedFling.get()) startDragAtTouch();
-    },
-    onUpdate: (event) => {
-      if (event.numberOfPointers > 1) endDrag();
-      if (isDragging()) {
-        updateDrag(getWorldPoint(event));
-      } else {
-        const offset = { x: event.changeX, y: event.changeY };
-        camera.isGestureActive.set(true);
-        camera.viewport.set(panViewport(camera.viewport.get(), offset));
-      }
-    },
-    onDeactivate: ({ canceled, velocityX, velocityY }) => {
-      if (canceled || isDragging() || hasPinched.get()) return;
-      flingCamera(camera, { x: velocityX, y: velocityY });
-    },
-    // This also runs when the pan never activated, as after a long press without movement.
-    onFinalize: () => {
-      endDrag();
-      camera.isGestureActive.set(false);
-    },
-  });
-
-  const pinch = usePinchGesture({
-    testID: "canvas-pinch",
-    onActivate: () => {
-      hasPinched.set(true);
-      endDrag();
-    },
-    onUpdate: ({ numberOfPointers, scaleChange, focalX, focalY }) => {
-      // iOS continues a pinch with one touch, whose position it then reports as the focus.
-      if (numberOfPointers === 1) return;
-      const viewport = camera.viewport.get();
-      const zoom = scaleZoom(viewport.zoom, scaleChange, minZoom);
-      camera.isGestureActive.set(true);
-      camera.viewport.set(zoomViewport(viewport, zoom, { x: focalX, y: focalY }, canvasSize));
-    },
-    onDeactivate: () => camera.isGestureActive.set(false),
   });
 
   const longPress = useLongPressGesture({
@@ -116,7 +79,7 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     minDuration: LONG_PRESS_DURATION_MS,
     maxDistance: TOUCH_SLOP,
     onActivate: () => {
-      if (!camera.isGestureActive.get()) startDragAtTouch();
+      if (!camera.isGestureActive.get() && !hasPinched.get()) startDragAtTouch();
     },
   });
 

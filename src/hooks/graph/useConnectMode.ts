@@ -6,13 +6,17 @@ import { selectPerson } from "@/redux/selectors/personSelectors";
 import type { PersonPair } from "@/types/entities";
 
 /** Collects two taps into a pair. The mode ends when `isAvailable` becomes false. */
-export function useConnectMode(isAvailable: boolean, onPairSelected: (pair: PersonPair) => void) {
+export function useConnectMode(
+  networkId: string,
+  isAvailable: boolean,
+  onPairSelected: (pair: PersonPair) => void,
+) {
   const { system } = useServices();
   const [isActive, setIsActive] = useState(false);
   const [firstPersonId, setFirstPersonId] = useState<string>();
   if (isActive && !isAvailable) setIsActive(false);
   const firstPerson = useAppSelector((state) =>
-    isActive ? selectPerson(state, firstPersonId) : undefined,
+    isActive ? selectPerson(state, networkId, firstPersonId) : undefined,
   );
 
   const toggleMode = useCallback(() => {

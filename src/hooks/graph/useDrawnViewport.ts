@@ -6,7 +6,7 @@ import { isMarginExhausted } from "@/lib/graph/surface";
 import { areViewportsEqual } from "@/lib/graph/viewport";
 import type { Size, Viewport } from "@/types/geometry";
 
-import type { Camera } from "./camera";
+import type { Camera } from "@/hooks/camera/camera";
 
 /** Returns the viewport to draw. It updates when the camera stops or exhausts the margin. */
 export function useDrawnViewport(

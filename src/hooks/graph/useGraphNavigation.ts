@@ -9,7 +9,7 @@ export function useGraphNavigation(networkId: string) {
   const navigation = useNavigation<NetworksScreenProps<"Graph">["navigation"]>();
   return useMemo(
     () => ({
-      openProfile: (personId: string) => navigation.navigate("Profile", { personId }),
+      openProfile: (personId: string) => navigation.navigate("Profile", { networkId, personId }),
       openConnectionEditor: ({ aId, bId }: PersonPair) =>
         navigation.navigate("ConnectionEditor", { networkId, aId, bId }),
       openPersonEditor: () => navigation.navigate("PersonEditor", { networkId }),

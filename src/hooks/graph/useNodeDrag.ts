@@ -6,7 +6,7 @@ import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch } from "@/hooks/useStore";
 import { ORIGIN } from "@/lib/graph/geometry";
 import type { Scene } from "@/lib/graph/scene";
-import { movePeople } from "@/redux/slices/peopleSlice";
+import { movePerson } from "@/redux/thunks/personThunks";
 import type { Point } from "@/types/geometry";
 
 export type NodeDrag = ReturnType<typeof useNodeDrag>;
@@ -30,7 +30,7 @@ export function useNodeDrag(scene: Scene) {
   function savePosition(nodeIndex: number, { x, y }: Point) {
     const person = scene.nodes.at(nodeIndex)?.person;
     if (person && (person.x !== x || person.y !== y)) {
-      dispatch(movePeople([{ id: person.id, x, y }]));
+      dispatch(movePerson(person.networkId, { id: person.id, x, y }));
     }
     setDraggedIndex(undefined);
   }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
-import { useCancellableTask } from "@/hooks/useCancellableTask";
+import { useTask } from "@/hooks/useTask";
 import { useAppDispatch } from "@/hooks/useStore";
 import { parsePastedNames } from "@/lib/import/parsePastedNames";
 import type { ImportPreview } from "@/lib/import/types";
@@ -11,7 +11,7 @@ import { previewFile, previewSource } from "@/redux/thunks/importPreviewThunks";
 export function useFilePreview(networkId: string) {
   const dispatch = useAppDispatch();
   const { files } = useServices();
-  const { progress, runTask, cancelTask } = useCancellableTask();
+  const { progress, runTask, cancelTask } = useTask();
   const [source, setSource] = useState<{ name: string; preview: ImportPreview }>();
 
   function loadFile() {

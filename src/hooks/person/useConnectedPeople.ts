@@ -6,8 +6,12 @@ import { selectPeopleById } from "@/redux/selectors/personSelectors";
 import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeSelectors";
 import type { Connection } from "@/types/entities";
 
-export function useConnectedPeople(personId: string, connections: Connection[]): ConnectedPerson[] {
-  const peopleById = useAppSelector(selectPeopleById);
+export function useConnectedPeople(
+  networkId: string,
+  personId: string,
+  connections: Connection[],
+): ConnectedPerson[] {
+  const peopleById = useAppSelector((state) => selectPeopleById(state, networkId));
   const typesById = useAppSelector(selectRelationshipTypesById);
 
   return useMemo(

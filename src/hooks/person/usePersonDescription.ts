@@ -6,7 +6,7 @@ import type { Person } from "@/types/entities";
 /** Returns a text such as "Acme · 5 connections". */
 export function usePersonDescription(person: Person): string {
   const connectionCount = useAppSelector(
-    (state) => selectPersonConnections(state, person.id).length,
+    (state) => selectPersonConnections(state, person.networkId, person.id).length,
   );
   return describePerson(person, connectionCount);
 }

@@ -1,4 +1,4 @@
-import type { Connection } from "@/types/entities";
+import type { Connection, NetworkContent } from "@/types/entities";
 import type { GraphEmphasis, GraphHighlight } from "@/types/graphView";
 
 import type { Path } from "./findPaths";
@@ -10,8 +10,10 @@ import { createSubgraph, findConnectionsAmong, findNeighborhood } from "./subgra
  */
 export function pruneHighlight(
   highlight: GraphHighlight,
-  hasPerson: (personId: string) => boolean,
+  { people }: NetworkContent,
 ): GraphHighlight | undefined {
+  const existingIds = new Set(people.map(({ id }) => id));
+  const hasPerson = (personId: string) => existingIds.has(personId);
   switch (highlight.kind) {
     case "person":
     case "focus":

@@ -65,6 +65,7 @@ export function planMerge(
       ...mergeDetails(keptPerson, mergedPerson),
       photoUris: photoPaths.slice(0, MAX_PHOTO_COUNT),
       mainPhotoIndex: keptPerson.mainPhotoIndex,
+      groupIds: [...new Set([...keptPerson.groupIds, ...mergedPerson.groupIds])],
       sourceContactId: keptPerson.sourceContactId ?? mergedPerson.sourceContactId,
     },
     droppedPhotoPaths: photoPaths.slice(MAX_PHOTO_COUNT),

@@ -1,17 +1,50 @@
-import type { TableChanges } from "@/types/repository";
+import type { NetworkContent } from "@/types/entities";
+import type { ChangesByTable, TableChanges } from "@/types/repository";
 
-/** Compares two maps of immutable entities by reference. */
-export function diffEntities<Entity>(
-  previous: Record<string, Entity>,
-  next: Record<string, Entity>,
+/** Returns both arrays without their common start and end, which after one edit is nearly all. */
+function trimCommonEnds<Item>(first: Item[], second: Item[]): [Item[], Item[]] {
+  if (first === second) return [[], []];
+  let start = 0;
+  let firstEnd = first.length;
+  let secondEnd = second.length;
+  while (start < firstEnd && start < secondEnd && first[start] === second[start]) start++;
+  while (firstEnd > start && secondEnd > start && first[firstEnd - 1] === second[secondEnd - 1]) {
+    firstEnd--;
+    secondEnd--;
+  }
+  return [first.slice(start, firstEnd), second.slice(start, secondEnd)];
+}
+
+/** Compares two arrays of immutable entities by reference. */
+export function diffEntities<Entity extends { id: string }>(
+  previous: Entity[],
+  next: Entity[],
 ): TableChanges<Entity> {
-  const changes: TableChanges<Entity> = { upserted: [], deleted: [] };
-  if (previous === next) return changes;
-  for (const id of Object.keys(next)) {
-    if (next[id] !== previous[id]) changes.upserted.push(next[id]);
-  }
-  for (const id of Object.keys(previous)) {
-    if (!(id in next)) changes.deleted.push(previous[id]);
-  }
-  return changes;
+  const [previousPart, nextPart] = trimCommonEnds(previous, next);
+  const previousEntities = new Set(previousPart);
+  const nextIds = new Set(nextPart.map(({ id }) => id));
+  return {
+    upserted: nextPart.filter((entity) => !previousEntities.has(entity)),
+    deleted: previousPart.filter(({ id }) => !nextIds.has(id)),
+  };
+}
+
+export function diffContents(
+  previous: NetworkContent,
+  next: NetworkContent,
+): ChangesByTable<NetworkContent> {
+  return {
+    people: diffEntities(previous.people, next.people),
+    connections: diffEntities(previous.connections, next.connections),
+    groups: diffEntities(previous.groups, next.groups),
+  };
+}
+
+/** Returns the photo paths that a person has in `previous`, and has lost in `next`. */
+export function listRemovedPhotoPaths(previous: NetworkContent, next: NetworkContent): string[] {
+  const [previousPeople, nextPeople] = trimCommonEnds(previous.people, next.people);
+  const keptPaths = new Set(nextPeople.flatMap((person) => person.photoUris));
+  return previousPeople
+    .flatMap((person) => person.photoUris)
+    .filter((path) => !keptPaths.has(path));
 }

@@ -1,38 +1,36 @@
-import { createSelector } from "@reduxjs/toolkit";
-
 import { groupConnectionsByPerson, includesPerson } from "@/lib/model/connections";
 import type { Connection, PersonPair } from "@/types/entities";
-import { groupBy } from "@/utils/collections";
 
 import type { RootState } from "../rootReducer";
-import { connectionsAdapter } from "../slices/connectionsSlice";
+import { createAppSelector } from "./createAppSelector";
+import { selectNetworkContent } from "./networkSelectors";
 
 const NO_CONNECTIONS: Connection[] = [];
 
-export const { selectAll: selectAllConnections } = connectionsAdapter.getSelectors(
-  (state: RootState) => state.connections,
-);
-
-const selectConnectionsByNetworkId = createSelector([selectAllConnections], (connections) =>
-  groupBy(connections, (connection) => connection.networkId),
-);
-
 export function selectNetworkConnections(state: RootState, networkId: string): Connection[] {
-  return selectConnectionsByNetworkId(state).get(networkId) ?? NO_CONNECTIONS;
+  return selectNetworkContent(state, networkId).connections;
 }
 
 /** A person without connections has no entry. */
-export const selectConnectionsByPersonId = createSelector(
-  [selectAllConnections],
+export const selectConnectionsByPersonId = createAppSelector(
+  [selectNetworkConnections],
   groupConnectionsByPerson,
 );
 
-export function selectPersonConnections(state: RootState, personId: string): Connection[] {
-  return selectConnectionsByPersonId(state).get(personId) ?? NO_CONNECTIONS;
+export function selectPersonConnections(
+  state: RootState,
+  networkId: string,
+  personId: string,
+): Connection[] {
+  return selectConnectionsByPersonId(state, networkId).get(personId) ?? NO_CONNECTIONS;
 }
 
-export function selectPairConnection(state: RootState, pair: PersonPair): Connection | undefined {
-  return selectPersonConnections(state, pair.aId).find((connection) =>
-    includesPerson(connection, pair.bId),
+export function selectPairConnection(
+  state: RootState,
+  networkId: string,
+  { aId, bId }: PersonPair,
+): Connection | undefined {
+  return selectNetworkConnections(state, networkId).find(
+    (connection) => includesPerson(connection, aId) && includesPerson(connection, bId),
   );
 }

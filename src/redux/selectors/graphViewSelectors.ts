@@ -1,5 +1,3 @@
-import { createSelector } from "@reduxjs/toolkit";
-
 import { isFilterActive, matchesFilter } from "@/lib/analysis/connectionFilter";
 import { buildConnectionGraph } from "@/lib/analysis/connectionGraph";
 import { findPaths, type Path } from "@/lib/analysis/findPaths";
@@ -7,13 +5,14 @@ import { computeEmphasis, pruneHighlight } from "@/lib/analysis/highlights";
 
 import type { RootState } from "../rootReducer";
 import { selectNetworkConnections } from "./connectionSelectors";
-import { selectPeopleById } from "./personSelectors";
+import { createAppSelector } from "./createAppSelector";
+import { selectNetworkContent } from "./networkSelectors";
 import { selectRelationshipTypes } from "./relationshipTypeSelectors";
 import { selectConnectionFilter, selectHighlight } from "../slices/graphViewSlice";
 
 const NO_PATHS: Path[] = [];
 
-export const selectVisibleConnections = createSelector(
+export const selectVisibleConnections = createAppSelector(
   [selectNetworkConnections, selectConnectionFilter],
   (connections, filter) =>
     isFilterActive(filter)
@@ -22,7 +21,7 @@ export const selectVisibleConnections = createSelector(
 );
 
 /** The types in use, and those in the filter: a type must keep its chip until it is deselected. */
-export const selectLegendTypes = createSelector(
+export const selectLegendTypes = createAppSelector(
   [selectNetworkConnections, selectConnectionFilter, selectRelationshipTypes],
   (connections, filter, types) => {
     const usedTypeIds = new Set(connections.map((connection) => connection.typeId));
@@ -31,15 +30,14 @@ export const selectLegendTypes = createSelector(
 );
 
 /** The highlight without deleted people. Moving a person does not change its identity. */
-export const selectActiveHighlight = createSelector(
-  [selectHighlight, selectPeopleById],
-  (highlight, peopleById) =>
-    highlight && pruneHighlight(highlight, (personId) => personId in peopleById),
+export const selectActiveHighlight = createAppSelector(
+  [selectHighlight, selectNetworkContent],
+  (highlight, content) => highlight && pruneHighlight(highlight, content),
 );
 
-const selectConnectionGraph = createSelector([selectNetworkConnections], buildConnectionGraph);
+const selectConnectionGraph = createAppSelector([selectNetworkConnections], buildConnectionGraph);
 
-const selectPathsBetween = createSelector(
+const selectPathsBetween = createAppSelector(
   [
     selectConnectionGraph,
     (_state: RootState, _networkId: string, sourceId: string) => sourceId,
@@ -50,20 +48,20 @@ const selectPathsBetween = createSelector(
 
 /** The paths that a path highlight offers. Empty for any other highlight. */
 export function selectPathOptions(state: RootState, networkId: string): Path[] {
-  const highlight = selectActiveHighlight(state);
+  const highlight = selectActiveHighlight(state, networkId);
   if (highlight?.kind !== "path") return NO_PATHS;
   return selectPathsBetween(state, networkId, highlight.sourceId, highlight.targetId);
 }
 
 /** Falls back to the strongest path when an edit has removed the option at `pathIndex`. */
 export function selectHighlightedPath(state: RootState, networkId: string): Path | undefined {
-  const highlight = selectActiveHighlight(state);
+  const highlight = selectActiveHighlight(state, networkId);
   if (highlight?.kind !== "path") return undefined;
   const paths = selectPathOptions(state, networkId);
   return paths.at(highlight.pathIndex) ?? paths.at(0);
 }
 
-export const selectGraphEmphasis = createSelector(
+export const selectGraphEmphasis = createAppSelector(
   [selectActiveHighlight, selectNetworkConnections, selectHighlightedPath],
   (highlight, connections, path) => highlight && computeEmphasis(highlight, connections, path),
 );

@@ -1,23 +1,24 @@
-import { createSelector } from "@reduxjs/toolkit";
-
 import { planMerge } from "@/lib/merge/planMerge";
 
 import type { RootState } from "../rootReducer";
-import { selectAllConnections } from "./connectionSelectors";
+import { selectNetworkConnections } from "./connectionSelectors";
+import { createAppSelector } from "./createAppSelector";
 import { selectPerson } from "./personSelectors";
 
-/** Is undefined unless `keptId` and `mergedId` are two different people of one network. */
-export const selectMergePlan = createSelector(
+/** Is undefined unless `keptId` and `mergedId` are two different people of the network. */
+export const selectMergePlan = createAppSelector(
   [
-    (state: RootState, keptId: string | undefined) => selectPerson(state, keptId),
-    (state: RootState, _keptId: string | undefined, mergedId: string | undefined) =>
-      selectPerson(state, mergedId),
-    selectAllConnections,
+    selectPerson,
+    (
+      state: RootState,
+      networkId: string,
+      _keptId: string | undefined,
+      mergedId: string | undefined,
+    ) => selectPerson(state, networkId, mergedId),
+    selectNetworkConnections,
   ],
-  (keptPerson, mergedPerson, connections) => {
-    if (!keptPerson || !mergedPerson) return undefined;
-    const isValidPair =
-      keptPerson !== mergedPerson && keptPerson.networkId === mergedPerson.networkId;
-    return isValidPair ? planMerge(keptPerson, mergedPerson, connections) : undefined;
-  },
+  (keptPerson, mergedPerson, connections) =>
+    keptPerson && mergedPerson && keptPerson !== mergedPerson
+      ? planMerge(keptPerson, mergedPerson, connections)
+      : undefined,
 );

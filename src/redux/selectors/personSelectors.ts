@@ -1,34 +1,49 @@
-import { createSelector } from "@reduxjs/toolkit";
-
 import type { Person } from "@/types/entities";
-import { groupBy } from "@/utils/collections";
+import { indexById } from "@/utils/collections";
 import { sortByName } from "@/utils/names";
+import { createShortNames } from "@/utils/shortNames";
 
 import type { RootState } from "../rootReducer";
-import { peopleAdapter } from "../slices/peopleSlice";
-
-const NO_PEOPLE: Person[] = [];
-
-export const { selectAll: selectAllPeople, selectEntities: selectPeopleById } =
-  peopleAdapter.getSelectors((state: RootState) => state.people);
-
-export function selectPerson(state: RootState, personId?: string): Person | undefined {
-  return personId === undefined ? undefined : state.people.entities[personId];
-}
-
-const selectPeopleByNetworkId = createSelector([selectAllPeople], (people) =>
-  groupBy(people, (person) => person.networkId),
-);
+import { createAppSelector } from "./createAppSelector";
+import { selectNetworkContent } from "./networkSelectors";
 
 export function selectNetworkPeople(state: RootState, networkId: string): Person[] {
-  return selectPeopleByNetworkId(state).get(networkId) ?? NO_PEOPLE;
+  return selectNetworkContent(state, networkId).people;
 }
 
-export const selectSortedNetworkPeople = createSelector([selectNetworkPeople], (people) =>
+export const selectPeopleById = createAppSelector([selectNetworkPeople], (people) =>
+  indexById(people),
+);
+
+export function selectPerson(
+  state: RootState,
+  networkId: string,
+  personId: string | undefined,
+): Person | undefined {
+  return personId === undefined ? undefined : selectPeopleById(state, networkId)[personId];
+}
+
+export const selectMe = createAppSelector([selectNetworkPeople], (people) =>
+  people.find(({ isMe }) => isMe),
+);
+
+export const selectSortedNetworkPeople = createAppSelector([selectNetworkPeople], (people) =>
   sortByName(people),
 );
 
-export const selectPhotoPaths = createSelector(
-  [selectAllPeople],
-  (people) => new Set(people.flatMap((person) => person.photoUris)),
-);
+export const selectShortNames = createAppSelector([selectNetworkPeople], createShortNames);
+
+/** Counts the people of all networks. */
+export function selectPersonCount(state: RootState): number {
+  return Object.values(state.contents).reduce((count, { people }) => count + people.length, 0);
+}
+
+/** Reads the people of all networks, and is not memoised. */
+export function selectPhotoPaths(state: RootState): Set<string> {
+  const people = Object.values(state.contents).flatMap((content) => content.people);
+  return new Set(people.flatMap((person) => person.photoUris));
+}
+
+export function selectAllPeople(state: RootState): Person[] {
+  return Object.values(state.contents).flatMap((content) => content.people);
+}

@@ -1,25 +1,28 @@
-import { createSelector } from "@reduxjs/toolkit";
-
+import { DEFAULT_TYPE_ID } from "@/lib/model/defaults";
 import { compareByOrder } from "@/lib/model/order";
 import type { RelationshipType } from "@/types/entities";
-import { groupBy } from "@/utils/collections";
 
 import type { RootState } from "../rootReducer";
-import { selectAllConnections } from "./connectionSelectors";
+import { createAppSelector } from "./createAppSelector";
 
 export function selectRelationshipTypesById(state: RootState): Record<string, RelationshipType> {
   return state.relationshipTypes.entities;
 }
 
-export const selectRelationshipTypes = createSelector([selectRelationshipTypesById], (typesById) =>
-  Object.values(typesById).sort(compareByOrder),
+export const selectRelationshipTypes = createAppSelector(
+  [selectRelationshipTypesById],
+  (typesById) => Object.values(typesById).sort(compareByOrder),
 );
 
-const selectConnectionsByTypeId = createSelector([selectAllConnections], (connections) =>
-  groupBy(connections, (connection) => connection.typeId),
-);
+/** The type that a new connection starts with. */
+export function selectLastUsedTypeId(state: RootState): string {
+  const { lastUsedTypeId } = state.session;
+  return lastUsedTypeId in selectRelationshipTypesById(state) ? lastUsedTypeId : DEFAULT_TYPE_ID;
+}
 
 /** Counts the connections of a type in all networks. */
 export function selectTypeUsageCount(state: RootState, typeId: string): number {
-  return selectConnectionsByTypeId(state).get(typeId)?.length ?? 0;
+  return Object.values(state.contents).flatMap(({ connections }) =>
+    connections.filter((connection) => connection.typeId === typeId),
+  ).length;
 }

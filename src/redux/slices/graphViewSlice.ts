@@ -1,69 +1,96 @@
-import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, current, freeze, type PayloadAction } from "@reduxjs/toolkit";
 
 import { matchesFilter } from "@/lib/analysis/connectionFilter";
-import type { ConnectionFilter, GraphHighlight } from "@/types/graphView";
+import { diffEntities } from "@/lib/model/changeSet";
+import type { CameraRequest, ConnectionFilter, GraphHighlight } from "@/types/graphView";
 
-import { addRecords, deleteCustomType } from "../actions";
+import { deleteCustomType, deleteNetwork, isContentChange } from "../actions";
 
-interface GraphViewState {
+interface GraphView {
   filter: ConnectionFilter;
   highlight?: GraphHighlight;
-  /** People whom the Graph brings into view once it has focus. */
-  pendingFitPersonIds?: string[];
+  /** The Graph carries it out once it has focus. */
+  cameraRequest?: CameraRequest;
 }
 
-const initialState: GraphViewState = { filter: { typeIds: [], isStrongOnly: false } };
+type GraphViews = Partial<Record<string, GraphView>>;
+type NetworkAction<Payload = unknown> = PayloadAction<Payload & { networkId: string }>;
 
-function removeFilterType(filter: ConnectionFilter, removedTypeId: string): void {
-  filter.typeIds = filter.typeIds.filter((typeId) => typeId !== removedTypeId);
+const NO_FILTER: ConnectionFilter = { typeIds: [], isStrongOnly: false };
+const initialState: GraphViews = {};
+
+function ensureView(views: GraphViews, networkId: string): GraphView {
+  return (views[networkId] ??= { filter: NO_FILTER });
 }
 
-/** What the open Graph shows. It is not stored, and resets when the Graph closes. */
+function removeFilterType(views: GraphViews, removedTypeId: string): void {
+  for (const view of Object.values(views)) {
+    if (view?.filter.typeIds.includes(removedTypeId)) {
+      view.filter.typeIds = view.filter.typeIds.filter((typeId) => typeId !== removedTypeId);
+    }
+  }
+}
+
+/** What the Graph of each network shows, by network id. It is not stored. */
 export const graphViewSlice = createSlice({
-  name: "graphView",
+  name: "graphViews",
   initialState,
   reducers: {
-    toggleFilterType({ filter }, { payload: typeId }: PayloadAction<string>) {
-      if (filter.typeIds.includes(typeId)) removeFilterType(filter, typeId);
-      else filter.typeIds.push(typeId);
+    toggleFilterType(views, { payload: { networkId, typeId } }: NetworkAction<{ typeId: string }>) {
+      const view = ensureView(views, networkId);
+      const otherIds = view.filter.typeIds.filter((otherId) => otherId !== typeId);
+      const typeIds = view.filter.typeIds.includes(typeId) ? otherIds : [...otherIds, typeId];
+      view.filter = { ...view.filter, typeIds };
     },
-    toggleStrongOnly({ filter }) {
-      filter.isStrongOnly = !filter.isStrongOnly;
+    toggleStrongOnly(views, { payload: networkId }: PayloadAction<string>) {
+      const view = ensureView(views, networkId);
+      view.filter = { ...view.filter, isStrongOnly: !view.filter.isStrongOnly };
     },
-    clearConnectionFilter(state) {
-      state.filter = initialState.filter;
+    clearConnectionFilter(views, { payload: networkId }: PayloadAction<string>) {
+      ensureView(views, networkId).filter = NO_FILTER;
     },
-    setHighlight(state, { payload }: PayloadAction<GraphHighlight>) {
-      state.highlight = payload;
+    setHighlight(views, { payload }: NetworkAction<{ highlight: GraphHighlight }>) {
       // A filter could hide the highlighted connections.
-      state.filter = initialState.filter;
+      Object.assign(ensureView(views, payload.networkId), {
+        highlight: payload.highlight,
+        filter: NO_FILTER,
+      });
     },
-    clearHighlight(state) {
-      state.highlight = undefined;
+    clearHighlight(views, { payload: networkId }: PayloadAction<string>) {
+      ensureView(views, networkId).highlight = undefined;
     },
-    requestFit(state, { payload: personIds }: PayloadAction<string[]>) {
-      state.pendingFitPersonIds = personIds;
+    requestCameraMove(views, { payload }: NetworkAction<{ request: CameraRequest }>) {
+      ensureView(views, payload.networkId).cameraRequest = freeze(payload.request);
     },
-    clearFitRequest(state) {
-      state.pendingFitPersonIds = undefined;
+    clearCameraRequest(views, { payload: networkId }: PayloadAction<string>) {
+      ensureView(views, networkId).cameraRequest = undefined;
     },
-    resetGraphView: () => initialState,
+    resetGraphView(views, { payload: networkId }: PayloadAction<string>) {
+      delete views[networkId];
+    },
   },
   extraReducers: (builder) =>
     builder
-      .addCase(deleteCustomType, ({ filter }, { payload }) => removeFilterType(filter, payload))
-      // The filter must not hide a new connection, and the highlight must not dim a new person.
-      .addCase(addRecords, (state, { payload: { people = [], connections = [] } }) => {
-        const filter = current(state.filter);
-        if (connections.some((connection) => !matchesFilter(connection, filter))) {
-          state.filter = initialState.filter;
-        }
-        if (people.length > 0) state.highlight = undefined;
+      .addCase(deleteNetwork, (views, { payload: networkId }) => {
+        delete views[networkId];
+      })
+      .addCase(deleteCustomType, (views, { payload: typeId }) => removeFilterType(views, typeId))
+      // The filter must not hide an edited connection, and the highlight must not dim a new person.
+      .addMatcher(isContentChange, (views, { payload }) => {
+        const { networkId, previousContent, content, removedTypes } = payload;
+        for (const type of removedTypes) removeFilterType(views, type.id);
+        const view = views[networkId];
+        if (!view) return;
+        const { filter } = current(view);
+        const { upserted } = diffEntities(previousContent.connections, content.connections);
+        if (upserted.some((connection) => !matchesFilter(connection, filter)))
+          view.filter = NO_FILTER;
+        if (content.people.length > previousContent.people.length) view.highlight = undefined;
       }),
   selectors: {
-    selectConnectionFilter: (state) => state.filter,
-    selectHighlight: (state) => state.highlight,
-    selectPendingFitPersonIds: (state) => state.pendingFitPersonIds,
+    selectConnectionFilter: (views, networkId: string) => views[networkId]?.filter ?? NO_FILTER,
+    selectHighlight: (views, networkId: string) => views[networkId]?.highlight,
+    selectCameraRequest: (views, networkId: string) => views[networkId]?.cameraRequest,
   },
 });
 
@@ -73,9 +100,9 @@ export const {
   clearConnectionFilter,
   setHighlight,
   clearHighlight,
-  requestFit,
-  clearFitRequest,
+  requestCameraMove,
+  clearCameraRequest,
   resetGraphView,
 } = graphViewSlice.actions;
-export const { selectConnectionFilter, selectHighlight, selectPendingFitPersonIds } =
+export const { selectConnectionFilter, selectHighlight, selectCameraRequest } =
   graphViewSlice.selectors;

@@ -3,7 +3,7 @@ import { createEntityAdapter, createSlice, type PayloadAction } from "@reduxjs/t
 import type { TypeDetails } from "@/lib/validation/relationshipTypeSchema";
 import type { RelationshipType } from "@/types/entities";
 
-import { addRecords, deleteCustomType } from "../actions";
+import { addRecords, deleteCustomType, isContentChange } from "../actions";
 
 const relationshipTypesAdapter = createEntityAdapter<RelationshipType>();
 
@@ -23,7 +23,14 @@ export const relationshipTypesSlice = createSlice({
       .addCase(addRecords, (state, { payload }) => {
         relationshipTypesAdapter.addMany(state, payload.relationshipTypes ?? []);
       })
-      .addCase(deleteCustomType, relationshipTypesAdapter.removeOne),
+      .addCase(deleteCustomType, relationshipTypesAdapter.removeOne)
+      .addMatcher(isContentChange, (state, { payload: { addedTypes, removedTypes } }) => {
+        relationshipTypesAdapter.addMany(state, addedTypes);
+        relationshipTypesAdapter.removeMany(
+          state,
+          removedTypes.map(({ id }) => id),
+        );
+      }),
 });
 
 export const { updateRelationshipType } = relationshipTypesSlice.actions;

@@ -2,8 +2,6 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { DEFAULT_TYPE_ID } from "@/lib/model/defaults";
 
-import { deleteCustomType } from "../actions";
-
 /** State that lasts until the app closes. */
 export const sessionSlice = createSlice({
   name: "session",
@@ -16,15 +14,10 @@ export const sessionSlice = createSlice({
       state.lastUsedTypeId = payload;
     },
   },
-  extraReducers: (builder) =>
-    builder.addCase(deleteCustomType, (state, { payload: typeId }) => {
-      if (state.lastUsedTypeId === typeId) state.lastUsedTypeId = DEFAULT_TYPE_ID;
-    }),
   selectors: {
     selectHasSaveFailed: (state) => state.hasSaveFailed,
-    selectLastUsedTypeId: (state) => state.lastUsedTypeId,
   },
 });
 
 export const { setSaveFailed, setLastUsedTypeId } = sessionSlice.actions;
-export const { selectHasSaveFailed, selectLastUsedTypeId } = sessionSlice.selectors;
+export const { selectHasSaveFailed } = sessionSlice.selectors;

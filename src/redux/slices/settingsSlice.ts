@@ -1,7 +1,27 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 
 import { FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
 import type { Settings } from "@/types/entities";
+
+import {
+  addRecords,
+  deleteCustomType,
+  deleteNetwork,
+  deletePeople,
+  isContentChange,
+} from "../actions";
+import { updateNetwork } from "./networksSlice";
+import { updateRelationshipType } from "./relationshipTypesSlice";
+
+const isBackupOutdatedBy = isAnyOf(
+  isContentChange,
+  addRecords,
+  deletePeople,
+  deleteNetwork,
+  deleteCustomType,
+  updateNetwork,
+  updateRelationshipType,
+);
 
 export const settingsSlice = createSlice({
   name: "settings",
@@ -11,6 +31,10 @@ export const settingsSlice = createSlice({
       Object.assign(state, payload);
     },
   },
+  extraReducers: (builder) =>
+    builder.addMatcher(isBackupOutdatedBy, (state) => {
+      state.isBackupCurrent = false;
+    }),
   selectors: {
     selectSettings: (state) => state,
   },

@@ -1,11 +1,14 @@
+import { appendConnections } from "@/lib/edits/connectionEdits";
+import { appendPeople } from "@/lib/edits/personEdits";
 import type { ConnectionDetails, Person, PersonDetails, PersonPair } from "@/types/entities";
+import { formatConnectionCount } from "@/utils/counts";
 
-import { deletePeople } from "../actions";
-import { deleteConnections } from "../slices/connectionsSlice";
+import { selectNetworkConnections } from "../selectors/connectionSelectors";
 import { setLastUsedTypeId } from "../slices/sessionSlice";
 import type { AppThunk } from "../store";
-import { createConnections } from "./connectionThunks";
-import { createPeople } from "./personThunks";
+import { buildConnections } from "./connectionThunks";
+import { editNetwork } from "./editThunks";
+import { buildPeople } from "./personThunks";
 
 /** A stored person, or a typed name that becomes a person when it is connected. */
 export interface ConnectionCandidate extends PersonDetails {
@@ -15,21 +18,36 @@ export interface ConnectionCandidate extends PersonDetails {
 
 /** The records that one bulk connect created. */
 export interface BulkConnectionResult {
-  connectionIds: string[];
-  personIds: string[];
+  connectionCount: number;
+  personCount: number;
 }
 
-/** An already connected pair is left as it is. */
+/** Adds `newPeople` and the connections as one step. An already connected pair is left as it is. */
 export function connectPairs(
   networkId: string,
   pairs: PersonPair[],
   details: ConnectionDetails,
+  newPeople: Person[] = [],
 ): AppThunk<BulkConnectionResult> {
-  return (dispatch) => {
-    const drafts = pairs.map((pair) => ({ ...pair, ...details }));
-    const connections = dispatch(createConnections(networkId, drafts));
+  return (dispatch, getState) => {
+    const previousCount = selectNetworkConnections(getState(), networkId).length;
+    const connections = dispatch(
+      buildConnections(
+        networkId,
+        pairs.map((pair) => ({ ...pair, ...details })),
+      ),
+    );
+    dispatch(
+      editNetwork({
+        networkId,
+        description: `add ${formatConnectionCount(pairs.length)}`,
+        updateContent: (content) =>
+          appendConnections(appendPeople(content, newPeople), connections),
+      }),
+    );
     dispatch(setLastUsedTypeId(details.typeId));
-    return { connectionIds: connections.map((connection) => connection.id), personIds: [] };
+    const connectionCount = selectNetworkConnections(getState(), networkId).length - previousCount;
+    return { connectionCount, personCount: newPeople.length };
   };
 }
 
@@ -40,20 +58,12 @@ export function connectPersonToMany(
   details: ConnectionDetails,
 ): AppThunk<BulkConnectionResult> {
   return (dispatch) => {
-    const existingIds = targets.filter(({ isNew }) => !isNew).map(({ id }) => id);
     const drafts = targets
       .filter(({ isNew }) => isNew)
-      .map(({ name }) => ({ name, photoUris: [], mainPhotoIndex: 0 }));
-    const personIds = dispatch(createPeople(person.networkId, drafts, person)).map(({ id }) => id);
-    const pairs = [...existingIds, ...personIds].map((bId) => ({ aId: person.id, bId }));
-    const { connectionIds } = dispatch(connectPairs(person.networkId, pairs, details));
-    return { connectionIds, personIds };
-  };
-}
-
-export function undoBulkConnection({ connectionIds, personIds }: BulkConnectionResult): AppThunk {
-  return (dispatch) => {
-    dispatch(deleteConnections(connectionIds));
-    dispatch(deletePeople(personIds));
+      .map(({ name }) => ({ name, photoUris: [], mainPhotoIndex: 0, groupIds: [] }));
+    const newPeople = dispatch(buildPeople(person.networkId, drafts, person));
+    const connectedPeople = [...targets.filter(({ isNew }) => !isNew), ...newPeople];
+    const pairs = connectedPeople.map(({ id }) => ({ aId: person.id, bId: id }));
+    return dispatch(connectPairs(person.networkId, pairs, details, newPeople));
   };
 }

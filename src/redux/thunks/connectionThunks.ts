@@ -1,61 +1,68 @@
-import { getPairKey } from "@/lib/model/connections";
-import { FALLBACK_TYPE_ID } from "@/lib/model/defaults";
-import type { Connection, ConnectionDraft } from "@/types/entities";
+import { appendConnections, removeConnection, updateConnection } from "@/lib/edits/connectionEdits";
+import { formatStepName } from "@/lib/edits/formatStepName";
+import type { Connection, ConnectionDraft, PersonPair } from "@/types/entities";
 
-import { addRecords } from "../actions";
 import type { RootState } from "../rootReducer";
-import { selectPersonConnections } from "../selectors/connectionSelectors";
-import { selectPerson } from "../selectors/personSelectors";
-import { selectRelationshipTypesById } from "../selectors/relationshipTypeSelectors";
+import { selectPairConnection } from "../selectors/connectionSelectors";
+import { selectPeopleById } from "../selectors/personSelectors";
+import { setLastUsedTypeId } from "../slices/sessionSlice";
 import type { AppThunk } from "../store";
+import { editNetwork } from "./editThunks";
 
-function hasValidEndpoints(state: RootState, { networkId, aId, bId }: Connection): boolean {
-  return (
-    aId !== bId &&
-    selectPerson(state, aId)?.networkId === networkId &&
-    selectPerson(state, bId)?.networkId === networkId
-  );
-}
-
-/**
- * Adds the candidates that join two different, unconnected people of their network, and returns
- * them. A candidate whose type has been deleted gets the fallback type.
- */
-export function insertConnections(candidates: Connection[]): AppThunk<Connection[]> {
-  return (dispatch, getState) => {
-    const state = getState();
-    const typesById = selectRelationshipTypesById(state);
-    const personIds = [...new Set(candidates.map((candidate) => candidate.aId))];
-    const pairKeys = new Set(
-      personIds.flatMap((personId) => selectPersonConnections(state, personId)).map(getPairKey),
-    );
-
-    const connections: Connection[] = [];
-    for (const candidate of candidates) {
-      const pairKey = getPairKey(candidate);
-      if (pairKeys.has(pairKey) || !hasValidEndpoints(state, candidate)) continue;
-      pairKeys.add(pairKey);
-      const hasType = candidate.typeId in typesById;
-      connections.push(hasType ? candidate : { ...candidate, typeId: FALLBACK_TYPE_ID });
-    }
-    dispatch(addRecords({ connections }));
-    return connections;
-  };
-}
-
-/** Returns the connections that were added. An already connected pair is left as it is. */
-export function createConnections(
+/** Returns new records. It does not add them to the network. */
+export function buildConnections(
   networkId: string,
   drafts: ConnectionDraft[],
 ): AppThunk<Connection[]> {
-  return (dispatch, _getState, { system }) => {
+  return (_dispatch, _getState, { system }) => {
     const createdAt = new Date().toISOString();
-    const candidates = drafts.map((draft) => ({
-      ...draft,
-      id: system.createId(),
-      networkId,
-      createdAt,
-    }));
-    return dispatch(insertConnections(candidates));
+    return drafts.map((draft) => ({ ...draft, id: system.createId(), networkId, createdAt }));
+  };
+}
+
+function formatPairNames(state: RootState, networkId: string, { aId, bId }: PersonPair): string {
+  const peopleById = selectPeopleById(state, networkId);
+  return `${formatStepName(peopleById[aId])} and ${formatStepName(peopleById[bId])}`;
+}
+
+/** Connects the two people of `draft`, or changes the connection that they have. */
+export function saveConnection(networkId: string, draft: ConnectionDraft): AppThunk {
+  return (dispatch, getState) => {
+    const { aId, bId, ...changes } = draft;
+    const connection = selectPairConnection(getState(), networkId, { aId, bId });
+    const names = formatPairNames(getState(), networkId, draft);
+    if (connection) {
+      dispatch(
+        editNetwork({
+          networkId,
+          description: `edit the connection of ${names}`,
+          updateContent: (content) => updateConnection(content, connection.id, changes),
+        }),
+      );
+    } else {
+      const connections = dispatch(buildConnections(networkId, [draft]));
+      dispatch(
+        editNetwork({
+          networkId,
+          description: `connect ${names}`,
+          updateContent: (content) => appendConnections(content, connections),
+        }),
+      );
+    }
+    dispatch(setLastUsedTypeId(draft.typeId));
+  };
+}
+
+export function deleteConnection(connection: Connection): AppThunk {
+  return (dispatch, getState) => {
+    const { id, networkId } = connection;
+    const description = `disconnect ${formatPairNames(getState(), networkId, connection)}`;
+    dispatch(
+      editNetwork({
+        networkId,
+        description,
+        updateContent: (content) => removeConnection(content, id),
+      }),
+    );
   };
 }

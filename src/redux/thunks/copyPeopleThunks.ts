@@ -1,4 +1,7 @@
 import { findConnectionsAmong } from "@/lib/analysis/subgraphs";
+import { appendConnections } from "@/lib/edits/connectionEdits";
+import { appendPeople } from "@/lib/edits/personEdits";
+import { remapEndpoints } from "@/lib/model/connections";
 import { runWithPhotoRollback } from "@/lib/model/photoRollback";
 import { replacePhotoPaths } from "@/lib/model/photoSet";
 import type { Person } from "@/types/entities";
@@ -10,8 +13,9 @@ import { createScheduler } from "@/utils/scheduler";
 import { selectNetworkConnections } from "../selectors/connectionSelectors";
 import { selectNetworkPeople } from "../selectors/personSelectors";
 import type { AppThunk } from "../store";
-import { createConnections } from "./connectionThunks";
-import { createPeople } from "./personThunks";
+import { buildConnections } from "./connectionThunks";
+import { editNetwork } from "./editThunks";
+import { buildPeople } from "./personThunks";
 
 interface CopyRequest {
   sourceNetworkId: string;
@@ -57,15 +61,24 @@ export function copyPeople(
     const sourcePaths = people.flatMap((person) => person.photoUris);
     const copiedPaths = await copyPhotos(photoStore, sourcePaths, options);
 
-    const personDrafts = people.map((person) => replacePhotoPaths(person, copiedPaths));
-    const copies = dispatch(createPeople(targetNetworkId, personDrafts));
-    const copyIds = Object.fromEntries(people.map(({ id }, index) => [id, copies[index].id]));
-    const connectionDrafts = findConnectionsAmong(connections, personIds).map((connection) => ({
-      ...connection,
-      aId: copyIds[connection.aId],
-      bId: copyIds[connection.bId],
+    const personDrafts = people.map((person) => ({
+      ...replacePhotoPaths(person, copiedPaths),
+      groupIds: [],
     }));
-    dispatch(createConnections(targetNetworkId, connectionDrafts));
+    const copies = dispatch(buildPeople(targetNetworkId, personDrafts));
+    const copyIds = Object.fromEntries(people.map(({ id }, index) => [id, copies[index].id]));
+    const connectionDrafts = findConnectionsAmong(connections, personIds).map((connection) =>
+      remapEndpoints(connection, (personId) => copyIds[personId]),
+    );
+    const newConnections = dispatch(buildConnections(targetNetworkId, connectionDrafts));
+    dispatch(
+      editNetwork({
+        networkId: targetNetworkId,
+        description: undefined,
+        updateContent: (content) =>
+          appendConnections(appendPeople(content, copies), newConnections),
+      }),
+    );
     return copies;
   };
 }

@@ -1,3 +1,5 @@
+import { appendConnections } from "@/lib/edits/connectionEdits";
+import { appendPeople } from "@/lib/edits/personEdits";
 import { storePhotos } from "@/lib/import/storePhotos";
 import type {
   ConnectionCandidate,
@@ -6,50 +8,63 @@ import type {
   PersonCandidate,
 } from "@/lib/import/types";
 import { DEFAULT_TYPE_ID } from "@/lib/model/defaults";
+import { getNextOrder } from "@/lib/model/order";
 import { findTypeByName, suggestTypeColor } from "@/lib/model/relationshipTypes";
 import { typeDetailsSchema } from "@/lib/validation/relationshipTypeSchema";
-import type { ConnectionDraft, PersonDraft } from "@/types/entities";
+import type { ConnectionDraft, PersonDraft, RelationshipType } from "@/types/entities";
 import type { TaskOptions } from "@/types/task";
 
-import { deleteCustomType, deletePeople } from "../actions";
-import {
-  selectRelationshipTypes,
-  selectTypeUsageCount,
-} from "../selectors/relationshipTypeSelectors";
-import { deleteConnections } from "../slices/connectionsSlice";
-import { requestFit } from "../slices/graphViewSlice";
+import { selectNetworkConnections } from "../selectors/connectionSelectors";
+import { selectRelationshipTypes } from "../selectors/relationshipTypeSelectors";
 import type { AppThunk } from "../store";
-import { createConnections } from "./connectionThunks";
-import { createPeople } from "./personThunks";
-import { createRelationshipType } from "./relationshipTypeThunks";
+import { buildConnections } from "./connectionThunks";
+import { editNetwork } from "./editThunks";
+import { fitPeople } from "./graphViewThunks";
+import { buildPeople } from "./personThunks";
 
-/** Creates each named type that is missing. An existing type keeps its colour. */
-function createMissingTypes(
+/** Returns a new record for each named type that is missing. An existing type keeps its colour. */
+function buildMissingTypes(
   connections: ConnectionCandidate[],
-): AppThunk<{ typeIdsByName: Map<string, string>; createdTypeIds: string[] }> {
-  return (dispatch, getState) => {
+): AppThunk<{ typeIdsByName: Map<string, string>; createdTypes: RelationshipType[] }> {
+  return (_dispatch, getState, { system }) => {
     const typeIdsByName = new Map<string, string>();
-    const createdTypeIds: string[] = [];
+    const existingTypes = selectRelationshipTypes(getState());
+    const types = [...existingTypes];
     for (const { typeName: name, typeColorHex } of connections) {
       if (name === undefined || typeIdsByName.has(name)) continue;
-      const types = selectRelationshipTypes(getState());
       let type = findTypeByName(types, name);
       if (!type) {
         const parsedColor = typeDetailsSchema.shape.colorHex.safeParse(typeColorHex);
         const colorHex = parsedColor.success ? parsedColor.data : suggestTypeColor(types);
-        type = dispatch(createRelationshipType({ name, colorHex }));
-        createdTypeIds.push(type.id);
+        type = {
+          id: system.createId(),
+          name,
+          colorHex,
+          builtIn: false,
+          order: getNextOrder(types),
+        };
+        types.push(type);
       }
       typeIdsByName.set(name, type.id);
     }
-    return { typeIdsByName, createdTypeIds };
+    return { typeIdsByName, createdTypes: types.slice(existingTypes.length) };
   };
 }
 
 function createPersonDraft(candidate: PersonCandidate, photoPath: string | undefined): PersonDraft {
   const { name, workplace, phone, address, notes, sourceContactId } = candidate;
   const photoUris = photoPath === undefined ? [] : [photoPath];
-  return { name, workplace, phone, address, notes, sourceContactId, photoUris, mainPhotoIndex: 0 };
+  return {
+    name,
+    workplace,
+    phone,
+    address,
+    notes,
+    sourceContactId,
+    photoUris,
+    mainPhotoIndex: 0,
+    groupIds: [],
+  };
 }
 
 /** An endpoint is the person who was created for it, or else the existing person whom it matches. */
@@ -73,21 +88,37 @@ function addPlannedRecords(
   plan: ImportPlan,
   photoPathsById: Map<string, string>,
 ): AppThunk<Omit<ImportResult, "warnings">> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     const drafts = plan.people.map((person) =>
       createPersonDraft(person, photoPathsById.get(person.id)),
     );
-    const personIds = dispatch(createPeople(networkId, drafts)).map(({ id }) => id);
+    const people = dispatch(buildPeople(networkId, drafts));
+    const personIds = people.map(({ id }) => id);
     const createdIds = new Map(plan.people.map((person, index) => [person, personIds[index]]));
 
-    const { typeIdsByName, createdTypeIds } = dispatch(createMissingTypes(plan.connections));
+    const { typeIdsByName, createdTypes } = dispatch(buildMissingTypes(plan.connections));
     const connectionDrafts = createConnectionDrafts(plan.connections, createdIds, typeIdsByName);
-    const connections = dispatch(createConnections(networkId, connectionDrafts));
+    const candidates = dispatch(buildConnections(networkId, connectionDrafts));
+    const previousCount = selectNetworkConnections(getState(), networkId).length;
+    dispatch(
+      editNetwork({
+        networkId,
+        description: "import",
+        updateContent: (content) => appendConnections(appendPeople(content, people), candidates),
+        createdTypes,
+        shouldRestoreView: true,
+      }),
+    );
+    const connections = selectNetworkConnections(getState(), networkId).slice(previousCount);
 
     const affectedPersonIds = new Set(personIds);
     for (const { aId, bId } of connections) affectedPersonIds.add(aId).add(bId);
-    dispatch(requestFit([...affectedPersonIds]));
-    return { personIds, connectionIds: connections.map(({ id }) => id), typeIds: createdTypeIds };
+    dispatch(fitPeople(networkId, affectedPersonIds));
+    return {
+      personIds,
+      connectionIds: connections.map(({ id }) => id),
+      typeIds: createdTypes.map(({ id }) => id),
+    };
   };
 }
 
@@ -101,15 +132,5 @@ export function runImport(
     const { photoPathsById, warnings } = await storePhotos(plan.people, services, options);
     const recordIds = dispatch(addPlannedRecords(networkId, plan, photoPathsById));
     return { ...recordIds, warnings: [...plan.warnings, ...warnings] };
-  };
-}
-
-/** Keeps an imported type that another connection has used since. */
-export function undoImport({ personIds, connectionIds, typeIds }: ImportResult): AppThunk {
-  return (dispatch, getState) => {
-    dispatch(deleteConnections(connectionIds));
-    dispatch(deletePeople(personIds));
-    const unusedTypeIds = typeIds.filter((id) => selectTypeUsageCount(getState(), id) === 0);
-    for (const typeId of unusedTypeIds) dispatch(deleteCustomType(typeId));
   };
 }

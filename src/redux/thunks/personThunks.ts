@@ -1,20 +1,32 @@
+import { formatStepName } from "@/lib/edits/formatStepName";
+import { appendPeople, setMe, setPositions, updatePerson } from "@/lib/edits/personEdits";
+import type { PersonPosition } from "@/lib/graph/arrangePeople";
+import { getDistance } from "@/lib/graph/geometry";
 import { addJitter, findFreePositions } from "@/lib/graph/placement";
 import type { Person, PersonDraft } from "@/types/entities";
 import type { Point } from "@/types/geometry";
 
-import { addRecords } from "../actions";
 import { selectNetwork } from "../selectors/networkSelectors";
 import { selectNetworkPeople } from "../selectors/personSelectors";
-import { updatePerson } from "../slices/peopleSlice";
+import { requestCameraMove } from "../slices/graphViewSlice";
 import type { AppThunk } from "../store";
+import { editNetwork } from "./editThunks";
 
-/** Adds people at the free positions nearest to `origin`, by default the viewport centre. */
-export function createPeople(
+/** A node within this many screen points of the canvas centre is visible on the smallest phone. */
+const VISIBLE_RADIUS = 130;
+/** This many people, as the app places them, fit on screen with their names. */
+const MAX_FITTED_PERSON_COUNT = 15;
+
+/**
+ * Returns new records at the free positions nearest to `origin`, by default the viewport centre. It
+ * does not add them to the network.
+ */
+export function buildPeople(
   networkId: string,
   drafts: PersonDraft[],
   origin?: Point,
 ): AppThunk<Person[]> {
-  return (dispatch, getState, { system }) => {
+  return (_dispatch, getState, { system }) => {
     const network = selectNetwork(getState(), networkId);
     if (!network) throw new Error(`networkId ${networkId} does not exist`);
 
@@ -24,7 +36,7 @@ export function createPeople(
       drafts.length,
     );
     const createdAt = new Date().toISOString();
-    const people = drafts.map((draft, index) => ({
+    return drafts.map((draft, index) => ({
       ...draft,
       ...positions[index],
       id: system.createId(),
@@ -32,14 +44,62 @@ export function createPeople(
       createdAt,
       updatedAt: createdAt,
     }));
-    dispatch(addRecords({ people }));
-    return people;
   };
 }
 
-export function editPerson(personId: string, draft: PersonDraft): AppThunk {
-  return (dispatch) => {
-    const updatedAt = new Date().toISOString();
-    dispatch(updatePerson({ id: personId, changes: { ...draft, updatedAt } }));
+/** Adds a person, and ensures that the Graph shows them: in a small network, with everyone else. */
+export function createPerson(networkId: string, draft: PersonDraft): AppThunk<Person> {
+  return (dispatch, getState) => {
+    const [person] = dispatch(buildPeople(networkId, [draft]));
+    const description = `add ${formatStepName(person)}`;
+    dispatch(
+      editNetwork({
+        networkId,
+        description,
+        updateContent: (content) => appendPeople(content, [person]),
+      }),
+    );
+
+    const viewport = selectNetwork(getState(), networkId)?.viewport;
+    if (viewport && getDistance(person, viewport) * viewport.zoom > VISIBLE_RADIUS) {
+      const people = selectNetworkPeople(getState(), networkId);
+      const positions = people.length <= MAX_FITTED_PERSON_COUNT ? people : [person];
+      dispatch(requestCameraMove({ networkId, request: { kind: "fit", positions } }));
+    }
+    return person;
   };
+}
+
+export function editPerson(networkId: string, personId: string, draft: PersonDraft): AppThunk {
+  return editNetwork({
+    networkId,
+    description: `edit ${formatStepName(draft)}`,
+    updateContent: (content) =>
+      updatePerson(content, personId, { ...draft, updatedAt: new Date().toISOString() }),
+  });
+}
+
+/** Does nothing when the person no longer exists. */
+export function movePerson(networkId: string, position: PersonPosition): AppThunk {
+  return (dispatch, getState) => {
+    const person = selectNetworkPeople(getState(), networkId).find(({ id }) => id === position.id);
+    if (!person) return;
+    const description = `move ${formatStepName(person)}`;
+    dispatch(
+      editNetwork({
+        networkId,
+        description,
+        updateContent: (content) => setPositions(content, [position]),
+      }),
+    );
+  };
+}
+
+/** Marks `person` as the owner of the phone, or removes the mark that they have. */
+export function toggleMe(person: Person): AppThunk {
+  return editNetwork({
+    networkId: person.networkId,
+    description: `${person.isMe ? "unmark" : "mark"} ${formatStepName(person)} as you`,
+    updateContent: (content) => setMe(content, person.isMe ? undefined : person.id),
+  });
 }

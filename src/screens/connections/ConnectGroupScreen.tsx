@@ -19,7 +19,7 @@ function describeNewConnections(newCount: number, personCount: number): string {
 
 export function ConnectGroupScreen({ navigation, route }: RootScreenProps<"ConnectGroup">) {
   const { networkId, personIds } = route.params;
-  const peopleById = useAppSelector(selectPeopleById);
+  const peopleById = useAppSelector((state) => selectPeopleById(state, networkId));
   const connections = useAppSelector((state) => selectNetworkConnections(state, networkId));
   const pairs = useMemo(
     () => findUnconnectedPairs(connections, personIds),

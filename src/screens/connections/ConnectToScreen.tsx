@@ -18,7 +18,7 @@ import { formatPersonCount } from "@/utils/counts";
 
 export function ConnectToScreen({ navigation, route }: RootScreenProps<"ConnectTo">) {
   const { networkId, personId } = route.params;
-  const person = useAppSelector((state) => selectPeopleById(state)[personId]);
+  const person = useAppSelector((state) => selectPeopleById(state, networkId)[personId]);
   const { candidates, connectedIds, selectedIds, toggleId, addCandidate } = useConnectionCandidates(
     networkId,
     personId,

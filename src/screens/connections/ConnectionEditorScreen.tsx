@@ -11,36 +11,29 @@ import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { MAX_CONNECTION_LABEL_LENGTH } from "@/lib/model/limits";
 import { selectPairConnection } from "@/redux/selectors/connectionSelectors";
 import { selectPeopleById } from "@/redux/selectors/personSelectors";
-import { deleteConnections, updateConnection } from "@/redux/slices/connectionsSlice";
-import { setLastUsedTypeId } from "@/redux/slices/sessionSlice";
-import { createConnections, insertConnections } from "@/redux/thunks/connectionThunks";
-import type { Connection, ConnectionDetails } from "@/types/entities";
+import { deleteConnection, saveConnection } from "@/redux/thunks/connectionThunks";
+import type { Connection } from "@/types/entities";
 import type { RootScreenProps } from "@/types/routes";
 
 export function ConnectionEditorScreen({ navigation, route }: RootScreenProps<"ConnectionEditor">) {
   const { networkId, aId, bId } = route.params;
   const dispatch = useAppDispatch();
   const { showSnackbar } = useSnackbar();
-  const peopleById = useAppSelector(selectPeopleById);
-  const connection = useAppSelector((state) => selectPairConnection(state, { aId, bId }));
+  const peopleById = useAppSelector((state) => selectPeopleById(state, networkId));
+  const connection = useAppSelector((state) =>
+    selectPairConnection(state, networkId, { aId, bId }),
+  );
   const { control, formState, handleSubmit } = useConnectionForm(connection);
   const finishEditing = useEditorExit(formState.isDirty);
 
-  function saveConnection(details: ConnectionDetails) {
-    if (connection) dispatch(updateConnection({ id: connection.id, changes: details }));
-    else dispatch(createConnections(networkId, [{ aId, bId, ...details }]));
-    dispatch(setLastUsedTypeId(details.typeId));
+  function disconnectPair(deletedConnection: Connection) {
+    dispatch(deleteConnection(deletedConnection));
+    showSnackbar({ message: "Connection deleted", canUndo: true });
   }
 
-  function deleteConnection(deletedConnection: Connection) {
-    dispatch(deleteConnections([deletedConnection.id]));
-    showSnackbar({
-      message: "Connection deleted",
-      onUndo: () => dispatch(insertConnections([deletedConnection])),
-    });
-  }
-
-  const submitForm = handleSubmit((details) => finishEditing(() => saveConnection(details)));
+  const submitForm = handleSubmit((details) =>
+    finishEditing(() => dispatch(saveConnection(networkId, { aId, bId, ...details }))),
+  );
 
   return (
     <EditorSheet title="Connection" onCancel={navigation.goBack} onSave={submitForm}>
@@ -61,7 +54,7 @@ export function ConnectionEditorScreen({ navigation, route }: RootScreenProps<"C
           label="Delete connection"
           icon="link-off"
           variant="destructive"
-          onPress={() => finishEditing(() => deleteConnection(connection))}
+          onPress={() => finishEditing(() => disconnectPair(connection))}
         />
       )}
     </EditorSheet>

@@ -7,7 +7,7 @@ import { FailureMessage, STORAGE_FULL_MESSAGE } from "@/components/ui/FailureMes
 import { Header } from "@/components/ui/Header";
 import { TaskProgress } from "@/components/ui/TaskProgress";
 import { useSnackbar } from "@/context/SnackbarContext";
-import { useCancellableTask } from "@/hooks/useCancellableTask";
+import { useTask } from "@/hooks/useTask";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { selectNetworks } from "@/redux/selectors/networkSelectors";
 import { copyPeople } from "@/redux/thunks/copyPeopleThunks";
@@ -18,7 +18,7 @@ export function CopyPeopleScreen({ navigation, route }: RootScreenProps<"CopyPeo
   const { networkId: sourceNetworkId, personIds } = route.params;
   const dispatch = useAppDispatch();
   const { showSnackbar } = useSnackbar();
-  const { progress, runTask, cancelTask } = useCancellableTask();
+  const { progress, runTask, cancelTask } = useTask();
   const [hasFailed, setHasFailed] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
   const networks = useAppSelector(selectNetworks).filter(({ id }) => id !== sourceNetworkId);

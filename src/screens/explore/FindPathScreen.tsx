@@ -16,7 +16,7 @@ export function FindPathScreen({ navigation, route }: RootScreenProps<"FindPath"
   const { networkId } = route.params;
   const dispatch = useAppDispatch();
   const [sourceId, setSourceId] = useState(route.params.sourceId);
-  const source = useAppSelector((state) => selectPerson(state, sourceId));
+  const source = useAppSelector((state) => selectPerson(state, networkId, sourceId));
   const people = useAppSelector((state) => selectSortedNetworkPeople(state, networkId));
   const hasEnoughPeople = people.length >= 2;
   const candidates = useMemo(

@@ -41,7 +41,7 @@ export function InsightsScreen({ navigation, route }: NetworksScreenProps<"Insig
     return (
       <InsightList
         insights={insights}
-        onPersonPress={(personId) => navigation.navigate("Profile", { personId })}
+        onPersonPress={(personId) => navigation.navigate("Profile", { networkId, personId })}
         onGroupPress={highlightGroup}
         onConnect={(pair) => navigation.navigate("ConnectionEditor", { networkId, ...pair })}
       />

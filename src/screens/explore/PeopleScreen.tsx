@@ -36,8 +36,8 @@ export function PeopleScreen({ navigation, route }: NetworksScreenProps<"People"
     useSelectMode();
 
   const openProfile = useCallback(
-    (personId: string) => navigation.navigate("Profile", { personId }),
-    [navigation],
+    (personId: string) => navigation.navigate("Profile", { networkId, personId }),
+    [navigation, networkId],
   );
   const locatePerson = useCallback(
     (personId: string) => openHighlight({ kind: "person", personId }),

@@ -33,7 +33,7 @@ export function NetworkListScreen({ navigation }: NetworksScreenProps<"NetworkLi
       `Delete “${network.name}”?`,
       personCount === 0
         ? "There are no people in this network."
-        : `You will lose ${formatPersonCount(personCount)}, with their connections and photos. This can't be undone.`,
+        : `You will lose ${formatPersonCount(personCount)}, with their connections and photos.`,
     );
     if (isConfirmed) dispatch(deleteNetwork(network.id));
   }

@@ -14,8 +14,10 @@ import type { RootScreenProps } from "@/types/routes";
 export function MergeScreen({ navigation, route }: RootScreenProps<"Merge">) {
   const { networkId, personId } = route.params;
   const [mergedPersonId, setMergedPersonId] = useState<string>();
-  const keptPerson = useAppSelector((state) => selectPerson(state, personId));
-  const plan = useAppSelector((state) => selectMergePlan(state, personId, mergedPersonId));
+  const keptPerson = useAppSelector((state) => selectPerson(state, networkId, personId));
+  const plan = useAppSelector((state) =>
+    selectMergePlan(state, networkId, personId, mergedPersonId),
+  );
   const closePreview = useCallback(() => setMergedPersonId(undefined), []);
   useBackPress(plan !== undefined, closePreview);
   if (!keptPerson) return null;

@@ -12,18 +12,17 @@ import type { RootState } from "@/redux/rootReducer";
 import { selectMergePlan } from "@/redux/selectors/mergeSelectors";
 import { selectPerson } from "@/redux/selectors/personSelectors";
 import { mergePeople } from "@/redux/thunks/mergeThunks";
-import { createVisiblePerson } from "@/redux/thunks/newPersonThunks";
-import { editPerson } from "@/redux/thunks/personThunks";
+import { createPerson, editPerson } from "@/redux/thunks/personThunks";
 import type { PersonDetails, PersonDraft } from "@/types/entities";
 import type { RootScreenProps, RootStackParams } from "@/types/routes";
 
 type EditorParams = RootStackParams["PersonEditor"];
 
-const BLANK_DRAFT: PersonDraft = { name: "", photoUris: [], mainPhotoIndex: 0 };
+const BLANK_DRAFT: PersonDraft = { name: "", photoUris: [], mainPhotoIndex: 0, groupIds: [] };
 
-function getInitialDraft(state: RootState, { personId, mergedPersonId }: EditorParams) {
-  const mergePlan = selectMergePlan(state, personId, mergedPersonId);
-  return mergePlan?.draft ?? selectPerson(state, personId) ?? BLANK_DRAFT;
+function getInitialDraft(state: RootState, { networkId, personId, mergedPersonId }: EditorParams) {
+  const mergePlan = selectMergePlan(state, networkId, personId, mergedPersonId);
+  return mergePlan?.draft ?? selectPerson(state, networkId, personId) ?? BLANK_DRAFT;
 }
 
 function getTitle({ personId, mergedPersonId }: EditorParams): string {
@@ -46,15 +45,16 @@ export function PersonEditorScreen({ navigation, route }: RootScreenProps<"Perso
       ...details,
       photoUris: photoDraft.photoUris,
       mainPhotoIndex: photoDraft.mainPhotoIndex,
+      groupIds: initialDraft.groupIds,
       sourceContactId: initialDraft.sourceContactId,
     };
     if (personId === undefined) {
-      dispatch(createVisiblePerson(networkId, draft));
+      dispatch(createPerson(networkId, draft));
     } else if (mergedPersonId === undefined) {
-      dispatch(editPerson(personId, draft));
+      dispatch(editPerson(networkId, personId, draft));
     } else {
-      dispatch(mergePeople(personId, mergedPersonId, draft));
-      showSnackbar({ message: "Merged into one person" });
+      dispatch(mergePeople(networkId, personId, mergedPersonId, draft));
+      showSnackbar({ message: "Merged into one person", canUndo: true });
     }
   }
 

@@ -15,10 +15,12 @@ import { selectPerson } from "@/redux/selectors/personSelectors";
 import type { NetworksScreenProps } from "@/types/routes";
 
 export function ProfileScreen({ route }: NetworksScreenProps<"Profile">) {
-  const { personId } = route.params;
-  const person = useAppSelector((state) => selectPerson(state, personId));
-  const connections = useAppSelector((state) => selectPersonConnections(state, personId));
-  const connectedPeople = useConnectedPeople(personId, connections);
+  const { networkId, personId } = route.params;
+  const person = useAppSelector((state) => selectPerson(state, networkId, personId));
+  const connections = useAppSelector((state) =>
+    selectPersonConnections(state, networkId, personId),
+  );
+  const connectedPeople = useConnectedPeople(networkId, personId, connections);
   const [identityHeight, setIdentityHeight] = useState(Infinity);
   const [isScrolledPastName, setIsScrolledPastName] = useState(false);
   // A merge from a Profile higher in the stack can delete this person.

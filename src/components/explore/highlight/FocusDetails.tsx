@@ -28,6 +28,7 @@ export function FocusDetails({ networkId, profileLink, stepCount }: FocusDetails
   return (
     <>
       <HighlightHeader
+        networkId={networkId}
         title={name}
         subtitle={describeNeighborhood(personCount - 1, stepCount)}
         profileLink={profileLink}

@@ -15,6 +15,7 @@ export interface ProfileLink {
 }
 
 interface HighlightHeaderProps {
+  networkId: string;
   title: string;
   subtitle?: string;
   /** Adds the person's avatar, and makes the text a button. */
@@ -22,7 +23,7 @@ interface HighlightHeaderProps {
 }
 
 /** The first row of every highlight card: what is highlighted, and the button that clears it. */
-export function HighlightHeader({ title, subtitle, profileLink }: HighlightHeaderProps) {
+export function HighlightHeader({ networkId, title, subtitle, profileLink }: HighlightHeaderProps) {
   const dispatch = useAppDispatch();
   const accessibilityLabel = joinLabelParts(title, subtitle);
   useAnnouncement(accessibilityLabel);
@@ -59,7 +60,11 @@ export function HighlightHeader({ title, subtitle, profileLink }: HighlightHeade
       ) : (
         textColumn
       )}
-      <IconButton icon="close" label="Clear highlight" onPress={() => dispatch(clearHighlight())} />
+      <IconButton
+        icon="close"
+        label="Clear highlight"
+        onPress={() => dispatch(clearHighlight(networkId))}
+      />
     </View>
   );
 }

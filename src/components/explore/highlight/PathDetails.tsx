@@ -23,6 +23,7 @@ export function PathDetails({ networkId, source, target, onPersonPress }: PathDe
   if (!currentPath) {
     return (
       <HighlightHeader
+        networkId={networkId}
         title={`No path between ${formatFirstNames([source, target])}`}
         subtitle="Nobody in this network links them."
       />
@@ -32,6 +33,7 @@ export function PathDetails({ networkId, source, target, onPersonPress }: PathDe
   return (
     <>
       <HighlightHeader
+        networkId={networkId}
         title={describePath(source, target, currentPath.connections.length)}
         subtitle={hasOptions ? undefined : "Strongest and shortest path"}
       />
@@ -46,7 +48,7 @@ export function PathDetails({ networkId, source, target, onPersonPress }: PathDe
           }))}
         />
       )}
-      <PathSteps path={currentPath} onPersonPress={onPersonPress} />
+      <PathSteps networkId={networkId} path={currentPath} onPersonPress={onPersonPress} />
     </>
   );
 }

@@ -42,6 +42,7 @@ function StepLine({ type, strength, stepWidth }: StepLineProps) {
 }
 
 interface PathStepProps {
+  networkId: string;
   personId: string;
   /** The connection from the previous person. The first step has none. */
   connection?: Connection;
@@ -49,8 +50,8 @@ interface PathStepProps {
   onPress: (personId: string) => void;
 }
 
-export function PathStep({ personId, connection, width, onPress }: PathStepProps) {
-  const person = useAppSelector((state) => selectPeopleById(state)[personId]);
+export function PathStep({ networkId, personId, connection, width, onPress }: PathStepProps) {
+  const person = useAppSelector((state) => selectPeopleById(state, networkId)[personId]);
   const typesById = useAppSelector(selectRelationshipTypesById);
   const type = connection && typesById[connection.typeId];
   const connectionText = type && `through a ${connection.strength} ${type.name} connection`;

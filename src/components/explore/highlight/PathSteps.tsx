@@ -15,12 +15,17 @@ function computeStepWidth(listWidth: number, stepCount: number): number {
 }
 
 interface PathStepsProps {
+  networkId: string;
   path: Path;
   onPersonPress: (personId: string) => void;
 }
 
 /** The people of a path in a row. A short path fills the card's width, and a long one scrolls. */
-export function PathSteps({ path: { personIds, connections }, onPersonPress }: PathStepsProps) {
+export function PathSteps({
+  networkId,
+  path: { personIds, connections },
+  onPersonPress,
+}: PathStepsProps) {
   const [listWidth, setListWidth] = useState(0);
   const stepWidth = computeStepWidth(listWidth, personIds.length);
 
@@ -34,6 +39,7 @@ export function PathSteps({ path: { personIds, connections }, onPersonPress }: P
       keyExtractor={(personId) => personId}
       renderItem={({ item: personId, index }) => (
         <PathStep
+          networkId={networkId}
           personId={personId}
           connection={connections[index - 1]}
           width={stepWidth}

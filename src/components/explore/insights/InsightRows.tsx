@@ -16,7 +16,9 @@ interface PersonRowProps {
 }
 
 export function KeyPersonRow({ person, groupCount, onPress }: PersonRowProps & KeyPerson) {
-  const connections = useAppSelector((state) => selectPersonConnections(state, person.id));
+  const connections = useAppSelector((state) =>
+    selectPersonConnections(state, person.networkId, person.id),
+  );
   const countText = joinCounts(
     formatCount(groupCount, "group"),
     formatConnectionCount(connections.length),

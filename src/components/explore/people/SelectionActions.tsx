@@ -3,13 +3,18 @@ import { View } from "react-native";
 
 import { useSnackbar } from "@/context/SnackbarContext";
 import { useDeleteConfirmation } from "@/hooks/useDeleteConfirmation";
-import { useAppDispatch } from "@/hooks/useStore";
+import { useAppStore } from "@/hooks/useStore";
 import { MAX_CONNECT_GROUP_SIZE } from "@/lib/analysis/unconnectedPairs";
+import { formatStepName } from "@/lib/edits/formatStepName";
 import { deletePeople } from "@/redux/actions";
+import { selectPeopleById } from "@/redux/selectors/personSelectors";
 import type { NetworksScreenProps } from "@/types/routes";
 import { formatPersonCount } from "@/utils/counts";
+import { formatNameList } from "@/utils/formatNameList";
 
 import { SelectionActionButton } from "./SelectionActionButton";
+
+const MAX_LISTED_NAME_COUNT = 8;
 
 interface SelectionActionsProps {
   networkId: string;
@@ -18,7 +23,7 @@ interface SelectionActionsProps {
 
 export function SelectionActions({ networkId, personIds }: SelectionActionsProps) {
   const navigation = useNavigation<NetworksScreenProps<"People">["navigation"]>();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const confirmDeletion = useDeleteConfirmation();
   const { showSnackbar } = useSnackbar();
 
@@ -34,12 +39,14 @@ export function SelectionActions({ networkId, personIds }: SelectionActionsProps
 
   async function requestDeletion() {
     const countText = formatPersonCount(personIds.length);
+    const peopleById = selectPeopleById(store.getState(), networkId);
+    const names = personIds.map((personId) => formatStepName(peopleById[personId]));
     const isConfirmed = await confirmDeletion(
       `Delete ${countText}?`,
-      "Their connections and photos will be deleted too. This can't be undone.",
+      `You will lose ${formatNameList(names, MAX_LISTED_NAME_COUNT)}, with their connections and photos.`,
     );
     if (!isConfirmed) return;
-    dispatch(deletePeople(personIds));
+    store.dispatch(deletePeople({ networkId, personIds }));
     showSnackbar({ message: `${countText} deleted` });
   }
 

@@ -1,5 +1,6 @@
 import { cancelAnimation, Easing, withTiming, type SharedValue } from "react-native-reanimated";
 
+import { isFinitePoint } from "@/lib/graph/geometry";
 import { areViewportsEqual, panViewport } from "@/lib/graph/viewport";
 import type { Point, Viewport } from "@/types/geometry";
 
@@ -9,7 +10,7 @@ const MIN_FLING_SPEED = 200;
 /** A cubic ease-out starts at this multiple of its average speed. */
 const INITIAL_SPEED_RATIO = 3;
 /** Beyond this progress a fling looks finished. */
-const SETTLED_PROGRESS = 0.98;
+const FLING_END_PROGRESS = 0.98;
 
 export interface CameraAnimation {
   kind: "fit" | "fling";
@@ -25,6 +26,13 @@ export interface Camera {
   animationProgress: SharedValue<number>;
 }
 
+/** The only writer of `camera.viewport`. It ignores NaN, which in an SVG path crashes Android. */
+export function writeViewport(target: Camera["viewport"], viewport: Viewport): void {
+  "worklet";
+  if (isFinitePoint(viewport) && Number.isFinite(viewport.zoom) && viewport.zoom > 0)
+    target.set(viewport);
+}
+
 export function stopCamera(camera: Camera): void {
   "worklet";
   camera.animation.set(undefined);
@@ -34,7 +42,7 @@ export function stopCamera(camera: Camera): void {
 export function setCameraViewport(camera: Camera, viewport: Viewport): void {
   "worklet";
   stopCamera(camera);
-  camera.viewport.set(viewport);
+  writeViewport(camera.viewport, viewport);
 }
 
 function startAnimation(camera: Camera, kind: CameraAnimation["kind"], to: Viewport): void {
@@ -48,7 +56,7 @@ function startAnimation(camera: Camera, kind: CameraAnimation["kind"], to: Viewp
       (isFinished) => {
         if (!isFinished) return;
         camera.animation.set(undefined);
-        camera.viewport.set(to);
+        writeViewport(camera.viewport, to);
       },
     ),
   );
@@ -71,7 +79,7 @@ export function flingCamera(camera: Camera, velocity: Point): void {
 export function isCameraFlinging(camera: Camera): boolean {
   "worklet";
   return (
-    camera.animation.get()?.kind === "fling" && camera.animationProgress.get() < SETTLED_PROGRESS
+    camera.animation.get()?.kind === "fling" && camera.animationProgress.get() < FLING_END_PROGRESS
   );
 }
 

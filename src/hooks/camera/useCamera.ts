@@ -4,7 +4,7 @@ import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { interpolateViewport } from "@/lib/graph/viewport";
 import type { Viewport } from "@/types/geometry";
 
-import type { Camera, CameraAnimation } from "./camera";
+import { writeViewport, type Camera, type CameraAnimation } from "./camera";
 
 export function useCamera(initialViewport: Viewport): Camera {
   const viewport = useSharedValue(initialViewport);
@@ -16,7 +16,7 @@ export function useCamera(initialViewport: Viewport): Camera {
     () => animationProgress.get(),
     (progress) => {
       const range = animation.get();
-      if (range) viewport.set(interpolateViewport(range.from, range.to, progress));
+      if (range) writeViewport(viewport, interpolateViewport(range.from, range.to, progress));
     },
   );
 

@@ -1,0 +1,22 @@
+import { indexMembersByGroupId } from "@/lib/model/groups";
+import type { Group } from "@/types/entities";
+import { indexById } from "@/utils/collections";
+
+import type { RootState } from "../rootReducer";
+import { createAppSelector } from "./createAppSelector";
+import { selectNetworkContent } from "./networkSelectors";
+import { selectNetworkPeople } from "./personSelectors";
+
+export function selectNetworkGroups(state: RootState, networkId: string): Group[] {
+  return selectNetworkContent(state, networkId).groups;
+}
+
+export const selectGroupsById = createAppSelector([selectNetworkGroups], (groups) =>
+  indexById(groups),
+);
+
+/** A group without members has no entry. */
+export const selectMembersByGroupId = createAppSelector(
+  [selectNetworkPeople],
+  indexMembersByGroupId,
+);
