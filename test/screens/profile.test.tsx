@@ -4,7 +4,13 @@ import { chooseMenuItem, pressButton, typeText } from "@test/app";
 import { buildConnection, buildDataset, buildPerson } from "@test/factories";
 import { launchProfile } from "@test/profile";
 
-const DETAILS = { workplace: "Acme", phone: "555 0142", address: "12 Elm Row", notes: "Climbs" };
+const DETAILS = {
+  workplace: "Acme",
+  phone: "555 0142",
+  email: "ana@example.com",
+  address: "12 Elm Row",
+  notes: "Climbs",
+};
 const DATASET = buildDataset({
   people: [buildPerson("Ana", DETAILS), buildPerson("Ben")],
   connections: [
@@ -41,6 +47,22 @@ describe("the Profile", () => {
     await pressButton("Message");
 
     expect(links.openUrl.mock.calls).toEqual([["tel:5550142"], ["sms:5550142"]]);
+  });
+
+  test("opens a mailto: link", async () => {
+    const { links } = await launchProfile(DATASET);
+
+    await pressButton("Email");
+
+    expect(links.openUrl).toHaveBeenCalledWith("mailto:ana@example.com");
+  });
+
+  test("shows the job title beside the workplace", async () => {
+    const ana = buildPerson("Ana", { jobTitle: "Designer", workplace: "Acme" });
+
+    await launchProfile(buildDataset({ people: [ana] }));
+
+    expect(screen.getByText("Designer · Acme")).toBeOnTheScreen();
   });
 
   test("reports a call that fails to start", async () => {

@@ -27,7 +27,6 @@ export function PhotoCarousel({ person }: { person: Person }) {
       <FlatList
         horizontal
         pagingEnabled
-        tabIndex={0}
         bounces={false}
         showsHorizontalScrollIndicator={false}
         data={photoPaths}

@@ -1,17 +1,18 @@
 import { Card } from "@/components/ui/Card";
-import type { PersonDetails } from "@/types/entities";
+import type { Person } from "@/types/entities";
 
 import { DetailRow } from "./DetailRow";
+import { EmailRow } from "./EmailRow";
 import { NotesRow } from "./NotesRow";
 import { PhoneRow } from "./PhoneRow";
 
-export function DetailsCard({ person: { phone, address, notes } }: { person: PersonDetails }) {
-  if (phone === undefined && address === undefined && notes === undefined) return null;
-  return (
-    <Card>
-      {phone !== undefined && <PhoneRow phone={phone} />}
-      {address !== undefined && <DetailRow label="Address" value={address} />}
-      {notes !== undefined && <NotesRow notes={notes} />}
-    </Card>
-  );
+export function DetailsCard({ person }: { person: Person }) {
+  const { phone, email, address, notes } = person;
+  const rows = [
+    phone !== undefined && <PhoneRow key="phone" phone={phone} />,
+    email !== undefined && <EmailRow key="email" email={email} />,
+    address !== undefined && <DetailRow key="address" label="Address" value={address} />,
+    notes !== undefined && <NotesRow key="notes" notes={notes} />,
+  ];
+  return rows.some(Boolean) ? <Card>{rows}</Card> : null;
 }

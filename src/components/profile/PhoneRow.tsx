@@ -1,8 +1,7 @@
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { useServices } from "@/context/ServicesContext";
-import { useSnackbar } from "@/context/SnackbarContext";
+import { useLinkOpener } from "@/hooks/person/useLinkOpener";
 import { createPhoneLinks } from "@/lib/phone/createPhoneLinks";
 
 import { DetailRow } from "./DetailRow";
@@ -11,13 +10,8 @@ const CALL_FAILURE_MESSAGE = "Couldn't start a call. Hold the number to copy it.
 const SMS_FAILURE_MESSAGE = "Couldn't start a message. Hold the number to copy it.";
 
 export function PhoneRow({ phone }: { phone: string }) {
-  const { links } = useServices();
-  const { showSnackbar } = useSnackbar();
+  const openLink = useLinkOpener();
   const phoneLinks = createPhoneLinks(phone);
-
-  function openLink(url: string, failureMessage: string) {
-    links.openUrl(url).catch(() => showSnackbar({ message: failureMessage }));
-  }
 
   return (
     <DetailRow label="Phone" value={phone}>

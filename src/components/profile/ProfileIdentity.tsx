@@ -4,6 +4,7 @@ import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { PhotoCarousel } from "@/components/photos/PhotoCarousel";
 import { Text } from "@/components/ui/Text";
 import { getPhotoSetKey } from "@/lib/model/photoSet";
+import { formatOccupation } from "@/lib/people/occupation";
 import type { Person } from "@/types/entities";
 import { countGraphemes } from "@/utils/graphemes";
 
@@ -13,22 +14,23 @@ const MIN_NAME_WIDTH = 150;
 /** A longer name always goes under the avatar. */
 const MAX_SHORT_NAME_LENGTH = 40;
 
-function NameAndWorkplace({ person }: { person: Person }) {
+function NameAndOccupation({ person }: { person: Person }) {
+  const occupation = formatOccupation(person);
   return (
     <View>
       <Text role="heading" variant="name" selectable>
         {person.name}
       </Text>
-      {person.workplace !== undefined && (
+      {occupation !== undefined && (
         <Text className="text-textSecondary" selectable>
-          {person.workplace}
+          {occupation}
         </Text>
       )}
     </View>
   );
 }
 
-/** The name and workplace, under the photos or beside the initials. */
+/** The name and occupation, under the photos or beside the initials. */
 export function ProfileIdentity({ person }: { person: Person }) {
   const { fontScale } = useWindowDimensions();
 
@@ -41,7 +43,7 @@ export function ProfileIdentity({ person }: { person: Person }) {
           className="shrink grow justify-center"
           style={{ width: isShortName ? MIN_NAME_WIDTH * fontScale : "100%" }}
         >
-          <NameAndWorkplace person={person} />
+          <NameAndOccupation person={person} />
         </View>
       </View>
     );
@@ -50,7 +52,7 @@ export function ProfileIdentity({ person }: { person: Person }) {
     <View className="gap-3">
       {/* After an edit of the photos, the key returns the carousel to the main one. */}
       <PhotoCarousel key={getPhotoSetKey(person)} person={person} />
-      <NameAndWorkplace person={person} />
+      <NameAndOccupation person={person} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
 import { useAppStore } from "@/hooks/useStore";
@@ -12,6 +12,7 @@ import {
 } from "@/lib/model/photoSet";
 import type { PhotoSource } from "@/lib/photos/photoErrors";
 import { selectPhotoPaths } from "@/redux/selectors/personSelectors";
+import { selectHistoryPhotoPaths } from "@/redux/slices/historySlice";
 
 import { usePhotoImport } from "./usePhotoImport";
 
@@ -19,7 +20,7 @@ export type PhotoDraft = ReturnType<typeof usePhotoDraft>;
 
 /**
  * The photos of the Person editor. It deletes each file that it imported and that was not saved.
- * It never deletes a stored photo: persistence does, after the write that drops the reference.
+ * A photo that the state or the history references is left to persistence.
  */
 export function usePhotoDraft(initialPhotoSet: PhotoSet) {
   const store = useAppStore();
@@ -31,22 +32,30 @@ export function usePhotoDraft(initialPhotoSet: PhotoSet) {
     setPhotoSet((previousSet) => appendPhoto(previousSet, photoPath));
   });
 
+  const deleteUnreferencedPhotos = useCallback(
+    (photoPaths: string[]) => {
+      if (photoPaths.length === 0) return;
+      const statePaths = selectPhotoPaths(store.getState());
+      const historyPaths = selectHistoryPhotoPaths(store.getState());
+      void photoStore.deletePhotos(
+        photoPaths.filter((path) => !statePaths.has(path) && !historyPaths.has(path)),
+      );
+    },
+    [photoStore, store],
+  );
+
   useEffect(() => {
     const importedPaths = importedPathsRef.current;
-    return function deleteUnsavedPhotos() {
-      const savedPaths = selectPhotoPaths(store.getState());
-      void photoStore.deletePhotos([...importedPaths].filter((path) => !savedPaths.has(path)));
-    };
-  }, [photoStore, store]);
+    return () => deleteUnreferencedPhotos([...importedPaths]);
+  }, [deleteUnreferencedPhotos]);
 
   function addPhotos(source: PhotoSource) {
-    void importPhotos(source, MAX_PHOTO_COUNT - photoSet.photoUris.length);
+    importPhotos(source, MAX_PHOTO_COUNT - photoSet.photoUris.length);
   }
 
   function removePhoto(photoPath: string) {
     setPhotoSet((previousSet) => omitPhoto(previousSet, photoPath));
-    const wasImported = importedPathsRef.current.delete(photoPath);
-    if (wasImported) void photoStore.deletePhotos([photoPath]);
+    if (importedPathsRef.current.delete(photoPath)) deleteUnreferencedPhotos([photoPath]);
   }
 
   function setMainPhoto(photoPath: string) {

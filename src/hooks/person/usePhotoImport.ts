@@ -1,6 +1,7 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
+import { useTask } from "@/hooks/useTask";
 import { importPickedImages } from "@/lib/photos/importPickedImages";
 import {
   describeDeniedPermission,
@@ -10,6 +11,10 @@ import {
   type PhotoSource,
 } from "@/lib/photos/photoErrors";
 
+function waitForAbort(signal: AbortSignal | undefined): Promise<undefined> {
+  return new Promise((resolve) => signal?.addEventListener("abort", () => resolve(undefined)));
+}
+
 /**
  * Picks images and passes the path of each stored photo to `onPhoto`, until `cancelImport` or the
  * unmount. `pendingCount` is 0 while idle.
@@ -18,17 +23,15 @@ export function usePhotoImport(onPhoto: (photoPath: string) => void) {
   const { photoPicker, photoStore } = useServices();
   const [pendingCount, setPendingCount] = useState(0);
   const [error, setError] = useState<PhotoError>();
-  const controllerRef = useRef<AbortController>(undefined);
+  const { runTask, cancelTask } = useTask();
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  async function pickAndImportImages(source: PhotoSource, maxCount: number, signal: AbortSignal) {
+  async function pickAndImportImages(source: PhotoSource, maxCount: number, signal?: AbortSignal) {
     const result = await (source === "camera"
       ? photoPicker.takePhoto()
       : photoPicker.pickFromLibrary(maxCount));
     if (result.status === "denied") return describeDeniedPermission(source);
 
-    if (!signal.aborted) setPendingCount(Math.min(result.imageUris.length, maxCount));
+    if (!signal?.aborted) setPendingCount(Math.min(result.imageUris.length, maxCount));
     const rejectedCounts = await importPickedImages(photoStore, result.imageUris, {
       maxCount,
       signal,
@@ -40,26 +43,19 @@ export function usePhotoImport(onPhoto: (photoPath: string) => void) {
     return describeRejectedImages(rejectedCounts);
   }
 
-  async function importPhotos(source: PhotoSource, maxCount: number) {
-    controllerRef.current?.abort();
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
-    setError(undefined);
-    // A picker can still be copying files for seconds after it has closed.
-    setPendingCount(1);
-
-    const importError = await pickAndImportImages(source, maxCount, signal).catch(() =>
-      describePickerFailure(source),
-    );
-    if (signal.aborted) return;
-    setError(importError);
-    setPendingCount(0);
+  function importPhotos(source: PhotoSource, maxCount: number) {
+    void runTask(async ({ signal }) => {
+      setError(undefined);
+      // A picker can still be copying files for seconds after it has closed.
+      setPendingCount(1);
+      const completion = pickAndImportImages(source, maxCount, signal).catch(() =>
+        describePickerFailure(source),
+      );
+      // A cancelled import deletes its files in the background, and must not block the next one.
+      setError(await Promise.race([completion, waitForAbort(signal)]));
+      setPendingCount(0);
+    });
   }
 
-  function cancelImport() {
-    controllerRef.current?.abort();
-    setPendingCount(0);
-  }
-
-  return { pendingCount, error, importPhotos, cancelImport };
+  return { pendingCount, error, importPhotos, cancelImport: cancelTask };
 }

@@ -2,7 +2,7 @@ import type { PhotoStore } from "@/types/photos";
 
 interface ImportOptions {
   maxCount: number;
-  signal: AbortSignal;
+  signal?: AbortSignal;
   /** The caller owns the file at `photoPath` from this call on. */
   onPhoto: (photoPath: string) => void;
 }
@@ -27,7 +27,7 @@ export async function importPickedImages(
     const photoPath = await photoStore.importImage(imageUri).catch(() => undefined);
     if (photoPath === undefined) continue;
     readableCount++;
-    if (signal.aborted || readableCount > maxCount) await photoStore.deletePhotos([photoPath]);
+    if (signal?.aborted || readableCount > maxCount) await photoStore.deletePhotos([photoPath]);
     else onPhoto(photoPath);
   }
   return {
