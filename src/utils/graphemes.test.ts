@@ -11,3 +11,22 @@ test("isWithinGraphemeLimit counts an emoji as one character", () => {
 test("isWithinGraphemeLimit rejects a text over the limit", () => {
   expect(isWithinGraphemeLimit("💼a", 1)).toBe(false);
 });
+
+test("isWithinGraphemeLimit accepts the longest emoji at each position", () => {
+  expect(isWithinGraphemeLimit("👩🏽‍❤️‍💋‍👨🏿".repeat(200), 200)).toBe(true);
+});
+
+test.each([
+  [31, true],
+  [32, false],
+])("isWithinGraphemeLimit for a letter with %i combining marks is %s", (markCount, expected) => {
+  expect(isWithinGraphemeLimit(`a${"\u0301".repeat(markCount)}`, 1)).toBe(expected);
+});
+
+test("truncateGraphemes does not split a surrogate pair at the size bound", () => {
+  const variationSelector = "\u{E0100}";
+
+  const text = truncateGraphemes(`a${variationSelector.repeat(100)}`, 1);
+
+  expect(text).toBe(`a${variationSelector.repeat(15)}`);
+});

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { DEFAULT_NETWORK_ICON } from "@/lib/model/defaults";
 import { MAX_NETWORK_NAME_LENGTH } from "@/lib/model/limits";
-import { countGraphemes } from "@/utils/graphemes";
+import { isWithinGraphemeLimit } from "@/utils/graphemes";
 
 import { createNameSchema, sanitizeText } from "./textSchemas";
 
@@ -11,7 +11,7 @@ export const networkDetailsSchema = z.object({
   icon: z
     .string()
     .overwrite((icon) => sanitizeText(icon) || DEFAULT_NETWORK_ICON)
-    .refine((icon) => countGraphemes(icon) === 1, "Use just one emoji or character."),
+    .refine((icon) => isWithinGraphemeLimit(icon, 1), "Use just one emoji or character."),
 });
 
 export type NetworkDetails = z.output<typeof networkDetailsSchema>;
