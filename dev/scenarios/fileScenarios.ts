@@ -1,10 +1,16 @@
+import type { PickedFile } from "@/types/files";
+
 import { addDelay, rejectWrite } from "./faults";
 import type { ScenariosByName } from "./scenario";
+
+function delayReads(file: PickedFile): PickedFile {
+  return { ...file, readBytes: addDelay(file.readBytes, 3000) };
+}
 
 export const FILE_SCENARIOS: ScenariosByName = {
   "disk-full": {
     overrideServices: ({ files, photoStore }) => ({
-      files: { ...files, shareFile: rejectWrite },
+      files: { ...files, shareFile: rejectWrite, saveFile: rejectWrite },
       photoStore: {
         ...photoStore,
         importImage: rejectWrite,
@@ -20,8 +26,9 @@ export const FILE_SCENARIOS: ScenariosByName = {
         ...files,
         async pickFile() {
           const file = await files.pickFile();
-          return file && { ...file, readBytes: addDelay(file.readBytes, 3000) };
+          return file && delayReads(file);
         },
+        pickFiles: async () => (await files.pickFiles()).map(delayReads),
       },
     }),
   },
