@@ -3,7 +3,9 @@ import * as fc from "fast-check";
 import { getPairKey } from "@/lib/model/connections";
 import { BUILT_IN_TYPES, FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
 import { getTypeNameKey } from "@/lib/model/relationshipTypes";
-import { shareBackup } from "@/redux/thunks/backupThunks";
+import { createRoleAcceptor } from "@/lib/model/roleCycles";
+import { createConnectionRole, RELATIVE_ROLES } from "@/lib/model/roles";
+import { createBackup } from "@/redux/thunks/backupThunks";
 import {
   colorArbitrary,
   connectionDetailsArbitrary,
@@ -15,7 +17,13 @@ import {
   typeDetailsArbitrary,
   viewportArbitrary,
 } from "@test/arbitraries";
-import { buildConnection, buildCustomType, buildNetwork, buildPerson } from "@test/factories";
+import {
+  buildConnection,
+  buildCustomType,
+  buildGroup,
+  buildNetwork,
+  buildPerson,
+} from "@test/factories";
 import { normalizeDataset, restoreBytes } from "@test/testBackups";
 import { recordSharedFiles } from "@test/testFiles";
 import { createTestStore } from "@test/testStore";
@@ -38,7 +46,10 @@ const typesArbitrary = fc
     ),
   ]);
 
+const GROUP_NAMES = ["Book club", "Choir", "가족"];
+
 const personSpecArbitrary = fc.record({
+  groupIndexes: fc.shuffledSubarray([...GROUP_NAMES.keys()]),
   details: personDetailsArbitrary,
   position: pointArbitrary,
   photos: fc.array(photoBytesArbitrary, { maxLength: 3 }),
@@ -49,32 +60,49 @@ const networkSpecArbitrary = fc.record({
   details: networkDetailsArbitrary,
   view: fc.record({ viewport: viewportArbitrary, showLabels: fc.boolean() }),
   personSpecs: fc.array(personSpecArbitrary),
-  connectionSpecs: fc.array(fc.tuple(connectionDetailsArbitrary, fc.nat(), fc.nat(), fc.nat())),
+  connectionSpecs: fc.array(
+    fc.tuple(
+      connectionDetailsArbitrary,
+      fc.nat(),
+      fc.nat(),
+      fc.nat(),
+      fc.constantFrom(undefined, ...Object.keys(RELATIVE_ROLES)),
+    ),
+  ),
 });
 
 function buildPeople(personSpecs, networkId, bytesByPath) {
-  return personSpecs.map(({ details, position, photos, photoIndex }, personIndex) => {
+  return personSpecs.map(({ details, position, photos, photoIndex, groupIndexes }, personIndex) => {
     const id = `${networkId}-person-${personIndex}`;
     const photoUris = photos.map((_bytes, index) => `photos/${id}-${index}.jpg`);
     photoUris.forEach((path, index) => bytesByPath.set(path, photos[index]));
     const mainPhotoIndex = photoIndex % Math.max(photos.length, 1);
-    return buildPerson(id, { ...details, ...position, networkId, photoUris, mainPhotoIndex });
+    return buildPerson(id, {
+      ...details,
+      ...position,
+      networkId,
+      photoUris,
+      mainPhotoIndex,
+      groupIds: groupIndexes.map((index) => `${networkId}-group-${index}`),
+      isMe: personIndex === 1 || undefined,
+    });
   });
 }
 
 function buildConnections(connectionSpecs, people, types) {
   const connectionsByPairKey = new Map();
-  for (const [details, aIndex, bIndex, typeIndex] of connectionSpecs) {
+  for (const [details, aIndex, bIndex, typeIndex, relativeRole] of connectionSpecs) {
     const [personA, personB] = [pickItem(people, aIndex), pickItem(people, bIndex)];
     if (personA === personB) continue;
     const connection = buildConnection(personA.id, personB.id, {
       ...details,
+      ...createConnectionRole(relativeRole, personA.id, personB.id),
       networkId: personA.networkId,
       typeId: pickItem(types, typeIndex).id,
     });
     connectionsByPairKey.set(getPairKey(connection), connection);
   }
-  return [...connectionsByPairKey.values()];
+  return [...connectionsByPairKey.values()].filter(createRoleAcceptor([]));
 }
 
 async function createSourceStore(networkSpecs, relationshipTypes, settings) {
@@ -82,6 +110,7 @@ async function createSourceStore(networkSpecs, relationshipTypes, settings) {
     networks: [],
     people: [],
     connections: [],
+    groups: [],
     relationshipTypes,
     settings: { ...settings },
   };
@@ -90,6 +119,10 @@ async function createSourceStore(networkSpecs, relationshipTypes, settings) {
     const network = buildNetwork(`network-${order}`, { ...details, ...view, order });
     const people = buildPeople(personSpecs, network.id, bytesByPath);
     dataset.networks.push(network);
+    for (const [index, name] of GROUP_NAMES.entries()) {
+      const id = `${network.id}-group-${index}`;
+      dataset.groups.push(buildGroup(name, { id, networkId: network.id }));
+    }
     dataset.people.push(...people);
     dataset.connections.push(...buildConnections(connectionSpecs, people, relationshipTypes));
   }
@@ -108,7 +141,7 @@ test("restoring any backup into a fresh install gives back every record, photo a
       const sharedFiles = recordSharedFiles(source.services);
       const target = await createTestStore(FIRST_LAUNCH_DATASET);
 
-      await source.dispatch(shareBackup());
+      await source.dispatch(createBackup("directory"));
       await restoreBytes(target, sharedFiles[0].bytes);
 
       const storedDataset = await target.services.repository.loadDataset();

@@ -47,12 +47,16 @@ export const backupStates = [
     scenario: "files-slow",
     enterState: (page) => startBackup(page, "Making your backup…"),
   },
-  { name: "backup-made", enterState: (page) => startBackup(page, "Backup file made") },
   {
-    name: "backup-made-photos-missing",
+    name: "backup-shared",
+    enterState: (page) => startBackup(page, "Was the file saved?", "Share the file"),
+  },
+  { name: "backup-saved", enterState: (page) => startBackup(page, "Backup saved") },
+  {
+    name: "backup-saved-photos-missing",
     async enterState(page) {
       await deleteStoredPhotos(page);
-      await startBackup(page, "Backup file made");
+      await startBackup(page, "Backup saved");
     },
   },
   {
@@ -99,7 +103,7 @@ export const backupStates = [
     bytes.subarray(0, -100),
   ),
   createInvalidBackupState("restore-newer-version", "Update Kithmap first", (bytes) =>
-    editEntryText(bytes, "kithmap.json", (text) => text.replace('"version": 1', '"version": 99')),
+    editEntryText(bytes, "kithmap.json", (text) => text.replace('"version": 2', '"version": 99')),
   ),
   createInvalidBackupState("restore-missing-person", "Someone is missing", (bytes) =>
     editEntryText(bytes, "people.jsonl", () => ""),

@@ -19,6 +19,10 @@ export const exportStates = [
   },
   { name: "export-done", enterState: startExport },
   {
+    name: "export-saved",
+    enterState: (page) => startExport(page, "File saved", "Save to a folder"),
+  },
+  {
     name: "export-error",
     scenario: "disk-full",
     enterState: (page) => startExport(page, "Couldn't make the file"),

@@ -2,9 +2,9 @@ import { readFile } from "node:fs/promises";
 
 import { openScenario, pickFile, tapButton, waitForHeading, openSettingsItem } from "./actions";
 
-export async function startBackup(page, expectedHeading) {
+export async function startBackup(page, expectedHeading, buttonName = "Save to a folder") {
   await openSettingsItem(page, /^Back up, /);
-  await tapButton(page, "Make backup file");
+  await tapButton(page, buttonName);
   await waitForHeading(page, expectedHeading);
 }
 
@@ -12,7 +12,7 @@ export async function startBackup(page, expectedHeading) {
 export async function downloadBackup(page) {
   const [download] = await Promise.all([
     page.waitForEvent("download"),
-    startBackup(page, "Backup file made"),
+    startBackup(page, "Backup saved"),
   ]);
   await tapButton(page, "Done");
   return readFile(await download.path());

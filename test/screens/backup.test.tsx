@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { CancellationError } from "@/utils/cancellation";
 import {
   advanceTime,
   getNetworkRow,
@@ -38,21 +39,61 @@ describe("Back up", () => {
     expect(screen.getByText("The file is not encrypted")).toBeOnTheScreen();
   });
 
-  test("puts the date of the file in Settings", async () => {
+  test("puts the date of a saved file in Settings", async () => {
     jest.setSystemTime(new Date(2027, 0, 9, 12));
     await launchBackupScreen();
 
-    await pressButton("Make backup file");
+    await pressButton("Save to a folder");
     await pressButton("Done");
 
-    expect(screen.getByText("Last file made 9 January 2027")).toBeOnTheScreen();
+    expect(screen.getByText("Last backup 9 January 2027")).toBeOnTheScreen();
+  });
+
+  test("records a shared file when the user says that it was saved", async () => {
+    jest.setSystemTime(new Date(2027, 0, 9, 12));
+    await launchBackupScreen();
+    await pressButton("Share the file");
+
+    await pressButton("Yes, it's saved");
+
+    expect(screen.getByText("Last backup 9 January 2027")).toBeOnTheScreen();
+  });
+
+  test.each(["No, not yet", "Close"])("records no shared file after %s", async (buttonName) => {
+    await launchBackupScreen();
+    await pressButton("Share the file");
+
+    await pressButton(buttonName);
+
+    expect(screen.getByText("No backup made yet")).toBeOnTheScreen();
+  });
+
+  test("offers both destinations again when no folder is chosen", async () => {
+    const { files } = await launchBackupScreen();
+    files.saveFile.mockRejectedValueOnce(new CancellationError());
+
+    await pressButton("Save to a folder");
+
+    expect(screen.getByRole("button", { name: "Share the file" })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["No space left on device", /storage may be full/],
+    ["The digest differs", /Choose another folder/],
+  ])("names the cause of the error %s", async (errorMessage, expectedText) => {
+    const { files } = await launchBackupScreen();
+    files.saveFile.mockRejectedValueOnce(new Error(errorMessage));
+
+    await pressButton("Save to a folder");
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test("mentions a missing photo", async () => {
     const { photoStore } = await launchBackupScreen();
     await photoStore.deletePhotos(["photos/ana.jpg"]);
 
-    await pressButton("Make backup file");
+    await pressButton("Share the file");
 
     expect(screen.getByText("1 photo left out")).toBeOnTheScreen();
   });
@@ -60,23 +101,23 @@ describe("Back up", () => {
   test("shares nothing after Cancel", async () => {
     const { photoStore, sharedFiles } = await launchBackupScreen();
     photoStore.readPhoto = () => new Promise((resolve) => setTimeout(resolve, 1000));
-    await pressButton("Make backup file");
+    await pressButton("Share the file");
 
     await pressButton("Cancel");
     await advanceTime(1000);
 
-    expect(screen.getByRole("button", { name: "Make backup file" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Share the file" })).toBeOnTheScreen();
     expect(sharedFiles).toEqual([]);
   });
 
   test("can be tried again after a full disk", async () => {
     const { files } = await launchBackupScreen();
     files.shareFile.mockRejectedValueOnce(new Error("No space left on device"));
-    await pressButton("Make backup file");
+    await pressButton("Share the file");
 
     await pressButton("Try again");
 
-    expect(screen.getByText("Backup file made")).toBeOnTheScreen();
+    expect(screen.getByText("Was the file saved?")).toBeOnTheScreen();
   });
 });
 
@@ -158,7 +199,16 @@ describe("the reminder", () => {
 
     await pressButton("Back up now");
 
-    expect(screen.getByRole("button", { name: "Make backup file" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Share the file" })).toBeOnTheScreen();
+  });
+
+  test("names the date of a backup that is out of date", async () => {
+    jest.setSystemTime(new Date(2027, 2, 1));
+    const settings = { lastBackupAt: new Date(2027, 0, 9, 12).toISOString() };
+
+    await launchApp(buildDataset({ people, settings }));
+
+    expect(screen.getByText(/changes since 9 January 2027/)).toBeOnTheScreen();
   });
 
   test("can be dismissed", async () => {

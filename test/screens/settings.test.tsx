@@ -43,7 +43,7 @@ describe("Settings", () => {
     expect(screen.getByRole("button", { name: "Band, 2 connections" })).toBeOnTheScreen();
   });
 
-  test.each(["Stored only on this device", "Kithmap 1.2.3", "Last file made 14 March 2026"])(
+  test.each(["Stored only on this device", "Kithmap 1.2.3", "Last backup 14 March 2026"])(
     "shows %j",
     async (text) => {
       await openSettings();

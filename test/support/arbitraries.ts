@@ -34,7 +34,7 @@ export const colorArbitrary = fc.stringMatching(/^#[0-9A-F]{6}$/);
 export const settingsArbitrary = fc.record({
   defaultShowLabels: fc.boolean(),
   theme: fc.constantFrom("system", "light", "dark"),
-  isBackupReminderDismissed: fc.boolean(),
+  isBackupCurrent: fc.boolean(),
 });
 
 export const networkDetailsArbitrary = createFormArbitrary(networkDetailsSchema, {
@@ -44,8 +44,10 @@ export const networkDetailsArbitrary = createFormArbitrary(networkDetailsSchema,
 
 export const personDetailsArbitrary = createFormArbitrary(personDetailsSchema, {
   name: textArbitrary,
+  jobTitle: textArbitrary,
   workplace: textArbitrary,
   phone: textArbitrary,
+  email: textArbitrary,
   address: textArbitrary,
   notes: textArbitrary,
 });

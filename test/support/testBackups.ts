@@ -1,7 +1,8 @@
 import { unzipSync, zipSync } from "fflate";
 
+import { pickBackup } from "@/lib/backup/readBackup";
 import { writeBackup } from "@/lib/backup/writeBackup";
-import { pickBackup, restoreNetworks } from "@/redux/thunks/restoreThunks";
+import { restoreNetworks } from "@/redux/thunks/restoreThunks";
 
 import { buildPickedFile } from "./testFiles";
 
@@ -37,14 +38,14 @@ export function mockPickedBackup(services, bytes) {
 /** Restores the networks of `networkIds`, by default all, into a store of createTestStore. */
 export async function restoreBytes({ services, dispatch }, bytes, { networkIds, signal } = {}) {
   mockPickedBackup(services, bytes);
-  const backup = await dispatch(pickBackup());
+  const backup = await pickBackup(services.files);
   const selectedIds = new Set(networkIds ?? backup.dataset.networks.map(({ id }) => id));
   return dispatch(restoreNetworks(backup, selectedIds, { signal }));
 }
 
 /** Replaces each id with its record's index, and each photo path with the photo's content. */
 export async function normalizeDataset(dataset, photoStore) {
-  const { networks, people, connections, relationshipTypes, settings } = dataset;
+  const { networks, people, connections, groups, relationshipTypes, settings } = dataset;
   const findIndex = (records, id) => records.findIndex((record) => record.id === id);
   const readPhotoAsHex = async (path) =>
     Buffer.from(await photoStore.readPhoto(path)).toString("hex");
@@ -52,10 +53,15 @@ export async function normalizeDataset(dataset, photoStore) {
     settings,
     networks: networks.map(({ id, ...network }) => network),
     relationshipTypes: relationshipTypes.map(({ id, ...type }) => type),
+    groups: groups.map(({ id, ...group }) => ({
+      ...group,
+      networkId: findIndex(networks, group.networkId),
+    })),
     people: await Promise.all(
       people.map(async ({ id, sourceContactId, ...person }) => ({
         ...person,
         networkId: findIndex(networks, person.networkId),
+        groupIds: person.groupIds.map((groupId) => findIndex(groups, groupId)),
         photoUris: await Promise.all(person.photoUris.map(readPhotoAsHex)),
       })),
     ),
@@ -64,6 +70,7 @@ export async function normalizeDataset(dataset, photoStore) {
       networkId: findIndex(networks, connection.networkId),
       aId: findIndex(people, connection.aId),
       bId: findIndex(people, connection.bId),
+      fromPersonId: findIndex(people, connection.fromPersonId),
       typeId: findIndex(relationshipTypes, connection.typeId),
     })),
   };

@@ -9,13 +9,15 @@ export function buildPickedFile(name, content) {
   };
 }
 
-/** Returns an array that receives the name, MIME type and bytes of each file that is shared. */
+/** Returns an array that receives the name, MIME type and bytes of each shared or saved file. */
 export function recordSharedFiles(services) {
   const sharedFiles = [];
-  services.files.shareFile.mockImplementation(async ({ name, mimeType, writeContent }) => {
+  async function recordFile({ name, mimeType, writeContent }) {
     const chunks = [];
     await writeContent((chunk) => chunks.push(Buffer.from(chunk)));
     sharedFiles.push({ name, mimeType, bytes: Uint8Array.from(Buffer.concat(chunks)) });
-  });
+  }
+  services.files.shareFile.mockImplementation(recordFile);
+  services.files.saveFile.mockImplementation(recordFile);
   return sharedFiles;
 }

@@ -19,7 +19,7 @@ export function BackupOverview() {
   const { lastBackupAt } = useAppSelector(selectSettings);
 
   return (
-    <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
+    <ScrollView contentContainerClassName="gap-3 p-4">
       <Card>
         <CardRow
           leading={<IconDisc icon="history" />}
@@ -36,7 +36,7 @@ export function BackupOverview() {
       <CardSection title="In the file">
         <ContentCountGrid counts={counts} />
         <Text variant="secondary" className="px-4 py-3">
-          With notes, positions, types and settings.
+          With notes, groups, roles, positions, types and settings.
         </Text>
       </CardSection>
 

@@ -1,46 +1,66 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
-import { CardRow } from "@/components/ui/CardRow";
-import { Icon } from "@/components/ui/Icon";
 import { StatusMessage } from "@/components/ui/StatusMessage";
-import { Text } from "@/components/ui/Text";
-import type { BackupSummary } from "@/redux/thunks/backupThunks";
-import { formatCount } from "@/utils/counts";
+import { useAppDispatch } from "@/hooks/useStore";
+import { recordBackup, type BackupSummary } from "@/redux/thunks/backupThunks";
+import type { FileDestination } from "@/types/files";
 
-import { ContentCountGrid } from "./ContentCountGrid";
+import { BackupSummaryCard } from "./BackupSummaryCard";
 
 interface BackupResultProps {
+  header: ReactNode;
   summary: BackupSummary;
-  onRepeat: () => void;
+  destination: FileDestination;
+  onRestart: () => void;
+  onClose: () => void;
 }
 
-// The share sheet does not report whether the user saved the file, so no text claims that.
-export function BackupResult({ summary, onRepeat }: BackupResultProps) {
+export function BackupResult({
+  header,
+  summary,
+  destination,
+  onRestart,
+  onClose,
+}: BackupResultProps) {
+  const dispatch = useAppDispatch();
+
+  function confirmBackup() {
+    dispatch(recordBackup(summary.createdAt));
+    onClose();
+  }
+
+  if (destination === "directory") {
+    return (
+      <Screen header={header} footer={<Button label="Done" onPress={onClose} />}>
+        <StatusMessage
+          icon="check"
+          tone="success"
+          title="Backup saved"
+          message="Kithmap read the file back, and it's complete. If the folder is only on this phone, keep a copy somewhere else too."
+        >
+          <BackupSummaryCard summary={summary} />
+        </StatusMessage>
+      </Screen>
+    );
+  }
+  const answerButtons = (
+    <View className="gap-2">
+      <Button label="Yes, it's saved" onPress={confirmBackup} />
+      <Button label="No, not yet" variant="outline" onPress={onRestart} />
+    </View>
+  );
   return (
-    <StatusMessage
-      icon="check"
-      tone="success"
-      title="Backup file made"
-      message="Check that it arrived where you sent it. If you didn't save or send it, you have no copy yet."
-    >
-      <View className="self-stretch">
-        <Card>
-          {summary.missingPhotoCount > 0 && (
-            <CardRow
-              leading={<Icon name="broken-image" size={20} color="danger" />}
-              title={`${formatCount(summary.missingPhotoCount, "photo")} left out`}
-              subtitle="Missing or unreadable on this phone. Everything else is in the file."
-            />
-          )}
-          <Text variant="label" className="px-4 py-3 text-center">
-            {summary.fileName}
-          </Text>
-          <ContentCountGrid counts={summary.counts} />
-        </Card>
-      </View>
-      <Button label="Make the file again" variant="link" onPress={onRepeat} />
-    </StatusMessage>
+    <Screen header={header} footer={answerButtons}>
+      <StatusMessage
+        icon="help-outline"
+        title="Was the file saved?"
+        message="Kithmap can't see where it went. It only counts as a backup once it has arrived."
+      >
+        <BackupSummaryCard summary={summary} />
+      </StatusMessage>
+    </Screen>
   );
 }

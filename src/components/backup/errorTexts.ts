@@ -1,13 +1,8 @@
+import { describeDeliveryError } from "@/components/export/describeDeliveryError";
 import { STORAGE_FULL_MESSAGE, type ErrorText } from "@/components/ui/FailureMessage";
-import {
-  convertToBackupError,
-  type BackupError,
-  type BackupErrorCode,
-} from "@/lib/backup/backupError";
-import { MAX_ENTRY_BYTE_COUNT, MAX_ENTRY_COUNT, MAX_TOTAL_BYTE_COUNT } from "@/lib/backup/limits";
-import { formatNumber } from "@/utils/counts";
+import { BackupError, type BackupErrorCode } from "@/lib/backup/backupError";
+import type { FileDestination } from "@/types/files";
 
-const LIMITS_TEXT = `A backup can hold ${MAX_TOTAL_BYTE_COUNT / 1e9} GB in all, about ${formatNumber(MAX_ENTRY_COUNT)} photos and ${MAX_ENTRY_BYTE_COUNT / 1e6} MB of text.`;
 const USE_ORIGINAL_TEXT = "Choose the original file, exactly as Kithmap made it.";
 
 export const RESTORE_ERROR_TEXTS: Record<BackupErrorCode, ErrorText> = {
@@ -38,7 +33,7 @@ export const RESTORE_ERROR_TEXTS: Record<BackupErrorCode, ErrorText> = {
   },
   limitExceeded: {
     title: "This file is too large",
-    message: `${LIMITS_TEXT} ${USE_ORIGINAL_TEXT}`,
+    message: `It unpacks to far more than a backup of its size would. ${USE_ORIGINAL_TEXT}`,
   },
   unexpectedPath: {
     title: "This backup has been altered",
@@ -62,13 +57,10 @@ export const RESTORE_ERROR_TEXTS: Record<BackupErrorCode, ErrorText> = {
   },
 };
 
-function getBackupErrorMessage({ code, message }: BackupError): string {
-  if (code === "writeFailed") return RESTORE_ERROR_TEXTS.writeFailed.message;
-  if (code === "limitExceeded") return `${LIMITS_TEXT} Remove what you don't need, then try again.`;
-  return `One of your details isn't valid, so the file couldn't be restored later. Correct it, then try again. (${message})`;
-}
-
-export function getBackupErrorText(error: unknown): ErrorText {
-  const message = getBackupErrorMessage(convertToBackupError(error, "writeFailed"));
+export function getBackupErrorText(error: unknown, destination: FileDestination): ErrorText {
+  const message =
+    error instanceof BackupError
+      ? `One of your details isn't valid, so the file couldn't be restored later. Correct it, then try again. (${error.message})`
+      : describeDeliveryError(error, destination);
   return { title: "Couldn't make the backup", message };
 }

@@ -12,12 +12,12 @@ const FILE_FACTS = [
   {
     icon: "table-chart",
     title: "Opens in any spreadsheet",
-    subtitle: "A row for each person, then a row for each connection.",
+    subtitle: "A CSV file with a row for each person, connection and group.",
   },
   {
     icon: "sync-alt",
     title: "Imports into any network",
-    subtitle: "Details, notes, types and labels all come back with “Import from a file”.",
+    subtitle: "Details, groups, roles and labels all come back with “Import from a file”.",
   },
   {
     icon: "hide-image",
@@ -30,7 +30,7 @@ const FILE_FACTS = [
 export function ExportOverview({ networkId, fileName }: { networkId: string; fileName: string }) {
   const sizeText = useNetworkSizeText(networkId);
   return (
-    <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
+    <ScrollView contentContainerClassName="gap-3 p-4">
       <Card>
         <CardRow
           leading={<IconDisc icon="description" color="accent" />}

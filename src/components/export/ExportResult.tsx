@@ -1,16 +1,22 @@
 import { Button } from "@/components/ui/Button";
 import { StatusMessage } from "@/components/ui/StatusMessage";
+import type { FileDestination } from "@/types/files";
 
-// The share sheet does not report whether the user saved the file, so no text claims that.
-export function ExportResult({ fileName, onRepeat }: { fileName: string; onRepeat: () => void }) {
+interface ExportResultProps {
+  fileName: string;
+  destination: FileDestination;
+  onRestart: () => void;
+}
+
+// The share sheet does not report whether the user saved the file, so its text does not claim that.
+export function ExportResult({ fileName, destination, onRestart }: ExportResultProps) {
+  const text =
+    destination === "directory"
+      ? { title: "File saved", message: "It's in the folder that you chose." }
+      : { title: "File made", message: `Check that ${fileName} arrived where you sent it.` };
   return (
-    <StatusMessage
-      icon="check"
-      tone="success"
-      title="File made"
-      message={`Check that ${fileName} arrived where you saved or sent it.`}
-    >
-      <Button label="Export again" variant="link" onPress={onRepeat} />
+    <StatusMessage icon="check" tone="success" {...text}>
+      <Button label="Export again" variant="link" onPress={onRestart} />
     </StatusMessage>
   );
 }

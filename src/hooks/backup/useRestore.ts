@@ -1,19 +1,21 @@
 import { useEffect, useState } from "react";
 
-import { useCancellableTask } from "@/hooks/useCancellableTask";
+import { useServices } from "@/context/ServicesContext";
+import { useTask } from "@/hooks/useTask";
 import { useSelection } from "@/hooks/useSelection";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { convertToBackupError, type BackupError } from "@/lib/backup/backupError";
 import { isPossibleDuplicate, type ContentCounts } from "@/lib/backup/contents";
-import type { Backup } from "@/lib/backup/readBackup";
+import { pickBackup, type Backup } from "@/lib/backup/readBackup";
 import { selectNetworks } from "@/redux/selectors/networkSelectors";
-import { pickBackup, restoreNetworks } from "@/redux/thunks/restoreThunks";
+import { restoreNetworks } from "@/redux/thunks/restoreThunks";
 
 /** `backup` stays open after a failed or cancelled restore, so that the user can try again. */
 export function useRestore() {
   const dispatch = useAppDispatch();
+  const { files } = useServices();
   const existingNetworks = useAppSelector(selectNetworks);
-  const { progress, runTask, cancelTask } = useCancellableTask();
+  const { progress, runTask, cancelTask } = useTask();
   const { selectedIds, setSelectedIds, toggleId } = useSelection();
   const [backup, setBackup] = useState<Backup>();
   const [error, setError] = useState<BackupError>();
@@ -27,7 +29,7 @@ export function useRestore() {
     setBackup(undefined);
     setError(undefined);
     runTask(async (options) => {
-      const pickedBackup = await dispatch(pickBackup(options));
+      const pickedBackup = await pickBackup(files, options);
       if (!pickedBackup) return;
       const newNetworks = pickedBackup.dataset.networks.filter(
         (network) => !isPossibleDuplicate(network, existingNetworks),

@@ -1,6 +1,5 @@
 import { BackupError } from "./backupError";
 import { CONNECTIONS_PATH, MANIFEST_PATH, PEOPLE_PATH } from "./format";
-import { createLimitChecker } from "./limits";
 import { checkPhotoPath } from "./validation";
 import type { ZipEntry } from "./zip/zipDirectory";
 
@@ -17,10 +16,9 @@ export function findManifestEntry(entries: ZipEntry[]): ZipEntry {
   return entry;
 }
 
-/** Throws if the archive exceeds a limit, or has an entry that no backup contains. */
+/** Throws if the archive has an entry that no backup contains. */
 export function indexEntries(entries: ZipEntry[], manifestEntry: ZipEntry): EntriesByPath {
   const rootDirectory = manifestEntry.path.slice(0, -MANIFEST_PATH.length);
-  const checkEntryLimits = createLimitChecker();
   const entriesByPath: EntriesByPath = new Map();
   for (const entry of entries) {
     if (entry.path.endsWith("/") || METADATA_PATH_PATTERN.test(entry.path)) continue;
@@ -29,7 +27,6 @@ export function indexEntries(entries: ZipEntry[], manifestEntry: ZipEntry): Entr
     }
     const path = entry.path.slice(rootDirectory.length);
     if (!RECORD_PATHS.includes(path)) checkPhotoPath(path);
-    checkEntryLimits(entry.byteCount);
     entriesByPath.set(path, entry);
   }
   return entriesByPath;

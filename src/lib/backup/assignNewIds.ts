@@ -1,7 +1,9 @@
+import { remapEndpoints } from "@/lib/model/connections";
 import { replacePhotoPaths } from "@/lib/model/photoSet";
 import type { Dataset } from "@/types/entities";
+import { forEachInSlices } from "@/utils/tasks";
 
-import type { ProgressTracker } from "./progressTracker";
+import type { Stages } from "./stages";
 
 /** Returns a function that creates a new id for an old id once, and returns the same one after. */
 function createIdMapper(createId: () => string) {
@@ -18,28 +20,40 @@ export async function assignNewIds(
   dataset: Dataset,
   newPhotoPaths: Map<string, string>,
   createId: () => string,
-  tracker: ProgressTracker,
+  stages: Stages,
 ): Promise<Dataset> {
   const mapNetworkId = createIdMapper(createId);
   const mapPersonId = createIdMapper(createId);
+  const mapGroupId = createIdMapper(createId);
   const mapTypeId = createIdMapper(createId);
-  const { settings, networks, relationshipTypes, people, connections } = dataset;
-  return {
+  const { settings, networks, relationshipTypes, groups } = dataset;
+  const copy: Dataset = {
     settings,
     networks: networks.map((network) => ({ ...network, id: mapNetworkId(network.id) })),
     relationshipTypes: relationshipTypes.map((type) => ({ ...type, id: mapTypeId(type.id) })),
-    people: await tracker.mapItems(people, (person) => ({
+    groups: groups.map((group) => ({
+      ...group,
+      id: mapGroupId(group.id),
+      networkId: mapNetworkId(group.networkId),
+    })),
+    people: [],
+    connections: [],
+  };
+  await forEachInSlices(dataset.people, stages.people, (person) => {
+    copy.people.push({
       ...replacePhotoPaths(person, newPhotoPaths),
       id: mapPersonId(person.id),
       networkId: mapNetworkId(person.networkId),
-    })),
-    connections: await tracker.mapItems(connections, (connection) => ({
-      ...connection,
+      groupIds: person.groupIds.map(mapGroupId),
+    });
+  });
+  await forEachInSlices(dataset.connections, stages.connections, (connection) => {
+    copy.connections.push({
+      ...remapEndpoints(connection, mapPersonId),
       id: createId(),
       networkId: mapNetworkId(connection.networkId),
-      aId: mapPersonId(connection.aId),
-      bId: mapPersonId(connection.bId),
       typeId: mapTypeId(connection.typeId),
-    })),
-  };
+    });
+  });
+  return copy;
 }

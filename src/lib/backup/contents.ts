@@ -27,6 +27,7 @@ export function filterByNetwork(dataset: Dataset, networkIds: ReadonlySet<string
     networks: dataset.networks.filter(({ id }) => networkIds.has(id)),
     people: dataset.people.filter(({ networkId }) => networkIds.has(networkId)),
     connections: dataset.connections.filter(({ networkId }) => networkIds.has(networkId)),
+    groups: dataset.groups.filter(({ networkId }) => networkIds.has(networkId)),
   };
 }
 

@@ -1,5 +1,5 @@
 import { formatDate } from "@/utils/dates";
 
 export function describeLastBackup(lastBackupAt: string | undefined): string {
-  return lastBackupAt ? `Last file made ${formatDate(lastBackupAt)}` : "No backup made yet";
+  return lastBackupAt ? `Last backup ${formatDate(lastBackupAt)}` : "No backup made yet";
 }

@@ -1,47 +1,63 @@
-// People and connections are stored as JSON Lines, because one JSON.parse call cannot yield.
-import { strToU8 } from "fflate";
-
+// People and connections are stored as JSON Lines, so that they can be streamed in short steps.
 import { convertToBackupError } from "./backupError";
-import type { ProgressTracker } from "./progressTracker";
+import { checkBufferSize } from "./limits";
 
 const LINE_FEED = 0x0a;
 const utf8Decoder = new TextDecoder("utf-8", { fatal: true });
 
-/** Returns undefined when `bytes` holds only whitespace. */
-export function decodeJson(bytes: Uint8Array): unknown {
+function parseUtf8<Result>(bytes: Uint8Array, parseText: (text: string) => Result): Result {
   try {
-    const text = utf8Decoder.decode(bytes).trim();
-    return text === "" ? undefined : JSON.parse(text);
+    return parseText(utf8Decoder.decode(bytes));
   } catch (error) {
     throw convertToBackupError(error, "invalidRecord");
   }
 }
 
-/** Completes one step of `tracker` per byte. */
-export async function decodeJsonLines<Item>(
-  bytes: Uint8Array,
-  parseItem: (value: unknown) => Item,
-  tracker: ProgressTracker,
-): Promise<Item[]> {
-  const items: Item[] = [];
-  let lineStart = 0;
-  while (lineStart < bytes.length) {
-    const lineFeedIndex = bytes.indexOf(LINE_FEED, lineStart);
-    const lineEnd = lineFeedIndex === -1 ? bytes.length : lineFeedIndex + 1;
-    const value = decodeJson(bytes.subarray(lineStart, lineEnd));
-    if (value !== undefined) items.push(parseItem(value));
-    await tracker.completeSteps(lineEnd - lineStart);
-    lineStart = lineEnd;
-  }
-  return items;
+export function decodeJson(bytes: Uint8Array): unknown {
+  return parseUtf8<unknown>(bytes, JSON.parse);
 }
 
-/** Completes one step of `tracker` per item. */
-export async function encodeJsonLines<Item>(
-  items: Item[],
-  convertItem: (item: Item) => unknown,
-  tracker: ProgressTracker,
-): Promise<Uint8Array> {
-  const lines = await tracker.mapItems(items, (item) => `${JSON.stringify(convertItem(item))}\n`);
-  return strToU8(lines.join(""));
+function decodeJsonLines(bytes: Uint8Array): unknown[] {
+  return parseUtf8(bytes, (text) =>
+    text
+      .split("\n")
+      .filter((line) => line.trim() !== "")
+      .map((line): unknown => JSON.parse(line)),
+  );
+}
+
+/** Returns a function that takes the chunks of a file, and returns the values that each completes. */
+export function createJsonLinesDecoder() {
+  let pendingChunks: Uint8Array[] = [];
+  let pendingByteCount = 0;
+
+  function appendChunk(chunk: Uint8Array): void {
+    pendingChunks.push(chunk);
+    pendingByteCount += chunk.length;
+    checkBufferSize(pendingByteCount);
+  }
+
+  function takePendingBytes(): Uint8Array {
+    const bytes = new Uint8Array(pendingByteCount);
+    let offset = 0;
+    for (const chunk of pendingChunks) {
+      bytes.set(chunk, offset);
+      offset += chunk.length;
+    }
+    pendingChunks = [];
+    pendingByteCount = 0;
+    return bytes;
+  }
+
+  return function decodeChunk(chunk: Uint8Array, isFinal: boolean): unknown[] {
+    const linesEnd = isFinal ? chunk.length : chunk.lastIndexOf(LINE_FEED) + 1;
+    appendChunk(chunk.subarray(0, linesEnd));
+    const values = isFinal || linesEnd > 0 ? decodeJsonLines(takePendingBytes()) : [];
+    appendChunk(chunk.subarray(linesEnd));
+    return values;
+  };
+}
+
+export function encodeJsonLines(values: unknown[]): Uint8Array {
+  return new TextEncoder().encode(values.map((value) => `${JSON.stringify(value)}\n`).join(""));
 }

@@ -28,9 +28,12 @@ export function planRestore(restored: Dataset, existing: Records): RestorePlan {
 
   for (const type of restored.relationshipTypes) {
     const existingType = findTypeByName(existing.relationshipTypes, type.name);
-    if (existingType) {
-      matchedTypeIds.set(type.id, existingType.id);
-      if (isFresh) recoloredTypes.push({ ...existingType, colorHex: type.colorHex });
+    // Truncation can give two restored types the same name.
+    const matchedType = existingType ?? findTypeByName(newTypes, type.name);
+    if (matchedType) {
+      matchedTypeIds.set(type.id, matchedType.id);
+      if (isFresh && existingType)
+        recoloredTypes.push({ ...existingType, colorHex: type.colorHex });
     } else if (isFresh || usedTypeIds.has(type.id)) {
       newTypes.push({ ...type, builtIn: false });
     }
@@ -40,6 +43,7 @@ export function planRestore(restored: Dataset, existing: Records): RestorePlan {
     networks: renumberAfter(existing.networks, restored.networks),
     relationshipTypes: renumberAfter(existing.relationshipTypes, newTypes),
     people: restored.people,
+    groups: restored.groups,
     connections: restored.connections.map((connection) => ({
       ...connection,
       typeId: matchedTypeIds.get(connection.typeId) ?? connection.typeId,

@@ -1,10 +1,9 @@
-import { strToU8 } from "fflate";
-
 import { replacePhotoPaths } from "@/lib/model/photoSet";
 import type { Dataset } from "@/types/entities";
 import type { PhotoStore } from "@/types/photos";
 import type { TaskOptions } from "@/types/task";
-import { throwIfCancelled } from "@/utils/cancellation";
+import { splitIntoChunks } from "@/utils/collections";
+import { forEachInSlices } from "@/utils/tasks";
 
 import { countContents, listPhotoPaths } from "./contents";
 import {
@@ -15,9 +14,11 @@ import {
   PEOPLE_PATH,
 } from "./format";
 import { encodeJsonLines } from "./json";
-import { countSteps, createProgressTracker, STEPS_PER_PHOTO } from "./progressTracker";
-import { createRecordParser, parseManifest } from "./validation";
+import { createStages } from "./stages";
+import { createRecordParser } from "./validation";
 import { createZipWriter } from "./zip/zipWriter";
+
+const RECORDS_PER_CHUNK = 25;
 
 interface BackupSource {
   dataset: Dataset;
@@ -31,46 +32,47 @@ export function formatBackupFileName(date: Date): string {
   return `Kithmap backup ${dateParts.map((part) => String(part).padStart(2, "0")).join("-")}.zip`;
 }
 
-/** Streams a backup with one photo in memory at a time. An unreadable photo is left out. */
+/**
+ * Streams a backup with one photo in memory at a time. An unreadable photo is left out. Each record
+ * passes through Restore's parser, so no file is completed that Restore would refuse.
+ */
 export async function writeBackup(
   { dataset, createdAt, photoStore }: BackupSource,
   writeChunk: (chunk: Uint8Array) => void,
   options: TaskOptions = {},
 ): Promise<{ missingPhotoCount: number }> {
-  const tracker = createProgressTracker(countSteps(countContents(dataset)), options);
-  const zipWriter = createZipWriter(writeChunk, tracker);
-  const manifest = parseManifest({
-    ...dataset,
-    format: FORMAT_NAME,
-    version: FORMAT_VERSION,
-    createdAt,
-  });
-  await zipWriter.addEntry(MANIFEST_PATH, strToU8(JSON.stringify(manifest, null, 2)));
+  const stages = createStages(countContents(dataset), options);
+  const zipWriter = createZipWriter(writeChunk, options.signal);
+  const versionFields = { format: FORMAT_NAME, version: FORMAT_VERSION };
+  const parser = createRecordParser({ ...dataset, ...versionFields, createdAt });
+  const manifestText = JSON.stringify({ ...versionFields, ...parser.manifest }, null, 2);
+  await zipWriter.addEntry(MANIFEST_PATH, new TextEncoder().encode(manifestText));
 
   // Photos precede people, whose records must list only the photos that could be read.
   const photoPaths = listPhotoPaths(dataset.people);
   const entryPaths = new Map<string, string>();
-  for (const photoPath of photoPaths) {
+  await forEachInSlices(photoPaths, stages.photos, async (photoPath) => {
     const bytes = await photoStore.readPhoto(photoPath).catch(() => undefined);
-    if (bytes) {
-      const entryPath = `photos/${entryPaths.size + 1}.jpg`;
-      entryPaths.set(photoPath, entryPath);
-      await zipWriter.addEntry(entryPath, bytes);
-    }
-    await tracker.completeSteps(STEPS_PER_PHOTO);
-  }
+    if (!bytes) return;
+    const entryPath = `photos/${entryPaths.size + 1}.jpg`;
+    entryPaths.set(photoPath, entryPath);
+    await zipWriter.addEntry(entryPath, bytes);
+  });
 
-  const { parsePerson, parseConnection } = createRecordParser(manifest);
-  const peopleBytes = await encodeJsonLines(
-    dataset.people,
-    (person) => parsePerson(replacePhotoPaths(person, entryPaths)),
-    tracker,
+  await zipWriter.addStreamedEntry(PEOPLE_PATH, (writeLines) =>
+    forEachInSlices(splitIntoChunks(dataset.people, RECORDS_PER_CHUNK), stages.people, (people) => {
+      const records = people.map((person) => replacePhotoPaths(person, entryPaths));
+      writeLines(encodeJsonLines(records.map(parser.parsePerson)));
+    }),
   );
-  await zipWriter.addEntry(PEOPLE_PATH, peopleBytes);
-  const connectionBytes = await encodeJsonLines(dataset.connections, parseConnection, tracker);
-  await zipWriter.addEntry(CONNECTIONS_PATH, connectionBytes);
+  await zipWriter.addStreamedEntry(CONNECTIONS_PATH, (writeLines) =>
+    forEachInSlices(
+      splitIntoChunks(dataset.connections, RECORDS_PER_CHUNK),
+      stages.connections,
+      (connections) => writeLines(encodeJsonLines(connections.map(parser.parseConnection))),
+    ),
+  );
 
-  throwIfCancelled(options.signal);
-  zipWriter.finishArchive();
+  await zipWriter.finishArchive();
   return { missingPhotoCount: photoPaths.length - entryPaths.size };
 }

@@ -1,72 +1,91 @@
 import Papa from "papaparse";
 
-import type { Connection, Person, RelationshipType } from "@/types/entities";
+import { PERSON_FIELD_NAMES } from "@/lib/model/personFields";
+import { getRelativeRole, RELATIVE_ROLES } from "@/lib/model/roles";
+import type { Connection, Group, NetworkContent, Person, RelationshipType } from "@/types/entities";
 import type { TaskOptions } from "@/types/task";
 import { splitIntoChunks } from "@/utils/collections";
 import { forEachInSlices } from "@/utils/tasks";
 
 import { escapeCell } from "./cellEscaping";
+import { formatGroupNames } from "./groupNames";
+import { CONNECTION_HEADINGS, EXPORT_HEADINGS, PERSON_HEADINGS } from "./headings";
 
 /** Without it, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = "\uFEFF";
-const ROWS_PER_CHUNK = 200;
-const PERSON_HEADINGS = ["ID", "Name", "Workplace", "Phone", "Address", "Notes"];
-const CONNECTION_HEADINGS = [
-  "From ID",
-  "From",
-  "To ID",
-  "To",
-  "Type",
-  "Type colour",
-  "Strength",
-  "Label",
-];
+const ROWS_PER_CHUNK = 50;
 const EMPTY_PERSON_CELLS = PERSON_HEADINGS.map(() => undefined);
 const EMPTY_CONNECTION_CELLS = CONNECTION_HEADINGS.map(() => undefined);
 
-interface NetworkContent {
-  people: Person[];
-  connections: Connection[];
+type Row = (string | undefined)[];
+
+interface ExportSource extends NetworkContent {
   typesById: Record<string, RelationshipType>;
 }
 
-function formatRows(rows: (string | undefined)[][]): string {
-  const escapedRows = rows.map((cells) => cells.map((cell) => cell && escapeCell(cell)));
-  return `${Papa.unparse(escapedRows)}\r\n`;
+function formatRows(rows: Row[]): string {
+  const escapedRows = rows.map((row) =>
+    EXPORT_HEADINGS.map((_heading, index) => escapeCell(row[index] ?? "")),
+  );
+  // A spreadsheet can also split an unquoted cell at ";" or a tab, and evaluate what follows.
+  return `${Papa.unparse(escapedRows, { quotes: true })}\r\n`;
+}
+
+function createRowBuilder({ people, groups, typesById }: ExportSource) {
+  const endpointsById = Object.fromEntries(
+    people.map(({ id, name }, index) => [id, { fileId: `P${index + 1}`, name }]),
+  );
+  const groupNamesById = Object.fromEntries(groups.map(({ id, name }) => [id, name]));
+
+  function buildPersonRow(person: Person): Row {
+    return [
+      endpointsById[person.id].fileId,
+      ...PERSON_FIELD_NAMES.map((fieldName) => person[fieldName]),
+      formatGroupNames(person.groupIds.map((groupId) => groupNamesById[groupId])),
+      person.isMe && "yes",
+    ];
+  }
+
+  function buildConnectionRow(connection: Connection): Row {
+    const from = endpointsById[connection.aId];
+    const to = endpointsById[connection.bId];
+    const type = typesById[connection.typeId];
+    const role = getRelativeRole(connection, connection.aId);
+    return [
+      ...EMPTY_PERSON_CELLS,
+      from.fileId,
+      from.name,
+      to.fileId,
+      to.name,
+      type.name,
+      type.colorHex,
+      connection.strength,
+      connection.label,
+      role && RELATIVE_ROLES[role].label,
+    ];
+  }
+
+  return function buildRow(record: Person | Connection | Group): Row {
+    if ("groupIds" in record) return buildPersonRow(record);
+    if ("aId" in record) return buildConnectionRow(record);
+    return [...EMPTY_PERSON_CELLS, ...EMPTY_CONNECTION_CELLS, record.name, record.colorHex];
+  };
 }
 
 /**
- * Writes one table: a row for each person, then a row for each connection. The ids mean nothing
- * outside the file, so separate files could not tell two people of the same name apart.
+ * Writes one table, with a row for each person, connection and group. The ids mean nothing outside
+ * the file, so separate files could not tell two people of the same name apart.
  */
 export async function writeNetworkCsv(
-  { people, connections, typesById }: NetworkContent,
+  source: ExportSource,
   writeChunk: (chunk: Uint8Array) => void,
   options: TaskOptions = {},
 ): Promise<void> {
-  const idAndNameByPersonId = Object.fromEntries(
-    people.map(({ id, name }, index) => [id, [`P${index + 1}`, name]]),
-  );
-
-  function getPersonCells({ id, workplace, phone, address, notes }: Person) {
-    const personCells = [...idAndNameByPersonId[id], workplace, phone, address, notes];
-    return [...personCells, ...EMPTY_CONNECTION_CELLS];
-  }
-
-  function getConnectionCells({ aId, bId, typeId, strength, label }: Connection) {
-    const type = typesById[typeId];
-    const endpointCells = [...idAndNameByPersonId[aId], ...idAndNameByPersonId[bId]];
-    return [...EMPTY_PERSON_CELLS, ...endpointCells, type.name, type.colorHex, strength, label];
-  }
-
+  const buildRow = createRowBuilder(source);
   const encoder = new TextEncoder();
-  const header = formatRows([[...PERSON_HEADINGS, ...CONNECTION_HEADINGS]]);
-  writeChunk(encoder.encode(BYTE_ORDER_MARK + header));
-  const chunks = splitIntoChunks([...people, ...connections], ROWS_PER_CHUNK);
-  await forEachInSlices(chunks, options, (records) => {
-    const rows = records.map((record) =>
-      "aId" in record ? getConnectionCells(record) : getPersonCells(record),
-    );
-    writeChunk(encoder.encode(formatRows(rows)));
-  });
+  const records = [...source.people, ...source.connections, ...source.groups];
+  writeChunk(encoder.encode(BYTE_ORDER_MARK + formatRows([EXPORT_HEADINGS])));
+  await forEachInSlices(splitIntoChunks(records, ROWS_PER_CHUNK), options, (chunk) =>
+    writeChunk(encoder.encode(formatRows(chunk.map(buildRow)))),
+  );
 }

@@ -1,27 +1,34 @@
+import { getExportFileName } from "@/lib/export/fileName";
 import { writeNetworkCsv } from "@/lib/export/writeNetworkCsv";
+import type { FileDestination } from "@/types/files";
 import type { TaskOptions } from "@/types/task";
+import { deliverFile } from "@/utils/deliverFile";
 
 import { selectNetworkConnections } from "../selectors/connectionSelectors";
+import { selectNetworkGroups } from "../selectors/groupSelectors";
+import { selectNetwork } from "../selectors/networkSelectors";
 import { selectSortedNetworkPeople } from "../selectors/personSelectors";
 import { selectRelationshipTypesById } from "../selectors/relationshipTypeSelectors";
 import type { AppThunk } from "../store";
 
-/** Writes the network as a CSV file and shows the share sheet. */
+/** Writes the network as a CSV file that is named after it. */
 export function exportNetwork(
   networkId: string,
-  fileName: string,
-  options: TaskOptions,
+  destination: FileDestination,
+  options: TaskOptions = {},
 ): AppThunk<Promise<void>> {
   return (_dispatch, getState, { files }) => {
-    const content = {
-      people: selectSortedNetworkPeople(getState(), networkId),
-      connections: selectNetworkConnections(getState(), networkId),
-      typesById: selectRelationshipTypesById(getState()),
+    const state = getState();
+    const source = {
+      people: selectSortedNetworkPeople(state, networkId),
+      connections: selectNetworkConnections(state, networkId),
+      groups: selectNetworkGroups(state, networkId),
+      typesById: selectRelationshipTypesById(state),
     };
-    return files.shareFile({
-      name: fileName,
+    return deliverFile(files, destination, {
+      name: getExportFileName(selectNetwork(state, networkId)?.name ?? ""),
       mimeType: "text/csv",
-      writeContent: (writeChunk) => writeNetworkCsv(content, writeChunk, options),
+      writeContent: (writeChunk) => writeNetworkCsv(source, writeChunk, options),
     });
   };
 }

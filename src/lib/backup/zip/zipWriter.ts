@@ -1,41 +1,71 @@
-import { Zip, ZipPassThrough } from "fflate";
+import { forEachInSlices } from "@/utils/tasks";
 
-import { createLimitChecker } from "../limits";
-import type { ProgressTracker } from "../progressTracker";
+import { createChecksum } from "./checksum";
+import {
+  encodeDataDescriptor,
+  encodeDirectoryHeader,
+  encodeEndRecords,
+  encodeLocalHeader,
+} from "./encodeRecords";
 
 /** The checksum of this many bytes takes a few milliseconds without a JIT. */
 const CHUNK_BYTE_COUNT = 64 * 1024;
 
+type ChunkWriter = (chunk: Uint8Array) => void;
+
+/** Calls must not overlap. */
 export interface ZipWriter {
-  /** Calls must not overlap. */
   addEntry(path: string, bytes: Uint8Array): Promise<void>;
-  finishArchive(): void;
+  /** `writeContent` produces the content by calling its argument with short chunks. */
+  addStreamedEntry(
+    path: string,
+    writeContent: (writeChunk: ChunkWriter) => Promise<void>,
+  ): Promise<void>;
+  finishArchive(): Promise<void>;
+}
+
+function splitBytes(bytes: Uint8Array): Uint8Array[] {
+  return Array.from({ length: Math.ceil(bytes.length / CHUNK_BYTE_COUNT) }, (_, index) =>
+    bytes.subarray(index * CHUNK_BYTE_COUNT, (index + 1) * CHUNK_BYTE_COUNT),
+  );
 }
 
 /** Streams an uncompressed archive: JPEG data does not shrink, and deflate is slow without a JIT. */
-export function createZipWriter(
-  writeChunk: (chunk: Uint8Array) => void,
-  tracker: ProgressTracker,
-): ZipWriter {
-  const checkEntryLimits = createLimitChecker();
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    writeChunk(chunk);
-  });
+export function createZipWriter(writeChunk: ChunkWriter, signal?: AbortSignal): ZipWriter {
+  const modifiedAt = new Date();
+  const directoryHeaders: Uint8Array[] = [];
+  let offset = 0;
+
+  function writeBytes(bytes: Uint8Array): void {
+    writeChunk(bytes);
+    offset += bytes.length;
+  }
+
+  const addStreamedEntry: ZipWriter["addStreamedEntry"] = async (path, writeContent) => {
+    const header = { path, modifiedAt, headerOffset: offset };
+    const checksum = createChecksum();
+    writeBytes(encodeLocalHeader(header));
+    await writeContent((chunk) => {
+      checksum.addBytes(chunk);
+      writeBytes(chunk);
+    });
+    const content = checksum.finish();
+    writeBytes(encodeDataDescriptor(content));
+    directoryHeaders.push(encodeDirectoryHeader(header, content));
+  };
 
   return {
-    async addEntry(path, bytes) {
-      checkEntryLimits(bytes.length);
-      const entry = new ZipPassThrough(path);
-      zip.add(entry);
-      let remainingBytes = bytes;
-      while (remainingBytes.length > CHUNK_BYTE_COUNT) {
-        entry.push(remainingBytes.subarray(0, CHUNK_BYTE_COUNT));
-        remainingBytes = remainingBytes.subarray(CHUNK_BYTE_COUNT);
-        await tracker.yieldIfDue();
-      }
-      entry.push(remainingBytes, true);
+    addStreamedEntry,
+    addEntry: (path, bytes) =>
+      addStreamedEntry(path, (writeEntryChunk) =>
+        forEachInSlices(splitBytes(bytes), { signal }, writeEntryChunk),
+      ),
+    async finishArchive() {
+      const directoryOffset = offset;
+      await forEachInSlices(directoryHeaders, { signal }, writeBytes);
+      const length = offset - directoryOffset;
+      const entryCount = directoryHeaders.length;
+      writeBytes(encodeEndRecords({ entryCount, offset: directoryOffset, length }));
     },
-    finishArchive: () => zip.end(),
   };
 }
