@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { vars } from "nativewind";
 import { createContext, useMemo, type ReactNode } from "react";
@@ -60,11 +61,13 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const theme = useMemo(() => ({ colorScheme, colors: PALETTES[colorScheme] }), [colorScheme]);
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
   const colorVariables = useMemo(() => createColorVariables(theme), [theme]);
+  const barContentStyle = colorScheme === "dark" ? "light" : "dark";
 
   return (
     <ThemeContext value={theme}>
       <PaperThemeProvider theme={paperTheme}>
-        <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
+        <StatusBar style={barContentStyle} />
+        <NavigationBar style={barContentStyle} />
         <View className="flex-1 bg-background" style={colorVariables}>
           {children}
         </View>
