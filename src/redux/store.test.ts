@@ -22,3 +22,13 @@ test("loadAppStore deletes no photo when the database fails to load", async () =
 
   expect(await services.photoStore.listPhotos()).toEqual(["photos/ana.jpg"]);
 });
+
+test.each([
+  ["photoStore", "listPhotos"],
+  ["files", "clearTemporaryFiles"],
+])("loadAppStore resolves when %s.%s fails", async (serviceName, methodName) => {
+  const services = createTestServices(DATASET);
+  services[serviceName][methodName] = () => Promise.reject(new Error("Permission denied"));
+
+  await expect(loadAppStore(services)).resolves.toBeDefined();
+});

@@ -1,6 +1,7 @@
 import { configureStore, type ThunkAction, type UnknownAction } from "@reduxjs/toolkit";
 
 import type { Dataset } from "@/types/entities";
+import type { PhotoStore } from "@/types/photos";
 import type { AppServices } from "@/types/services";
 
 import { addRecords } from "./actions";
@@ -34,13 +35,22 @@ export type AppStore = ReturnType<typeof createAppStore>;
 export type AppDispatch = AppStore["dispatch"];
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>;
 
+async function deleteUnreferencedPhotos(
+  photoStore: PhotoStore,
+  referencedPaths: ReadonlySet<string>,
+): Promise<void> {
+  const storedPaths = await photoStore.listPhotos();
+  await photoStore.deletePhotos(storedPaths.filter((path) => !referencedPaths.has(path)));
+}
+
 /** Loads the stored data into a new store, then deletes the files that earlier runs left behind. */
 export async function loadAppStore(services: AppServices): Promise<AppStore> {
   const store = createAppStore(services, await services.repository.loadDataset());
 
-  const referencedPaths = selectPhotoPaths(store.getState());
-  const storedPaths = await services.photoStore.listPhotos();
-  await services.photoStore.deletePhotos(storedPaths.filter((path) => !referencedPaths.has(path)));
-  await services.files.clearTemporaryFiles();
+  // A failed clean-up must not block the launch. The next launch repeats it.
+  await Promise.allSettled([
+    deleteUnreferencedPhotos(services.photoStore, selectPhotoPaths(store.getState())),
+    services.files.clearTemporaryFiles(),
+  ]);
   return store;
 }
