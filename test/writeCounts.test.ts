@@ -47,9 +47,9 @@ describe("with 5,000 people", () => {
     expect(statementCount).toBe(10 + TRANSACTION_STATEMENT_COUNT);
   });
 
-  test("deleting the network takes one statement", async () => {
+  test("deleting the network takes one statement and a VACUUM", async () => {
     const { statementCount } = await countWrites(deleteNetwork(PERSON.networkId));
 
-    expect(statementCount).toBe(1 + TRANSACTION_STATEMENT_COUNT);
+    expect(statementCount).toBe(2 + TRANSACTION_STATEMENT_COUNT);
   });
 });

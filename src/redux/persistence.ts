@@ -1,7 +1,9 @@
 import type { Store, UnknownAction } from "@reduxjs/toolkit";
 
+import { DamagedDatabaseError } from "@/types/repository";
 import type { AppServices } from "@/types/services";
 import { createSerialQueue } from "@/utils/serialQueue";
+import { classifyStorageError } from "@/utils/storageErrors";
 
 import {
   diffStates,
@@ -12,18 +14,20 @@ import {
 import { rootReducer, type RootState } from "./rootReducer";
 import { selectPhotoPaths } from "./selectors/personSelectors";
 import { selectHistoryPhotoPaths } from "./slices/historySlice";
-import { setSaveFailed } from "./slices/sessionSlice";
+import { setSaveFailure } from "./slices/sessionSlice";
 
 type ActionFactory = (state: RootState) => UnknownAction[];
 
 export interface Persistence {
-  /** Writes every unsaved change. Never rejects: a failure sets `hasSaveFailed`. */
+  /** Writes every unsaved change. Never rejects: a failure sets `saveFailure`. */
   saveState(): Promise<void>;
   /**
    * Writes the result of the actions, then dispatches them. On failure it rejects and nothing
    * changes. `createActions` must be pure, and return actions that are valid for the given state.
    */
   commitActions(createActions: ActionFactory): Promise<void>;
+  /** Erases from the database's files the text that edits have replaced. Never rejects. */
+  eraseRemovedText(): Promise<void>;
 }
 
 /**
@@ -39,10 +43,22 @@ export function createPersistence(
   let observedState = savedState;
   // The photos that have left the state. The history or the database can still reference them.
   const removedPhotoPaths = new Set<string>();
+  // After damage this store writes nothing, neither to the damaged file nor to its replacement.
+  let damageError: DamagedDatabaseError | undefined;
 
   async function writeState(state: RootState): Promise<void> {
+    if (damageError) throw damageError;
     const changes = diffStates(savedState, state);
-    if (!isEmptyChangeSet(changes)) await repository.saveChanges(changes);
+    try {
+      if (!isEmptyChangeSet(changes)) await repository.saveChanges(changes);
+    } catch (error) {
+      if (error instanceof DamagedDatabaseError) {
+        damageError = error;
+        // Also when commitActions failed, because only the banner leads to the recovery.
+        store.dispatch(setSaveFailure("damaged"));
+      }
+      throw error;
+    }
     savedState = state;
   }
 
@@ -65,9 +81,9 @@ export function createPersistence(
     return enqueueWrite(async () => {
       try {
         await writeState(store.getState());
-        store.dispatch(setSaveFailed(false));
-      } catch {
-        store.dispatch(setSaveFailed(true));
+        store.dispatch(setSaveFailure(undefined));
+      } catch (error) {
+        store.dispatch(setSaveFailure(classifyStorageError(error)));
       }
       await deleteUnreferencedPhotos();
     });
@@ -84,6 +100,12 @@ export function createPersistence(
     });
   }
 
+  function eraseRemovedText(): Promise<void> {
+    return enqueueWrite(async () => {
+      if (!damageError) await repository.eraseRemovedText();
+    });
+  }
+
   store.subscribe(() => {
     const state = store.getState();
     if (!hasStoredChanges(observedState, state) && observedState.history === state.history) return;
@@ -92,5 +114,5 @@ export function createPersistence(
     void saveState();
   });
 
-  return { saveState, commitActions };
+  return { saveState, commitActions, eraseRemovedText };
 }

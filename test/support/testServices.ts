@@ -15,6 +15,8 @@ export function createTestServices(dataset = FIRST_LAUNCH_DATASET) {
     repository: {
       loadDataset: jest.fn(repository.loadDataset),
       saveChanges: jest.fn(repository.saveChanges),
+      eraseRemovedText: jest.fn(repository.eraseRemovedText),
+      replaceDataset: jest.fn(repository.replaceDataset),
     },
     photoStore: createInMemoryPhotoStore(dataset.people.flatMap((person) => person.photoUris)),
     photoPicker: createTestPhotoPicker(),

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { EditorHeader, type EditorHeaderProps } from "@/components/ui/EditorHeader";
 
+import { SaveFailureBar } from "./SaveFailureBar";
 import { ToastHost } from "./ToastHost";
 
 /**
@@ -43,6 +44,7 @@ export function EditorSheet({
           >
             {children}
           </ScrollView>
+          <SaveFailureBar isInEditor />
         </BottomSheet>
       </KeyboardAvoidingView>
       <ToastHost bottom={insets.bottom} keyboardOffset={insets.bottom} />

@@ -6,19 +6,31 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useWindowBottomDistance } from "@/hooks/useWindowBottomDistance";
 
+import { SaveFailureBar } from "./SaveFailureBar";
 import { ToastHost } from "./ToastHost";
 
 interface ScreenProps {
   header: ReactNode;
   /** A bar under the content that stays above the keyboard. */
   footer?: ReactNode;
-  /** The height of floating controls at the bottom of the content, which toasts must not cover. */
+  /** The height of floating controls at the bottom of the content, which the snackbar must not cover. */
   toastOffset?: number;
+  /** The width that the snackbar leaves free on its right, for controls in the same row. */
+  toastRightOffset?: number;
+  /** Whether the content is a form that can hold unsaved input. */
+  isEditor?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every full screen: safe areas, header, footer and toasts. */
-export function Screen({ header, footer, toastOffset = 0, children }: ScreenProps) {
+export function Screen({
+  header,
+  footer,
+  toastOffset = 0,
+  toastRightOffset = 0,
+  isEditor = false,
+  children,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   // A modal has no tab bar. The tab bar's height includes the bottom inset.
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -37,8 +49,15 @@ export function Screen({ header, footer, toastOffset = 0, children }: ScreenProp
       {header}
       <View className="flex-1">
         {children}
-        <ToastHost bottom={toastOffset} keyboardOffset={windowBottomDistance + toastOffset} />
+        <ToastHost
+          bottom={toastOffset}
+          rightOffset={toastRightOffset}
+          keyboardOffset={windowBottomDistance + toastOffset}
+        />
       </View>
+      <KeyboardStickyView offset={{ opened: windowBottomDistance }}>
+        <SaveFailureBar isInEditor={isEditor} />
+      </KeyboardStickyView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: windowBottomDistance }}>
           <View className="border-t border-divider bg-background px-4 py-3">{footer}</View>

@@ -1,23 +1,39 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { DEFAULT_TYPE_ID } from "@/lib/model/defaults";
+import type { StorageErrorKind } from "@/utils/storageErrors";
+
+interface SessionState {
+  /** The cause of the last failed save, until a save succeeds. */
+  saveFailure?: StorageErrorKind;
+  isRecoveryOpen: boolean;
+  lastUsedTypeId: string;
+}
+
+const INITIAL_STATE: SessionState = { isRecoveryOpen: false, lastUsedTypeId: DEFAULT_TYPE_ID };
 
 /** State that lasts until the app closes. */
 export const sessionSlice = createSlice({
   name: "session",
-  initialState: { hasSaveFailed: false, lastUsedTypeId: DEFAULT_TYPE_ID },
+  initialState: INITIAL_STATE,
   reducers: {
-    setSaveFailed(state, { payload }: PayloadAction<boolean>) {
-      state.hasSaveFailed = payload;
+    setSaveFailure(state, { payload }: PayloadAction<StorageErrorKind | undefined>) {
+      state.saveFailure = payload;
+    },
+    setRecoveryOpen(state, { payload }: PayloadAction<boolean>) {
+      state.isRecoveryOpen = payload;
     },
     setLastUsedTypeId(state, { payload }: PayloadAction<string>) {
       state.lastUsedTypeId = payload;
     },
   },
   selectors: {
-    selectHasSaveFailed: (state) => state.hasSaveFailed,
+    selectHasSaveFailed: (state) => state.saveFailure !== undefined,
+    selectSaveFailure: (state) => state.saveFailure,
+    selectIsRecoveryOpen: (state) => state.isRecoveryOpen,
   },
 });
 
-export const { setSaveFailed, setLastUsedTypeId } = sessionSlice.actions;
-export const { selectHasSaveFailed } = sessionSlice.selectors;
+export const { setSaveFailure, setRecoveryOpen, setLastUsedTypeId } = sessionSlice.actions;
+export const { selectHasSaveFailed, selectSaveFailure, selectIsRecoveryOpen } =
+  sessionSlice.selectors;
