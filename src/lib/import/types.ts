@@ -15,6 +15,9 @@ export interface ImportedPerson extends PersonDetails {
   id: string;
   sourceContactId?: string;
   photoBase64?: string;
+  /** The notes hold these too. They keep a person's second number from counting as a conflict. */
+  otherPhones?: string[];
+  otherEmails?: string[];
   /** The source holds only names, so the name alone identifies this person. */
   isNameOnly?: boolean;
   /** The file gives this person an id, so a namesake in the same source is another person. */

@@ -23,10 +23,7 @@ const PHONE_LABELS = [
   { type: "work", label: "Work phone" },
   { type: "home", label: "Home phone" },
 ];
-const OTHER_PROPERTIES = [
-  { name: "title", label: "Job title" },
-  { name: "url", label: "Website" },
-];
+const OTHER_PROPERTIES = [{ name: "url", label: "Website" }];
 /** 19850412, or --0412 without a year. */
 const COMPACT_DATE = /^(?:(\d{4})|(-)-)(\d\d)(\d\d)$/;
 /** The year that Apple writes in a birthday without one. */
@@ -78,7 +75,10 @@ export function readCard(cardText: string): ContactCard & { photo: string; isGro
   return {
     name: getTexts("fn").at(0) ?? formatName(getProperties("n").at(0)),
     nickname: getTexts("nickname").join(", "),
+    jobTitle: getTexts("title").join(", "),
     company,
+    groupNames: [],
+    relations: [],
     notes: getTexts("note").join("\n"),
     phones: getProperties("tel")
       .map(readPhone)
