@@ -25,10 +25,10 @@ export function useEditorExit(hasUnsavedChanges: boolean) {
     }
   });
 
-  return function finishEditing(applyChanges: () => void): void {
+  return function finishEditing(applyChanges: () => void, leaveEditor = navigation.goBack): void {
     if (isFinishedRef.current) return;
     isFinishedRef.current = true;
     applyChanges();
-    navigation.goBack();
+    leaveEditor();
   };
 }

@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { HighlightedPeopleScreen } from "@/screens/explore/HighlightedPeopleScreen";
 import { InsightsScreen } from "@/screens/explore/InsightsScreen";
 import { PeopleScreen } from "@/screens/explore/PeopleScreen";
 import { GraphScreen } from "@/screens/graph/GraphScreen";
+import { GroupsScreen } from "@/screens/groups/GroupsScreen";
 import { NetworkListScreen } from "@/screens/networks/NetworkListScreen";
 import { ProfileScreen } from "@/screens/person/ProfileScreen";
 import { TreeScreen } from "@/screens/tree/TreeScreen";
@@ -21,6 +23,8 @@ export function NetworksStack() {
       <Stack.Screen name="Tree" component={TreeScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="People" component={PeopleScreen} />
+      <Stack.Screen name="Groups" component={GroupsScreen} />
+      <Stack.Screen name="HighlightedPeople" component={HighlightedPeopleScreen} />
       <Stack.Screen name="Insights" component={InsightsScreen} />
     </Stack.Navigator>
   );

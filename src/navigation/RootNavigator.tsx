@@ -11,6 +11,8 @@ import { ConnectionEditorScreen } from "@/screens/connections/ConnectionEditorSc
 import { CopyPeopleScreen } from "@/screens/explore/CopyPeopleScreen";
 import { FindPathScreen } from "@/screens/explore/FindPathScreen";
 import { ExportScreen } from "@/screens/export/ExportScreen";
+import { GroupEditorScreen } from "@/screens/groups/GroupEditorScreen";
+import { GroupMembersScreen } from "@/screens/groups/GroupMembersScreen";
 import { ContactsImportScreen } from "@/screens/import/ContactsImportScreen";
 import { FileImportScreen } from "@/screens/import/FileImportScreen";
 import { NetworkEditorScreen } from "@/screens/networks/NetworkEditorScreen";
@@ -51,6 +53,8 @@ export function RootNavigator() {
         <Stack.Group screenOptions={{ presentation: "fullScreenModal" }}>
           <Stack.Screen name="NetworkEditor" component={NetworkEditorScreen} />
           <Stack.Screen name="PersonEditor" component={PersonEditorScreen} />
+          <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
+          <Stack.Screen name="GroupMembers" component={GroupMembersScreen} />
           <Stack.Screen name="TypeEditor" component={TypeEditorScreen} />
           <Stack.Screen name="ContactsImport" component={ContactsImportScreen} />
           <Stack.Screen name="FileImport" component={FileImportScreen} />

@@ -2,13 +2,14 @@ import { buildDataset, buildNetwork, buildPerson } from "@test/factories";
 import { createTestStore } from "@test/testStore";
 
 import { addRecords, deleteNetwork, deletePeople } from "./actions";
-import { requestFit } from "./slices/graphViewSlice";
-import { movePeople } from "./slices/peopleSlice";
+import { toggleStrongOnly } from "./slices/graphViewSlice";
 import { selectHasSaveFailed } from "./slices/sessionSlice";
+import { createPerson, movePerson } from "./thunks/personThunks";
 
 const ANA = buildPerson("Ana", { photoUris: ["photos/ana.jpg"] });
 const DATASET = buildDataset({ people: [ANA, buildPerson("Ben")] });
-const MOVE_ANA = movePeople([{ id: "ana", x: 5, y: 6 }]);
+const MOVE_ANA = movePerson("work", { id: "ana", x: 5, y: 6 });
+const DELETE_ANA = deletePeople({ networkId: "work", personIds: ["ana"] });
 
 async function createFailingStore() {
   const store = await createTestStore(DATASET);
@@ -29,6 +30,7 @@ test("one edit writes one row", async () => {
     networks: unchanged,
     people: { upserted: [{ ...ANA, x: 5, y: 6 }], deleted: [] },
     connections: unchanged,
+    groups: unchanged,
     relationshipTypes: unchanged,
   };
   expect(services.repository.saveChanges.mock.calls).toEqual([[expectedChanges]]);
@@ -37,7 +39,7 @@ test("one edit writes one row", async () => {
 test("a change of view state writes nothing", async () => {
   const { dispatch, services, flushWrites } = await createTestStore(DATASET);
 
-  dispatch(requestFit(["ana"]));
+  dispatch(toggleStrongOnly("work"));
   await flushWrites();
 
   expect(services.repository.saveChanges).not.toHaveBeenCalled();
@@ -64,7 +66,7 @@ test("the write after a failure includes the failed edit", async () => {
 });
 
 test.each([
-  ["a person", deletePeople(["ana"])],
+  ["a person", DELETE_ANA],
   ["a network", deleteNetwork("work")],
 ])("deleting %s deletes the photo files", async (_description, action) => {
   const { dispatch, services, flushWrites } = await createTestStore(DATASET);
@@ -78,7 +80,7 @@ test.each([
 test("a failed write keeps a photo that the database references", async () => {
   const { dispatch, services, flushWrites } = await createFailingStore();
 
-  dispatch(deletePeople(["ana"]));
+  dispatch(DELETE_ANA);
   await flushWrites();
 
   expect(await services.photoStore.listPhotos()).toEqual(ANA.photoUris);
@@ -88,8 +90,8 @@ test("a photo that was added and removed while writes fail is deleted", async ()
   const { dispatch, services, flushWrites } = await createFailingStore();
   const photoUris = [await services.photoStore.importImage("file:///cache/zoe.jpg")];
 
-  dispatch(addRecords({ people: [buildPerson("Zoe", { photoUris })] }));
-  dispatch(deletePeople(["zoe"]));
+  const zoe = dispatch(createPerson("work", buildPerson("Zoe", { photoUris })));
+  dispatch(deletePeople({ networkId: "work", personIds: [zoe.id] }));
   await flushWrites();
 
   expect(await services.photoStore.listPhotos()).toEqual(ANA.photoUris);
@@ -97,7 +99,7 @@ test("a photo that was added and removed while writes fail is deleted", async ()
 
 test("a photo that was removed while writes fail is deleted by the next write", async () => {
   const { dispatch, services, flushWrites, enableWrites } = await createFailingStore();
-  dispatch(deletePeople(["ana"]));
+  dispatch(DELETE_ANA);
   await flushWrites();
 
   enableWrites();

@@ -12,7 +12,9 @@ export type GraphHighlight =
   | { kind: "person"; personId: string }
   | { kind: "focus"; personId: string; stepCount: 1 | 2 }
   | { kind: "path"; sourceId: string; targetId: string; pathIndex: number }
-  | { kind: "group"; name: string; personIds: string[] };
+  | { kind: "group"; groupId: string }
+  /** A suggested group. Without `title`, it is named after its first person. */
+  | { kind: "people"; personIds: string[]; title?: string };
 
 export interface Subgraph {
   personIds: ReadonlySet<string>;
@@ -25,6 +27,8 @@ export interface GraphEmphasis {
   ringedPersonIds: string[];
   /** When present, everything outside it is dimmed. */
   subgraph?: Subgraph;
+  /** The highlighted group. */
+  groupId?: string;
 }
 
 /** What another part of the app asks of the Graph's camera. */

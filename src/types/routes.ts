@@ -1,13 +1,19 @@
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { RelativeRole } from "@/lib/model/roles";
+
 export type NetworksStackParams = {
   NetworkList: undefined;
+  Search: undefined;
   Graph: { networkId: string };
   Profile: { networkId: string; personId: string };
   /** Without `personId`, the tree is around "me", or else the person with the most roles. */
   Tree: { networkId: string; personId?: string };
   People: { networkId: string };
+  Groups: { networkId: string };
+  /** Lists the people of the Graph's highlight. */
+  HighlightedPeople: { networkId: string; title: string };
   Insights: { networkId: string };
 };
 
@@ -28,12 +34,16 @@ export type RootStackParams = {
   /** With `mergedPersonId`, the editor opens on the combined draft of the two people. */
   PersonEditor: { networkId: string; personId?: string; mergedPersonId?: string };
   ConnectionEditor: { networkId: string; aId: string; bId: string };
+  /** A new group gets `personIds` as its members. Without them, the user picks its members next. */
+  GroupEditor: { networkId: string; groupId?: string; personIds?: string[]; name?: string };
+  GroupMembers: { networkId: string; groupId: string };
   TypeEditor: { typeId?: string };
   ContactsImport: { networkId: string };
   FileImport: { networkId: string };
   Export: { networkId: string };
   FindPath: { networkId: string; sourceId?: string };
-  ConnectTo: { networkId: string; personId: string };
+  /** With `relativeRole`, everyone who is picked becomes that to the person. */
+  ConnectTo: { networkId: string; personId: string; relativeRole?: RelativeRole };
   ConnectGroup: { networkId: string; personIds: string[] };
   CopyPeople: { networkId: string; personIds: string[] };
   Merge: { networkId: string; personId: string };

@@ -1,19 +1,28 @@
+import { useNavigation } from "@react-navigation/native";
 import { ScrollView } from "react-native-gesture-handler";
 
 import { Chip } from "@/components/ui/Chip";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { isFilterActive } from "@/lib/analysis/connectionFilter";
 import { selectActiveHighlight, selectLegendTypes } from "@/redux/selectors/graphViewSelectors";
+import { selectNetworkGroups } from "@/redux/selectors/groupSelectors";
+import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
 import {
   selectConnectionFilter,
   toggleFilterType,
   toggleStrongOnly,
 } from "@/redux/slices/graphViewSlice";
+import type { NetworksScreenProps } from "@/types/routes";
+import { formatCount } from "@/utils/counts";
 
 import { FilterSummary } from "./FilterSummary";
 
-/** The legend of the canvas. Its chips also filter the connections. */
+/** In a smaller network without groups, the chip would only distract from adding people. */
+const MIN_GROUPED_PERSON_COUNT = 6;
+
+/** The legend of the canvas. Its chips also filter the connections, and lead to the groups. */
 export function FilterChips({ networkId }: { networkId: string }) {
+  const navigation = useNavigation<NetworksScreenProps<"Graph">["navigation"]>();
   const dispatch = useAppDispatch();
   const types = useAppSelector((state) => selectLegendTypes(state, networkId));
   const filter = useAppSelector((state) => selectConnectionFilter(state, networkId));
@@ -22,7 +31,13 @@ export function FilterChips({ networkId }: { networkId: string }) {
     (state) => selectActiveHighlight(state, networkId)?.kind === "path",
   );
   const hasFilter = isFilterActive(filter);
-  if (!hasFilter && (types.length === 0 || isShowingPath)) return null;
+  const groupCount = useAppSelector((state) => selectNetworkGroups(state, networkId).length);
+  const hasGroupsChip = useAppSelector(
+    (state) =>
+      groupCount > 0 || selectNetworkPeople(state, networkId).length >= MIN_GROUPED_PERSON_COUNT,
+  );
+  const hasTypeChips = hasFilter || types.length > 0;
+  if (!hasFilter && (isShowingPath || !(hasTypeChips || hasGroupsChip))) return null;
 
   return (
     <>
@@ -34,6 +49,14 @@ export function FilterChips({ networkId }: { networkId: string }) {
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
       >
+        {hasGroupsChip && (
+          <Chip
+            role="button"
+            icon="workspaces"
+            label={groupCount === 0 ? "Groups" : formatCount(groupCount, "group")}
+            onPress={() => navigation.navigate("Groups", { networkId })}
+          />
+        )}
         {types.map((type) => (
           <Chip
             key={type.id}
@@ -44,12 +67,14 @@ export function FilterChips({ networkId }: { networkId: string }) {
             onPress={() => dispatch(toggleFilterType({ networkId, typeId: type.id }))}
           />
         ))}
-        <Chip
-          role="checkbox"
-          label="Strong only"
-          isSelected={filter.isStrongOnly}
-          onPress={() => dispatch(toggleStrongOnly(networkId))}
-        />
+        {hasTypeChips && (
+          <Chip
+            role="checkbox"
+            label="Strong only"
+            isSelected={filter.isStrongOnly}
+            onPress={() => dispatch(toggleStrongOnly(networkId))}
+          />
+        )}
       </ScrollView>
       {hasFilter && <FilterSummary networkId={networkId} />}
     </>

@@ -5,11 +5,12 @@ import { useAppSelector } from "@/hooks/useStore";
 import { selectActiveHighlight } from "@/redux/selectors/graphViewSelectors";
 import { selectPeopleById } from "@/redux/selectors/personSelectors";
 import type { GraphHighlight } from "@/types/graphView";
-import { formatPersonCount } from "@/utils/counts";
 
 import { FocusDetails } from "./highlight/FocusDetails";
+import { GroupDetails } from "./highlight/GroupDetails";
 import { HighlightHeader, type ProfileLink } from "./highlight/HighlightHeader";
 import { PathDetails } from "./highlight/PathDetails";
+import { SuggestionDetails } from "./highlight/SuggestionDetails";
 
 interface HighlightCardProps {
   networkId: string;
@@ -61,11 +62,13 @@ function HighlightDetails({
         />
       );
     case "group":
+      return <GroupDetails networkId={networkId} groupId={highlight.groupId} />;
+    case "people":
       return (
-        <HighlightHeader
+        <SuggestionDetails
           networkId={networkId}
-          title={highlight.name}
-          subtitle={`A group of ${formatPersonCount(highlight.personIds.length)}`}
+          personIds={highlight.personIds}
+          title={highlight.title}
         />
       );
   }

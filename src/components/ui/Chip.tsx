@@ -2,21 +2,32 @@ import { Pressable, View } from "react-native";
 import { Chip as PaperChip } from "react-native-paper";
 
 import { useTheme } from "@/context/ThemeContext";
+import type { IconName } from "@/types/icons";
 
 import { ColorDot } from "./ColorDot";
+import { Icon } from "./Icon";
 import { CONTROL_FONT_SCALE_LIMIT } from "./Text";
 
 interface ChipProps {
   label: string;
   dotColor?: string;
-  role: "radio" | "checkbox";
-  isSelected: boolean;
+  /** Replaces the dot. */
+  icon?: IconName;
+  role: "radio" | "checkbox" | "button";
+  /** Undefined for a button. */
+  isSelected?: boolean;
   onPress: () => void;
 }
 
 /** Paper's chip is 34 pt high and has no checked state, so a Pressable around it supplies both. */
-export function Chip({ label, dotColor, role, isSelected, onPress }: ChipProps) {
+export function Chip({ label, dotColor, icon, role, isSelected, onPress }: ChipProps) {
   const { colors } = useTheme();
+  const dot = dotColor === undefined ? undefined : <ColorDot color={dotColor} />;
+  const leading = icon ? (
+    <Icon name={icon} size={18} color={isSelected ? "background" : "accent"} />
+  ) : (
+    dot
+  );
   return (
     <Pressable
       role={role}
@@ -29,10 +40,10 @@ export function Chip({ label, dotColor, role, isSelected, onPress }: ChipProps) 
         <PaperChip
           mode="outlined"
           accessibilityRole="none"
-          icon={dotColor === undefined ? undefined : () => <ColorDot color={dotColor} />}
+          icon={leading && (() => leading)}
           maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
           style={{
-            paddingLeft: dotColor === undefined ? 0 : 4,
+            paddingLeft: leading ? 4 : 0,
             borderRadius: 999,
             borderColor: isSelected ? colors.textPrimary : colors.border,
             backgroundColor: isSelected ? colors.textPrimary : colors.background,

@@ -10,7 +10,7 @@ import { createSubgraph, findConnectionsAmong, findNeighborhood } from "./subgra
  */
 export function pruneHighlight(
   highlight: GraphHighlight,
-  { people }: NetworkContent,
+  { people, groups }: NetworkContent,
 ): GraphHighlight | undefined {
   const existingIds = new Set(people.map(({ id }) => id));
   const hasPerson = (personId: string) => existingIds.has(personId);
@@ -20,7 +20,9 @@ export function pruneHighlight(
       return hasPerson(highlight.personId) ? highlight : undefined;
     case "path":
       return hasPerson(highlight.sourceId) && hasPerson(highlight.targetId) ? highlight : undefined;
-    case "group": {
+    case "group":
+      return groups.some(({ id }) => id === highlight.groupId) ? highlight : undefined;
+    case "people": {
       const personIds = highlight.personIds.filter(hasPerson);
       if (personIds.length === highlight.personIds.length) return highlight;
       return personIds.length > 0 ? { ...highlight, personIds } : undefined;
@@ -28,11 +30,17 @@ export function pruneHighlight(
   }
 }
 
-/** `path` is the chosen path of a path highlight, and undefined when there is none. */
+function emphasizePeople(personIds: string[], connections: Connection[]): GraphEmphasis {
+  const subgraph = createSubgraph(personIds, findConnectionsAmong(connections, personIds));
+  return { ringedPersonIds: [], subgraph };
+}
+
+/** `path` is the chosen path of a path highlight, and `memberIds` the members of a highlighted group. */
 export function computeEmphasis(
   highlight: GraphHighlight,
   connections: Connection[],
   path: Path | undefined,
+  memberIds: string[],
 ): GraphEmphasis {
   switch (highlight.kind) {
     case "person":
@@ -46,10 +54,9 @@ export function computeEmphasis(
       const subgraph = createSubgraph(path?.personIds ?? endpointIds, path?.connections ?? []);
       return { ringedPersonIds: endpointIds, subgraph };
     }
-    case "group": {
-      const { personIds } = highlight;
-      const subgraph = createSubgraph(personIds, findConnectionsAmong(connections, personIds));
-      return { ringedPersonIds: [], subgraph };
-    }
+    case "group":
+      return { ...emphasizePeople(memberIds, connections), groupId: highlight.groupId };
+    case "people":
+      return emphasizePeople(highlight.personIds, connections);
   }
 }

@@ -5,7 +5,10 @@ import { foldCase } from "@/utils/normalizeText";
 import { TYPE_PALETTE } from "./relationshipTypes";
 
 /** The canvas uses grey for people without a group. */
-export const GROUP_PALETTE = TYPE_PALETTE.filter(({ name }) => name !== "Grey");
+export const GROUP_PALETTE = [
+  ...TYPE_PALETTE.filter(({ name }) => name !== "Grey"),
+  { name: "Lime", colorHex: "#84CC16" },
+];
 
 /** Returns the first of the palette colours that the fewest of `groups` have. */
 export function suggestGroupColor(groups: Pick<Group, "colorHex">[]): string {

@@ -2,29 +2,30 @@ import {
   buildConnection,
   buildCustomType,
   buildDataset,
+  buildGroup,
   buildPerson,
   NETWORK_ID,
 } from "@test/factories";
 import { createTestStore } from "@test/testStore";
 
-import { addRecords, deleteCustomType, deletePeople } from "../actions";
+import { deleteCustomType, deletePeople } from "../actions";
 import {
   selectGraphEmphasis,
   selectLegendTypes,
   selectVisibleConnections,
 } from "./graphViewSelectors";
-import { deleteConnections } from "../slices/connectionsSlice";
-import {
-  selectPendingFitPersonIds,
-  toggleFilterType,
-  toggleStrongOnly,
-} from "../slices/graphViewSlice";
-import { movePeople } from "../slices/peopleSlice";
+import { selectCameraRequest, toggleFilterType, toggleStrongOnly } from "../slices/graphViewSlice";
+import { deleteConnection, saveConnection } from "../thunks/connectionThunks";
 import { showHighlight } from "../thunks/graphViewThunks";
+import { deleteGroup } from "../thunks/groupThunks";
+import { createPerson, movePerson } from "../thunks/personThunks";
 
 const DATASET = buildDataset({
   customTypes: [buildCustomType("Band")],
-  people: ["Ana", "Ben", "Cleo", "Dev", "Eli", "Tom"].map((name) => buildPerson(name)),
+  people: ["Ana", "Ben", "Cleo", "Dev", "Eli", "Tom"].map((name) =>
+    buildPerson(name, { groupIds: ["Cleo", "Dev"].includes(name) ? ["choir"] : [] }),
+  ),
+  groups: [buildGroup("Choir")],
   connections: [
     buildConnection("ana", "ben", { typeId: "family" }),
     buildConnection("ana", "cleo", { typeId: "family", strength: "weak" }),
@@ -36,7 +37,12 @@ const DATASET = buildDataset({
 
 const FOCUS = { kind: "focus", personId: "ana", stepCount: 1 };
 const PATH = { kind: "path", sourceId: "ana", targetId: "dev", pathIndex: 0 };
-const GROUP = { kind: "group", name: "Band", personIds: ["cleo", "dev"] };
+const GROUP = { kind: "group", groupId: "choir" };
+const SUGGESTION = { kind: "people", personIds: ["cleo", "dev"] };
+
+function toggleType(typeId) {
+  return toggleFilterType({ networkId: NETWORK_ID, typeId });
+}
 
 async function computeState(...actions) {
   const { dispatch, getState } = await createTestStore(DATASET);
@@ -55,7 +61,7 @@ function getSubgraphIds(state) {
 
 describe("the filter", () => {
   test("shows the connections of any selected type", async () => {
-    const state = await computeState(toggleFilterType("family"), toggleFilterType("band"));
+    const state = await computeState(toggleType("family"), toggleType("band"));
 
     expect(getIds(selectVisibleConnections(state, NETWORK_ID))).toEqual([
       "ana-ben",
@@ -65,35 +71,37 @@ describe("the filter", () => {
   });
 
   test("combines Strong only with the selected types", async () => {
-    const state = await computeState(toggleFilterType("family"), toggleStrongOnly());
+    const state = await computeState(toggleType("family"), toggleStrongOnly(NETWORK_ID));
 
     expect(getIds(selectVisibleConnections(state, NETWORK_ID))).toEqual(["ana-ben"]);
   });
 
   test.each([
-    ["its type is deselected", toggleFilterType("band")],
+    ["its type is deselected", toggleType("band")],
     ["its type is deleted", deleteCustomType("band")],
     ["a highlight is shown", showHighlight(NETWORK_ID, FOCUS)],
-    [
-      "it would hide a new connection",
-      addRecords({ connections: [buildConnection("ana", "tom")] }),
-    ],
+    ["it would hide a new connection", saveConnection(NETWORK_ID, buildConnection("ana", "tom"))],
   ])("is cleared when %s", async (_description, action) => {
-    const state = await computeState(toggleFilterType("band"), action);
+    const state = await computeState(toggleType("band"), action);
 
-    expect(getIds(selectVisibleConnections(state, NETWORK_ID))).toEqual(state.connections.ids);
+    expect(getIds(selectVisibleConnections(state, NETWORK_ID))).toEqual(
+      getIds(state.contents[NETWORK_ID].connections),
+    );
   });
 });
 
 describe("the legend", () => {
   test("has only the types in use, in the order of Settings", async () => {
-    const state = await computeState(deleteConnections(["cleo-dev"]));
+    const state = await computeState(deleteConnection(buildConnection("cleo", "dev")));
 
     expect(getIds(selectLegendTypes(state, NETWORK_ID))).toEqual(["personal", "family"]);
   });
 
   test("keeps a selected type that is no longer in use", async () => {
-    const state = await computeState(toggleFilterType("band"), deleteConnections(["cleo-dev"]));
+    const state = await computeState(
+      toggleType("band"),
+      deleteConnection(buildConnection("cleo", "dev")),
+    );
 
     expect(getIds(selectLegendTypes(state, NETWORK_ID))).toContain("band");
   });
@@ -150,7 +158,11 @@ describe("the emphasis", () => {
   test("is fitted into view", async () => {
     const state = await computeState(showHighlight(NETWORK_ID, FOCUS));
 
-    expect(selectPendingFitPersonIds(state)).toEqual(["ana", "ben", "cleo"]);
+    expect(getIds(selectCameraRequest(state, NETWORK_ID).positions)).toEqual([
+      "ana",
+      "ben",
+      "cleo",
+    ]);
   });
 
   test.each([FOCUS, PATH, GROUP])(
@@ -160,18 +172,27 @@ describe("the emphasis", () => {
       dispatch(showHighlight(NETWORK_ID, highlight));
       const emphasis = selectGraphEmphasis(getState(), NETWORK_ID);
 
-      dispatch(movePeople([{ id: "cleo", x: 50, y: 50 }]));
+      dispatch(movePerson(NETWORK_ID, { id: "cleo", x: 50, y: 50 }));
 
       expect(selectGraphEmphasis(getState(), NETWORK_ID)).toBe(emphasis);
     },
   );
 
-  test.each([FOCUS, PATH, GROUP])(
+  test("of a group ends when the group is deleted", async () => {
+    const state = await computeState(
+      showHighlight(NETWORK_ID, GROUP),
+      deleteGroup(buildGroup("Choir")),
+    );
+
+    expect(selectGraphEmphasis(state, NETWORK_ID)).toBeUndefined();
+  });
+
+  test.each([FOCUS, PATH, SUGGESTION])(
     "of a $kind ends when its subject is deleted",
     async (highlight) => {
       const state = await computeState(
         showHighlight(NETWORK_ID, highlight),
-        deletePeople(["ana", "cleo", "dev"]),
+        deletePeople({ networkId: NETWORK_ID, personIds: ["ana", "cleo", "dev"] }),
       );
 
       expect(selectGraphEmphasis(state, NETWORK_ID)).toBeUndefined();
@@ -179,7 +200,10 @@ describe("the emphasis", () => {
   );
 
   test("of a group omits a deleted member", async () => {
-    const state = await computeState(showHighlight(NETWORK_ID, GROUP), deletePeople(["cleo"]));
+    const state = await computeState(
+      showHighlight(NETWORK_ID, GROUP),
+      deletePeople({ networkId: NETWORK_ID, personIds: ["cleo"] }),
+    );
 
     expect(getSubgraphIds(state)).toEqual({ personIds: ["dev"], connectionIds: [] });
   });
@@ -187,7 +211,7 @@ describe("the emphasis", () => {
   test("falls back to the strongest path when the shortest one is deleted", async () => {
     const state = await computeState(
       showHighlight(NETWORK_ID, { ...PATH, pathIndex: 1 }),
-      deleteConnections(["ana-cleo"]),
+      deleteConnection(buildConnection("ana", "cleo")),
     );
 
     expect(getSubgraphIds(state)).toEqual({
@@ -199,7 +223,7 @@ describe("the emphasis", () => {
   test("ends when it would dim a new person", async () => {
     const state = await computeState(
       showHighlight(NETWORK_ID, FOCUS),
-      addRecords({ people: [buildPerson("Zoe")] }),
+      createPerson(NETWORK_ID, buildPerson("Zoe")),
     );
 
     expect(selectGraphEmphasis(state, NETWORK_ID)).toBeUndefined();

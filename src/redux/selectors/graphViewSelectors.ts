@@ -1,12 +1,16 @@
+import { shallowEqual } from "react-redux";
+
 import { isFilterActive, matchesFilter } from "@/lib/analysis/connectionFilter";
 import { buildConnectionGraph } from "@/lib/analysis/connectionGraph";
 import { findPaths, type Path } from "@/lib/analysis/findPaths";
 import { computeEmphasis, pruneHighlight } from "@/lib/analysis/highlights";
+import { sortByName } from "@/utils/names";
 
 import type { RootState } from "../rootReducer";
 import { selectNetworkConnections } from "./connectionSelectors";
 import { createAppSelector } from "./createAppSelector";
 import { selectNetworkContent } from "./networkSelectors";
+import { selectNetworkPeople } from "./personSelectors";
 import { selectRelationshipTypes } from "./relationshipTypeSelectors";
 import { selectConnectionFilter, selectHighlight } from "../slices/graphViewSlice";
 
@@ -61,11 +65,30 @@ export function selectHighlightedPath(state: RootState, networkId: string): Path
   return paths.at(highlight.pathIndex) ?? paths.at(0);
 }
 
-export const selectGraphEmphasis = createAppSelector(
-  [selectActiveHighlight, selectNetworkConnections, selectHighlightedPath],
-  (highlight, connections, path) => highlight && computeEmphasis(highlight, connections, path),
+/** Moving a person does not change the identity of the result. */
+const selectHighlightedMemberIds = createAppSelector(
+  [selectActiveHighlight, selectNetworkPeople],
+  (highlight, people) =>
+    highlight?.kind === "group"
+      ? people.filter(({ groupIds }) => groupIds.includes(highlight.groupId)).map(({ id }) => id)
+      : [],
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-export function selectHighlightedPersonCount(state: RootState, networkId: string): number {
-  return selectGraphEmphasis(state, networkId)?.subgraph?.personIds.size ?? 0;
-}
+export const selectGraphEmphasis = createAppSelector(
+  [
+    selectActiveHighlight,
+    selectNetworkConnections,
+    selectHighlightedPath,
+    selectHighlightedMemberIds,
+  ],
+  (highlight, connections, path, memberIds) =>
+    highlight && computeEmphasis(highlight, connections, path, memberIds),
+);
+
+/** The people who are not dimmed by the highlight, from A to Z. */
+export const selectHighlightedPeople = createAppSelector(
+  [selectGraphEmphasis, selectNetworkPeople],
+  (emphasis, people) =>
+    sortByName(people.filter(({ id }) => emphasis?.subgraph?.personIds.has(id))),
+);

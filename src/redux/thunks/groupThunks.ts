@@ -1,5 +1,14 @@
 import { formatStepName } from "@/lib/edits/formatStepName";
-import { addMembers, ensureGroups, type GroupRequest } from "@/lib/edits/groupEdits";
+import {
+  addMembers,
+  ensureGroups,
+  removeGroup,
+  removeMembers,
+  updateGroup,
+  type GroupRequest,
+} from "@/lib/edits/groupEdits";
+import type { GroupDetails } from "@/lib/validation/groupSchema";
+import type { Group } from "@/types/entities";
 import { formatCount } from "@/utils/counts";
 
 import type { AppThunk } from "../store";
@@ -20,16 +29,39 @@ export function createGroups(
         networkId,
         description: `create ${subject}`,
         updateContent(previousContent) {
-          let { content, groupIds } = ensureGroups(previousContent, drafts, {
-            networkId,
-            createId,
-          });
-          for (const [index, { personIds }] of drafts.entries()) {
-            content = addMembers(content, groupIds[index], personIds);
-          }
-          return content;
+          const { content, groupIds } = ensureGroups(previousContent, drafts, { networkId, createId });
+          return drafts.reduce((result, { personIds }, index) => addMembers(result, groupIds[index], personIds), content);
         },
       }),
     );
   };
+}
+
+export function editGroup(group: Group, details: GroupDetails): AppThunk {
+  return editNetwork({
+    networkId: group.networkId,
+    description: `edit the group ${formatStepName(group)}`,
+    updateContent: (content) => updateGroup(content, group.id, details),
+  });
+}
+
+export function changeMembers(
+  group: Group,
+  addedIds: string[],
+  removedIds: string[] = [],
+): AppThunk {
+  return editNetwork({
+    networkId: group.networkId,
+    description: `change who is in ${formatStepName(group)}`,
+    updateContent: (content) =>
+      removeMembers(addMembers(content, group.id, addedIds), group.id, removedIds),
+  });
+}
+
+export function deleteGroup(group: Group): AppThunk {
+  return editNetwork({
+    networkId: group.networkId,
+    description: `delete the group ${formatStepName(group)}`,
+    updateContent: (content) => removeGroup(content, group.id),
+  });
 }

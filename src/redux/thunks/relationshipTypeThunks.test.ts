@@ -3,7 +3,8 @@ import { buildCustomType, buildDataset } from "@test/factories";
 import { createTestStore } from "@test/testStore";
 
 import { deleteRelationshipType } from "./relationshipTypeThunks";
-import { selectLastUsedTypeId, setLastUsedTypeId } from "../slices/sessionSlice";
+import { selectLastUsedTypeId } from "../selectors/relationshipTypeSelectors";
+import { setLastUsedTypeId } from "../slices/sessionSlice";
 
 test("deleteRelationshipType keeps a built-in type", async () => {
   const { dispatch, getDataset } = await createTestStore();

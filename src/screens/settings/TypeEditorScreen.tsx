@@ -5,11 +5,10 @@ import { View } from "react-native";
 import { ConnectionLine } from "@/components/connections/ConnectionLine";
 import { EditorScreen } from "@/components/layout/EditorScreen";
 import { DeleteTypeButton } from "@/components/settings/DeleteTypeButton";
+import { ColorSwatches } from "@/components/ui/ColorSwatches";
 import { FieldLabel } from "@/components/ui/FieldLabel";
 import { FormTextField } from "@/components/ui/FormTextField";
-import { Icon } from "@/components/ui/Icon";
 import { IconDisc } from "@/components/ui/IconDisc";
-import { SwatchGrid } from "@/components/ui/SwatchGrid";
 import { Text } from "@/components/ui/Text";
 import { useTheme } from "@/context/ThemeContext";
 import { useEditorExit } from "@/hooks/useEditorExit";
@@ -24,16 +23,6 @@ import {
   deleteRelationshipType,
 } from "@/redux/thunks/relationshipTypeThunks";
 import type { RootScreenProps } from "@/types/routes";
-
-const COLOR_OPTIONS = TYPE_PALETTE.map(({ name, colorHex }) => ({ name, value: colorHex }));
-
-function renderColorSwatch(backgroundColor: string, isSelected: boolean) {
-  return (
-    <View className="flex-1 items-center justify-center rounded-full" style={{ backgroundColor }}>
-      {isSelected && <Icon name="check" color="background" />}
-    </View>
-  );
-}
 
 export function TypeEditorScreen({ navigation, route }: RootScreenProps<"TypeEditor">) {
   const { typeId } = route.params;
@@ -87,11 +76,9 @@ export function TypeEditorScreen({ navigation, route }: RootScreenProps<"TypeEdi
           enterKeyHint="done"
         />
       )}
-      <SwatchGrid
-        label="Colour"
-        options={COLOR_OPTIONS}
-        selectedValue={colorHex}
-        renderSwatch={renderColorSwatch}
+      <ColorSwatches
+        palette={TYPE_PALETTE}
+        selectedColor={colorHex}
         onSelect={(value) =>
           setValue("colorHex", value, { shouldDirty: true, shouldValidate: true })
         }

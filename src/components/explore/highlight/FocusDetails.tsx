@@ -1,8 +1,11 @@
+import { View } from "react-native";
+
 import { useAppSelector } from "@/hooks/useStore";
-import { selectHighlightedPersonCount } from "@/redux/selectors/graphViewSelectors";
+import { selectHighlightedPeople } from "@/redux/selectors/graphViewSelectors";
 import { formatPersonCount } from "@/utils/counts";
 
 import { HighlightHeader, type ProfileLink } from "./HighlightHeader";
+import { HighlightListButton } from "./HighlightListButton";
 import { HighlightOptions } from "./HighlightOptions";
 
 const DISTANCES = [
@@ -23,7 +26,7 @@ interface FocusDetailsProps {
 }
 
 export function FocusDetails({ networkId, profileLink, stepCount }: FocusDetailsProps) {
-  const personCount = useAppSelector((state) => selectHighlightedPersonCount(state, networkId));
+  const personCount = useAppSelector((state) => selectHighlightedPeople(state, networkId).length);
   const { id: personId, name } = profileLink.person;
   return (
     <>
@@ -33,15 +36,20 @@ export function FocusDetails({ networkId, profileLink, stepCount }: FocusDetails
         subtitle={describeNeighborhood(personCount - 1, stepCount)}
         profileLink={profileLink}
       />
-      <HighlightOptions
-        networkId={networkId}
-        accessibilityLabel="Focus"
-        options={DISTANCES.map((distance) => ({
-          label: distance.label,
-          isSelected: distance.stepCount === stepCount,
-          highlight: { kind: "focus", personId, stepCount: distance.stepCount },
-        }))}
-      />
+      <View className="flex-row items-end justify-between pr-4">
+        <HighlightOptions
+          networkId={networkId}
+          accessibilityLabel="Focus"
+          options={DISTANCES.map((distance) => ({
+            label: distance.label,
+            isSelected: distance.stepCount === stepCount,
+            highlight: { kind: "focus", personId, stepCount: distance.stepCount },
+          }))}
+        />
+        {personCount > 1 && (
+          <HighlightListButton networkId={networkId} label="List" title={`Around ${name}`} />
+        )}
+      </View>
     </>
   );
 }

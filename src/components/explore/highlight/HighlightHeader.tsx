@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { PersonAvatar } from "@/components/people/PersonAvatar";
@@ -20,16 +21,24 @@ interface HighlightHeaderProps {
   subtitle?: string;
   /** Adds the person's avatar, and makes the text a button. */
   profileLink?: ProfileLink;
+  /** Shown before the text of a highlight that is not about one person. */
+  icon?: ReactNode;
 }
 
 /** The first row of every highlight card: what is highlighted, and the button that clears it. */
-export function HighlightHeader({ networkId, title, subtitle, profileLink }: HighlightHeaderProps) {
+export function HighlightHeader({
+  networkId,
+  title,
+  subtitle,
+  profileLink,
+  icon,
+}: HighlightHeaderProps) {
   const dispatch = useAppDispatch();
   const accessibilityLabel = joinLabelParts(title, subtitle);
   useAnnouncement(accessibilityLabel);
 
   const textProps = {
-    numberOfLines: profileLink ? 1 : 2,
+    numberOfLines: profileLink || icon ? 1 : 2,
     maxFontSizeMultiplier: BAR_FONT_SCALE_LIMIT,
   };
   const textColumn = (
@@ -47,6 +56,7 @@ export function HighlightHeader({ networkId, title, subtitle, profileLink }: Hig
 
   return (
     <View className="flex-row items-center pl-4 pr-1">
+      {icon ? <View className="mr-3">{icon}</View> : null}
       {profileLink ? (
         <Pressable
           role="button"

@@ -22,7 +22,7 @@ export function HighlightOptions({
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      className="flex-row flex-wrap gap-x-2 px-4"
+      className="shrink flex-row flex-wrap gap-x-2 pl-4 pr-2"
     >
       {options.map(({ label, isSelected, highlight }) => (
         <Chip

@@ -1,8 +1,7 @@
 import { memo } from "react";
 
-import { PersonRow } from "@/components/people/PersonRow";
+import { LocatablePersonRow } from "@/components/people/LocatablePersonRow";
 import { SelectablePersonRow } from "@/components/people/SelectablePersonRow";
-import { IconButton } from "@/components/ui/IconButton";
 import { usePersonDescription } from "@/hooks/person/usePersonDescription";
 import type { Person } from "@/types/entities";
 
@@ -31,19 +30,5 @@ export const PeopleListRow = memo(function PeopleListRow({
   if (isSelecting) {
     return <SelectablePersonRow {...summaryProps} isSelected={isSelected} onToggle={onToggle} />;
   }
-  return (
-    <PersonRow
-      {...summaryProps}
-      trailing={
-        <IconButton
-          icon="my-location"
-          label={`Show ${person.name} on the graph`}
-          color="accent"
-          className="-ml-2 mr-1.5"
-          onPress={() => onLocate(person.id)}
-        />
-      }
-      onPress={onOpen}
-    />
-  );
+  return <LocatablePersonRow {...summaryProps} onPress={onOpen} onLocate={onLocate} />;
 });

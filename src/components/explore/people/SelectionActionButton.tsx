@@ -27,7 +27,7 @@ export function SelectionActionButton({
         <Icon name={icon} color={isDestructive ? "danger" : "accent"} />
         <Text
           className={mergeClassNames(
-            "px-2 text-center text-xs font-medium",
+            "px-0.5 text-center text-xs font-medium",
             isDestructive && "text-danger",
           )}
           maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}

@@ -2,12 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { useSnackbar } from "@/context/SnackbarContext";
+import { useGroupMenu } from "@/hooks/groups/useGroupMenu";
 import { useDeleteConfirmation } from "@/hooks/useDeleteConfirmation";
 import { useAppStore } from "@/hooks/useStore";
 import { MAX_CONNECT_GROUP_SIZE } from "@/lib/analysis/unconnectedPairs";
 import { formatStepName } from "@/lib/edits/formatStepName";
 import { deletePeople } from "@/redux/actions";
+import { selectSortedGroups } from "@/redux/selectors/groupSelectors";
 import { selectPeopleById } from "@/redux/selectors/personSelectors";
+import { changeMembers } from "@/redux/thunks/groupThunks";
+import type { Group } from "@/types/entities";
 import type { NetworksScreenProps } from "@/types/routes";
 import { formatPersonCount } from "@/utils/counts";
 import { formatNameList } from "@/utils/formatNameList";
@@ -26,6 +30,28 @@ export function SelectionActions({ networkId, personIds }: SelectionActionsProps
   const store = useAppStore();
   const confirmDeletion = useDeleteConfirmation();
   const { showSnackbar } = useSnackbar();
+  const showGroupMenu = useGroupMenu(networkId);
+
+  function addToGroup(group: Group) {
+    const previousContents = store.getState().contents;
+    store.dispatch(changeMembers(group, personIds));
+    showSnackbar(
+      store.getState().contents === previousContents
+        ? { message: `Already in ${group.name}` }
+        : {
+            message: `${formatPersonCount(personIds.length)} added to ${group.name}`,
+            canUndo: true,
+          },
+    );
+  }
+
+  function openGroupMenu() {
+    showGroupMenu({
+      groups: selectSortedGroups(store.getState(), networkId),
+      personIds,
+      onSelect: addToGroup,
+    });
+  }
 
   function openConnectGroup() {
     if (personIds.length <= MAX_CONNECT_GROUP_SIZE) {
@@ -57,6 +83,12 @@ export function SelectionActions({ networkId, personIds }: SelectionActionsProps
         icon="link"
         isDisabled={personIds.length < 2}
         onPress={openConnectGroup}
+      />
+      <SelectionActionButton
+        label="Add to a group"
+        icon="workspaces"
+        isDisabled={personIds.length === 0}
+        onPress={openGroupMenu}
       />
       <SelectionActionButton
         label="Copy to another network"
