@@ -29,8 +29,14 @@ export function createGroups(
         networkId,
         description: `create ${subject}`,
         updateContent(previousContent) {
-          const { content, groupIds } = ensureGroups(previousContent, drafts, { networkId, createId });
-          return drafts.reduce((result, { personIds }, index) => addMembers(result, groupIds[index], personIds), content);
+          const { content, groupIds } = ensureGroups(previousContent, drafts, {
+            networkId,
+            createId,
+          });
+          return drafts.reduce(
+            (result, { personIds }, index) => addMembers(result, groupIds[index], personIds),
+            content,
+          );
         },
       }),
     );

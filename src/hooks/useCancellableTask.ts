@@ -1,1 +1,0 @@
-export { useTask as useCancellableTask } from "./useTask";
