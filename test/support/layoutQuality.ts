@@ -1,15 +1,8 @@
 import { computeFitViewport } from "@/lib/graph/fit";
-import { getDistance, getDistanceToSegment, getMidpoint } from "@/lib/graph/geometry";
-import {
-  estimateTextWidth,
-  LABEL_METRICS,
-  NAME_CENTER_OFFSET,
-  NAME_METRICS,
-  NODE_RADIUS,
-  type TextMetrics,
-} from "@/lib/graph/metrics";
-import { countCrossings } from "@/lib/layout/refinement/crossings";
-import type { Edge, LayoutTexts } from "@/lib/layout/types";
+import { getDistance, getDistanceToSegment } from "@/lib/graph/geometry";
+import { NODE_RADIUS } from "@/lib/graph/metrics";
+import { countCrossings } from "@/lib/layout/crossings";
+import type { Edge, GroupIndexes } from "@/lib/layout/types";
 import type { Point } from "@/types/geometry";
 
 import { PHONE_FRAME } from "../../dev/samples/generatedRecords";
@@ -80,40 +73,17 @@ export function countEdgesThroughNodes(positions: Point[], edges: Edge[]): numbe
   }).length;
 }
 
-interface Box extends Point {
-  halfWidth: number;
-  halfHeight: number;
-}
-
-function createTextBox({ x, y }: Point, text: string, metrics: TextMetrics): Box {
-  return { x, y, halfWidth: estimateTextWidth(text, metrics) / 2, halfHeight: metrics.height / 2 };
-}
-
-function getGap(first: Box, second: Box): number {
-  const gapX = Math.abs(first.x - second.x) - first.halfWidth - second.halfWidth;
-  const gapY = Math.abs(first.y - second.y) - first.halfHeight - second.halfHeight;
-  return Math.hypot(Math.max(gapX, 0), Math.max(gapY, 0));
-}
-
-/** Counts the names and labels whose rectangle touches a node, or another name or label. */
-export function countCoveredTexts(
-  positions: Point[],
-  edges: Edge[],
-  { names, labels }: Required<LayoutTexts>,
-): number {
-  const nameBoxes = positions.map(({ x, y }, index) =>
-    createTextBox({ x, y: y + NAME_CENTER_OFFSET }, names[index], NAME_METRICS),
-  );
-  const labelBoxes = edges.flatMap(([from, to], index) => {
-    const midpoint = getMidpoint({ from: positions[from], to: positions[to] });
-    return labels[index] ? [createTextBox(midpoint, labels[index], LABEL_METRICS)] : [];
+/** Returns the fraction of the members of groups whose nearest node is in the same group. */
+export function getSameGroupNeighborRatio(positions: Point[], groupIndexes: GroupIndexes): number {
+  const memberIndexes = [...positions.keys()].filter((index) => groupIndexes[index] !== undefined);
+  const matchingIndexes = memberIndexes.filter((index) => {
+    const distances = positions.map((other) => getDistance(positions[index], other) || Infinity);
+    return groupIndexes[distances.indexOf(Math.min(...distances))] === groupIndexes[index];
   });
-  const textBoxes = [...nameBoxes, ...labelBoxes];
-  const nodeCenters = positions.map(({ x, y }) => ({ x, y, halfWidth: 0, halfHeight: 0 }));
+  return matchingIndexes.length / memberIndexes.length;
+}
 
-  return textBoxes.filter(
-    (box) =>
-      textBoxes.some((other) => other !== box && getGap(box, other) === 0) ||
-      nodeCenters.some((center) => getGap(box, center) < NODE_RADIUS),
-  ).length;
+/** Returns the distance, in points on a phone's screen, of the closest pair of fitted nodes. */
+export function getMinScreenDistance(positions: Point[]): number {
+  return getMinDistance(positions) * getFitZoom(positions);
 }

@@ -17,8 +17,6 @@ export async function arrangePeople(
   const positions = await computeLayout(people, edges, {
     ...taskOptions,
     groupIndexes: people.map((person) => groupIndexesById.get(person.groupIds[0])),
-    names: people.map(({ name }) => name),
-    labels: connections.map(({ label }) => label),
   });
   return positions.map(({ x, y }, index) => ({ id: people[index].id, x, y }));
 }

@@ -1,73 +1,90 @@
 import type { Point } from "@/types/geometry";
-import type { TaskOptions } from "@/types/task";
+import type { TaskGenerator, TaskOptions } from "@/types/task";
 import { createStageOptions, runInSlices } from "@/utils/tasks";
 
 import { createLayoutGraph } from "./createLayoutGraph";
-import { isSettled } from "./isSettled";
+import { fitToScreen } from "./fitToScreen";
+import { hasConverged } from "./hasConverged";
 import { normalizePositions } from "./normalizePositions";
-import { centerPoints, copyPoints, getCentroid, scalePoint } from "./points";
-import { reduceCrossings } from "./refinement/reduceCrossings";
-import { refineLayout } from "./refinement/refineLayout";
+import { centerPoints, copyPoints, getCentroid } from "./points";
+import { reduceCrossings } from "./reduceCrossings";
 import { removeOverlaps } from "./removeOverlaps";
-import { getAdjustSchedule, REARRANGE_SCHEDULE } from "./schedules";
+import {
+  CONVERGED_CROSSING_RATIO,
+  GROUPED_ADJUST_MOBILITY,
+  ITERATION_COUNT,
+  MAX_SMALL_LINK_COUNT,
+  MAX_SMALL_NODE_COUNT,
+  MIN_ADJUST_MOBILITY,
+  REARRANGE_MOBILITY,
+  TOTAL_ADJUST_MOBILITY,
+} from "./settings";
 import { simulateForces } from "./simulateForces";
-import { spreadNodes } from "./spreadNodes";
-import type { Edge, GroupIndexes, LayoutTexts } from "./types";
+import { spreadMembers, spreadNodes } from "./spreadNodes";
+import type { Edge, GroupIndexes, LayoutGraph } from "./types";
 
-type LayoutOptions = TaskOptions & LayoutTexts & { groupIndexes?: GroupIndexes };
+interface LayoutOptions extends TaskOptions {
+  groupIndexes?: GroupIndexes;
+}
 
-const GROUPED_SCALE = 1.3;
-
-// The time that refinement takes grows with the square of these counts.
-const MAX_REFINED_NODE_COUNT = 40;
-const MAX_REFINED_LINK_COUNT = 80;
-
-// The progress at the end of a stage. A small graph spends most of its time in refinement.
 const TRIAL_END_PROGRESS = 0.1;
-const SMALL_SIMULATION_END_PROGRESS = 0.2;
-const LONGEST_STAGE_END_PROGRESS = 0.95;
+const SIMULATION_END_PROGRESS = 0.9;
 
 /**
- * Arranges a graph with a force-directed simulation that starts from `positions`. The result is
- * finite, keeps their centroid and has no two nodes closer than MIN_NODE_DISTANCE. Equal input
- * gives equal output.
+ * At this mobility the strong force of a new link moves its nodes all the way, but the weak forces
+ * that would slowly rearrange the communities of a large graph have little effect.
+ */
+function getAdjustMobility({ nodes, groups }: LayoutGraph): number {
+  if (groups.length > 0) return GROUPED_ADJUST_MOBILITY;
+  return Math.max(TOTAL_ADJUST_MOBILITY / nodes.length, MIN_ADJUST_MOBILITY);
+}
+
+/** Turns the equilibrium of the forces into positions with space for avatars and names. */
+function* finishLayout(graph: LayoutGraph, wasConverged: boolean): TaskGenerator {
+  const { nodes, links } = graph;
+  yield* spreadNodes(graph);
+  if (nodes.length > MAX_SMALL_NODE_COUNT) {
+    yield* spreadMembers(graph);
+  } else if (links.length > MAX_SMALL_LINK_COUNT) {
+    yield* fitToScreen(nodes, []);
+  } else {
+    yield* reduceCrossings(graph, wasConverged ? CONVERGED_CROSSING_RATIO : 1);
+    yield* fitToScreen(nodes, links);
+  }
+  yield* removeOverlaps(graph);
+}
+
+/**
+ * Arranges a graph with a force-directed simulation that starts from `positions`, and keeps the
+ * nodes of each group together. The result is finite, keeps the centroid of `positions` and has no
+ * two nodes closer than MIN_NODE_DISTANCE. Equal input gives equal output.
  */
 export async function computeLayout(
   positions: readonly Point[],
   edges: readonly Edge[],
-  options: LayoutOptions = {},
+  { groupIndexes, ...options }: LayoutOptions = {},
 ): Promise<Point[]> {
-  const graph = await runInSlices(createLayoutGraph(positions, edges, options), options);
-  const { nodes, links } = graph;
+  // These stages report no progress.
+  const shortStageOptions = { signal: options.signal };
+  const graph = await runInSlices(
+    createLayoutGraph(positions, edges, groupIndexes),
+    shortStageOptions,
+  );
+  const { nodes } = graph;
   if (nodes.length < 2) return copyPoints(nodes);
-  const isSmall =
-    graph.groups.length === 0 &&
-    nodes.length <= MAX_REFINED_NODE_COUNT &&
-    links.length <= MAX_REFINED_LINK_COUNT;
   const centroid = getCentroid(nodes);
 
-  await runInSlices(normalizePositions(nodes), options);
-  const wasSettled = await runInSlices(
-    isSettled(graph),
+  await runInSlices(normalizePositions(nodes), shortStageOptions);
+  const wasConverged = await runInSlices(
+    hasConverged(graph),
     createStageOptions(options, 0, TRIAL_END_PROGRESS),
   );
-  const schedule = wasSettled ? getAdjustSchedule(nodes.length) : REARRANGE_SCHEDULE;
-  const endProgress = isSmall ? SMALL_SIMULATION_END_PROGRESS : LONGEST_STAGE_END_PROGRESS;
+  const mobility = wasConverged ? getAdjustMobility(graph) : REARRANGE_MOBILITY;
   await runInSlices(
-    simulateForces(graph, schedule),
-    createStageOptions(options, TRIAL_END_PROGRESS, endProgress),
+    simulateForces(graph, ITERATION_COUNT, mobility),
+    createStageOptions(options, TRIAL_END_PROGRESS, SIMULATION_END_PROGRESS),
   );
-  // reduceCrossings restarts from random positions, which would discard a settled arrangement.
-  if (isSmall && !wasSettled) await runInSlices(reduceCrossings(graph), { signal: options.signal });
-
-  if (graph.groups.length > 0) for (const node of nodes) scalePoint(node, GROUPED_SCALE);
-  await runInSlices(spreadNodes(nodes), options);
-  if (isSmall)
-    await runInSlices(
-      refineLayout(graph),
-      createStageOptions(options, endProgress, LONGEST_STAGE_END_PROGRESS),
-    );
-  await runInSlices(removeOverlaps(nodes), options);
+  await runInSlices(finishLayout(graph, wasConverged), shortStageOptions);
 
   centerPoints(nodes, centroid);
   return copyPoints(nodes);

@@ -1,19 +1,16 @@
-import type { TaskGenerator } from "@/types/task";
 import { ORIGIN } from "@/lib/graph/geometry";
 import type { Point } from "@/types/geometry";
+import type { TaskGenerator } from "@/types/task";
 import { getMedian } from "@/utils/median";
 import { createSeededRandom } from "@/utils/random";
 
-import { AREA_PER_NODE, getEllipseRadius, getRadiusForArea } from "./ellipse";
+import { getEllipseRadius, getRadiusForArea } from "./ellipse";
 import { centerPoints, scalePoint, translatePoint } from "./points";
-
-const JITTER_SEED = 1;
-/** The median radius of a typical layout, as a fraction of the radius of its ellipse. */
-const MEDIAN_RADIUS_RATIO = 0.55;
+import { AREA_PER_NODE, MEDIAN_RADIUS_RATIO, RANDOM_SEED } from "./settings";
 
 /** No force separates coincident nodes, or moves collinear nodes off their line. */
 function jitterPoints(points: Point[]): void {
-  const getJitter = createSeededRandom(JITTER_SEED);
+  const getJitter = createSeededRandom(RANDOM_SEED);
   for (const point of points) translatePoint(point, getJitter(), getJitter());
 }
 
@@ -28,7 +25,7 @@ export function* normalizePositions(points: Point[]): TaskGenerator {
   for (const point of points) translatePoint(point, -medianX, -medianY);
   yield;
 
-  const radii = points.map(getEllipseRadius);
+  const radii = points.map((point) => getEllipseRadius(point));
   const maxRadius = getRadiusForArea(points.length * AREA_PER_NODE);
   const scale = (MEDIAN_RADIUS_RATIO * maxRadius) / (getMedian(radii) || 1);
   // An outlier gets a smaller factor, which puts it on the border of the ellipse.

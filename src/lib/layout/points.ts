@@ -4,9 +4,9 @@ import type { Point } from "@/types/geometry";
 export function getCentroid(points: readonly Point[]): Point {
   let sumX = 0;
   let sumY = 0;
-  for (const { x, y } of points) {
-    sumX += x;
-    sumY += y;
+  for (let index = 0; index < points.length; index++) {
+    sumX += points[index].x;
+    sumY += points[index].y;
   }
   return { x: sumX / points.length, y: sumY / points.length };
 }

@@ -1,23 +1,26 @@
 import { MIN_NODE_DISTANCE } from "@/lib/graph/metrics";
+import { runInSlices } from "@/utils/tasks";
 import { createCoincidentPositions, createImportedPositions } from "@test/layoutInputs";
 import { getMinDistance } from "@test/layoutQuality";
 
+import { createLayoutGraph } from "./createLayoutGraph";
 import { copyPoints } from "./points";
 import { removeOverlaps } from "./removeOverlaps";
-import { runInSlices } from "@/utils/tasks";
 
-test("removeOverlaps moves nothing when no points overlap", async () => {
-  const points = createImportedPositions(20);
+async function separatePositions(positions) {
+  const graph = await runInSlices(createLayoutGraph(positions, []));
+  await runInSlices(removeOverlaps(graph));
+  return copyPoints(graph.nodes);
+}
 
-  await runInSlices(removeOverlaps(points));
+test("removeOverlaps moves nothing when no nodes overlap", async () => {
+  const positions = createImportedPositions(20);
 
-  expect(points).toEqual(createImportedPositions(20));
+  expect(await separatePositions(positions)).toEqual(positions);
 });
 
-test("removeOverlaps separates points that coincide exactly", async () => {
-  const points = copyPoints(createCoincidentPositions(40));
+test("removeOverlaps separates nodes that coincide exactly", async () => {
+  const positions = await separatePositions(createCoincidentPositions(40));
 
-  await runInSlices(removeOverlaps(points));
-
-  expect(getMinDistance(points)).toBeGreaterThanOrEqual(MIN_NODE_DISTANCE);
+  expect(getMinDistance(positions)).toBeGreaterThanOrEqual(MIN_NODE_DISTANCE);
 });

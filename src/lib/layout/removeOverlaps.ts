@@ -1,44 +1,66 @@
-import type { TaskGenerator } from "@/types/task";
 import { getDistance } from "@/lib/graph/geometry";
-import { MIN_NODE_DISTANCE } from "@/lib/graph/metrics";
-import type { Point } from "@/types/geometry";
+import type { TaskGenerator } from "@/types/task";
 import { splitIntoChunks } from "@/utils/collections";
+import { createSpatialGrid } from "@/utils/spatialGrid";
 
-import { findNearbyPairs } from "./findNearbyPairs";
 import { scalePoint, separatePoints } from "./points";
+import {
+  EXPANSION_FACTOR,
+  GROUP_SEPARATION,
+  ITEMS_PER_STEP,
+  MAX_UNSCALED_ROUND_COUNT,
+  MEMBER_SEPARATION,
+  NODE_SEPARATION,
+  SEPARATION_PASSES_PER_ROUND,
+  SEPARATION_TOLERANCE,
+} from "./settings";
+import type { LayoutGraph, LayoutNode, Pair } from "./types";
 
-/** At this distance, in any direction, an ordinary name touches no other node or name. */
-const NODE_SEPARATION = 100;
-/** The margin of 1 preserves MIN_NODE_DISTANCE when a translation rounds the coordinates. */
-const OVERLAP_DISTANCE = MIN_NODE_DISTANCE + 1;
-/** Includes the pairs that the passes of one round are likely to move together. */
-const SEARCH_RANGE = 120;
-const PASSES_PER_ROUND = 5;
-const PAIRS_PER_STEP = 1000;
-const MAX_UNSCALED_ROUND_COUNT = 10;
-const EXPANSION_FACTOR = 1.05;
-
-export function areOverlapping(first: Point, second: Point): boolean {
-  return getDistance(first, second) < OVERLAP_DISTANCE;
+export function getSeparation(
+  first: LayoutNode,
+  second: LayoutNode,
+  ungroupedSeparation = NODE_SEPARATION,
+): number {
+  if (first.groupIndex !== second.groupIndex) return GROUP_SEPARATION;
+  return first.groupIndex === undefined ? ungroupedSeparation : MEMBER_SEPARATION;
 }
 
-/** Separates `points` until no two are closer than MIN_NODE_DISTANCE. */
-export function* removeOverlaps(points: Point[]): TaskGenerator {
-  for (let roundCount = 1; ; roundCount++) {
-    const pairs = yield* findNearbyPairs(points, SEARCH_RANGE);
-    if (!pairs.some(({ first, second }) => areOverlapping(first, second))) return;
+function isOverlapping({ first, second }: Pair<LayoutNode>): boolean {
+  return getDistance(first, second) < getSeparation(first, second) - SEPARATION_TOLERANCE;
+}
 
-    const pairChunks = splitIntoChunks(pairs, PAIRS_PER_STEP);
-    for (let pass = 0; pass < PASSES_PER_ROUND; pass++) {
+function* findNearbyPairs(nodes: LayoutNode[], range: number): TaskGenerator<Pair<LayoutNode>[]> {
+  const grid = createSpatialGrid<LayoutNode>(range);
+  const pairs: Pair<LayoutNode>[] = [];
+  for (const first of nodes) {
+    for (const second of grid.findNearbyItems(first)) pairs.push({ first, second });
+    grid.addItem(first);
+    yield;
+  }
+  return pairs;
+}
+
+/** Moves nodes apart until each pair is within SEPARATION_TOLERANCE of its separation. */
+export function* removeOverlaps({ nodes, groups }: LayoutGraph): TaskGenerator {
+  // The margin includes the pairs that the passes of one round are likely to move together.
+  const range = (groups.length > 0 ? GROUP_SEPARATION : NODE_SEPARATION) + SEPARATION_TOLERANCE;
+  for (let roundCount = 1; ; roundCount++) {
+    const pairs = yield* findNearbyPairs(nodes, range);
+    if (!pairs.some(isOverlapping)) return;
+
+    const pairChunks = splitIntoChunks(pairs, ITEMS_PER_STEP);
+    for (let pass = 0; pass < SEPARATION_PASSES_PER_ROUND; pass++) {
       for (const chunk of pairChunks) {
-        for (const { first, second } of chunk) separatePoints(first, second, NODE_SEPARATION);
+        for (const { first, second } of chunk) {
+          separatePoints(first, second, getSeparation(first, second));
+        }
         yield;
       }
     }
 
-    // Separation converges slowly inside a large, dense group. Exponential growth ends the loop.
+    // Separation converges slowly inside a large, dense cluster. Exponential growth ends the loop.
     if (roundCount > MAX_UNSCALED_ROUND_COUNT) {
-      for (const point of points) scalePoint(point, EXPANSION_FACTOR);
+      for (const node of nodes) scalePoint(node, EXPANSION_FACTOR);
     }
   }
 }

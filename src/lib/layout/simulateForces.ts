@@ -1,19 +1,19 @@
 import type { TaskGenerator } from "@/types/task";
 import { splitIntoChunks } from "@/utils/collections";
 
-import { addAttraction, addExternalAttraction } from "./forces/attraction";
+import { addAttraction } from "./forces/attraction";
 import { addCohesion } from "./forces/cohesion";
+import { addExternalAttraction } from "./forces/externalAttraction";
 import { updateFarRepulsion } from "./forces/farRepulsion";
 import { addGravity } from "./forces/gravity";
 import { addRepulsion } from "./forces/repulsion";
-import type { Schedule } from "./schedules";
+import {
+  FAR_UPDATE_INTERVAL,
+  INITIAL_TEMPERATURE,
+  ISOLATED_GRAVITY_REDUCTION,
+  ITEMS_PER_STEP,
+} from "./settings";
 import type { LayoutGraph, LayoutNode, Pair } from "./types";
-
-/** The temperature is the largest distance that a node moves in one iteration. */
-const INITIAL_TEMPERATURE = 120;
-/** Repulsion from distant nodes is the costliest force, and the one that changes most slowly. */
-const FAR_UPDATE_INTERVAL = 10;
-const PAIRS_PER_STEP = 2000;
 
 function moveNodes(nodes: LayoutNode[], mobility: number, temperature: number): void {
   const maxSquaredForce = (temperature / mobility) ** 2;
@@ -32,17 +32,19 @@ function moveNodes(nodes: LayoutNode[], mobility: number, temperature: number): 
 
 /** Runs a Fruchterman–Reingold simulation with gravity. Temperature and mobility fall linearly. */
 export function* simulateForces(
-  { nodes, links, externalLinks, groups }: LayoutGraph,
-  schedule: Schedule,
+  graph: LayoutGraph,
+  iterationCount: number,
+  initialMobility: number,
 ): TaskGenerator {
-  const { iterationCount, initialMobility } = schedule;
-  const linkChunks = splitIntoChunks(links, PAIRS_PER_STEP);
+  const { nodes, internalLinks, externalLinks, groups, isolatedNodes } = graph;
+  const linkChunks = splitIntoChunks(internalLinks, ITEMS_PER_STEP);
+  const externalLinkChunks = splitIntoChunks(externalLinks, ITEMS_PER_STEP);
   let nearPairChunks: Pair<LayoutNode>[][] = [];
 
   for (let iteration = 0; iteration < iterationCount; iteration++) {
     if (iteration % FAR_UPDATE_INTERVAL === 0) {
       const nearPairs = yield* updateFarRepulsion(nodes);
-      nearPairChunks = splitIntoChunks(nearPairs, PAIRS_PER_STEP);
+      nearPairChunks = splitIntoChunks(nearPairs, ITEMS_PER_STEP);
     }
     for (const chunk of nearPairChunks) {
       addRepulsion(chunk);
@@ -52,9 +54,13 @@ export function* simulateForces(
       addAttraction(chunk);
       yield;
     }
-    addExternalAttraction(externalLinks);
-    addCohesion(groups);
+    for (const chunk of externalLinkChunks) {
+      addExternalAttraction(chunk);
+      yield;
+    }
+    groups.forEach(addCohesion);
     addGravity(nodes);
+    addGravity(isolatedNodes, -ISOLATED_GRAVITY_REDUCTION);
 
     const progress = iteration / iterationCount;
     const coolingFactor = 1 - progress;

@@ -6,16 +6,8 @@ export type Edge = readonly [number, number];
 /** The group of each node, by node index. Undefined for a node without a group. */
 export type GroupIndexes = readonly (number | undefined)[];
 
-export interface LayoutTexts {
-  /** The text below each node, by node index. */
-  names?: string[];
-  /** The text on each edge, by edge index. */
-  labels?: (string | undefined)[];
-}
-
 // Without a JIT, the force loops run about 20% faster on objects than on typed arrays.
 export interface LayoutNode extends Point {
-  name: string | undefined;
   groupIndex: number | undefined;
   /** The sum of the forces that the current iteration has computed. */
   forceX: number;
@@ -31,17 +23,22 @@ export interface Pair<Item> {
 }
 
 /** An Edge with its indexes resolved to nodes. */
-export interface Link extends Pair<LayoutNode> {
-  label: string | undefined;
+export type Link = Pair<LayoutNode>;
+
+/** A link between a member of a group and a node outside that group. */
+export interface ExternalLink extends Link {
+  force: number;
 }
 
 /** The state that each stage of the layout changes in place. Its centre is the origin. */
 export interface LayoutGraph {
   nodes: LayoutNode[];
-  /** The links within a group, and those between two nodes without a group. */
   links: Link[];
-  /** The links that leave a group. */
-  externalLinks: Link[];
+  /** The links within a group, and those between two nodes without a group. */
+  internalLinks: Link[];
+  externalLinks: ExternalLink[];
   /** The members of each group. */
   groups: LayoutNode[][];
+  /** The nodes with neither group nor link. Empty for a graph without groups. */
+  isolatedNodes: LayoutNode[];
 }

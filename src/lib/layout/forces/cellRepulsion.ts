@@ -1,4 +1,4 @@
-import { REPULSION_STRENGTH } from "./constants";
+import { REPULSION_STRENGTH } from "../settings";
 import type { Cell } from "./kdTree";
 
 /** Adds the repulsion between two distant cells, as if each had all its nodes at its centroid. */

@@ -1,13 +1,11 @@
 import type { TaskGenerator } from "@/types/task";
+
 import type { LayoutNode, Pair } from "../types";
 import { addCellRepulsion, distributeCellForce } from "./cellRepulsion";
-import { REPULSION_STRENGTH } from "./constants";
+import { BARNES_HUT_THETA, NEAR_DISTANCE, REPULSION_STRENGTH } from "../settings";
 import { createCell, splitCell, type Cell } from "./kdTree";
 
-/** Two cells are distant when the sum of their radii is below this fraction of their distance. */
-const THETA = 0.9;
-/** Nodes that are closer than this form a near pair. */
-const SQUARED_NEAR_DISTANCE = 100 ** 2;
+const SQUARED_NEAR_DISTANCE = NEAR_DISTANCE ** 2;
 /** A pair of cells with more nodes than this is divided over several steps. */
 const MAX_STEP_NODE_COUNT = 200;
 
@@ -64,7 +62,7 @@ function visitChildren(parent: Cell, other: Cell, traversal: Traversal): void {
 function visitCellPair(first: Cell, second: Cell, traversal: Traversal): void {
   const deltaX = first.x - second.x;
   const deltaY = first.y - second.y;
-  const minDistance = (first.radius + second.radius) / THETA;
+  const minDistance = (first.radius + second.radius) / BARNES_HUT_THETA;
   if (deltaX * deltaX + deltaY * deltaY > minDistance * minDistance) {
     addCellRepulsion(first, second);
   } else if (first.isLeaf && second.isLeaf) {

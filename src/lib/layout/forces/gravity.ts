@@ -1,6 +1,5 @@
-import { AREA_PER_NODE, ASPECT_RATIO } from "../ellipse";
+import { AREA_PER_NODE, ASPECT_RATIO, REPULSION_STRENGTH } from "../settings";
 import type { LayoutNode } from "../types";
-import { REPULSION_STRENGTH } from "./constants";
 
 // With these strengths, gravity and repulsion balance when unlinked nodes evenly fill an ellipse
 // that has ASPECT_RATIO and AREA_PER_NODE.
@@ -9,10 +8,12 @@ const VERTICAL_STRENGTH = TOTAL_STRENGTH / (1 + ASPECT_RATIO);
 const HORIZONTAL_STRENGTH = TOTAL_STRENGTH - VERTICAL_STRENGTH;
 
 /** Pulls each node towards the origin. Without it, unlinked nodes move apart without limit. */
-export function addGravity(nodes: LayoutNode[]): void {
+export function addGravity(nodes: LayoutNode[], scale = 1): void {
+  const strengthX = scale * HORIZONTAL_STRENGTH;
+  const strengthY = scale * VERTICAL_STRENGTH;
   for (let index = 0; index < nodes.length; index++) {
     const node = nodes[index];
-    node.forceX -= node.x * HORIZONTAL_STRENGTH;
-    node.forceY -= node.y * VERTICAL_STRENGTH;
+    node.forceX -= node.x * strengthX;
+    node.forceY -= node.y * strengthY;
   }
 }

@@ -1,8 +1,8 @@
 import type { Point } from "@/types/geometry";
 
+import { MAX_LEAF_NODE_COUNT } from "../settings";
 import type { LayoutNode, Pair } from "../types";
 
-const MAX_LEAF_NODE_COUNT = 6;
 /** No split can divide nodes that coincide. */
 const MIN_SPLIT_RADIUS = 1e-6;
 

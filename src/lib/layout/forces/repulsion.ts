@@ -1,5 +1,5 @@
+import { REPULSION_STRENGTH } from "../settings";
 import type { LayoutNode, Pair } from "../types";
-import { REPULSION_STRENGTH } from "./constants";
 
 /** Pushes the nodes of each pair apart with the force k² / d, or none where they coincide. */
 export function addRepulsion(pairs: Pair<LayoutNode>[]): void {

@@ -1,6 +1,6 @@
 import type { Point } from "@/types/geometry";
 
-import type { Pair } from "../types";
+import type { Pair } from "./types";
 
 /** Returns whether the ends of `segment` are on opposite sides of the line through a pair. */
 function crossesLine(segment: Pair<Point>, { first, second }: Pair<Point>): boolean {

@@ -1,0 +1,21 @@
+import * as fc from "fast-check";
+
+import { createSpatialGrid } from "./spatialGrid";
+
+test("findNearbyItems finds the same items as a comparison with every item", () => {
+  const coordinate = fc.integer({ min: -300, max: 300 });
+  const point = fc.record({ x: coordinate, y: coordinate });
+
+  fc.assert(
+    fc.property(fc.array(point, { minLength: 50 }), point, (items, center) => {
+      const grid = createSpatialGrid(100, 40);
+      items.forEach(grid.addItem);
+
+      const expectedItems = items.filter(
+        ({ x, y }) => Math.abs(x - center.x) < 100 && Math.abs(y - center.y) < 40,
+      );
+      expect(new Set(grid.findNearbyItems(center))).toEqual(new Set(expectedItems));
+    }),
+    { seed: 1 },
+  );
+});
