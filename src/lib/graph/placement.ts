@@ -1,6 +1,8 @@
 import type { Point } from "@/types/geometry";
+import { createSpatialGrid } from "@/utils/spatialGrid";
 
-import { addRandomOffset } from "./geometry";
+import { addRandomOffset, getDistance } from "./geometry";
+import { createSpatialGrid } from "@/utils/spatialGrid";
 
 /** The distance between placed neighbours, at which two ordinary names do not touch. */
 const LATTICE_SPACING = 120;
@@ -26,43 +28,15 @@ function getLatticeOffset(row: number, column: number): Point {
   return { x: (column + rowShift) * LATTICE_SPACING, y: row * ROW_HEIGHT };
 }
 
-function getCellKey(row: number, column: number): string {
-  return `${row},${column}`;
-}
-
-function findBlockedCellKeys(
-  occupiedPositions: Point[],
-  origin: Point,
-  scale: number,
-): Set<string> {
-  const blockedCellKeys = new Set<string>();
-  for (const position of occupiedPositions) {
-    const x = (position.x - origin.x) / scale;
-    const y = (position.y - origin.y) / scale;
-    const nearestRow = Math.round(y / ROW_HEIGHT);
-    const nearestColumn = Math.round(x / LATTICE_SPACING);
-    for (let row = nearestRow - 1; row <= nearestRow + 1; row++) {
-      for (let column = nearestColumn - 1; column <= nearestColumn + 1; column++) {
-        const offset = getLatticeOffset(row, column);
-        if (Math.hypot(offset.x - x, offset.y - y) < CLEARANCE) {
-          blockedCellKeys.add(getCellKey(row, column));
-        }
-      }
-    }
-  }
-  return blockedCellKeys;
-}
-
-function listFreeCells(blockedCellKeys: Set<string>, maxDistance: number) {
+/** Returns the lattice offsets within `maxDistance` of the origin, and their weighted distances. */
+function listLatticeCells(maxDistance: number) {
   const cells: { offset: Point; distance: number }[] = [];
   const maxIndex = Math.ceil(maxDistance / ROW_HEIGHT);
   for (let row = -maxIndex; row <= maxIndex; row++) {
     for (let column = -maxIndex; column <= maxIndex; column++) {
       const offset = getLatticeOffset(row, column);
       const distance = Math.hypot(offset.x * HORIZONTAL_DISTANCE_WEIGHT, offset.y);
-      if (distance <= maxDistance && !blockedCellKeys.has(getCellKey(row, column))) {
-        cells.push({ offset, distance });
-      }
+      if (distance <= maxDistance) cells.push({ offset, distance });
     }
   }
   return cells;
@@ -76,12 +50,20 @@ export function findFreePositions(
 ): Point[] {
   const isSparse = occupiedPositions.length + count <= MAX_SPARSE_NODE_COUNT;
   const scale = isSparse ? SPARSE_LATTICE_SCALE : 1;
-  const blockedCellKeys = findBlockedCellKeys(occupiedPositions, origin, scale);
+  const grid = createSpatialGrid(CLEARANCE);
+  for (const { x, y } of occupiedPositions) {
+    grid.addItem({ x: (x - origin.x) / scale, y: (y - origin.y) / scale });
+  }
+  const listFreeCells = (maxDistance: number) =>
+    listLatticeCells(maxDistance).filter(({ offset }) =>
+      grid.findNearbyItems(offset).every((node) => getDistance(node, offset) >= CLEARANCE),
+    );
+
   let maxDistance = LATTICE_SPACING;
-  let cells = listFreeCells(blockedCellKeys, maxDistance);
+  let cells = listFreeCells(maxDistance);
   while (cells.length < count) {
     maxDistance *= Math.SQRT2;
-    cells = listFreeCells(blockedCellKeys, maxDistance);
+    cells = listFreeCells(maxDistance);
   }
   return cells
     .sort((first, second) => first.distance - second.distance)
