@@ -9,11 +9,14 @@ const transformedPackages = [
   "@reduxjs/toolkit",
   "react-redux",
   "immer",
+  "d3-polygon",
   "fast-check",
   "pure-rand",
 ];
 
 const sharedConfig = {
+  // A preset's own transform is merged with this one, and omits .mjs files.
+  transform: { "\\.mjs$": "babel-jest" },
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^@test/(.*)$": "<rootDir>/test/support/$1" },
   modulePathIgnorePatterns: ["<rootDir>/(dev/)?dist/"],
   transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join("|")})`],
@@ -47,6 +50,7 @@ function createNativeProject(platform) {
 const unitProject = {
   ...sharedConfig,
   displayName: "unit",
+  transform: { "\\.(m?js|tsx?)$": "babel-jest" },
   testMatch: ["<rootDir>/**/*.test.ts"],
   testPathIgnorePatterns: ["/node_modules/", "<rootDir>/src/api/device/"],
   setupFilesAfterEnv: ["<rootDir>/test/setup/failOnConsole.ts"],

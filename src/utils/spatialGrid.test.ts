@@ -12,10 +12,20 @@ test("findNearbyItems finds the same items as a comparison with every item", () 
       items.forEach(grid.addItem);
 
       const expectedItems = items.filter(
-        ({ x, y }) => Math.abs(x - center.x) < 100 && Math.abs(y - center.y) < 40,
+        ({ x, y }) => Math.abs(x - center.x) <= 100 && Math.abs(y - center.y) <= 40,
       );
       expect(new Set(grid.findNearbyItems(center))).toEqual(new Set(expectedItems));
     }),
     { seed: 1 },
   );
+});
+
+test("findItemsInBounds finds the items of several cells, and none outside the bounds", () => {
+  const items = [-251, -250, 0, 250, 251].map((x) => ({ x, y: x }));
+  const grid = createSpatialGrid(100);
+  items.forEach(grid.addItem);
+
+  const foundItems = grid.findItemsInBounds({ x: -250, y: -250, width: 500, height: 500 });
+
+  expect(foundItems).toEqual(items.slice(1, 4));
 });

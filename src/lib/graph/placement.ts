@@ -2,7 +2,6 @@ import type { Point } from "@/types/geometry";
 import { createSpatialGrid } from "@/utils/spatialGrid";
 
 import { addRandomOffset, getDistance } from "./geometry";
-import { createSpatialGrid } from "@/utils/spatialGrid";
 
 /** The distance between placed neighbours, at which two ordinary names do not touch. */
 const LATTICE_SPACING = 120;

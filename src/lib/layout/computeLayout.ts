@@ -6,6 +6,7 @@ import { createLayoutGraph } from "./createLayoutGraph";
 import { fitToScreen } from "./fitToScreen";
 import { hasConverged } from "./hasConverged";
 import { normalizePositions } from "./normalizePositions";
+import { packGroups } from "./packGroups";
 import { centerPoints, copyPoints, getCentroid } from "./points";
 import { reduceCrossings } from "./reduceCrossings";
 import { removeOverlaps } from "./removeOverlaps";
@@ -20,7 +21,7 @@ import {
   TOTAL_ADJUST_MOBILITY,
 } from "./settings";
 import { simulateForces } from "./simulateForces";
-import { spreadMembers, spreadNodes } from "./spreadNodes";
+import { spreadNodes } from "./spreadNodes";
 import type { Edge, GroupIndexes, LayoutGraph } from "./types";
 
 interface LayoutOptions extends TaskOptions {
@@ -44,7 +45,7 @@ function* finishLayout(graph: LayoutGraph, wasConverged: boolean): TaskGenerator
   const { nodes, links } = graph;
   yield* spreadNodes(graph);
   if (nodes.length > MAX_SMALL_NODE_COUNT) {
-    yield* spreadMembers(graph);
+    yield* packGroups(graph.groups);
   } else if (links.length > MAX_SMALL_LINK_COUNT) {
     yield* fitToScreen(nodes, []);
   } else {

@@ -5,10 +5,10 @@ import { ASPECT_RATIO } from "./settings";
 // A layout fills an upright ellipse around the origin. The radius of an ellipse is half its width.
 
 /** Returns the radius of the ellipse that passes through `point`. */
-export function getEllipseRadius({ x, y }: Point, aspectRatio = ASPECT_RATIO): number {
-  return Math.hypot(x, y / aspectRatio);
+export function getEllipseRadius({ x, y }: Point): number {
+  return Math.hypot(x, y / ASPECT_RATIO);
 }
 
-export function getRadiusForArea(area: number, aspectRatio = ASPECT_RATIO): number {
-  return Math.sqrt(area / (Math.PI * aspectRatio));
+export function getRadiusForArea(area: number): number {
+  return Math.sqrt(area / (Math.PI * ASPECT_RATIO));
 }

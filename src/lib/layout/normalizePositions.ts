@@ -25,7 +25,7 @@ export function* normalizePositions(points: Point[]): TaskGenerator {
   for (const point of points) translatePoint(point, -medianX, -medianY);
   yield;
 
-  const radii = points.map((point) => getEllipseRadius(point));
+  const radii = points.map(getEllipseRadius);
   const maxRadius = getRadiusForArea(points.length * AREA_PER_NODE);
   const scale = (MEDIAN_RADIUS_RATIO * maxRadius) / (getMedian(radii) || 1);
   // An outlier gets a smaller factor, which puts it on the border of the ellipse.

@@ -65,14 +65,18 @@ export const ISOLATED_GRAVITY_REDUCTION = 0.07;
 /** Enlarges a layout with groups, which opens the gaps between them. */
 export const GROUPED_SCALE = 1.3;
 export const AREA_PER_MEMBER = 15_500;
-export const GROUP_ASPECT_RATIO = 1.2;
+/** The distance of the outermost members from the border of the ellipse with that area. */
+export const GROUP_INSET = 38;
+/** A larger group cannot show all its names at once, so it skips these quadratic passes. */
+export const MAX_PACKED_MEMBER_COUNT = 40;
+export const PACKING_PASS_COUNT = 20;
 
 // Separation: the distance that the last stages aim for between two nodes
 
 /** At this distance, in any direction, an ordinary name touches no other node or name. */
 export const NODE_SEPARATION = 100;
 /** At this distance, a group of 30 that fills a phone's canvas has space for every name. */
-export const MEMBER_SEPARATION = 138;
+export const MEMBER_SEPARATION = 132;
 /** Between a member and a node outside its group. It exceeds the others, to leave a visible gap. */
 export const GROUP_SEPARATION = 195;
 /** Two nodes may stay this much closer, which must leave them more than MIN_NODE_DISTANCE apart. */
