@@ -1,6 +1,6 @@
 import type { PickedFile } from "@/types/files";
 
-import { addDelay, rejectWrite } from "./faults";
+import { addDelay, createFailingOperation, rejectWrite } from "./faults";
 import type { ScenariosByName } from "./scenario";
 
 function delayReads(file: PickedFile): PickedFile {
@@ -17,6 +17,11 @@ export const FILE_SCENARIOS: ScenariosByName = {
         importImageBytes: rejectWrite,
         writePhoto: rejectWrite,
       },
+    }),
+  },
+  "folder-unwritable": {
+    overrideServices: ({ files }) => ({
+      files: { ...files, saveFile: createFailingOperation(new Error("EACCES: permission denied")) },
     }),
   },
   "files-slow": {

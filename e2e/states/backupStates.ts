@@ -64,6 +64,11 @@ export const backupStates = [
     scenario: "disk-full",
     enterState: (page) => startBackup(page, "Couldn't make the backup"),
   },
+  {
+    name: "backup-folder-unwritable",
+    scenario: "folder-unwritable",
+    enterState: (page) => startBackup(page, "Couldn't make the backup"),
+  },
   { name: "restore", scenario: "empty", enterState: (page) => tapButton(page, "Restore a backup") },
   {
     name: "restore-progress",
