@@ -18,6 +18,7 @@ import { FileImportScreen } from "@/screens/import/FileImportScreen";
 import { NetworkEditorScreen } from "@/screens/networks/NetworkEditorScreen";
 import { MergeScreen } from "@/screens/person/MergeScreen";
 import { PersonEditorScreen } from "@/screens/person/PersonEditorScreen";
+import { PhotoViewerScreen } from "@/screens/person/PhotoViewerScreen";
 import { TypeEditorScreen } from "@/screens/settings/TypeEditorScreen";
 import type { RootStackParams } from "@/types/routes";
 
@@ -53,6 +54,11 @@ export function RootNavigator() {
         <Stack.Group screenOptions={{ presentation: "fullScreenModal" }}>
           <Stack.Screen name="NetworkEditor" component={NetworkEditorScreen} />
           <Stack.Screen name="PersonEditor" component={PersonEditorScreen} />
+          <Stack.Screen
+            name="PhotoViewer"
+            component={PhotoViewerScreen}
+            options={{ animation: "fade" }}
+          />
           <Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
           <Stack.Screen name="GroupMembers" component={GroupMembersScreen} />
           <Stack.Screen name="TypeEditor" component={TypeEditorScreen} />

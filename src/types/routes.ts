@@ -33,6 +33,8 @@ export type RootStackParams = {
   NetworkEditor: { networkId?: string };
   /** With `mergedPersonId`, the editor opens on the combined draft of the two people. */
   PersonEditor: { networkId: string; personId?: string; mergedPersonId?: string };
+  /** `photoIndex` counts from the main photo. */
+  PhotoViewer: { networkId: string; personId: string; photoIndex: number };
   ConnectionEditor: { networkId: string; aId: string; bId: string };
   /** A new group gets `personIds` as its members. Without them, the user picks its members next. */
   GroupEditor: { networkId: string; groupId?: string; personIds?: string[]; name?: string };

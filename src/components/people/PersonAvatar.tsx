@@ -29,12 +29,14 @@ export const PersonAvatar = memo(function PersonAvatar({ person, size = 48 }: Pe
 
   return (
     <View
+      cssInterop={false}
       role="img"
       aria-hidden
       style={[styles.circle, circleStyle, { backgroundColor: getAvatarColor(person.id) }]}
     >
       {photoPath === undefined || photoPath === unreadablePath ? (
         <Text
+          cssInterop={false}
           allowFontScaling={false}
           numberOfLines={1}
           style={[styles.initials, { color: colors.onFill, fontSize: size * INITIALS_SIZE_RATIO }]}
@@ -47,6 +49,7 @@ export const PersonAvatar = memo(function PersonAvatar({ person, size = 48 }: Pe
           accessibilityLabel={`Photo of ${person.name}`}
           // The disk cache would keep a copy of a deleted photo.
           cachePolicy="memory"
+          contentPosition="top"
           style={circleStyle}
           onError={() => setUnreadablePath(photoPath)}
         />

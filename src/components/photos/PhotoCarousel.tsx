@@ -1,55 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { FlatList, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
-import { PersonAvatar } from "@/components/people/PersonAvatar";
-import { listPhotosMainFirst } from "@/lib/model/photoSet";
 import type { Person } from "@/types/entities";
+import type { NetworksScreenProps } from "@/types/routes";
 
 import { PhotoBadge } from "./PhotoBadge";
-import { StoredPhoto } from "./StoredPhoto";
+import { PhotoPager } from "./PhotoPager";
 
 const SCREEN_GUTTER = 16;
-const MAX_PAGE_SIZE = 480;
+const MAX_PAGE_WIDTH = 480;
 
-/** Square pages, one for each photo, starting with the main photo. */
+/** The Profile's photos, cropped to squares. A press opens the whole photo. */
 export function PhotoCarousel({ person }: { person: Person }) {
+  const navigation = useNavigation<NetworksScreenProps<"Profile">["navigation"]>();
   const { width: windowWidth } = useWindowDimensions();
   const [pageIndex, setPageIndex] = useState(0);
-  const pageSize = Math.min(windowWidth - 2 * SCREEN_GUTTER, MAX_PAGE_SIZE);
-  const pageStyle = { width: pageSize, height: pageSize };
-  const photoPaths = listPhotosMainFirst(person);
-  const initialsAvatar = (
-    <PersonAvatar person={{ id: person.id, name: person.name }} size={pageSize / 2} />
-  );
+  const { id: personId, networkId, photoUris } = person;
+  const pageWidth = Math.min(windowWidth - 2 * SCREEN_GUTTER, MAX_PAGE_WIDTH);
+  const pageSize = { width: pageWidth, height: pageWidth };
 
   return (
-    <View className="self-center overflow-hidden rounded-3xl bg-inputBackground" style={pageStyle}>
-      <FlatList
-        horizontal
-        pagingEnabled
-        bounces={false}
-        showsHorizontalScrollIndicator={false}
-        data={photoPaths}
-        keyExtractor={(photoPath) => photoPath}
-        getItemLayout={(_, index) => ({ index, length: pageSize, offset: index * pageSize })}
-        initialNumToRender={2}
-        windowSize={5}
-        renderItem={({ item: photoPath, index }) => (
-          <View style={pageStyle}>
-            <StoredPhoto
-              photoPath={photoPath}
-              label={`${person.name}, photo ${index + 1} of ${photoPaths.length}`}
-              fallback={initialsAvatar}
-            />
-          </View>
-        )}
-        onScroll={({ nativeEvent }) =>
-          setPageIndex(Math.round(nativeEvent.contentOffset.x / pageSize))
+    <View className="self-center overflow-hidden rounded-3xl bg-inputBackground" style={pageSize}>
+      <PhotoPager
+        person={person}
+        pageSize={pageSize}
+        onOpen={(photoIndex) =>
+          navigation.navigate("PhotoViewer", { networkId, personId, photoIndex })
         }
+        onIndexChange={setPageIndex}
       />
-      {photoPaths.length > 1 && (
+      {photoUris.length > 1 && (
         <View aria-hidden className="pointer-events-none absolute right-3 top-3">
-          <PhotoBadge label={`${pageIndex + 1} of ${photoPaths.length}`} />
+          <PhotoBadge label={`${pageIndex + 1} of ${photoUris.length}`} />
         </View>
       )}
     </View>

@@ -8,6 +8,7 @@ import { useServices } from "@/context/ServicesContext";
 import { useTheme } from "@/context/ThemeContext";
 import type { PhotoDraft } from "@/hooks/person/usePhotoDraft";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useTapGuard } from "@/hooks/useTapGuard";
 import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
 
 import { AddPhotoTile } from "./AddPhotoTile";
@@ -19,6 +20,8 @@ const PROGRESS_TEXT = "Adding photos…";
 export function PhotoField({ draft }: { draft: PhotoDraft }) {
   const { links } = useServices();
   const { colors } = useTheme();
+  // After a removal, the next photo moves under the finger.
+  const guardTap = useTapGuard();
   const { photoUris, mainPhotoIndex, pendingCount, error } = draft;
   const canAddPhoto = pendingCount === 0 && photoUris.length < MAX_PHOTO_COUNT;
   useAnnouncement(pendingCount > 0 ? PROGRESS_TEXT : undefined);
@@ -34,7 +37,7 @@ export function PhotoField({ draft }: { draft: PhotoDraft }) {
             photoNumber={index + 1}
             isMain={index === mainPhotoIndex}
             onMakeMain={() => draft.setMainPhoto(photoPath)}
-            onRemove={() => draft.removePhoto(photoPath)}
+            onRemove={() => guardTap(() => draft.removePhoto(photoPath))}
           />
         ))}
         {Array.from({ length: pendingCount }, (_, index) => (

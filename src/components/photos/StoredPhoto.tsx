@@ -8,12 +8,14 @@ import { useServices } from "@/context/ServicesContext";
 interface StoredPhotoProps {
   photoPath: string;
   label: string;
+  /** A cropped photo covers its parent and keeps its top, where a portrait has the head. */
+  isCropped?: boolean;
   /** Shown when the file is missing or unreadable. */
   fallback?: ReactNode;
 }
 
 /** Fills its parent with a photo at full resolution. */
-export function StoredPhoto({ photoPath, label, fallback }: StoredPhotoProps) {
+export function StoredPhoto({ photoPath, label, isCropped = true, fallback }: StoredPhotoProps) {
   const { photoStore } = useServices();
   const [isUnreadable, setIsUnreadable] = useState(false);
 
@@ -36,6 +38,8 @@ export function StoredPhoto({ photoPath, label, fallback }: StoredPhotoProps) {
       accessibilityLabel={label}
       // The disk cache would keep a copy of a deleted photo.
       cachePolicy="memory"
+      contentFit={isCropped ? "cover" : "contain"}
+      contentPosition={isCropped ? "top" : "center"}
       style={{ flex: 1 }}
       onError={() => setIsUnreadable(true)}
     />

@@ -1,0 +1,42 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { Screen } from "@/components/layout/Screen";
+import { PhotoPager } from "@/components/photos/PhotoPager";
+import { Header } from "@/components/ui/Header";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectPerson } from "@/redux/selectors/personSelectors";
+import type { Size } from "@/types/geometry";
+import type { RootScreenProps } from "@/types/routes";
+
+export function PhotoViewerScreen({ navigation, route }: RootScreenProps<"PhotoViewer">) {
+  const { networkId, personId, photoIndex } = route.params;
+  const person = useAppSelector((state) => selectPerson(state, networkId, personId));
+  const [pageIndex, setPageIndex] = useState(photoIndex);
+  const [pageSize, setPageSize] = useState<Size>();
+  const photoCount = person?.photoUris.length ?? 0;
+  const subtitle = photoCount > 1 ? `${pageIndex + 1} of ${photoCount}` : undefined;
+
+  return (
+    <Screen
+      header={<Header title={person?.name} subtitle={subtitle} onClose={navigation.goBack} />}
+    >
+      <View
+        testID="photo-viewer"
+        className="flex-1"
+        onLayout={({ nativeEvent: { layout } }) =>
+          setPageSize({ width: layout.width, height: layout.height })
+        }
+      >
+        {person && pageSize && (
+          <PhotoPager
+            person={person}
+            pageSize={pageSize}
+            initialIndex={photoIndex}
+            onIndexChange={setPageIndex}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
