@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import type { Control } from "react-hook-form";
 import { View } from "react-native";
 
@@ -6,11 +7,11 @@ import { AvatarStack } from "@/components/people/AvatarStack";
 import type { AvatarSubject } from "@/components/people/PersonAvatar";
 import type { EditorHeaderProps } from "@/components/ui/EditorHeader";
 import { Text } from "@/components/ui/Text";
-import { formatFirstNames } from "@/lib/analysis/descriptions";
-import type { ConnectionDetails } from "@/types/entities";
+import { formatSentenceNames } from "@/lib/people/sentenceNames";
+import type { ConnectionFormValues } from "@/lib/validation/connectionSchema";
+import { formatNameList } from "@/utils/formatNameList";
 
-import { StrengthField } from "./StrengthField";
-import { TypeField } from "./TypeField";
+import { ConnectionFields } from "./ConnectionFields";
 
 const MAX_SHOWN_PERSON_COUNT = 5;
 
@@ -18,14 +19,16 @@ interface BulkConnectionSheetProps extends Omit<EditorHeaderProps, "title"> {
   people: AvatarSubject[];
   /** Describes the connections that Save will add. */
   summary: string;
-  control: Control<ConnectionDetails>;
+  control: Control<ConnectionFormValues>;
+  roleField?: ReactNode;
 }
 
-/** Takes the one type and strength that every connection of a bulk connect gets. */
+/** Takes the values that every connection of a bulk connect gets. */
 export function BulkConnectionSheet({
   people,
   summary,
   control,
+  roleField,
   ...headerProps
 }: BulkConnectionSheetProps) {
   return (
@@ -33,14 +36,14 @@ export function BulkConnectionSheet({
       <View className="items-center">
         <AvatarStack people={people} maxCount={MAX_SHOWN_PERSON_COUNT} size={56} />
         <Text variant="row" className="mt-1.5 max-w-full text-center">
-          {formatFirstNames(people, MAX_SHOWN_PERSON_COUNT)}
+          {formatNameList(formatSentenceNames(people), MAX_SHOWN_PERSON_COUNT)}
         </Text>
         <Text variant="secondary" className="text-center" numberOfLines={3}>
           {summary}
         </Text>
       </View>
-      <TypeField control={control} />
-      <StrengthField control={control} />
+      {roleField}
+      <ConnectionFields control={control} />
     </EditorSheet>
   );
 }

@@ -1,19 +1,24 @@
 import { View } from "react-native";
-import Svg, { Line } from "react-native-svg";
+import Svg, { Line, Polyline } from "react-native-svg";
 
 import { EDGE_WIDTH, WEAK_EDGE_DASH_LENGTH } from "@/lib/graph/metrics";
 import type { Strength } from "@/types/entities";
 
 import { ConnectionLabel } from "./ConnectionLabel";
 
+const ARROWHEAD_SIZE = 14;
+const ARROWHEAD_POINTS = { left: "12,1 2,7 12,13", right: "2,1 12,7 2,13" };
+
 interface ConnectionLineProps {
   color: string;
   strength: Strength;
   label?: string;
+  /** The end that has an arrowhead: the child's or the direct report's. */
+  arrowSide?: "left" | "right";
 }
 
 /** A horizontal sample of a connection, as the canvas draws it. It fills the rest of its row. */
-export function ConnectionLine({ color, strength, label }: ConnectionLineProps) {
+export function ConnectionLine({ color, strength, label, arrowSide }: ConnectionLineProps) {
   return (
     <View aria-hidden className="flex-1 flex-row items-center justify-center self-stretch">
       <View className="absolute inset-0 justify-center">
@@ -31,6 +36,21 @@ export function ConnectionLine({ color, strength, label }: ConnectionLineProps) 
           />
         </Svg>
       </View>
+      {arrowSide && (
+        <View className="absolute inset-y-0 justify-center" style={{ [arrowSide]: -EDGE_WIDTH }}>
+          <Svg width={ARROWHEAD_SIZE} height={ARROWHEAD_SIZE}>
+            <Polyline
+              testID={`arrowhead-${arrowSide}`}
+              points={ARROWHEAD_POINTS[arrowSide]}
+              fill="none"
+              stroke={color}
+              strokeWidth={EDGE_WIDTH}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          </Svg>
+        </View>
+      )}
       {label ? <ConnectionLabel label={label} color={color} /> : null}
     </View>
   );

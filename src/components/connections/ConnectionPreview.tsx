@@ -5,20 +5,28 @@ import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { Text } from "@/components/ui/Text";
 import { useAppSelector } from "@/hooks/useStore";
 import { NODE_DIAMETER } from "@/lib/graph/metrics";
+import { createConnectionRole } from "@/lib/model/roles";
+import type { ConnectionFormValues } from "@/lib/validation/connectionSchema";
 import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeSelectors";
-import type { ConnectionDetails, Person } from "@/types/entities";
+import type { Person } from "@/types/entities";
 
 import { ConnectionLine } from "./ConnectionLine";
 
 interface ConnectionPreviewProps {
   people: [Person, Person];
-  control: Control<ConnectionDetails>;
+  control: Control<ConnectionFormValues>;
 }
 
 /** The two people, joined by the line that the form's current values give. */
 export function ConnectionPreview({ people, control }: ConnectionPreviewProps) {
   const typesById = useAppSelector(selectRelationshipTypesById);
-  const [typeId, strength, label] = useWatch({ control, name: ["typeId", "strength", "label"] });
+  const [typeId, strength, label, relativeRole] = useWatch({
+    control,
+    name: ["typeId", "strength", "label", "relativeRole"],
+  });
+  const [leftId, rightId] = people.map(({ id }) => id);
+  const { fromPersonId } = createConnectionRole(relativeRole ?? undefined, leftId, rightId);
+  const arrowSide = fromPersonId === leftId ? "right" : "left";
 
   return (
     <View className="gap-1.5">
@@ -28,6 +36,7 @@ export function ConnectionPreview({ people, control }: ConnectionPreviewProps) {
           color={typesById[typeId].colorHex}
           strength={strength}
           label={label?.trim()}
+          arrowSide={fromPersonId === undefined ? undefined : arrowSide}
         />
         <PersonAvatar person={people[1]} size={NODE_DIAMETER} />
       </View>

@@ -1,41 +1,33 @@
 import { Pressable, View } from "react-native";
 
-import { FieldError } from "@/components/ui/FieldError";
+import { CheckMark } from "@/components/ui/CheckMark";
 import { IconDisc } from "@/components/ui/IconDisc";
 import { Text } from "@/components/ui/Text";
-import { personDetailsSchema } from "@/lib/validation/personSchema";
 
 interface NewPersonRowProps {
-  query: string;
-  onAdd: (name: string) => void;
+  name: string;
+  /** True when Return and Save would add the name too. */
+  isPending: boolean;
+  onPress: () => void;
 }
 
 /** Offers the search query as the name of a new person. */
-export function NewPersonRow({ query, onAdd }: NewPersonRowProps) {
-  if (query.trim() === "") return null;
-
-  const { data: details, error } = personDetailsSchema.safeParse({ name: query });
-  if (error) {
-    return (
-      <View className="px-4 py-2">
-        <FieldError message={error.issues[0].message} />
-      </View>
-    );
-  }
+export function NewPersonRow({ name, isPending, onPress }: NewPersonRowProps) {
   return (
     <Pressable
       role="button"
-      aria-label={`Add “${details.name}” as a new person`}
+      aria-label={`Add “${name}” as a new person`}
       className="flex-row items-center gap-3 border-b border-divider px-4 py-3 active:opacity-60"
-      onPress={() => onAdd(details.name)}
+      onPress={() => onPress()}
     >
       <IconDisc icon="person-add" size={48} color="accent" />
       <View className="flex-1">
         <Text variant="row" className="text-accent" numberOfLines={1}>
-          Add “{details.name}”
+          Add “{name}”
         </Text>
         <Text variant="secondary">as a new person</Text>
       </View>
+      <CheckMark isChecked={isPending} />
     </Pressable>
   );
 }

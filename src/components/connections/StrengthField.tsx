@@ -3,7 +3,7 @@ import { Pressable, View } from "react-native";
 
 import { Switch } from "@/components/ui/Switch";
 import { BAR_FONT_SCALE_LIMIT, Text } from "@/components/ui/Text";
-import type { ConnectionDetails } from "@/types/entities";
+import type { ConnectionFormValues } from "@/lib/validation/connectionSchema";
 
 interface SwitchCaptionProps {
   text: string;
@@ -17,7 +17,6 @@ function SwitchCaption({ text, isCurrent, onPress }: SwitchCaptionProps) {
     <Pressable
       aria-hidden
       accessible={false}
-      tabIndex={-1}
       className="min-h-11 min-w-11 items-center justify-center active:opacity-60"
       onPress={onPress}
     >
@@ -32,7 +31,7 @@ function SwitchCaption({ text, isCurrent, onPress }: SwitchCaptionProps) {
   );
 }
 
-export function StrengthField({ control }: { control: Control<ConnectionDetails> }) {
+export function StrengthField({ control }: { control: Control<ConnectionFormValues> }) {
   const { field } = useController({ control, name: "strength" });
   const isStrong = field.value === "strong";
 

@@ -4,12 +4,18 @@ import { View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { FieldLabel } from "@/components/ui/FieldLabel";
 import { useAppSelector } from "@/hooks/useStore";
+import type { ConnectionFormValues } from "@/lib/validation/connectionSchema";
 import { selectRelationshipTypes } from "@/redux/selectors/relationshipTypeSelectors";
-import type { ConnectionDetails } from "@/types/entities";
 
-export function TypeField({ control }: { control: Control<ConnectionDetails> }) {
+export function TypeField({ control }: { control: Control<ConnectionFormValues> }) {
   const types = useAppSelector(selectRelationshipTypes);
   const { field } = useController({ control, name: "typeId" });
+
+  function selectType(typeId: string) {
+    field.onChange(typeId);
+    // Marks the field as touched, so that a role no longer changes it.
+    field.onBlur();
+  }
 
   return (
     <View role="radiogroup" aria-label="Relationship">
@@ -22,7 +28,7 @@ export function TypeField({ control }: { control: Control<ConnectionDetails> }) 
             label={type.name}
             dotColor={type.colorHex}
             isSelected={type.id === field.value}
-            onPress={() => field.onChange(type.id)}
+            onPress={() => selectType(type.id)}
           />
         ))}
       </View>

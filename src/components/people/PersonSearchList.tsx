@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
 import { KeyboardSpacer } from "@/components/layout/KeyboardSpacer";
-import { SearchField } from "@/components/ui/SearchField";
+import { SearchField, type SearchInputProps } from "@/components/ui/SearchField";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import type { PersonSearch } from "@/hooks/usePersonSearch";
 import { getMatchedText } from "@/lib/search/getMatchedText";
@@ -18,10 +18,13 @@ export interface PersonListItem<Item> {
 interface PersonSearchListProps<Item> {
   search: PersonSearch<Item>;
   placeholder?: string;
+  inputProps?: SearchInputProps;
   /** The list returns to its first row when this changes. */
   scrollResetKey?: string | number;
   /** Shown when there are no people and no query. */
   emptyState: ReactNode;
+  /** False where `children` already respond to a query without results. */
+  shouldReportNoMatch?: boolean;
   renderRow: (item: PersonListItem<Item>) => ReactElement;
   /** Fixed content between the search field and the rows. */
   children?: ReactNode;
@@ -31,8 +34,10 @@ interface PersonSearchListProps<Item> {
 export function PersonSearchList<Item extends PersonDetails & { id: string }>({
   search: { query, setQuery, appliedQuery, results },
   placeholder = "Name, workplace or notes",
+  inputProps,
   scrollResetKey = "",
   emptyState,
+  shouldReportNoMatch = true,
   renderRow,
   children,
 }: PersonSearchListProps<Item>) {
@@ -42,7 +47,7 @@ export function PersonSearchList<Item extends PersonDetails & { id: string }>({
   return (
     <>
       <View className="px-4 pb-2 pt-3">
-        <SearchField placeholder={placeholder} query={query} onChange={setQuery} />
+        <SearchField placeholder={placeholder} query={query} onChange={setQuery} {...inputProps} />
       </View>
       {children}
       {results.length > 0 && (
@@ -60,7 +65,7 @@ export function PersonSearchList<Item extends PersonDetails & { id: string }>({
         />
       )}
       {hasNoPeople && emptyState}
-      {results.length === 0 && appliedQuery !== "" && (
+      {shouldReportNoMatch && results.length === 0 && appliedQuery !== "" && (
         <StatusMessage
           icon="search-off"
           title="Nobody found"

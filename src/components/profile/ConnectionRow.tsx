@@ -7,17 +7,19 @@ import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { Icon } from "@/components/ui/Icon";
 import type { ConnectedPerson } from "@/lib/model/connectedPeople";
 import { getOtherPersonId } from "@/lib/model/connections";
+import { RELATIVE_ROLES } from "@/lib/model/roles";
 import type { NetworksScreenProps } from "@/types/routes";
 import { joinLabelParts } from "@/utils/accessibilityLabel";
 
 export const ConnectionRow = memo(function ConnectionRow({ item }: { item: ConnectedPerson }) {
   const navigation = useNavigation<NetworksScreenProps<"Profile">["navigation"]>();
-  const { person, connection, type } = item;
+  const { person, connection, type, relativeRole } = item;
   const { networkId, strength, label } = connection;
+  const roleLabel = relativeRole && RELATIVE_ROLES[relativeRole].label;
 
   function openConnectionEditor() {
     const profilePersonId = getOtherPersonId(connection, person.id);
-    navigation.navigate("ConnectionEditor", { networkId, aId: profilePersonId, bId: person.id });
+    navigation.navigate("ConnectionEditor", { networkId, aId: person.id, bId: profilePersonId });
   }
 
   return (
@@ -32,7 +34,13 @@ export const ConnectionRow = memo(function ConnectionRow({ item }: { item: Conne
       </Pressable>
       <Pressable
         role="button"
-        aria-label={joinLabelParts(person.name, type.name, STRENGTH_LABELS[strength], label)}
+        aria-label={joinLabelParts(
+          person.name,
+          roleLabel,
+          type.name,
+          STRENGTH_LABELS[strength],
+          label,
+        )}
         accessibilityHint="Edits the connection"
         className="flex-1 flex-row items-center gap-2 py-3 pr-4 active:opacity-60"
         onPress={openConnectionEditor}

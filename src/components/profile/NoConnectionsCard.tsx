@@ -6,12 +6,12 @@ import { IconDisc } from "@/components/ui/IconDisc";
 
 export function NoConnectionsCard() {
   return (
-    <View className="px-4 pb-4">
+    <View className="px-4 pb-4 pt-2">
       <Card>
         <CardRow
           leading={<IconDisc icon="link" color="textSecondary" />}
           title="No connections yet"
-          subtitle="Tap “Connect to…” to add the people they know."
+          subtitle="Add their family above, or tap “Connect to…” for anyone else."
         />
       </Card>
     </View>

@@ -6,6 +6,7 @@ import { HeaderMenuButton } from "@/components/ui/HeaderMenuButton";
 import { useDeleteConfirmation } from "@/hooks/useDeleteConfirmation";
 import { useAppDispatch } from "@/hooks/useStore";
 import { deletePeople } from "@/redux/actions";
+import { toggleMe } from "@/redux/thunks/personThunks";
 import type { Person } from "@/types/entities";
 import type { NetworksScreenProps } from "@/types/routes";
 import { formatConnectionCount } from "@/utils/counts";
@@ -47,6 +48,11 @@ export function ProfileHeader({ person, connectionCount, shouldShowName }: Profi
       />
       <HeaderMenuButton
         actions={[
+          {
+            label: person.isMe ? "This isn't me" : "This is me",
+            icon: person.isMe ? "person-off" : "person-pin",
+            onPress: () => dispatch(toggleMe(person)),
+          },
           {
             label: "Merge with…",
             icon: "merge",

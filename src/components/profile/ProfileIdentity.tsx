@@ -1,5 +1,6 @@
 import { useWindowDimensions, View } from "react-native";
 
+import { PersonGroupChips } from "@/components/groups/PersonGroupChips";
 import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { PhotoCarousel } from "@/components/photos/PhotoCarousel";
 import { Text } from "@/components/ui/Text";
@@ -14,7 +15,7 @@ const MIN_NAME_WIDTH = 150;
 /** A longer name always goes under the avatar. */
 const MAX_SHORT_NAME_LENGTH = 40;
 
-function NameAndOccupation({ person }: { person: Person }) {
+function IdentityText({ person }: { person: Person }) {
   const occupation = formatOccupation(person);
   return (
     <View>
@@ -26,11 +27,12 @@ function NameAndOccupation({ person }: { person: Person }) {
           {occupation}
         </Text>
       )}
+      <PersonGroupChips person={person} />
     </View>
   );
 }
 
-/** The name and occupation, under the photos or beside the initials. */
+/** The name, occupation and groups, under the photos or beside the initials. */
 export function ProfileIdentity({ person }: { person: Person }) {
   const { fontScale } = useWindowDimensions();
 
@@ -43,7 +45,7 @@ export function ProfileIdentity({ person }: { person: Person }) {
           className="shrink grow justify-center"
           style={{ width: isShortName ? MIN_NAME_WIDTH * fontScale : "100%" }}
         >
-          <NameAndOccupation person={person} />
+          <IdentityText person={person} />
         </View>
       </View>
     );
@@ -52,7 +54,7 @@ export function ProfileIdentity({ person }: { person: Person }) {
     <View className="gap-3">
       {/* After an edit of the photos, the key returns the carousel to the main one. */}
       <PhotoCarousel key={getPhotoSetKey(person)} person={person} />
-      <NameAndOccupation person={person} />
+      <IdentityText person={person} />
     </View>
   );
 }

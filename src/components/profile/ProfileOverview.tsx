@@ -9,6 +9,7 @@ import type { Connection, Person } from "@/types/entities";
 import type { NetworksScreenProps } from "@/types/routes";
 import { pluralizeNoun } from "@/utils/counts";
 
+import { AddRelativeButtons } from "./AddRelativeButtons";
 import { DetailsCard } from "./DetailsCard";
 
 function getConnectionStats(connections: Connection[]) {
@@ -34,13 +35,13 @@ export function ProfileOverview({ person, connections }: ProfileOverviewProps) {
   return (
     <View className="gap-2 px-4 pt-2">
       {connections.length > 0 && <StatsRow stats={getConnectionStats(connections)} />}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-x-2">
         <Button
           label="Focus"
           icon="center-focus-strong"
           variant="outline"
           size="small"
-          className="flex-1"
+          className="grow"
           onPress={() => openHighlight({ kind: "focus", personId, stepCount: 1 })}
         />
         <Button
@@ -48,19 +49,34 @@ export function ProfileOverview({ person, connections }: ProfileOverviewProps) {
           icon="route"
           variant="outline"
           size="small"
-          className="flex-1"
+          className="grow"
           onPress={() => navigation.navigate("FindPath", { networkId, sourceId: personId })}
+        />
+        <Button
+          label="Tree"
+          icon="account-tree"
+          variant="outline"
+          size="small"
+          className="grow"
+          onPress={() => navigation.navigate("Tree", { networkId, personId })}
         />
       </View>
       <DetailsCard person={person} />
-      <SectionHeader title="Connections">
-        <Button
-          label="Connect to…"
-          variant="link"
-          size="small"
-          onPress={() => navigation.navigate("ConnectTo", { networkId, personId })}
+      <View>
+        <SectionHeader title="Connections">
+          <Button
+            label="Connect to…"
+            variant="link"
+            size="small"
+            onPress={() => navigation.navigate("ConnectTo", { networkId, personId })}
+          />
+        </SectionHeader>
+        <AddRelativeButtons
+          onPress={(relativeRole) =>
+            navigation.navigate("ConnectTo", { networkId, personId, relativeRole })
+          }
         />
-      </SectionHeader>
+      </View>
     </View>
   );
 }

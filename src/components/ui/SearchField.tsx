@@ -1,4 +1,4 @@
-import { TextInput, View } from "react-native";
+import { TextInput, View, type TextInputProps } from "react-native";
 
 import { useTheme } from "@/context/ThemeContext";
 
@@ -6,13 +6,18 @@ import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { BAR_FONT_SCALE_LIMIT } from "./Text";
 
-interface SearchFieldProps {
+export type SearchInputProps = Pick<
+  TextInputProps,
+  "autoFocus" | "autoCapitalize" | "enterKeyHint" | "submitBehavior" | "onSubmitEditing"
+>;
+
+interface SearchFieldProps extends SearchInputProps {
   placeholder: string;
   query: string;
   onChange: (query: string) => void;
 }
 
-export function SearchField({ placeholder, query, onChange }: SearchFieldProps) {
+export function SearchField({ placeholder, query, onChange, ...inputProps }: SearchFieldProps) {
   const { colors } = useTheme();
   return (
     <View className="flex-row items-center gap-2 rounded-full bg-inputBackground pl-4">
@@ -31,6 +36,7 @@ export function SearchField({ placeholder, query, onChange }: SearchFieldProps) 
         enterKeyHint="search"
         value={query}
         onChangeText={onChange}
+        {...inputProps}
       />
       {query !== "" && (
         <IconButton

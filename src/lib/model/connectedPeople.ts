@@ -1,15 +1,24 @@
 import type { Connection, Person, RelationshipType } from "@/types/entities";
+import { groupBy } from "@/utils/collections";
 import { sortByName } from "@/utils/names";
 
 import { getOtherPersonId } from "./connections";
+import { getRelativeRole, RELATIVE_ROLES, type RelativeRole } from "./roles";
+
+export const ROLE_ORDER = Object.keys(RELATIVE_ROLES) as RelativeRole[];
 
 export interface ConnectedPerson {
   person: Person;
   connection: Connection;
   type: RelationshipType;
+  /** What `person` is to the other endpoint. */
+  relativeRole?: RelativeRole;
 }
 
-/** Pairs each of the `connections` of `personId` with the person at its other end, from A to Z. */
+/**
+ * Pairs each of the `connections` of `personId` with the person at its other end. The result is
+ * ordered by role, those without one last, and then from A to Z.
+ */
 export function listConnectedPeople(
   personId: string,
   connections: Connection[],
@@ -18,7 +27,15 @@ export function listConnectedPeople(
 ): ConnectedPerson[] {
   const items = connections.map((connection) => {
     const person = peopleById[getOtherPersonId(connection, personId)];
-    return { name: person.name, person, connection, type: typesById[connection.typeId] };
+    const relativeRole = getRelativeRole(connection, person.id);
+    return {
+      name: person.name,
+      person,
+      connection,
+      type: typesById[connection.typeId],
+      relativeRole,
+    };
   });
-  return sortByName(items);
+  const itemsByRole = groupBy(sortByName(items), ({ relativeRole }) => relativeRole);
+  return [...ROLE_ORDER, undefined].flatMap((role) => itemsByRole.get(role) ?? []);
 }

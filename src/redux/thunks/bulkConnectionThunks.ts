@@ -1,69 +1,135 @@
-import { appendConnections } from "@/lib/edits/connectionEdits";
+// Each thunk is one step of the history, and returns a summary of what it added: "2 connections".
+import { appendConnections, updateConnection } from "@/lib/edits/connectionEdits";
 import { appendPeople } from "@/lib/edits/personEdits";
-import type { ConnectionDetails, Person, PersonDetails, PersonPair } from "@/types/entities";
-import { formatConnectionCount } from "@/utils/counts";
+import { getPairKey } from "@/lib/model/connections";
+import { createConnectionRole, RELATIVE_ROLES, type RelativeRole } from "@/lib/model/roles";
+import type { ConnectionTarget } from "@/lib/people/resolveTypedName";
+import { formatRoleCount } from "@/lib/people/roleTexts";
+import type {
+  Connection,
+  ConnectionDetails,
+  ConnectionDraft,
+  NetworkContent,
+  Person,
+  PersonPair,
+} from "@/types/entities";
+import { formatConnectionCount, formatPersonCount } from "@/utils/counts";
 
-import { selectNetworkConnections } from "../selectors/connectionSelectors";
 import { setLastUsedTypeId } from "../slices/sessionSlice";
 import type { AppThunk } from "../store";
 import { buildConnections } from "./connectionThunks";
 import { editNetwork } from "./editThunks";
 import { buildPeople } from "./personThunks";
 
-/** A stored person, or a typed name that becomes a person when it is connected. */
-export interface ConnectionCandidate extends PersonDetails {
-  id: string;
-  isNew?: boolean;
+/** Gives each connection of `content` that has no role the role of the candidate for its pair. */
+function fillMissingRoles(content: NetworkContent, candidates: Connection[]): NetworkContent {
+  const candidatesByPairKey = new Map(
+    candidates.filter(({ role }) => role).map((candidate) => [getPairKey(candidate), candidate]),
+  );
+  if (candidatesByPairKey.size === 0) return content;
+  return content.connections.reduce((result, connection) => {
+    const candidate = candidatesByPairKey.get(getPairKey(connection));
+    if (!candidate || connection.role) return result;
+    const { role, fromPersonId } = candidate;
+    return updateConnection(result, connection.id, { role, fromPersonId });
+  }, content);
 }
 
-/** The records that one bulk connect created. */
-export interface BulkConnectionResult {
-  connectionCount: number;
-  personCount: number;
-}
-
-/** Adds `newPeople` and the connections as one step. An already connected pair is left as it is. */
-export function connectPairs(
+/** An already connected pair keeps its type, strength and label, and its role if it has one. */
+function addConnections(
   networkId: string,
-  pairs: PersonPair[],
-  details: ConnectionDetails,
-  newPeople: Person[] = [],
-): AppThunk<BulkConnectionResult> {
-  return (dispatch, getState) => {
-    const previousCount = selectNetworkConnections(getState(), networkId).length;
-    const connections = dispatch(
-      buildConnections(
-        networkId,
-        pairs.map((pair) => ({ ...pair, ...details })),
-      ),
-    );
+  drafts: ConnectionDraft[],
+  newPeople: Person[],
+  summary: string,
+): AppThunk<string> {
+  return (dispatch) => {
+    const connections = dispatch(buildConnections(networkId, drafts));
     dispatch(
       editNetwork({
         networkId,
-        description: `add ${formatConnectionCount(pairs.length)}`,
+        description: `add ${summary}`,
         updateContent: (content) =>
-          appendConnections(appendPeople(content, newPeople), connections),
+          appendConnections(
+            appendPeople(fillMissingRoles(content, connections), newPeople),
+            connections,
+          ),
       }),
     );
-    dispatch(setLastUsedTypeId(details.typeId));
-    const connectionCount = selectNetworkConnections(getState(), networkId).length - previousCount;
-    return { connectionCount, personCount: newPeople.length };
+    return summary;
   };
 }
 
-/** Connects `person` to each of `targets`, after creating the new ones near `person`. */
-export function connectPersonToMany(
+/** Builds a record near `person` for each new target. `targetIds` covers all of `targets`. */
+function buildTargets(
   person: Person,
-  targets: ConnectionCandidate[],
-  details: ConnectionDetails,
-): AppThunk<BulkConnectionResult> {
+  targets: ConnectionTarget[],
+): AppThunk<{ newPeople: Person[]; targetIds: string[] }> {
   return (dispatch) => {
     const drafts = targets
       .filter(({ isNew }) => isNew)
       .map(({ name }) => ({ name, photoUris: [], mainPhotoIndex: 0, groupIds: [] }));
     const newPeople = dispatch(buildPeople(person.networkId, drafts, person));
-    const connectedPeople = [...targets.filter(({ isNew }) => !isNew), ...newPeople];
-    const pairs = connectedPeople.map(({ id }) => ({ aId: person.id, bId: id }));
-    return dispatch(connectPairs(person.networkId, pairs, details, newPeople));
+    const targetIds = [...targets.filter(({ isNew }) => !isNew), ...newPeople].map(({ id }) => id);
+    return { newPeople, targetIds };
+  };
+}
+
+function createDrafts(
+  personId: string,
+  targetIds: string[],
+  details: ConnectionDetails,
+  relativeRole: RelativeRole | undefined,
+): ConnectionDraft[] {
+  return targetIds.map((targetId) => ({
+    aId: personId,
+    bId: targetId,
+    ...details,
+    ...createConnectionRole(relativeRole, targetId, personId),
+  }));
+}
+
+export function connectPairs(
+  networkId: string,
+  pairs: PersonPair[],
+  details: ConnectionDetails,
+): AppThunk<string> {
+  return (dispatch) => {
+    dispatch(setLastUsedTypeId(details.typeId));
+    const drafts = pairs.map((pair) => ({ ...pair, ...details }));
+    return dispatch(addConnections(networkId, drafts, [], formatConnectionCount(pairs.length)));
+  };
+}
+
+/** Connects `person` to each of `targets`, who become the `relativeRole` of `person`. */
+export function connectPersonToMany(
+  person: Person,
+  targets: ConnectionTarget[],
+  details: ConnectionDetails,
+  relativeRole?: RelativeRole,
+): AppThunk<string> {
+  return (dispatch) => {
+    dispatch(setLastUsedTypeId(details.typeId));
+    const { newPeople, targetIds } = dispatch(buildTargets(person, targets));
+    const drafts = createDrafts(person.id, targetIds, details, relativeRole);
+    const countText = formatConnectionCount(drafts.length);
+    const summary =
+      newPeople.length > 0 ? `${formatPersonCount(newPeople.length)} and ${countText}` : countText;
+    return dispatch(addConnections(person.networkId, drafts, newPeople, summary));
+  };
+}
+
+/** Makes each of `targets` the `relativeRole` of each of `people`, with the role's own type. */
+export function addRelatives(
+  people: [Person, ...Person[]],
+  targets: ConnectionTarget[],
+  relativeRole: RelativeRole,
+): AppThunk<string> {
+  return (dispatch) => {
+    const [person] = people;
+    const { newPeople, targetIds } = dispatch(buildTargets(person, targets));
+    const details = { typeId: RELATIVE_ROLES[relativeRole].typeId, strength: "strong" } as const;
+    const drafts = people.flatMap(({ id }) => createDrafts(id, targetIds, details, relativeRole));
+    const summary = formatRoleCount(targets.length, relativeRole);
+    return dispatch(addConnections(person.networkId, drafts, newPeople, summary));
   };
 }

@@ -1,7 +1,8 @@
 import { useMemo } from "react";
 
 import { BulkConnectionSheet } from "@/components/connections/BulkConnectionSheet";
-import { useBulkConnectionForm } from "@/hooks/connections/useBulkConnectionForm";
+import { useBulkConnectionSave } from "@/hooks/connections/useBulkConnectionSave";
+import { useConnectionForm } from "@/hooks/connections/useConnectionForm";
 import { useAppSelector } from "@/hooks/useStore";
 import { findUnconnectedPairs } from "@/lib/analysis/unconnectedPairs";
 import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
@@ -25,18 +26,19 @@ export function ConnectGroupScreen({ navigation, route }: RootScreenProps<"Conne
     () => findUnconnectedPairs(connections, personIds),
     [connections, personIds],
   );
-  const { control, submitForm } = useBulkConnectionForm((details) =>
-    connectPairs(networkId, pairs, details),
-  );
+  const form = useConnectionForm();
+  const saveConnections = useBulkConnectionSave(form.isDirty);
 
   return (
     <BulkConnectionSheet
       people={personIds.map((personId) => peopleById[personId])}
       summary={describeNewConnections(pairs.length, personIds.length)}
-      control={control}
+      control={form.control}
       isSaveDisabled={pairs.length === 0}
       onCancel={navigation.goBack}
-      onSave={submitForm}
+      onSave={form.createSubmitHandler((details) =>
+        saveConnections(connectPairs(networkId, pairs, details)),
+      )}
     />
   );
 }

@@ -1,18 +1,19 @@
+import { ConnectionFields } from "@/components/connections/ConnectionFields";
 import { ConnectionPreview } from "@/components/connections/ConnectionPreview";
-import { StrengthField } from "@/components/connections/StrengthField";
-import { TypeField } from "@/components/connections/TypeField";
+import { RoleField } from "@/components/connections/RoleField";
 import { EditorSheet } from "@/components/layout/EditorSheet";
 import { Button } from "@/components/ui/Button";
-import { FormTextField } from "@/components/ui/FormTextField";
 import { useSnackbar } from "@/context/SnackbarContext";
 import { useConnectionForm } from "@/hooks/connections/useConnectionForm";
+import { useRoleCycleError } from "@/hooks/connections/useRoleCycleError";
 import { useEditorExit } from "@/hooks/useEditorExit";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
-import { MAX_CONNECTION_LABEL_LENGTH } from "@/lib/model/limits";
+import { createConnectionRole, getRelativeRole } from "@/lib/model/roles";
+import { formatSentenceNames } from "@/lib/people/sentenceNames";
 import { selectPairConnection } from "@/redux/selectors/connectionSelectors";
 import { selectPeopleById } from "@/redux/selectors/personSelectors";
 import { deleteConnection, saveConnection } from "@/redux/thunks/connectionThunks";
-import type { Connection } from "@/types/entities";
+import type { Connection, Person } from "@/types/entities";
 import type { RootScreenProps } from "@/types/routes";
 
 export function ConnectionEditorScreen({ navigation, route }: RootScreenProps<"ConnectionEditor">) {
@@ -23,32 +24,37 @@ export function ConnectionEditorScreen({ navigation, route }: RootScreenProps<"C
   const connection = useAppSelector((state) =>
     selectPairConnection(state, networkId, { aId, bId }),
   );
-  const { control, formState, handleSubmit } = useConnectionForm(connection);
-  const finishEditing = useEditorExit(formState.isDirty);
+  const people: [Person, Person] = [peopleById[aId], peopleById[bId]];
+  const [aName, bName] = formatSentenceNames(people);
+  const form = useConnectionForm(connection, connection && getRelativeRole(connection, aId));
+  const roleError = useRoleCycleError(networkId, form.relativeRole, [people]);
+  const finishEditing = useEditorExit(form.isDirty);
 
   function disconnectPair(deletedConnection: Connection) {
     dispatch(deleteConnection(deletedConnection));
     showSnackbar({ message: "Connection deleted", canUndo: true });
   }
 
-  const submitForm = handleSubmit((details) =>
-    finishEditing(() => dispatch(saveConnection(networkId, { aId, bId, ...details }))),
-  );
+  const submitForm = form.createSubmitHandler((details) => {
+    const draft = { aId, bId, ...details, ...createConnectionRole(form.relativeRole, aId, bId) };
+    finishEditing(() => dispatch(saveConnection(networkId, draft)));
+  });
 
   return (
-    <EditorSheet title="Connection" onCancel={navigation.goBack} onSave={submitForm}>
-      <ConnectionPreview people={[peopleById[aId], peopleById[bId]]} control={control} />
-      <TypeField control={control} />
-      <StrengthField control={control} />
-      <FormTextField
-        control={control}
-        name="label"
-        label="Label (optional)"
-        placeholder="cousin, mentor, met at university…"
-        counterLimit={MAX_CONNECTION_LABEL_LENGTH}
-        autoCapitalize="none"
-        enterKeyHint="done"
+    <EditorSheet
+      title="Connection"
+      isSaveDisabled={roleError !== undefined}
+      onCancel={navigation.goBack}
+      onSave={submitForm}
+    >
+      <ConnectionPreview people={people} control={form.control} />
+      <RoleField
+        label={`${aName} is ${bName}'s…`}
+        value={form.relativeRole}
+        error={roleError}
+        onChange={form.setRelativeRole}
       />
+      <ConnectionFields control={form.control} />
       {connection && (
         <Button
           label="Delete connection"

@@ -1,0 +1,95 @@
+import { View } from "react-native";
+
+import { Screen } from "@/components/layout/Screen";
+import { Button } from "@/components/ui/Button";
+import { FieldError } from "@/components/ui/FieldError";
+import { Header } from "@/components/ui/Header";
+import { Switch } from "@/components/ui/Switch";
+import { Text } from "@/components/ui/Text";
+import { useBulkConnectionSave } from "@/hooks/connections/useBulkConnectionSave";
+import { useCoParents } from "@/hooks/connections/useCoParents";
+import { useRoleCycleError } from "@/hooks/connections/useRoleCycleError";
+import { useTargetPicker } from "@/hooks/connections/useTargetPicker";
+import type { RelativeRole } from "@/lib/model/roles";
+import { getRolePlural } from "@/lib/people/roleTexts";
+import { formatSentenceNames } from "@/lib/people/sentenceNames";
+import { addRelatives } from "@/redux/thunks/bulkConnectionThunks";
+import type { Person } from "@/types/entities";
+import { formatNameList } from "@/utils/formatNameList";
+
+import { TargetList } from "./TargetList";
+
+interface CoParentSwitchProps {
+  name: string;
+  isOn: boolean;
+  onChange: () => void;
+}
+
+function CoParentSwitch({ name, isOn, onChange }: CoParentSwitchProps) {
+  const label = `Also ${name}'s child`;
+  return (
+    <View className="flex-row items-center gap-3">
+      <Text className="flex-1" numberOfLines={2}>
+        {label}
+      </Text>
+      <Switch label={label} isOn={isOn} onChange={onChange} />
+    </View>
+  );
+}
+
+interface AddRelativesFormProps {
+  person: Person;
+  relativeRole: RelativeRole;
+  onClose: () => void;
+}
+
+/** Takes the people who are the `relativeRole` of `person`, and saves without a further step. */
+export function AddRelativesForm({ person, relativeRole, onClose }: AddRelativesFormProps) {
+  const picker = useTargetPicker(person, true);
+  const { targets } = picker;
+  const { partners, coParents, toggleCoParent } = useCoParents(person, relativeRole);
+  const people: [Person, ...Person[]] = [person, ...coParents];
+  const roleError = useRoleCycleError(
+    person.networkId,
+    relativeRole,
+    people.flatMap((other) => targets.map((target) => [target, other] as const)),
+  );
+  const saveConnections = useBulkConnectionSave(targets.length > 0);
+  const [personName, ...partnerNames] = formatSentenceNames([person, ...partners]);
+
+  const header = (
+    <Header
+      title={`Add ${personName}'s ${getRolePlural(relativeRole)}`}
+      subtitle={
+        targets.length > 0
+          ? formatNameList(formatSentenceNames(targets))
+          : "Tick people, or type a name and press Return"
+      }
+      onClose={onClose}
+    />
+  );
+  const footer = (
+    <View className="gap-2">
+      {roleError !== undefined && <FieldError message={roleError} />}
+      {partners.map((partner, index) => (
+        <CoParentSwitch
+          key={partner.id}
+          name={partnerNames[index]}
+          isOn={coParents.includes(partner)}
+          onChange={() => toggleCoParent(partner.id)}
+        />
+      ))}
+      <Button
+        label="Save"
+        isDisabled={!picker.canSave || roleError !== undefined}
+        onPress={() => saveConnections(addRelatives(people, targets, relativeRole))}
+      />
+    </View>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <TargetList picker={picker} shouldFocusSearch />
+    </Screen>
+  );
+}

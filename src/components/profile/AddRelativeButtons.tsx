@@ -1,0 +1,31 @@
+import { ScrollView } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { RELATIVE_ROLES, type RelativeRole } from "@/lib/model/roles";
+import { getRoleNoun } from "@/lib/people/roleTexts";
+
+const BUTTON_ROLES = ["parent", "partner", "child", "sibling", "manager", "directReport"] as const;
+
+/** A row that scrolls from edge to edge of the screen, across its parent's gutter. */
+export function AddRelativeButtons({ onPress }: { onPress: (role: RelativeRole) => void }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4"
+      contentContainerClassName="gap-2 px-4"
+    >
+      {BUTTON_ROLES.map((relativeRole) => (
+        <Button
+          key={relativeRole}
+          label={RELATIVE_ROLES[relativeRole].label}
+          accessibilityLabel={`Add ${getRoleNoun(relativeRole)}`}
+          icon="add"
+          variant="outline"
+          size="small"
+          onPress={() => onPress(relativeRole)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
