@@ -46,6 +46,13 @@ const highlightStates = [
   },
   { name: "find-path", enterState: (page) => openGraphMenuItem(page, "Find a path") },
   {
+    name: "find-path-start",
+    async enterState(page) {
+      await openGraphMenuItem(page, "Find a path");
+      await tapButton(page, "Change who to start from");
+    },
+  },
+  {
     name: "find-path-target",
     enterState: (page) => tapProfileAction(page, "Find a path", "Ana Silva"),
   },

@@ -32,6 +32,7 @@ async function findPath(sourceName, targetName) {
   await launchGraph(DATASET);
   await chooseMenuItem("More", "Find a path");
   await pressButton(new RegExp(`^${sourceName}`));
+  await waitForAnimations();
   await pressButton(new RegExp(`^${targetName}`));
 }
 

@@ -14,7 +14,7 @@ interface PathEndpointsProps {
 
 /** Indicates whether the list below it selects the source or the target of the path. */
 export function PathEndpoints({ source, onClearSource }: PathEndpointsProps) {
-  const title = source ? `From ${source.name}` : "Who can introduce whom?";
+  const title = source ? `From ${source.isMe ? "you" : source.name}` : "Who can introduce whom?";
   const instruction = source ? "Choose who to reach" : "Choose who to start from";
   useAnnouncement(instruction);
 

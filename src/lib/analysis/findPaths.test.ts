@@ -1,6 +1,7 @@
+import { groupConnectionsByPerson } from "@/lib/model/connections";
 import { buildConnection } from "@test/factories";
+import { parseRoles } from "@test/roleConnections";
 
-import { buildConnectionGraph } from "./connectionGraph";
 import { findPaths } from "./findPaths";
 
 /** In `edgeList`, "a=b" is a strong connection and "a-b" is a weak one. */
@@ -13,7 +14,7 @@ function parseConnections(edgeList) {
 }
 
 function findPathsFromAToZ(connections) {
-  return findPaths(buildConnectionGraph(connections), "a", "z");
+  return findPaths(groupConnectionsByPerson(connections), "a", "z");
 }
 
 test.each([
@@ -51,4 +52,22 @@ test("the choice among equal paths does not depend on the row order", () => {
   const connections = parseConnections("a=b b=z a=c c=z");
 
   expect(findPathsFromAToZ(connections.toReversed())).toEqual(findPathsFromAToZ(connections));
+});
+
+test.each([
+  ["the kinship path precedes a stronger one", "p>a,z a-z", { kinship: "apz", strongest: "az" }],
+  ["an equally strong path is omitted", "p>a,z a-b b-z", { kinship: "apz" }],
+  ["a chain of four terms is a kinship", "a=b b~c c=d d~z", { kinship: "abcdz" }],
+  ["a chain of five terms is not a kinship", "a=b b~c c=d d~e e=z", { strongest: "abcdez" }],
+  [
+    "connected people have a kinship of two terms",
+    "a=b b~z a-z",
+    { kinship: "abz", strongest: "az" },
+  ],
+  ["connected people have no kinship of three terms", "a=b b~c c=z a-z", { strongest: "az" }],
+])("with roles, %s", (_description, statements, expectedPaths) => {
+  const paths = findPathsFromAToZ(parseRoles(statements));
+
+  const entries = paths.map(({ kind, personIds }) => [kind, personIds.join("")]);
+  expect(entries).toEqual(Object.entries(expectedPaths));
 });

@@ -10,8 +10,10 @@ type ConnectionIndex = Map<string, Connection[]>;
 
 /** What the last person of the path is to the first. */
 export interface Kinship extends ConnectionPath {
-  /** For example ["partner", "cousin"]. */
-  terms: string[];
+  /** For example "partner's cousin". */
+  description: string;
+  /** The person whom each term names: the partner, then the cousin. */
+  termPersonIds: string[];
 }
 
 /** The steps of a path that one term describes. */
@@ -64,22 +66,39 @@ function formatTerm(index: ConnectionIndex, { fromId, toId, roles }: Segment): s
 function createKinship(index: ConnectionIndex, route: Route | undefined): Kinship | undefined {
   if (!route?.connection) return undefined;
   const path = convertRouteToPath(route);
-  return { ...path, terms: splitIntoSegments(path).map((segment) => formatTerm(index, segment)) };
+  const segments = splitIntoSegments(path);
+  return {
+    ...path,
+    description: segments.map((segment) => formatTerm(index, segment)).join("'s "),
+    termPersonIds: segments.map(({ toId }) => toId),
+  };
 }
 
-export function findKinship(index: ConnectionIndex, fromId: string, toId: string): Kinship | undefined {
+export function findKinship(
+  index: ConnectionIndex,
+  fromId: string,
+  toId: string,
+): Kinship | undefined {
   return createKinship(index, findKinshipRoutes(index, fromId, toId).get(toId));
 }
 
-export function joinKinshipTerms(terms: string[]): string {
-  return terms.join("'s ");
+/** Returns, by person id, the kinship to `fromId` of everyone whom roles link to that person. */
+export function findAllKinships(
+  index: ConnectionIndex,
+  fromId: string,
+): Map<string, Kinship | undefined> {
+  const routes = [...findKinshipRoutes(index, fromId).values()];
+  return new Map(routes.map((route) => [route.personId, createKinship(index, route)]));
 }
 
 /**
  * Returns what `toId` is to `fromId`, such as "aunt or uncle" or "partner's sibling". It is
  * undefined if no roles link them, or if the ids are equal.
  */
-export function describeKinship(connections: Connection[], fromId: string, toId: string): string | undefined {
-  const kinship = findKinship(groupConnectionsByPerson(connections), fromId, toId);
-  return kinship && joinKinshipTerms(kinship.terms);
+export function describeKinship(
+  connections: Connection[],
+  fromId: string,
+  toId: string,
+): string | undefined {
+  return findKinship(groupConnectionsByPerson(connections), fromId, toId)?.description;
 }

@@ -1,13 +1,12 @@
 import { shallowEqual } from "react-redux";
 
 import { isFilterActive, matchesFilter } from "@/lib/analysis/connectionFilter";
-import { buildConnectionGraph } from "@/lib/analysis/connectionGraph";
 import { findPaths, type Path } from "@/lib/analysis/findPaths";
 import { computeEmphasis, pruneHighlight } from "@/lib/analysis/highlights";
 import { sortByName } from "@/utils/names";
 
 import type { RootState } from "../rootReducer";
-import { selectNetworkConnections } from "./connectionSelectors";
+import { selectConnectionsByPersonId, selectNetworkConnections } from "./connectionSelectors";
 import { createAppSelector } from "./createAppSelector";
 import { selectNetworkContent } from "./networkSelectors";
 import { selectNetworkPeople } from "./personSelectors";
@@ -39,11 +38,9 @@ export const selectActiveHighlight = createAppSelector(
   (highlight, content) => highlight && pruneHighlight(highlight, content),
 );
 
-const selectConnectionGraph = createAppSelector([selectNetworkConnections], buildConnectionGraph);
-
 const selectPathsBetween = createAppSelector(
   [
-    selectConnectionGraph,
+    selectConnectionsByPersonId,
     (_state: RootState, _networkId: string, sourceId: string) => sourceId,
     (_state: RootState, _networkId: string, _sourceId: string, targetId: string) => targetId,
   ],
@@ -57,7 +54,7 @@ export function selectPathOptions(state: RootState, networkId: string): Path[] {
   return selectPathsBetween(state, networkId, highlight.sourceId, highlight.targetId);
 }
 
-/** Falls back to the strongest path when an edit has removed the option at `pathIndex`. */
+/** Falls back to the first path when an edit has removed the option at `pathIndex`. */
 export function selectHighlightedPath(state: RootState, networkId: string): Path | undefined {
   const highlight = selectActiveHighlight(state, networkId);
   if (highlight?.kind !== "path") return undefined;

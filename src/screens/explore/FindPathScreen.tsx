@@ -8,14 +8,21 @@ import { PersonSearchList } from "@/components/people/PersonSearchList";
 import { Header } from "@/components/ui/Header";
 import { usePersonSearch } from "@/hooks/usePersonSearch";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
-import { selectPerson, selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
+import { useTapGuard } from "@/hooks/useTapGuard";
+import {
+  selectMe,
+  selectPerson,
+  selectSortedNetworkPeople,
+} from "@/redux/selectors/personSelectors";
 import { showHighlight } from "@/redux/thunks/graphViewThunks";
 import type { RootScreenProps } from "@/types/routes";
 
 export function FindPathScreen({ navigation, route }: RootScreenProps<"FindPath">) {
   const { networkId } = route.params;
   const dispatch = useAppDispatch();
-  const [sourceId, setSourceId] = useState(route.params.sourceId);
+  const guardTap = useTapGuard();
+  const me = useAppSelector((state) => selectMe(state, networkId));
+  const [sourceId, setSourceId] = useState(route.params.sourceId ?? me?.id);
   const source = useAppSelector((state) => selectPerson(state, networkId, sourceId));
   const people = useAppSelector((state) => selectSortedNetworkPeople(state, networkId));
   const hasEnoughPeople = people.length >= 2;
@@ -56,7 +63,11 @@ export function FindPathScreen({ navigation, route }: RootScreenProps<"FindPath"
           />
         }
         renderRow={({ person, matchedText }) => (
-          <PathCandidateRow person={person} matchedText={matchedText} onPress={selectEndpoint} />
+          <PathCandidateRow
+            person={person}
+            matchedText={matchedText}
+            onPress={(personId) => guardTap(() => selectEndpoint(personId))}
+          />
         )}
       />
     </Screen>

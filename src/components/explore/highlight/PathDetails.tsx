@@ -1,13 +1,19 @@
 import { useAppSelector } from "@/hooks/useStore";
-import { describePath, formatFirstNames } from "@/lib/analysis/descriptions";
+import type { Path } from "@/lib/analysis/findPaths";
+import { describeMissingPath, describePath } from "@/lib/kinship/describePath";
 import { selectHighlightedPath, selectPathOptions } from "@/redux/selectors/graphViewSelectors";
+import { selectShortNames } from "@/redux/selectors/personSelectors";
 import type { Person } from "@/types/entities";
 
 import { HighlightHeader } from "./HighlightHeader";
 import { HighlightOptions } from "./HighlightOptions";
 import { PathSteps } from "./PathSteps";
 
-const PATH_LABELS = { strongest: "Strongest", shortest: "Shortest" };
+const PATH_LABELS: Record<Path["kind"], string> = {
+  kinship: "By role",
+  strongest: "Strongest",
+  shortest: "Shortest",
+};
 
 interface PathDetailsProps {
   networkId: string;
@@ -19,23 +25,26 @@ interface PathDetailsProps {
 export function PathDetails({ networkId, source, target, onPersonPress }: PathDetailsProps) {
   const paths = useAppSelector((state) => selectPathOptions(state, networkId));
   const currentPath = useAppSelector((state) => selectHighlightedPath(state, networkId));
+  const shortNames = useAppSelector((state) => selectShortNames(state, networkId));
+  const subjects = { source, target, shortNames };
 
   if (!currentPath) {
     return (
       <HighlightHeader
         networkId={networkId}
-        title={`No path between ${formatFirstNames([source, target])}`}
-        subtitle="Nobody in this network links them."
+        title={describeMissingPath(subjects)}
+        subtitle="No connections lead from one to the other."
       />
     );
   }
   const hasOptions = paths.length > 1;
+  const isOnlyCheapestPath = !hasOptions && currentPath.kind !== "kinship";
   return (
     <>
       <HighlightHeader
         networkId={networkId}
-        title={describePath(source, target, currentPath.connections.length)}
-        subtitle={hasOptions ? undefined : "Strongest and shortest path"}
+        title={describePath(currentPath, subjects)}
+        subtitle={isOnlyCheapestPath ? "Strongest and shortest path" : undefined}
       />
       {hasOptions && (
         <HighlightOptions

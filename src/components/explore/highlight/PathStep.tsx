@@ -4,22 +4,23 @@ import { ConnectionLine } from "@/components/connections/ConnectionLine";
 import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { BAR_FONT_SCALE_LIMIT, Text } from "@/components/ui/Text";
 import { useAppSelector } from "@/hooks/useStore";
-import { selectPeopleById } from "@/redux/selectors/personSelectors";
+import { getRelativeRole, RELATIVE_ROLES } from "@/lib/model/roles";
+import { selectPeopleById, selectShortNames } from "@/redux/selectors/personSelectors";
 import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeSelectors";
 import type { Connection, RelationshipType, Strength } from "@/types/entities";
 import { joinLabelParts } from "@/utils/accessibilityLabel";
-import { getFirstName } from "@/utils/names";
 
 const AVATAR_SIZE = 40;
 
 interface StepLineProps {
   type: RelationshipType;
   strength: Strength;
+  caption: string;
   stepWidth: number;
 }
 
 /** Spans from the centre of the previous step to the centre of its own. */
-function StepLine({ type, strength, stepWidth }: StepLineProps) {
+function StepLine({ type, strength, caption, stepWidth }: StepLineProps) {
   return (
     <View
       aria-hidden
@@ -32,7 +33,7 @@ function StepLine({ type, strength, stepWidth }: StepLineProps) {
         numberOfLines={1}
         allowFontScaling={false}
       >
-        {type.name}
+        {caption}
       </Text>
       <View style={{ height: AVATAR_SIZE, marginHorizontal: AVATAR_SIZE / 2 }}>
         <ConnectionLine color={type.colorHex} strength={strength} />
@@ -52,16 +53,26 @@ interface PathStepProps {
 
 export function PathStep({ networkId, personId, connection, width, onPress }: PathStepProps) {
   const person = useAppSelector((state) => selectPeopleById(state, networkId)[personId]);
+  const shortName = useAppSelector((state) => selectShortNames(state, networkId).get(personId));
   const typesById = useAppSelector(selectRelationshipTypesById);
   const type = connection && typesById[connection.typeId];
+  const role = connection && getRelativeRole(connection, personId);
+  const roleLabel = role && RELATIVE_ROLES[role].label;
   const connectionText = type && `through a ${connection.strength} ${type.name} connection`;
 
   return (
     <View style={{ width }}>
-      {type && <StepLine type={type} strength={connection.strength} stepWidth={width} />}
+      {type && (
+        <StepLine
+          type={type}
+          strength={connection.strength}
+          caption={roleLabel ?? connection.label ?? type.name}
+          stepWidth={width}
+        />
+      )}
       <Pressable
         role="button"
-        aria-label={joinLabelParts(person.name, connectionText, connection?.label)}
+        aria-label={joinLabelParts(person.name, roleLabel, connectionText, connection?.label)}
         className="items-center gap-1 px-1 pt-4 active:opacity-60"
         onPress={() => onPress(personId)}
       >
@@ -71,7 +82,7 @@ export function PathStep({ networkId, personId, connection, width, onPress }: Pa
           numberOfLines={1}
           maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
         >
-          {getFirstName(person.name)}
+          {person.isMe ? "You" : shortName}
         </Text>
       </Pressable>
     </View>
