@@ -8,6 +8,7 @@ import { networkStates } from "./networkStates";
 import { peopleStates } from "./peopleStates";
 import { personStates } from "./personStates";
 import { settingsStates } from "./settingsStates";
+import { treeStates } from "./treeStates";
 import { openScenario, waitForTransitions } from "../support/actions";
 
 /** Every screen in every state, as `{ name, scenario?, enterState? }`. */
@@ -18,6 +19,7 @@ export const SCREEN_STATES = [
   ...peopleStates,
   ...bulkConnectionStates,
   ...exploreStates,
+  ...treeStates,
   ...importStates,
   ...exportStates,
   ...backupStates,

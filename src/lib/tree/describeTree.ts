@@ -1,0 +1,26 @@
+import type { Person } from "@/types/entities";
+import { joinLabelParts } from "@/utils/accessibilityLabel";
+import { formatNumber, formatPersonCount, pluralizeNoun } from "@/utils/counts";
+
+import { listShownIds } from "./createTree";
+import type { Tree, TreeCard } from "./types";
+
+/** Returns a text such as "Around you · 150 of 420 people". `focusName` is a short name or "you". */
+export function describeTree(tree: Tree, focusName: string): string {
+  const shownCount = listShownIds(tree).length;
+  const totalCount = tree.cards.reduce((sum, { branch }) => sum + (branch?.personCount ?? 1), 0);
+  const prefix = shownCount < totalCount ? `${formatNumber(shownCount)} of ` : "";
+  return `Around ${focusName} · ${prefix}${formatPersonCount(totalCount)}`;
+}
+
+/** Returns what a screen reader says for `card`, such as "Mei Chen, your partner's sibling". */
+export function describeCard({ person, kinship, branch }: TreeCard, focusPerson: Person): string {
+  const relationship =
+    kinship && `${focusPerson.isMe ? "your" : `${focusPerson.name}'s`} ${kinship}`;
+  if (!branch) return joinLabelParts(person.name, person.isMe && "you", relationship);
+  const noun = pluralizeNoun(branch.personCount, "person", "people");
+  return joinLabelParts(
+    `${formatNumber(branch.personCount)} more ${noun}`,
+    `starting with ${relationship}`,
+  );
+}

@@ -1,0 +1,24 @@
+import { computeTreeViewport } from "./treeViewport";
+
+const CANVAS_SIZE = { width: 416, height: 616 };
+
+test.each([
+  ["a tree that fits is centred", [400, 300], [50, 20], { x: 200, y: 150, zoom: 1 }],
+  ["a small tree is enlarged to at most 1.25", [100, 100], [50, 20], { x: 50, y: 50, zoom: 1.25 }],
+  [
+    "a large tree is readable around its focus",
+    [2000, 3000],
+    [900, 700],
+    { x: 900, y: 700, zoom: 0.8 },
+  ],
+  [
+    "a focus in a corner leaves no empty area",
+    [2000, 3000],
+    [50, 20],
+    { x: 252, y: 377, zoom: 0.8 },
+  ],
+])("%s", (_description, [width, height], [x, y], expectedViewport) => {
+  const layout = { width, height, cards: [{ personId: "me", x, y }] };
+
+  expect(computeTreeViewport(layout, "me", CANVAS_SIZE)).toEqual(expectedViewport);
+});
