@@ -41,7 +41,7 @@ function addNodeSeparation(nodes: LayoutNode[]): void {
     for (let secondIndex = 0; secondIndex < firstIndex; secondIndex++) {
       const second = nodes[secondIndex];
       const distance = getDistance(first, second);
-      const depth = getSeparation(first, second, SMALL_GRAPH_SEPARATION) - distance;
+      const depth = Math.max(getSeparation(first, second), SMALL_GRAPH_SEPARATION) - distance;
       if (depth <= 0 || distance === 0) continue;
       const forceX = ((first.x - second.x) * depth) / distance;
       const forceY = ((first.y - second.y) * depth) / distance;

@@ -26,7 +26,7 @@ function countIntruders(layout, indexes) {
   }).length;
 }
 
-/** Gives each `size` consecutive nodes one group, and the nodes from `memberCount` on none. */
+/** Puts the first `memberCount` nodes in groups of `size`. */
 function createGroupIndexes(memberCount, size) {
   return Array.from({ length: memberCount }, (_, index) => Math.floor(index / size));
 }
@@ -98,4 +98,13 @@ test("the members of a fitted group of 30 are 50 pt apart on screen", async () =
   });
 
   expect(getMinScreenDistance(layout.slice(0, 30))).toBeGreaterThanOrEqual(50);
+});
+
+test("groups that cut across the edges of a small graph stay separate", async () => {
+  const input = generateLayoutInput(30, 42, { seed: 2, groupCount: 4 });
+  const indexes = input.positions.map((_, index) => index % 4);
+
+  const layout = await computeLayout(input.positions, input.edges, { groupIndexes: indexes });
+
+  expect(countIntruders(layout, indexes)).toBe(0);
 });

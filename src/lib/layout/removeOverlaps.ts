@@ -18,11 +18,9 @@ import type { LayoutGraph, LayoutNode, Pair } from "./types";
 
 export function getSeparation(
   first: LayoutNode,
-  second: LayoutNode,
-  ungroupedSeparation = NODE_SEPARATION,
-): number {
+  second: LayoutNode): number {
   if (first.groupIndex !== second.groupIndex) return GROUP_SEPARATION;
-  return first.groupIndex === undefined ? ungroupedSeparation : MEMBER_SEPARATION;
+  return first.groupIndex === undefined ? NODE_SEPARATION : MEMBER_SEPARATION;
 }
 
 function isOverlapping({ first, second }: Pair<LayoutNode>): boolean {

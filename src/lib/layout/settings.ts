@@ -57,7 +57,7 @@ export const MAX_TRIAL_DISPLACEMENT = 800;
 // Groups
 
 /** The force towards the centroid of a group, per unit of distance. */
-export const COHESION_STRENGTH = 2.5;
+export const COHESION_STRENGTH = 5;
 /** The limit on the sum of the forces of a node's external links. */
 export const MAX_EXTERNAL_FORCE = 300;
 /** The fraction of gravity that does not act on a node with neither group nor link. */
@@ -99,7 +99,7 @@ export const RESTART_MOBILITY = 0.06;
 export const PHONE_EXTENT = { x: 276, y: 405 };
 /** The number of nodes that fit in PHONE_EXTENT. The area grows in proportion beyond it. */
 export const PHONE_NODE_CAPACITY = 25;
-/** Replaces NODE_SEPARATION. */
+/** The lower limit of each separation. */
 export const SMALL_GRAPH_SEPARATION = 150;
 /** The distance that a link keeps from the centre of an unrelated node. */
 export const LINK_CLEARANCE = 46;
