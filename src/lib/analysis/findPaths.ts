@@ -1,12 +1,12 @@
 import { findKinship, type Kinship } from "@/lib/kinship/describeKinship";
 import { getOtherPersonId } from "@/lib/model/connections";
-import type { Connection, Strength } from "@/types/entities";
+import type { Strength } from "@/types/entities";
 
 import {
   convertRouteToPath,
   findCheapestRoutes,
   type ConnectionPath,
-  type Route,
+  type ConnectionIndex, type Route,
 } from "./routeSearch";
 
 /** An introduction through two strong connections is preferred to one weak connection. */
@@ -23,8 +23,6 @@ const STEP_COST_GETTERS = {
 const MAX_TERM_COUNT = 4;
 /** Applies to two people who also have a connection of their own. */
 const MAX_TERM_COUNT_WHEN_CONNECTED = 2;
-
-type ConnectionIndex = Map<string, Connection[]>;
 
 export type Path =
   (Kinship & { kind: "kinship" }) | (ConnectionPath & { kind: keyof typeof STEP_COST_GETTERS });

@@ -1,6 +1,9 @@
 import type { Connection } from "@/types/entities";
 import { addToGroup } from "@/utils/collections";
 
+/** The connections of each person, by person id. */
+export type ConnectionIndex = Map<string, Connection[]>;
+
 /** A sequence of connections from the start of a search to `personId`, as a linked list. */
 export interface Route {
   personId: string;

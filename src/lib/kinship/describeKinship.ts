@@ -1,12 +1,10 @@
-import { convertRouteToPath, type ConnectionPath, type Route } from "@/lib/analysis/routeSearch";
+import { convertRouteToPath, type ConnectionPath, type ConnectionIndex, type Route } from "@/lib/analysis/routeSearch";
 import { getOtherPersonId, groupConnectionsByPerson } from "@/lib/model/connections";
 import { getRelativeRole, RELATIVE_ROLES, type RelativeRole } from "@/lib/model/roles";
 import type { Connection } from "@/types/entities";
 
 import { formatBloodTerm } from "./bloodTerms";
 import { continuesTerm, findKinshipRoutes } from "./kinshipRoutes";
-
-type ConnectionIndex = Map<string, Connection[]>;
 
 /** What the last person of the path is to the first. */
 export interface Kinship extends ConnectionPath {

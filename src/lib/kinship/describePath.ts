@@ -44,7 +44,7 @@ export function describeRelationship(
 ): { title: string; subtitle?: string } {
   const directLabel = path.connections.length === 1 ? path.connections[0].label : undefined;
   if (path.kind !== "kinship")
-    return { title: describePath(path, subjects), subtitle: directLabel };
+    {return { title: describePath(path, subjects), subtitle: directLabel };}
 
   // A chain names the person of each term. A single term names everyone on its path.
   const middleIds = (

@@ -1,7 +1,6 @@
-import { findCheapestRoutes, type Route } from "@/lib/analysis/routeSearch";
+import { findCheapestRoutes, type ConnectionIndex, type Route } from "@/lib/analysis/routeSearch";
 import { getOtherPersonId } from "@/lib/model/connections";
 import { getRelativeRole, type RelativeRole } from "@/lib/model/roles";
-import type { Connection } from "@/types/entities";
 
 // One blood term covers any parents, then at most one sibling, then any children. Another sequence
 // proves no blood relation: a sibling's parent or sibling can belong to their other family.
@@ -39,7 +38,7 @@ export function continuesTerm(previousRole: RelativeRole, role: RelativeRole): b
 
 /** Returns, by person id, the route over roles with the fewest terms and the closest relatives. */
 export function findKinshipRoutes(
-  connectionsByPersonId: Map<string, Connection[]>,
+  connectionsByPersonId: ConnectionIndex,
   fromId: string,
   toId?: string,
 ): Map<string, Route> {

@@ -52,7 +52,7 @@ export function assignLanes(trunks: Trunk[]): LaneTrunk[] {
     .sort((first, second) => first.top - second.top);
   const orderedTrunks: LaneTrunk[] = [];
   for (const trunk of laneTrunks)
-    orderedTrunks.splice(findCheapestIndex(orderedTrunks, trunk), 0, trunk);
+    {orderedTrunks.splice(findCheapestIndex(orderedTrunks, trunk), 0, trunk);}
   orderedTrunks.forEach((trunk, index) => {
     for (const other of orderedTrunks.slice(0, index)) {
       if (haveOverlappingSpans(trunk, other)) trunk.lane = Math.max(trunk.lane, other.lane + 1);

@@ -51,7 +51,7 @@ function createSiblingBrackets(
   for (const { role, aId, bId } of connections) {
     if (role !== "sibling") continue;
     if (parentIdsByChildId.get(aId)?.some((id) => parentIdsByChildId.get(bId)?.includes(id)))
-      continue;
+      {continue;}
     const siblingIds = [...new Set([aId, bId].flatMap((id) => siblingIdsById.get(id) ?? id))];
     for (const id of siblingIds) siblingIdsById.set(id, siblingIds);
   }

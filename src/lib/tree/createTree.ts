@@ -1,6 +1,7 @@
+import type { ConnectionIndex } from "@/lib/analysis/routeSearch";
 import { findAllKinships } from "@/lib/kinship/describeKinship";
 import { groupConnectionsByPerson } from "@/lib/model/connections";
-import type { Connection, Person } from "@/types/entities";
+import type { Person } from "@/types/entities";
 
 import { layOutTree } from "./layOutTree";
 import { selectNearestPeople } from "./selectNearestPeople";
@@ -8,7 +9,7 @@ import type { Tree, TreeFocus, TreeKind } from "./types";
 
 /** Returns the family or the reporting lines around `focus`. */
 export function createTree(
-  index: Map<string, Connection[]>,
+  index: ConnectionIndex,
   peopleById: Record<string, Person>,
   kind: TreeKind,
   focus: TreeFocus,

@@ -1,3 +1,4 @@
+import type { ConnectionIndex } from "@/lib/analysis/routeSearch";
 import { getOtherPersonId } from "@/lib/model/connections";
 import { getRelativeRole } from "@/lib/model/roles";
 import type { Connection } from "@/types/entities";
@@ -15,7 +16,7 @@ interface TreeSelection {
 }
 
 /** Returns the people whom roles link to `focus`, nearest first, with the connection to each. */
-function traverseRoles(index: Map<string, Connection[]>, kind: TreeKind, focus: TreeFocus) {
+function traverseRoles(index: ConnectionIndex, kind: TreeKind, focus: TreeFocus) {
   const entryConnections = new Map<string, Connection | undefined>([[focus.personId, undefined]]);
   // Iterating a Map also visits the keys that the loop adds.
   for (const personId of entryConnections.keys()) {
@@ -58,7 +59,7 @@ function groupHiddenPeople(
 
 /** Selects the MAX_PERSON_COUNT people nearest to `focus`, and the branches that go on from them. */
 export function selectNearestPeople(
-  index: Map<string, Connection[]>,
+  index: ConnectionIndex,
   kind: TreeKind,
   focus: TreeFocus,
 ): TreeSelection {

@@ -1,8 +1,7 @@
-import type { Connection, ConnectionRole } from "@/types/entities";
+import type { ConnectionIndex } from "@/lib/analysis/routeSearch";
+import type { ConnectionRole } from "@/types/entities";
 
 import type { TreeKind } from "./types";
-
-type ConnectionIndex = Map<string, Connection[]>;
 
 export function isTreeConnection({ role }: ConnectionRole, kind: TreeKind): boolean {
   return role !== undefined && (role === "manager") === (kind === "work");
