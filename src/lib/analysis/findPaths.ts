@@ -6,7 +6,8 @@ import {
   convertRouteToPath,
   findCheapestRoutes,
   type ConnectionPath,
-  type ConnectionIndex, type Route,
+  type ConnectionIndex,
+  type Route,
 } from "./routeSearch";
 
 /** An introduction through two strong connections is preferred to one weak connection. */

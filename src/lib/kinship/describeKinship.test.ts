@@ -1,11 +1,19 @@
 import { parseRoles } from "@test/roleConnections";
 
 import { describeKinship } from "./describeKinship";
+import { generateFamilyRoles } from "../../../dev/samples/randomRoles";
 
 /** Returns the statements of a line of `generationCount` descendants from "root" to `lastId`. */
 function createLineage(lastId, generationCount) {
-  const ids = ["root", ...Array.from({ length: generationCount - 1 }, (_, index) => lastId + index), lastId];
-  return ids.slice(1).map((id, index) => `${ids[index]}>${id}`).join(" ");
+  const ids = [
+    "root",
+    ...Array.from({ length: generationCount - 1 }, (_, index) => lastId + index),
+    lastId,
+  ];
+  return ids
+    .slice(1)
+    .map((id, index) => `${ids[index]}>${id}`)
+    .join(" ");
 }
 
 function describeX(statements) {
@@ -113,7 +121,9 @@ describe("of several routes", () => {
   test("the choice does not depend on the order of the connections", () => {
     const connections = parseRoles("me=a a~x me~b b=x");
 
-    expect(describeKinship(connections.toReversed(), "me", "x")).toBe(describeKinship(connections, "me", "x"));
+    expect(describeKinship(connections.toReversed(), "me", "x")).toBe(
+      describeKinship(connections, "me", "x"),
+    );
   });
 });
 
@@ -135,3 +145,26 @@ test.each([
 test("a person has no kinship with themselves", () => {
   expect(describeKinship(parseRoles("mum>me"), "me", "me")).toBeUndefined();
 });
+
+test.each([1, 2, 3])(
+  "in generated family %i, exactly those who share an ancestor get one term",
+  (seed) => {
+    const people = Array.from({ length: 40 }, (_, index) => ({ id: `p${index}` }));
+    const connections = generateFamilyRoles(people, seed).filter(({ role }) => role === "parent");
+    const listAncestry = (id) => [
+      id,
+      ...connections.filter(({ bId }) => bId === id).flatMap(({ aId }) => listAncestry(aId)),
+    ];
+    const pairs = people.flatMap(({ id }, index) =>
+      people.slice(0, index).map((other) => [id, other.id]),
+    );
+
+    const pairsWithOneTerm = pairs.filter(
+      (pair) => describeKinship(connections, ...pair)?.includes("'s") === false,
+    );
+
+    expect(pairsWithOneTerm).toEqual(
+      pairs.filter(([aId, bId]) => listAncestry(aId).some((id) => listAncestry(bId).includes(id))),
+    );
+  },
+);

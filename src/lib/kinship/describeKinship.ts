@@ -1,4 +1,9 @@
-import { convertRouteToPath, type ConnectionPath, type ConnectionIndex, type Route } from "@/lib/analysis/routeSearch";
+import {
+  convertRouteToPath,
+  type ConnectionPath,
+  type ConnectionIndex,
+  type Route,
+} from "@/lib/analysis/routeSearch";
 import { getOtherPersonId, groupConnectionsByPerson } from "@/lib/model/connections";
 import { getRelativeRole, RELATIVE_ROLES, type RelativeRole } from "@/lib/model/roles";
 import type { Connection } from "@/types/entities";

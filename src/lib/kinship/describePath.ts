@@ -43,8 +43,9 @@ export function describeRelationship(
   subjects: PathSubjects,
 ): { title: string; subtitle?: string } {
   const directLabel = path.connections.length === 1 ? path.connections[0].label : undefined;
-  if (path.kind !== "kinship")
-    {return { title: describePath(path, subjects), subtitle: directLabel };}
+  if (path.kind !== "kinship") {
+    return { title: describePath(path, subjects), subtitle: directLabel };
+  }
 
   // A chain names the person of each term. A single term names everyone on its path.
   const middleIds = (

@@ -51,8 +51,9 @@ export function assignLanes(trunks: Trunk[]): LaneTrunk[] {
     .map((trunk) => ({ ...trunk, ...getTrunkSpan(trunk), lane: 0 }))
     .sort((first, second) => first.top - second.top);
   const orderedTrunks: LaneTrunk[] = [];
-  for (const trunk of laneTrunks)
-    {orderedTrunks.splice(findCheapestIndex(orderedTrunks, trunk), 0, trunk);}
+  for (const trunk of laneTrunks) {
+    orderedTrunks.splice(findCheapestIndex(orderedTrunks, trunk), 0, trunk);
+  }
   orderedTrunks.forEach((trunk, index) => {
     for (const other of orderedTrunks.slice(0, index)) {
       if (haveOverlappingSpans(trunk, other)) trunk.lane = Math.max(trunk.lane, other.lane + 1);

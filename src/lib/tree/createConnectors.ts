@@ -50,8 +50,9 @@ function createSiblingBrackets(
   const siblingIdsById = new Map<string, string[]>();
   for (const { role, aId, bId } of connections) {
     if (role !== "sibling") continue;
-    if (parentIdsByChildId.get(aId)?.some((id) => parentIdsByChildId.get(bId)?.includes(id)))
-      {continue;}
+    if (parentIdsByChildId.get(aId)?.some((id) => parentIdsByChildId.get(bId)?.includes(id))) {
+      continue;
+    }
     const siblingIds = [...new Set([aId, bId].flatMap((id) => siblingIdsById.get(id) ?? id))];
     for (const id of siblingIds) siblingIdsById.set(id, siblingIds);
   }

@@ -94,8 +94,9 @@ export function reduceCrossings(layers: OrderNode[][]): void {
   let best = { crossingCount: Infinity, nodes };
 
   for (let step = 0; step < attemptCount * SWEEP_COUNT && best.crossingCount > 0; step++) {
-    if (step > 0 && step % SWEEP_COUNT === 0)
-      {layers.forEach((layer) => shuffleLayer(layer, getRandom));}
+    if (step > 0 && step % SWEEP_COUNT === 0) {
+      layers.forEach((layer) => shuffleLayer(layer, getRandom));
+    }
     if (step % 2 === 0) layers.forEach((layer) => sortLayer(layer, "source"));
     else [...layers].reverse().forEach((layer) => sortLayer(layer, "target"));
     const crossingCount = layers.reduce((sum, layer) => sum + countLayerCrossings(layer), 0);
