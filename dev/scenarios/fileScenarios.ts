@@ -8,6 +8,18 @@ function delayReads(file: PickedFile): PickedFile {
 }
 
 export const FILE_SCENARIOS: ScenariosByName = {
+  "backup-overdue": {
+    overrideServices: ({ repository }) => ({
+      repository: {
+        ...repository,
+        async loadDataset() {
+          const dataset = await repository.loadDataset();
+          const settings = { ...dataset.settings, lastBackupAt: "2020-03-14T12:00:00.000Z" };
+          return { ...dataset, settings };
+        },
+      },
+    }),
+  },
   "disk-full": {
     overrideServices: ({ files, photoStore }) => ({
       files: { ...files, shareFile: rejectWrite, saveFile: rejectWrite },

@@ -36,6 +36,7 @@ function createInvalidBackupState(name, expectedHeading, editBytes) {
 
 export const backupStates = [
   { name: "backup-reminder", scenario: "people-500" },
+  { name: "backup-reminder-overdue", scenario: "backup-overdue" },
   { name: "backup", enterState: (page) => openSettingsItem(page, /^Back up, /) },
   {
     name: "backup-empty",

@@ -9,7 +9,7 @@ import { IconDisc } from "@/components/ui/IconDisc";
 import { Text } from "@/components/ui/Text";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { isBackupReminderDue } from "@/lib/backup/reminder";
-import { selectAllPeople } from "@/redux/selectors/personSelectors";
+import { selectPersonCount } from "@/redux/selectors/personSelectors";
 import { selectSettings, updateSettings } from "@/redux/slices/settingsSlice";
 import { formatPersonCount } from "@/utils/counts";
 import { formatDate } from "@/utils/dates";
@@ -17,7 +17,7 @@ import { formatDate } from "@/utils/dates";
 export function BackupReminderCard({ onBackUp }: { onBackUp: () => void }) {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
-  const personCount = useAppSelector((state) => selectAllPeople(state).length);
+  const personCount = useAppSelector(selectPersonCount);
   const [nowMs, setNowMs] = useState(Date.now);
   // The list stays mounted for as long as the app runs, which can be weeks.
   useFocusEffect(useCallback(() => setNowMs(Date.now()), []));
