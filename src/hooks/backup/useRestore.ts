@@ -1,9 +1,9 @@
 import { useEffect, useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
-import { useTask } from "@/hooks/useTask";
 import { useSelection } from "@/hooks/useSelection";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useTask } from "@/hooks/useTask";
 import { convertToBackupError, type BackupError } from "@/lib/backup/backupError";
 import { isPossibleDuplicate, type ContentCounts } from "@/lib/backup/contents";
 import { pickBackup, type Backup } from "@/lib/backup/readBackup";

@@ -33,7 +33,7 @@ export function planRestore(restored: Dataset, existing: Records): RestorePlan {
     if (matchedType) {
       matchedTypeIds.set(type.id, matchedType.id);
       if (isFresh && existingType)
-        recoloredTypes.push({ ...existingType, colorHex: type.colorHex });
+        {recoloredTypes.push({ ...existingType, colorHex: type.colorHex });}
     } else if (isFresh || usedTypeIds.has(type.id)) {
       newTypes.push({ ...type, builtIn: false });
     }
