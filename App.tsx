@@ -6,7 +6,6 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ErrorBoundary } from "@/components/app/ErrorBoundary";
 import { StoreLoader } from "@/components/app/StoreLoader";
-import { StoredThemeProvider } from "@/components/app/StoredThemeProvider";
 import { ServicesContext } from "@/context/ServicesContext";
 import { SnackbarProvider } from "@/context/SnackbarContext";
 import { RootNavigator } from "@/navigation/RootNavigator";
@@ -19,13 +18,11 @@ export function App({ services }: { services: AppServices }) {
         <KeyboardProvider>
           <ServicesContext value={services}>
             <StoreLoader>
-              <StoredThemeProvider>
-                <ErrorBoundary>
-                  <SnackbarProvider>
-                    <RootNavigator />
-                  </SnackbarProvider>
-                </ErrorBoundary>
-              </StoredThemeProvider>
+              <ErrorBoundary>
+                <SnackbarProvider>
+                  <RootNavigator />
+                </SnackbarProvider>
+              </ErrorBoundary>
             </StoreLoader>
           </ServicesContext>
         </KeyboardProvider>

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { NewerSchemaError } from "@/types/repository";
+import { DamagedDatabaseError, NewerSchemaError } from "@/types/repository";
 import {
   advanceTime,
   getLastAnnouncement,
@@ -39,6 +39,18 @@ describe("start-up", () => {
     expect(getNetworkRow("Work")).toBeOnTheScreen();
   });
 
+  test("names a full disk as the cause", async () => {
+    await launchWithLoadError(new Error("database or disk is full"));
+
+    expect(screen.getByText(/^Your phone is full/)).toBeOnTheScreen();
+  });
+
+  test("does not offer to delete the data on a full disk", async () => {
+    await launchWithLoadError(new Error("database or disk is full"));
+
+    expect(screen.queryByText("Start again")).toBeNull();
+  });
+
   test("asks for an update when the schemaVersion is newer", async () => {
     await launchWithLoadError(new NewerSchemaError(2, 1));
 
@@ -47,9 +59,9 @@ describe("start-up", () => {
 });
 
 describe("after a failed write", () => {
-  async function launchWithFailedWrite() {
+  async function launchWithFailedWrite(error = new Error("database or disk is full")) {
     const services = await launchApp();
-    services.repository.saveChanges.mockRejectedValueOnce(new Error("database or disk is full"));
+    services.repository.saveChanges.mockRejectedValueOnce(error);
     await pressButton("Create");
     await typeText("Name", "Club");
     await pressButton("Save");
@@ -66,6 +78,26 @@ describe("after a failed write", () => {
     await launchWithFailedWrite();
 
     expect(getLastAnnouncement()).toContain("Couldn't save");
+  });
+
+  test.each([
+    [new Error("database or disk is full"), /aren't stored yet: your phone is full/],
+    [new DamagedDatabaseError("malformed"), /aren't stored yet: the data on this phone is damaged/],
+    [new Error("disk I/O error"), /aren't stored yet: your phone's storage gave an error/],
+  ])("the message names the cause of %p", async (error, expectedText) => {
+    await launchWithFailedWrite(error);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("each failed Retry changes the message", async () => {
+    const { repository } = await launchWithFailedWrite();
+    repository.saveChanges.mockRejectedValue(new Error("database or disk is full"));
+
+    await pressButton("Retry");
+    await pressButton("Retry");
+
+    expect(screen.getByText("Retry failed 2 times.")).toBeOnTheScreen();
   });
 
   test("the message does not time out", async () => {
@@ -99,6 +131,14 @@ describe("after a failed write", () => {
 
     expect((await repository.loadDataset()).networks).toMatchObject([{ name: "Club" }]);
   });
+});
+
+test("going to the background erases the text that edits replaced", async () => {
+  const { repository } = await launchApp(buildDataset());
+
+  await sendAppToBackground();
+
+  expect(repository.eraseRemovedText).toHaveBeenCalledTimes(1);
 });
 
 test("Retry after a render error returns to the networks", async () => {

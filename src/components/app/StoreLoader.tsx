@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactNode } from "react";
-import { AppState } from "react-native";
-import { Provider } from "react-redux";
 
 import { useServices } from "@/context/ServicesContext";
 import { ThemeProvider } from "@/context/ThemeContext";
 import { loadAppStore, type AppStore } from "@/redux/store";
-import { saveUnsavedChanges } from "@/redux/thunks/storageThunks";
-import { NewerSchemaError } from "@/types/repository";
+import { DamagedDatabaseError, NewerSchemaError } from "@/types/repository";
+import { classifyStorageError } from "@/utils/storageErrors";
 
+import { DataRecovery } from "./DataRecovery";
 import { FatalError } from "./FatalError";
+import { StoreProvider } from "./StoreProvider";
 
 type LoadState =
   | { status: "loading" }
@@ -16,20 +16,29 @@ type LoadState =
   | { status: "failed"; error: unknown };
 
 function describeLoadError(error: unknown): string {
-  return error instanceof NewerSchemaError
-    ? "They were saved by a newer version of Kithmap. Update the app to open them. Nothing has been changed."
-    : "Nothing has been changed or deleted. Check that your phone has some free storage, then try again.";
+  if (error instanceof NewerSchemaError) {
+    return "They were saved by a newer version of Kithmap. Update the app to open them. Nothing has been changed.";
+  }
+  return classifyStorageError(error) === "full"
+    ? "Your phone is full. Free up some space, then try again. Nothing has been deleted."
+    : "Your phone's storage gave an error. Check that it has free space, or restart it, then try again. Nothing has been deleted.";
 }
 
-function StoreProvider({ store, children }: { store: AppStore; children: ReactNode }) {
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "background") void store.dispatch(saveUnsavedChanges());
-    });
-    return () => subscription.remove();
-  }, [store]);
-
-  return <Provider store={store}>{children}</Provider>;
+function LoadFailure({ error, onReload }: { error: unknown; onReload: () => void }) {
+  return error instanceof DamagedDatabaseError ? (
+    <DataRecovery
+      readableDataset={error.readableDataset}
+      exitLabel="Retry"
+      onExit={onReload}
+      onReplaced={onReload}
+    />
+  ) : (
+    <FatalError
+      title="Couldn't open your networks"
+      message={describeLoadError(error)}
+      onRetry={onReload}
+    />
+  );
 }
 
 /** Keeps the splash screen up until the database has loaded, then provides the store. */
@@ -48,18 +57,18 @@ export function StoreLoader({ children }: { children: ReactNode }) {
     }
   }, [services, state.status]);
 
+  const reloadStore = () => setState({ status: "loading" });
+
   if (state.status === "ready") {
-    return <StoreProvider store={state.store}>{children}</StoreProvider>;
+    return (
+      <StoreProvider store={state.store} onReplaced={reloadStore}>
+        {children}
+      </StoreProvider>
+    );
   }
   return (
     <ThemeProvider preference="system">
-      {state.status === "failed" && (
-        <FatalError
-          title="Couldn't open your networks"
-          message={describeLoadError(state.error)}
-          onRetry={() => setState({ status: "loading" })}
-        />
-      )}
+      {state.status === "failed" && <LoadFailure error={state.error} onReload={reloadStore} />}
     </ThemeProvider>
   );
 }
