@@ -155,6 +155,14 @@ test.each(["800", "corrupt"])("writePhoto stores the bytes %p unchanged", async 
   expect(await photoStore.readPhoto(photoPath)).toEqual(encodeText(content));
 });
 
+test("writePhoto rejects a file that Android wrote in part as a full disk", async () => {
+  jest.spyOn(File.prototype, "write").mockImplementationOnce(async function (bytes) {
+    this.writeSync(bytes.slice(0, -1));
+  });
+
+  expect(await photoStore.writePhoto(encodeText("800")).catch(classifyStorageError)).toBe("full");
+});
+
 test("readPhoto resolves to undefined for a missing file", async () => {
   expect(await photoStore.readPhoto("photos/missing.jpg")).toBeUndefined();
 });

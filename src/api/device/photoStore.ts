@@ -20,6 +20,14 @@ async function checkJpegIsComplete(file: File): Promise<void> {
   }
 }
 
+/** Android calls FileChannel.write once, which on a full disk writes a part and throws nothing. */
+async function writeBytes(file: File, bytes: Uint8Array): Promise<void> {
+  await file.write(bytes);
+  if (file.size !== bytes.length) {
+    throw new Error(`Wrote ${file.size} of ${bytes.length} bytes: no space left on device`);
+  }
+}
+
 async function writeJpeg(sourceUri: string, maxSize: number, destination: File): Promise<void> {
   const cachedUri = await renderJpeg(sourceUri, maxSize);
   try {
@@ -86,7 +94,7 @@ export function createPhotoStore(rootUri: string): PhotoStore {
       try {
         // Both platforms detect the format from the content, so the file needs no extension.
         const source = new File(directory, "image");
-        await source.write(bytes);
+        await writeBytes(source, bytes);
         return await importImage(source.uri);
       } finally {
         tryDeleteEntry(directory);
@@ -94,10 +102,10 @@ export function createPhotoStore(rootUri: string): PhotoStore {
     },
     writePhoto(bytes) {
       return createPhoto(async (photo, thumbnail) => {
-        await photo.write(bytes);
+        await writeBytes(photo, bytes);
         // One undecodable photo must not make a whole backup unrestorable. A full disk still rejects.
         await writeJpeg(photo.uri, MAX_THUMBNAIL_SIZE, thumbnail).catch(() =>
-          thumbnail.write(bytes),
+          writeBytes(thumbnail, bytes),
         );
       });
     },
