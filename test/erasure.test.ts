@@ -1,17 +1,65 @@
 import { copyFileSync, readFileSync } from "node:fs";
 
-import { buildDataset, buildPerson } from "@test/factories";
+import { deleteNetwork, deletePeople } from "@/redux/actions";
+import { openNetwork } from "@/redux/slices/historySlice";
+import { loadAppStore } from "@/redux/store";
+import { undoStep } from "@/redux/thunks/historyThunks";
+import { mergePeople } from "@/redux/thunks/mergeThunks";
+import { createPerson, editPerson } from "@/redux/thunks/personThunks";
+import { saveUnsavedChanges } from "@/redux/thunks/storageThunks";
+import { buildDataset, buildPerson, NETWORK_ID } from "@test/factories";
 import { openNodeDatabase } from "@test/nodeDatabase";
 import { setUpDatabaseDirectory } from "@test/nodeDatabaseFiles";
+import { createTestServices } from "@test/testServices";
 
-import version1Dataset from "./fixtures/version1/dataset.json";
 import { createUpsertChangeSet } from "../dev/upsertChangeSet";
+import version1Dataset from "./fixtures/version1/dataset.json";
 
 const { getPath, openRepository, readAllFiles } = setUpDatabaseDirectory();
 
 function createDeleteChangeSet(people) {
   return { ...createUpsertChangeSet({}), people: { upserted: [], deleted: people } };
 }
+
+describe("in the app", () => {
+  const ANA = buildPerson("Ana");
+  const BEN = buildPerson("Ben", { notes: "a secret ".repeat(1000) });
+
+  async function createStore(people) {
+    const repository = openRepository();
+    await repository.replaceDataset(buildDataset({ people }));
+    const { dispatch } = await loadAppStore({ ...createTestServices(), repository });
+    dispatch(openNetwork(NETWORK_ID));
+    return async function dispatchAndSave(action) {
+      await dispatch(action);
+      await dispatch(saveUnsavedChanges());
+    };
+  }
+
+  test.each([
+    ["deleting a person", deletePeople({ networkId: NETWORK_ID, personIds: [BEN.id] })],
+    ["deleting a network", deleteNetwork(NETWORK_ID)],
+    ["an edit", editPerson(NETWORK_ID, BEN.id, { ...BEN, notes: "Climbs" })],
+    ["a merge", mergePeople(NETWORK_ID, ANA.id, BEN.id, ANA)],
+  ])("%s removes the text from the files", async (_description, action) => {
+    const dispatchAndSave = await createStore([ANA, BEN]);
+    expect(readAllFiles()).toContain("secret");
+
+    await dispatchAndSave(action);
+
+    expect(readAllFiles()).not.toContain("secret");
+  });
+
+  test("undoing the addition of a person removes the text from the files", async () => {
+    const dispatchAndSave = await createStore([ANA]);
+    await dispatchAndSave(createPerson(NETWORK_ID, BEN));
+    expect(readAllFiles()).toContain("secret");
+
+    await dispatchAndSave(undoStep());
+
+    expect(readAllFiles()).not.toContain("secret");
+  });
+});
 
 describe("after edits that moved rows between pages", () => {
   const PERSON_COUNT = 200;
