@@ -10,13 +10,14 @@ import type { AppServices, Confirmation, DialogService, SystemService } from "@/
 
 import { App } from "../../App";
 import { createScenarioServices } from "../scenarioServices";
-import { getScenario } from "../scenarios/getScenario";
 import { ConfirmationDialog, type ConfirmationDialogProps } from "./ConfirmationDialog";
+import { browserDraftStore } from "./browserDraftStore";
 import { browserFileService } from "./browserFileService";
 import { browserPhotoPicker } from "./browserPhotoPicker";
 import { createBrowserPhotoStore } from "./browserPhotoStore";
 import { deleteOtherScenarios } from "./deleteOtherScenarios";
 import { preventBrowserGestures } from "./preventBrowserGestures";
+import { getScenario } from "../scenarios/getScenario";
 
 function createBrowserServices(
   dialogs: DialogService,
@@ -27,6 +28,7 @@ function createBrowserServices(
   return createScenarioServices(scenario, {
     photoStore: createBrowserPhotoStore(scenario.name),
     photoPicker: browserPhotoPicker,
+    drafts: browserDraftStore,
     files: browserFileService,
     links: {
       ...linkService,

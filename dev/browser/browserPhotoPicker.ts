@@ -11,4 +11,5 @@ async function chooseImages(maxCount: number): Promise<PhotoPickResult> {
 export const browserPhotoPicker: PhotoPicker = {
   pickFromLibrary: chooseImages,
   takePhoto: () => chooseImages(1),
+  getPendingImageUris: async () => [],
 };

@@ -7,8 +7,8 @@ const denyPhotoAccess = async (): Promise<PhotoPickResult> => ({ status: "denied
 
 export const PHOTO_SCENARIOS: ScenariosByName = {
   "photos-denied": {
-    overrideServices: () => ({
-      photoPicker: { pickFromLibrary: denyPhotoAccess, takePhoto: denyPhotoAccess },
+    overrideServices: ({ photoPicker }) => ({
+      photoPicker: { ...photoPicker, pickFromLibrary: denyPhotoAccess, takePhoto: denyPhotoAccess },
     }),
   },
   "photos-unreadable": {

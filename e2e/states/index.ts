@@ -8,6 +8,7 @@ import { networkStates } from "./networkStates";
 import { peopleStates } from "./peopleStates";
 import { personStates } from "./personStates";
 import { settingsStates } from "./settingsStates";
+import { storageStates } from "./storageStates";
 import { treeStates } from "./treeStates";
 import { openScenario, waitForTransitions } from "../support/actions";
 
@@ -24,6 +25,7 @@ export const SCREEN_STATES = [
   ...exportStates,
   ...backupStates,
   ...settingsStates,
+  ...storageStates,
 ];
 
 export async function showState(page, { scenario, enterState }) {

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { ActionMenuHost } from "@/components/layout/ActionMenuHost";
 import { useTheme } from "@/context/ThemeContext";
+import { useRecoveredDraftState } from "@/hooks/recovery/useRecoveredDraftState";
 import { BackupScreen } from "@/screens/backup/BackupScreen";
 import { RestoreScreen } from "@/screens/backup/RestoreScreen";
 import { ConnectGroupScreen } from "@/screens/connections/ConnectGroupScreen";
@@ -45,7 +46,7 @@ function useNavigationTheme(): Theme {
 
 export function RootNavigator() {
   return (
-    <NavigationContainer theme={useNavigationTheme()}>
+    <NavigationContainer theme={useNavigationTheme()} initialState={useRecoveredDraftState()}>
       <Stack.Navigator
         screenOptions={useStackOptions("slide_from_bottom")}
         screenLayout={({ children }) => <ActionMenuHost>{children}</ActionMenuHost>}

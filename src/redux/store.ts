@@ -1,5 +1,6 @@
 import { configureStore, type ThunkAction, type UnknownAction } from "@reduxjs/toolkit";
 
+import { recoverDraft } from "@/lib/recovery/recoverDraft";
 import type { Dataset } from "@/types/entities";
 import type { PhotoStore } from "@/types/photos";
 import type { AppServices } from "@/types/services";
@@ -8,6 +9,7 @@ import { addRecords } from "./actions";
 import { createPersistence, type Persistence } from "./persistence";
 import { rootReducer, type RootState } from "./rootReducer";
 import { selectPhotoPaths } from "./selectors/personSelectors";
+import { setRecoveredDraft } from "./slices/sessionSlice";
 
 interface ThunkServices extends AppServices {
   getPersistence(): Persistence;
@@ -45,11 +47,18 @@ async function deleteUnreferencedPhotos(
 
 /** Loads the stored data into a new store, then deletes the files that earlier runs left behind. */
 export async function loadAppStore(services: AppServices): Promise<AppStore> {
-  const store = createAppStore(services, await services.repository.loadDataset());
+  const dataset = await services.repository.loadDataset();
+  const store = createAppStore(services, dataset);
+  const draft = await recoverDraft(services, dataset);
+  store.dispatch(setRecoveredDraft(draft));
+  const referencedPaths = new Set([
+    ...selectPhotoPaths(store.getState()),
+    ...(draft?.values.photoUris ?? []),
+  ]);
 
   // A failed clean-up must not block the launch. The next launch repeats it.
   await Promise.allSettled([
-    deleteUnreferencedPhotos(services.photoStore, selectPhotoPaths(store.getState())),
+    deleteUnreferencedPhotos(services.photoStore, referencedPaths),
     services.files.clearTemporaryFiles(),
   ]);
   return store;

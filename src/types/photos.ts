@@ -28,4 +28,6 @@ export type PhotoPickResult = { status: "picked"; imageUris: string[] } | { stat
 export interface PhotoPicker {
   pickFromLibrary(maxCount: number): Promise<PhotoPickResult>;
   takePhoto(): Promise<PhotoPickResult>;
+  /** Resolves to the images of a pick during which Android ended the app. */
+  getPendingImageUris(): Promise<string[]>;
 }

@@ -1,6 +1,8 @@
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { PersonDraft } from "./entities";
+
 import type { RelativeRole } from "@/lib/model/roles";
 
 export type NetworksStackParams = {
@@ -31,8 +33,16 @@ export type TabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams>;
   NetworkEditor: { networkId?: string };
-  /** With `mergedPersonId`, the editor opens on the combined draft of the two people. */
-  PersonEditor: { networkId: string; personId?: string; mergedPersonId?: string };
+  /**
+   * With `mergedPersonId`, the editor opens on the combined draft of the two people. With
+   * `recoveredDraft`, it opens on the values that it held when Android ended the app.
+   */
+  PersonEditor: {
+    networkId: string;
+    personId?: string;
+    mergedPersonId?: string;
+    recoveredDraft?: PersonDraft;
+  };
   /** `photoIndex` counts from the main photo. */
   PhotoViewer: { networkId: string; personId: string; photoIndex: number };
   ConnectionEditor: { networkId: string; aId: string; bId: string };

@@ -1,4 +1,5 @@
 import type { ContactSource } from "./contacts";
+import type { DraftStore } from "./drafts";
 import type { ThemePreference } from "./entities";
 import type { FileService } from "./files";
 import type { PhotoPicker, PhotoStore } from "./photos";
@@ -40,6 +41,7 @@ export interface AppServices {
   repository: Repository;
   photoStore: PhotoStore;
   photoPicker: PhotoPicker;
+  drafts: DraftStore;
   contacts: ContactSource;
   files: FileService;
   links: LinkService;

@@ -3,5 +3,6 @@ export function createTestPhotoPicker() {
   return {
     pickFromLibrary: jest.fn(async () => cancelledPick),
     takePhoto: jest.fn(async () => cancelledPick),
+    getPendingImageUris: jest.fn(async () => []),
   };
 }

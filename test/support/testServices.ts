@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto";
 
 import { FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
 
+import { createInMemoryDraftStore } from "./inMemoryDraftStore";
 import { createInMemoryPhotoStore } from "./inMemoryPhotoStore";
 import { createInMemoryRepository } from "./inMemoryRepository";
-import { createTestPhotoPicker } from "./testPhotoPicker";
 import { createTestContactSource } from "./testContactSource";
 import { createTestFileService } from "./testFileService";
+import { createTestPhotoPicker } from "./testPhotoPicker";
 
 /** Returns AppServices that hold `dataset` and its photos. The user confirms every dialog. */
 export function createTestServices(dataset = FIRST_LAUNCH_DATASET) {
@@ -20,6 +21,7 @@ export function createTestServices(dataset = FIRST_LAUNCH_DATASET) {
     },
     photoStore: createInMemoryPhotoStore(dataset.people.flatMap((person) => person.photoUris)),
     photoPicker: createTestPhotoPicker(),
+    drafts: createInMemoryDraftStore(),
     contacts: createTestContactSource(),
     files: createTestFileService(),
     links: { openUrl: jest.fn(async () => {}), openSystemSettings: jest.fn(async () => {}) },

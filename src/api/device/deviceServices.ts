@@ -5,6 +5,7 @@ import type { AppServices } from "@/types/services";
 import { contactSource } from "./contactSource";
 import { databaseFiles } from "./databaseFiles";
 import { dialogService } from "./dialogService";
+import { draftStore } from "./draftStore";
 import { fileService } from "./fileService";
 import { linkService } from "./linkService";
 import { photoPicker } from "./photoPicker";
@@ -18,6 +19,7 @@ export function createDeviceServices(): AppServices {
     repository: createFileRepository(databaseFiles, photoStore),
     photoStore,
     photoPicker,
+    drafts: draftStore,
     contacts: contactSource,
     files: fileService,
     links: linkService,

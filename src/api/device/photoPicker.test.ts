@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -46,4 +47,14 @@ test("takePhoto reports a denied storage permission on Android 9", async () => {
   launchCameraAsync.mockRejectedValue(error);
 
   expect(await photoPicker.takePhoto()).toEqual({ status: "denied" });
+});
+
+test.each([
+  [{ canceled: false, assets: [{ uri: "file:///1.jpg" }] }, ["file:///1.jpg"]],
+  [{ code: "ERR_FAILED_TO_READ_FILE", message: "Failed to read a file" }, []],
+  [null, []],
+])("the pending result %j gives the URIs %j", async (result, expectedUris) => {
+  getPendingResultAsync.mockResolvedValue(result);
+
+  expect(await photoPicker.getPendingImageUris()).toEqual(expectedUris);
 });

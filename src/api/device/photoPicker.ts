@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -7,11 +8,12 @@ import {
 
 import type { PhotoPicker, PhotoPickResult } from "@/types/photos";
 
+function listImageUris(result: ImagePickerResult): string[] {
+  return result.canceled ? [] : result.assets.map(({ uri }) => uri);
+}
+
 function convertPickerResult(result: ImagePickerResult): PhotoPickResult {
-  return {
-    status: "picked",
-    imageUris: result.canceled ? [] : result.assets.map(({ uri }) => uri),
-  };
+  return { status: "picked", imageUris: listImageUris(result) };
 }
 
 function isPermissionRejection(error: unknown): boolean {
@@ -20,10 +22,6 @@ function isPermissionRejection(error: unknown): boolean {
   );
 }
 
-/**
- * Android can destroy the activity while a picker is open. The editor's draft is lost with it, so
- * the image that getPendingResultAsync would recover has no person. Start-up deletes its file.
- */
 export const photoPicker: PhotoPicker = {
   // The system's library picker needs no permission on either platform.
   async pickFromLibrary(maxCount) {
@@ -46,5 +44,11 @@ export const photoPicker: PhotoPicker = {
       if (isPermissionRejection(error)) return { status: "denied" };
       throw error;
     }
+  },
+
+  async getPendingImageUris() {
+    // The result is null on iOS, and has no assets after an error.
+    const result = await getPendingResultAsync();
+    return result && "assets" in result ? listImageUris(result) : [];
   },
 };

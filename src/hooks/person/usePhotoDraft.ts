@@ -1,6 +1,7 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 
 import { useServices } from "@/context/ServicesContext";
+import { useStoredDraft } from "@/hooks/recovery/useStoredDraft";
 import { useAppStore } from "@/hooks/useStore";
 import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
 import {
@@ -13,24 +14,30 @@ import {
 import type { PhotoSource } from "@/lib/photos/photoErrors";
 import { selectPhotoPaths } from "@/redux/selectors/personSelectors";
 import { selectHistoryPhotoPaths } from "@/redux/slices/historySlice";
+import type { EditorDraft } from "@/types/drafts";
 
 import { usePhotoImport } from "./usePhotoImport";
 
 export type PhotoDraft = ReturnType<typeof usePhotoDraft>;
 
+interface PhotoDraftOptions {
+  /** Whether the initial photos come from a recovered draft, and so can be unsaved. */
+  isRecovered: boolean;
+  createEditorDraft: (photoSet: PhotoSet) => EditorDraft;
+}
+
 /**
  * The photos of the Person editor. It deletes each file that it imported and that was not saved.
  * A photo that the state or the history references is left to persistence.
  */
-export function usePhotoDraft(initialPhotoSet: PhotoSet) {
+export function usePhotoDraft(
+  initialPhotoSet: PhotoSet,
+  { isRecovered, createEditorDraft }: PhotoDraftOptions,
+) {
   const store = useAppStore();
   const { photoStore } = useServices();
   const [photoSet, setPhotoSet] = useState(initialPhotoSet);
-  const importedPathsRef = useRef(new Set<string>());
-  const { pendingCount, error, importPhotos, cancelImport } = usePhotoImport((photoPath) => {
-    importedPathsRef.current.add(photoPath);
-    setPhotoSet((previousSet) => appendPhoto(previousSet, photoPath));
-  });
+  const importedPathsRef = useRef(new Set(isRecovered ? initialPhotoSet.photoUris : []));
 
   const deleteUnreferencedPhotos = useCallback(
     (photoPaths: string[]) => {
@@ -44,10 +51,19 @@ export function usePhotoDraft(initialPhotoSet: PhotoSet) {
     [photoStore, store],
   );
 
-  useEffect(() => {
-    const importedPaths = importedPathsRef.current;
-    return () => deleteUnreferencedPhotos([...importedPaths]);
-  }, [deleteUnreferencedPhotos]);
+  const runWithStoredDraft = useStoredDraft(
+    useCallback(
+      () => deleteUnreferencedPhotos([...importedPathsRef.current]),
+      [deleteUnreferencedPhotos],
+    ),
+  );
+  const { pendingCount, error, importPhotos, cancelImport } = usePhotoImport(
+    (photoPath) => {
+      importedPathsRef.current.add(photoPath);
+      setPhotoSet((previousSet) => appendPhoto(previousSet, photoPath));
+    },
+    (openPicker) => runWithStoredDraft(createEditorDraft(photoSet), openPicker),
+  );
 
   function addPhotos(source: PhotoSource) {
     importPhotos(source, MAX_PHOTO_COUNT - photoSet.photoUris.length);

@@ -10,6 +10,7 @@ import {
   type PhotoError,
   type PhotoSource,
 } from "@/lib/photos/photoErrors";
+import type { PhotoPickResult } from "@/types/photos";
 
 function waitForAbort(signal: AbortSignal | undefined): Promise<undefined> {
   return new Promise((resolve) => signal?.addEventListener("abort", () => resolve(undefined)));
@@ -19,16 +20,19 @@ function waitForAbort(signal: AbortSignal | undefined): Promise<undefined> {
  * Picks images and passes the path of each stored photo to `onPhoto`, until `cancelImport` or the
  * unmount. `pendingCount` is 0 while idle.
  */
-export function usePhotoImport(onPhoto: (photoPath: string) => void) {
+export function usePhotoImport(
+  onPhoto: (photoPath: string) => void,
+  runPicker: (openPicker: () => Promise<PhotoPickResult>) => Promise<PhotoPickResult>,
+) {
   const { photoPicker, photoStore } = useServices();
   const [pendingCount, setPendingCount] = useState(0);
   const [error, setError] = useState<PhotoError>();
   const { runTask, cancelTask } = useTask();
 
   async function pickAndImportImages(source: PhotoSource, maxCount: number, signal?: AbortSignal) {
-    const result = await (source === "camera"
-      ? photoPicker.takePhoto()
-      : photoPicker.pickFromLibrary(maxCount));
+    const result = await runPicker(() =>
+      source === "camera" ? photoPicker.takePhoto() : photoPicker.pickFromLibrary(maxCount),
+    );
     if (result.status === "denied") return describeDeniedPermission(source);
 
     if (!signal?.aborted) setPendingCount(Math.min(result.imageUris.length, maxCount));

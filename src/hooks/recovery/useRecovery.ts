@@ -28,8 +28,9 @@ export function useRecovery(onReplaced: () => void) {
       const backup = await pickBackup(services.files, options);
       if (!backup) return;
       try {
-        if (!(await services.dialogs.requestConfirmation(createRestoreConfirmation(backup))))
+        if (!(await services.dialogs.requestConfirmation(createRestoreConfirmation(backup)))) {
           return;
+        }
         setStep("restoreBackup");
         await replaceWithBackup(backup, services, options);
       } finally {

@@ -1,12 +1,15 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { DEFAULT_TYPE_ID } from "@/lib/model/defaults";
+import type { EditorDraft } from "@/types/drafts";
 import type { StorageErrorKind } from "@/utils/storageErrors";
 
 interface SessionState {
   /** The cause of the last failed save, until a save succeeds. */
   saveFailure?: StorageErrorKind;
   isRecoveryOpen: boolean;
+  /** The draft that start-up recovered, until its editor has opened. */
+  recoveredDraft?: EditorDraft;
   lastUsedTypeId: string;
 }
 
@@ -23,6 +26,9 @@ export const sessionSlice = createSlice({
     setRecoveryOpen(state, { payload }: PayloadAction<boolean>) {
       state.isRecoveryOpen = payload;
     },
+    setRecoveredDraft(state, { payload }: PayloadAction<EditorDraft | undefined>) {
+      state.recoveredDraft = payload;
+    },
     setLastUsedTypeId(state, { payload }: PayloadAction<string>) {
       state.lastUsedTypeId = payload;
     },
@@ -31,9 +37,15 @@ export const sessionSlice = createSlice({
     selectHasSaveFailed: (state) => state.saveFailure !== undefined,
     selectSaveFailure: (state) => state.saveFailure,
     selectIsRecoveryOpen: (state) => state.isRecoveryOpen,
+    selectRecoveredDraft: (state) => state.recoveredDraft,
   },
 });
 
-export const { setSaveFailure, setRecoveryOpen, setLastUsedTypeId } = sessionSlice.actions;
-export const { selectHasSaveFailed, selectSaveFailure, selectIsRecoveryOpen } =
-  sessionSlice.selectors;
+export const { setSaveFailure, setRecoveryOpen, setRecoveredDraft, setLastUsedTypeId } =
+  sessionSlice.actions;
+export const {
+  selectHasSaveFailed,
+  selectSaveFailure,
+  selectIsRecoveryOpen,
+  selectRecoveredDraft,
+} = sessionSlice.selectors;

@@ -8,6 +8,7 @@ import { usePersonForm } from "@/hooks/person/usePersonForm";
 import { usePhotoDraft } from "@/hooks/person/usePhotoDraft";
 import { useEditorExit } from "@/hooks/useEditorExit";
 import { useAppDispatch, useAppStore } from "@/hooks/useStore";
+import type { PhotoSet } from "@/lib/model/photoSet";
 import type { RootState } from "@/redux/rootReducer";
 import { selectMergePlan } from "@/redux/selectors/mergeSelectors";
 import { selectPerson } from "@/redux/selectors/personSelectors";
@@ -31,23 +32,36 @@ function getTitle({ personId, mergedPersonId }: EditorParams): string {
 }
 
 export function PersonEditorScreen({ navigation, route }: RootScreenProps<"PersonEditor">) {
-  const { networkId, personId, mergedPersonId } = route.params;
+  const { networkId, personId, mergedPersonId, recoveredDraft } = route.params;
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const { showSnackbar } = useSnackbar();
-  const [initialDraft] = useState(() => getInitialDraft(store.getState(), route.params));
+  const [initialDraft] = useState(
+    () => recoveredDraft ?? getInitialDraft(store.getState(), route.params),
+  );
   const form = usePersonForm(initialDraft);
-  const photoDraft = usePhotoDraft(initialDraft);
-  const finishEditing = useEditorExit(form.formState.isDirty || photoDraft.isDirty);
+  const isRecovered = recoveredDraft !== undefined;
+  const photoDraft = usePhotoDraft(initialDraft, {
+    isRecovered,
+    createEditorDraft: (photoSet) => ({
+      networkId,
+      personId,
+      mergedPersonId,
+      values: createDraft(form.getValues(), photoSet),
+    }),
+  });
+  const finishEditing = useEditorExit(isRecovered || form.formState.isDirty || photoDraft.isDirty);
+
+  function createDraft(
+    details: PersonDetails,
+    { photoUris, mainPhotoIndex }: PhotoSet,
+  ): PersonDraft {
+    const { groupIds, sourceContactId } = initialDraft;
+    return { ...details, photoUris, mainPhotoIndex, groupIds, sourceContactId };
+  }
 
   function savePerson(details: PersonDetails) {
-    const draft: PersonDraft = {
-      ...details,
-      photoUris: photoDraft.photoUris,
-      mainPhotoIndex: photoDraft.mainPhotoIndex,
-      groupIds: initialDraft.groupIds,
-      sourceContactId: initialDraft.sourceContactId,
-    };
+    const draft = createDraft(details, photoDraft);
     if (personId === undefined) {
       dispatch(createPerson(networkId, draft));
     } else if (mergedPersonId === undefined) {
