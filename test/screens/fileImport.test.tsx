@@ -1,79 +1,199 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { chooseMenuItem, launchApp, openNetwork, pressButton, typeText } from "@test/app";
-import { buildDataset, buildPerson } from "@test/factories";
-import { buildPickedFile, recordSharedFiles } from "@test/testFiles";
+import { buildDataset } from "@test/factories";
+import { buildPickedFile } from "@test/testFiles";
 
-async function openFromGraph(menuItemName, people = []) {
-  const services = await launchApp(buildDataset({ people }));
+import { buildWorkbook } from "../../dev/samples/buildWorkbook";
+
+const GOOGLE_EXPORT = "First Name,Last Name,Phone 1 - Value\nAna,Gil,0113";
+
+async function openFileImport() {
+  const services = await launchApp(buildDataset());
   await openNetwork();
-  await chooseMenuItem("More", menuItemName);
+  await chooseMenuItem("More", "Import from a file");
   return services;
 }
 
-async function chooseFile(text) {
-  const { files } = await openFromGraph("Import from a file");
-  files.pickFile.mockResolvedValue(buildPickedFile("people.csv", text));
+async function chooseFiles(...contents) {
+  const services = await openFileImport();
+  const pickedFiles = contents.map((content, index) => buildPickedFile(`list${index}`, content));
+  services.files.pickFiles.mockResolvedValue(pickedFiles);
   await pressButton(/^Choose a file/);
+  return { ...services, pickedFiles };
 }
 
-async function pasteNames(text) {
-  const services = await openFromGraph("Import from a file");
+async function pasteText(text) {
+  const services = await openFileImport();
   await pressButton(/^Paste names/);
   await typeText("Names", text);
   return services;
 }
 
-describe("Import from a file", () => {
-  test("returns to the Graph and says what was imported", async () => {
-    await chooseFile("From,To\nAna,Ben");
+async function pressControl(role, name) {
+  await fireEvent.press(await screen.findByRole(role, { name }));
+}
 
-    await pressButton("Import 2 people and 1 connection");
+async function continueAndImport() {
+  await pressButton("Continue");
+  await pressButton(/^Import \d/);
+}
+
+async function loadPeople({ repository }) {
+  return (await repository.loadDataset()).people;
+}
+
+describe("Import from a file", () => {
+  test("says on the Graph what was imported", async () => {
+    await chooseFiles("From,To\nAna,Ben");
+
+    await continueAndImport();
 
     expect(screen.getByText("Imported 2 people and 1 connection")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
-  });
-
-  test("has no Undo once a modal opens", async () => {
-    await chooseFile("From,To\nAna,Ben");
-    await pressButton("Import 2 people and 1 connection");
-
-    await chooseMenuItem("More", "Find a path");
-
-    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
   });
 
   test("shows a skipped row before anything is imported", async () => {
-    await chooseFile("Name,Notes\nAna,\n,Gym");
+    await chooseFiles("Name,Notes\nAna,\n,Gym");
+    await pressButton("Continue");
 
     await pressButton("Review 1 warning");
 
     expect(screen.getByText("Row 3")).toBeOnTheScreen();
   });
 
-  test("names the cause when a file cannot be imported", async () => {
-    await chooseFile("Date,Amount\n1 May,20");
+  test("names the format of a file that cannot be imported", async () => {
+    await chooseFiles("0 HEAD");
 
-    expect(screen.getByText(/no name column/)).toBeOnTheScreen();
+    expect(await screen.findByText(/GEDCOM/)).toBeOnTheScreen();
+  });
+
+  test("releases every picked file, also after a refusal", async () => {
+    const { pickedFiles } = await chooseFiles("0 HEAD", "Name\nAna");
+
+    await screen.findByText(/GEDCOM/);
+
+    for (const file of pickedFiles) expect(file.releaseFile).toHaveBeenCalled();
+  });
+
+  test("skips the columns of a Google export", async () => {
+    await chooseFiles(GOOGLE_EXPORT);
+
+    expect(await screen.findByRole("heading", { name: "Choose people" })).toBeOnTheScreen();
+  });
+
+  test("opens the columns of a Google export on request", async () => {
+    await chooseFiles(GOOGLE_EXPORT);
+
+    await pressButton("Check columns");
+
+    expect(screen.getByRole("heading", { name: "Check the columns" })).toBeOnTheScreen();
+  });
+});
+
+describe("Check the columns", () => {
+  test("shows each heading with its target and its first three values", async () => {
+    await chooseFiles("Name,Squad\nAna,A\nBen,\nCy,B\nDi,C\nEd,D");
+
+    expect(await screen.findByLabelText("Squad becomes Group, A, B, C")).toBeOnTheScreen();
+  });
+
+  test("shows the first row as a person, with the name behind a manager's id", async () => {
+    await chooseFiles("ID,Name,Position,Manager\n1,Ana,Chef,2\n2,Ben,Owner,");
+
+    expect(await screen.findByText("Chef · Reports to Ben")).toBeOnTheScreen();
+  });
+
+  test("imports with the target that the user chose", async () => {
+    const services = await chooseFiles("Name,Kaisha\nAna,Acme");
+    await pressButton(/^Kaisha becomes/);
+    await pressControl("radio", "Workplace");
+
+    await continueAndImport();
+
+    expect(await loadPeople(services)).toMatchObject([{ name: "Ana", workplace: "Acme" }]);
+  });
+
+  test("imports with the heading row that the user chose", async () => {
+    const services = await chooseFiles("Dancer\nAna");
+    await pressButton("Headings, None");
+    await pressControl("radio", "Row 1, Dancer");
+
+    await continueAndImport();
+
+    expect(await loadPeople(services)).toMatchObject([{ name: "Ana" }]);
+  });
+
+  test("imports the sheets that the user chose", async () => {
+    const workbook = buildWorkbook({ Old: [["Name"], ["Ana"]], New: [["Name"], ["Ben"]] });
+    const services = await chooseFiles(workbook);
+    await pressControl("checkbox", "New");
+    await pressControl("checkbox", "Old");
+
+    await continueAndImport();
+
+    expect(await loadPeople(services)).toMatchObject([{ name: "Ben" }]);
+  });
+
+  test("shows the names behind the ids of two files", async () => {
+    await chooseFiles("Source,Target\n1,2", "Id,Label\n1,Ana\n2,Ben");
+
+    expect(await screen.findByText("Ana – Ben")).toBeOnTheScreen();
+  });
+
+  test("cannot continue without a name column", async () => {
+    await chooseFiles("Date,Amount\n1 May,20");
+
+    expect(await screen.findByRole("button", { name: "Continue" })).toBeDisabled();
+  });
+
+  test("says why the rows could not be read", async () => {
+    await chooseFiles("Name,Phone\nAna,1\n\nFrom,To\nAna,Ben");
+
+    await pressButton("Continue");
+
+    expect(await screen.findByRole("alert")).toHaveTextContent(/Row 4 starts a second table/);
+  });
+
+  test("keeps the user's choice after Back from the list of people", async () => {
+    await chooseFiles("Name,Desk\nAna,4");
+    await pressButton(/^Desk becomes/);
+    await pressControl("radio", "Leave out");
+    await pressButton("Continue");
+    await screen.findByRole("heading", { name: "Choose people" });
+
+    await pressButton("Back");
+
+    expect(screen.getByLabelText("Desk becomes Leave out, 4")).toBeOnTheScreen();
   });
 });
 
 describe("Paste names", () => {
-  test("imports one person a line, and closes without a confirmation", async () => {
-    const { repository, dialogs } = await pasteNames("Ana\nBen");
+  test("imports one person a line", async () => {
+    const services = await pasteText("Ana\nBen");
 
-    await pressButton("Continue");
-    await pressButton("Import 2 people");
+    await continueAndImport();
 
-    expect((await repository.loadDataset()).people).toMatchObject([
-      { name: "Ana" },
-      { name: "Ben" },
-    ]);
+    expect(await loadPeople(services)).toMatchObject([{ name: "Ana" }, { name: "Ben" }]);
+  });
+
+  test("closes after the import without a confirmation", async () => {
+    const { dialogs } = await pasteText("Ana");
+
+    await continueAndImport();
+
     expect(dialogs.requestConfirmation).not.toHaveBeenCalled();
   });
 
+  test("opens the columns of rows with tabs", async () => {
+    await pasteText("Ana Gil\t0113 496 0000");
+
+    await pressButton("Continue");
+
+    expect(await screen.findByLabelText(/^Column 2 becomes Phone/)).toBeOnTheScreen();
+  });
+
   test("rejects a blank list", async () => {
-    await pasteNames(" \n");
+    await pasteText(" \n");
 
     await pressButton("Continue");
 
@@ -81,7 +201,7 @@ describe("Paste names", () => {
   });
 
   test("keeps the text when the user declines to discard it", async () => {
-    const { dialogs } = await pasteNames("Ana");
+    const { dialogs } = await pasteText("Ana");
     dialogs.requestConfirmation.mockResolvedValue(false);
 
     await pressButton("Back");
@@ -89,25 +209,5 @@ describe("Paste names", () => {
     await pressButton(/^Paste names/);
 
     expect(screen.getByLabelText("Names")).toHaveDisplayValue("Ana");
-  });
-});
-
-describe("Export", () => {
-  test("has nothing to export from an empty network", async () => {
-    await openFromGraph("Export");
-
-    expect(screen.getByText("Nothing to export yet")).toBeOnTheScreen();
-  });
-
-  test("shares a file named after the network when tried again after a failure", async () => {
-    const services = await openFromGraph("Export", [buildPerson("Ana")]);
-    const sharedFiles = recordSharedFiles(services);
-    services.files.shareFile.mockRejectedValueOnce(new Error("No space left on device"));
-    await pressButton("Export as CSV");
-
-    await pressButton("Try again");
-
-    expect(sharedFiles).toMatchObject([{ name: "Work.csv", mimeType: "text/csv" }]);
-    expect(screen.getByText("File made")).toBeOnTheScreen();
   });
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { Screen } from "@/components/layout/Screen";
+import { Button } from "@/components/ui/Button";
 import { FailureMessage } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { TaskProgress } from "@/components/ui/TaskProgress";
@@ -9,10 +10,11 @@ import { useFilePreview } from "@/hooks/import/useFilePreview";
 import { useBackPress } from "@/hooks/useBackPress";
 import { useEditorExit } from "@/hooks/useEditorExit";
 import { getImportErrorMessage } from "@/lib/import/importError";
-import { hasConnectionsAndDuplicates } from "@/lib/import/planImport";
+import type { MappedTable } from "@/lib/import/table/types";
 import type { ImportResult } from "@/lib/import/types";
 import { formatPersonCount } from "@/utils/counts";
 
+import { ColumnsStep } from "./columns/ColumnsStep";
 import { FileSourceChooser } from "./FileSourceChooser";
 import { ImportSelection } from "./ImportSelection";
 import { ListNotice } from "./ListNotice";
@@ -26,82 +28,120 @@ interface FileImportStepsProps {
   onClose: () => void;
 }
 
-/** Leads from the choice of a file or pasted names to the selection list. */
+/** Leads from the choice of files or pasted text, through their columns, to the selection list. */
 export function FileImportSteps({ networkId, onImported, onClose }: FileImportStepsProps) {
-  const { source, progress, loadFile, loadNames, cancelTask, clearSource } =
-    useFilePreview(networkId);
+  const {
+    source,
+    progress,
+    loadFiles,
+    loadText,
+    loadTables,
+    cancelTask,
+    showColumns,
+    clearSource,
+  } = useFilePreview(networkId);
   const { control, formState, handleSubmit, setError } = useForm({ defaultValues: { names: "" } });
   const [isPasting, setIsPasting] = useState(false);
-  const [fileErrorMessage, setFileErrorMessage] = useState<string>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const showError = (error: unknown) => setErrorMessage(getImportErrorMessage(error));
 
-  function chooseFile() {
-    setFileErrorMessage(undefined);
-    loadFile().catch((error: unknown) => setFileErrorMessage(getImportErrorMessage(error)));
+  function chooseFiles() {
+    setErrorMessage(undefined);
+    loadFiles().catch(showError);
   }
 
-  const submitNames = handleSubmit(({ names }) =>
-    loadNames(names).catch((error: unknown) =>
+  const submitText = handleSubmit(({ names }) =>
+    loadText(names).catch((error: unknown) =>
       setError("names", { message: getImportErrorMessage(error) }),
     ),
   );
 
+  function changeTables(tables: MappedTable[]) {
+    setErrorMessage(undefined);
+    showColumns(tables);
+  }
+
   function showPreviousStep() {
-    // From the list of pasted names, the previous step is the form, so isPasting stays set.
-    if (!source) setIsPasting(false);
-    clearSource();
-    setFileErrorMessage(undefined);
+    cancelTask();
+    setErrorMessage(undefined);
+    if (source?.preview && source.tables && !source.hasSkippedColumns) showColumns(source.tables);
+    // From a pasted source, the previous step is the form, so isPasting stays set.
+    else if (source) clearSource();
+    else setIsPasting(false);
   }
 
   useEditorExit(formState.isDirty);
-  useBackPress(Boolean(source || isPasting || fileErrorMessage), showPreviousStep);
+  useBackPress(Boolean(source || isPasting || errorMessage), showPreviousStep);
 
-  if (source) {
+  if (source?.preview) {
+    const { name, preview, tables, hasSkippedColumns } = source;
     return (
       <ImportSelection
         networkId={networkId}
-        preview={source.preview}
-        headerProps={{ title: "Choose people", subtitle: source.name, onBack: showPreviousStep }}
-        searchPlaceholder={`Search ${formatPersonCount(source.preview.people.length)}`}
+        preview={preview}
+        headerProps={{ title: "Choose people", subtitle: name, onBack: showPreviousStep }}
+        searchPlaceholder={`Search ${formatPersonCount(preview.people.length)}`}
         isPreselected
         notice={
-          hasConnectionsAndDuplicates(source.preview) && (
-            <ListNotice
-              icon="link"
-              message="Leave a duplicate unticked to connect the person you already have."
-            />
+          tables &&
+          hasSkippedColumns && (
+            <ListNotice icon="table-chart" message="Kithmap knows this export.">
+              <Button
+                label="Check columns"
+                variant="link"
+                size="small"
+                onPress={() => showColumns(tables)}
+              />
+            </ListNotice>
           )
         }
         onImported={onImported}
       />
     );
   }
-  if (isPasting) {
-    return <PasteNamesForm control={control} onSubmit={submitNames} onBack={showPreviousStep} />;
-  }
-  if (fileErrorMessage !== undefined) {
+  if (progress !== undefined && (source || !isPasting)) {
     return (
-      <Screen header={<Header title={TITLE} onBack={showPreviousStep} />}>
-        <FailureMessage
-          title="Couldn't import this file"
-          message={fileErrorMessage}
-          actionLabel="Choose another file"
-          onAction={chooseFile}
-        />
-      </Screen>
-    );
-  }
-  return (
-    <Screen header={<Header title={TITLE} onClose={onClose} />}>
-      {progress === undefined ? (
-        <FileSourceChooser onChooseFile={chooseFile} onPasteNames={() => setIsPasting(true)} />
-      ) : (
+      <Screen header={<Header title={TITLE} onClose={onClose} />}>
         <TaskProgress
           icon="description"
           title="Reading your file…"
           fraction={progress}
           onCancel={cancelTask}
         />
-      )}
+      </Screen>
+    );
+  }
+  if (source?.tables) {
+    const { name, tables } = source;
+    return (
+      <ColumnsStep
+        sourceName={name}
+        tables={tables}
+        errorMessage={errorMessage}
+        onChange={changeTables}
+        onContinue={() => loadTables(name, tables).catch(showError)}
+        onBack={showPreviousStep}
+      />
+    );
+  }
+  if (isPasting) {
+    return <PasteNamesForm control={control} onSubmit={submitText} onBack={showPreviousStep} />;
+  }
+  if (errorMessage !== undefined) {
+    return (
+      <Screen header={<Header title={TITLE} onBack={showPreviousStep} />}>
+        <FailureMessage
+          title="Couldn't import this file"
+          message={errorMessage}
+          actionLabel="Choose another file"
+          onAction={chooseFiles}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={<Header title={TITLE} onClose={onClose} />}>
+      <FileSourceChooser onChooseFile={chooseFiles} onPasteNames={() => setIsPasting(true)} />
     </Screen>
   );
 }

@@ -17,14 +17,14 @@ const SUPPORTED_FILES = [
   },
   {
     icon: "table-chart",
-    title: "People (.csv)",
-    subtitle: "From Google, Outlook or LinkedIn, or your own sheet with a Name column.",
+    title: "People (.xlsx or .csv)",
+    subtitle: "From Google, Outlook or LinkedIn, or your own sheet with any columns.",
   },
   {
     icon: "link",
-    title: "Connections (.csv)",
+    title: "Connections (.xlsx or .csv)",
     subtitle:
-      "A Kithmap export, or a sheet with From and To. Type, Strength and Label are optional.",
+      "A Kithmap export, or a sheet with From and To. Choose its list of people at the same time.",
   },
 ] as const;
 
@@ -46,7 +46,7 @@ export function FileSourceChooser({ onChooseFile, onPasteNames }: FileSourceChoo
         <CardRow
           leading={<IconDisc icon="content-paste" color="accent" />}
           title="Paste names"
-          subtitle="One name per line"
+          subtitle="A list, or rows from a spreadsheet"
           onPress={onPasteNames}
         />
       </Card>

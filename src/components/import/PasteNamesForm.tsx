@@ -41,8 +41,8 @@ export function PasteNamesForm({ control, onSubmit, onBack }: PasteNamesFormProp
             style={{ height: height * FIELD_HEIGHT_RATIO }}
           />
           <Text variant="secondary">
-            Paste a list from a message, a note or a spreadsheet column. Bullets and numbering are
-            removed.
+            Paste a list from a message, a note or a spreadsheet. Bullets and numbering are removed,
+            and rows with several columns work too.
           </Text>
         </View>
       </KeyboardAwareScrollView>

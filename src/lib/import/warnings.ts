@@ -16,6 +16,8 @@ const WARNING_TITLES = {
   repeatedConnection: "Skipped: the pair is in an earlier row",
   ambiguousName: "Not connected: more than one person has this name",
   existingConnection: "Already connected, so left unchanged",
+  roleCycle: "Connected without the role: someone would be their own ancestor or manager",
+  strayText: "A line of the card was not understood, so it is in Notes",
   ignoredColumn: "Columns that weren't imported",
   unknownStrength: "Set to Strong: Strength wasn't Strong or Weak",
   roundedPhone: "A spreadsheet has rounded the phone number",

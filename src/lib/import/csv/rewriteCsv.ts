@@ -4,9 +4,10 @@ const TRAILING_DELIMITERS = /(?<![,; ])[,; ]+$/gm;
 /** Papa Parse reads a cell as quoted only if the quote is its first character. */
 export function trimQuotedCells(text: string, delimiter: string): string {
   if (!text.includes(' "')) return text;
-  // Cells without padding match too, so that the search never starts inside their quotes.
+  // Cells without padding match too, and so does a cell that is still open at the end of `text`,
+  // so that the search never starts inside their quotes.
   const quotedCell = new RegExp(
-    `(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*") *(?=[${delimiter}]|$)`,
+    `(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*(?:"(?= *(?:[${delimiter}]|$))|(?![^])))`,
     "gm",
   );
   return text.replace(quotedCell, "$1$2");
