@@ -35,8 +35,19 @@ interface TableContext {
   hasReferences: boolean;
 }
 
+type PersonValues = Omit<ImportedPerson, "id">;
+
+function hasConflict(person: ImportedPerson, details: PersonValues): boolean {
+  const isDifferent = (first?: string, second?: string) =>
+    Boolean(first && second && first !== second);
+  return (
+    isDifferent(person.notes, details.notes) ||
+    isDifferent(person.groupNames?.join(), details.groupNames?.join())
+  );
+}
+
 /** Adds the notes and groups of a person's later row in a list of relations. */
-function mergeRepeatedRow(person: ImportedPerson, details: Omit<ImportedPerson, "id">): void {
+function mergeRepeatedRow(person: ImportedPerson, details: PersonValues): void {
   if (details.notes && !person.notes?.includes(details.notes)) {
     person.notes = joinNonEmpty([person.notes, details.notes], "\n");
   }
@@ -60,6 +71,16 @@ export function* collectRows(
   const listsRelations = isRelationList(table.targets);
   const ignoredHeadings = new Set<string>();
 
+  /** Beside Knows, the notes can differ between one person's rows. Elsewhere that marks a namesake. */
+  function findEarlierPerson(details: PersonValues, fileId: string): ImportedPerson | undefined {
+    if (fileId) return personIndex.findByFileId(fileId)?.[0];
+    const matches = personIndex.findByName(details.name) ?? [];
+    const hasKnows = table.targets.includes("knows");
+    return matches.length === 1 && (hasKnows || !hasConflict(matches[0], details))
+      ? matches[0]
+      : undefined;
+  }
+
   function collectPerson(row: Row, rowName: string): void {
     const fileId = hasReferences ? takeValue(row, "id") : (row.get("id")?.[0].value ?? "");
     const relationCells = takeRelationCells(row);
@@ -73,10 +94,7 @@ export function* collectRows(
     if (SCIENTIFIC_NOTATION.test(details.phone ?? "")) {
       warnings.push({ kind: "roundedPhone", subject: details.name });
     }
-    const matches = fileId
-      ? personIndex.findByFileId(fileId)
-      : personIndex.findByName(details.name);
-    const earlierPerson = listsRelations && matches?.length === 1 ? matches[0] : undefined;
+    const earlierPerson = listsRelations ? findEarlierPerson(details, fileId) : undefined;
     if (earlierPerson) mergeRepeatedRow(earlierPerson, details);
     const person = earlierPerson ?? personIndex.addPerson(details, fileId);
     if (isMe) person.isMe = true;

@@ -11,7 +11,7 @@ import { createPersonIndex, type PersonReference } from "./personIndex";
 import { resolveRelations } from "./relationRows";
 import { createNameSplitter } from "./splitNames";
 import { listHeadings } from "./tableRows";
-import { ENDPOINT_TARGETS, hasAnyTarget, RELATION_TARGETS } from "./targets";
+import { ENDPOINT_TARGETS, hasAnyTarget, isRelationList, RELATION_TARGETS } from "./targets";
 import type { MappedTable } from "./types";
 
 const COLLECTION_FRACTION = 0.8;
@@ -64,6 +64,11 @@ export async function convertTables(
   if (problem) throw new ImportError(problem);
 
   const tables = allTables.filter(({ isIncluded }) => isIncluded);
+  // A list of relations can name the people of any other table, so it is read last.
+  tables.sort(
+    (first, second) =>
+      Number(isRelationList(first.targets)) - Number(isRelationList(second.targets)),
+  );
   const hasReferences = tables.some(({ targets }) =>
     hasAnyTarget(targets, [...ENDPOINT_TARGETS, ...RELATION_TARGETS]),
   );

@@ -64,10 +64,11 @@ export const HEADINGS_BY_TARGET: Partial<Record<ColumnTarget, string>> = {
   strength: "strength",
   label: "label",
   role: "role, rolle, rol",
-  nextHeading: `phone label, email label, address label, website label, relation label, event label,
-    custom field label, phone type, address type, website type, relation type, event type`,
   leaveOut: "email type, email display name",
 };
+
+/** Google's "Phone 1 - Label" and "Phone 1 - Type", which describe the column after them. */
+export const LABEL_COLUMN_HEADING = /\d - (label|type)$/i;
 
 /** Words that say whose address a column belongs to, as in "Home City" and "Straße privat". */
 export const HOME_ADDRESS_WORD = /home|mailing|privat|domicile|particular|^address(?=.)/;

@@ -1,6 +1,11 @@
 import { normalizeText } from "@/utils/normalizeText";
 
-import { HEADINGS_BY_TARGET, HOME_ADDRESS_WORD, OTHER_ADDRESS_WORD } from "./headings";
+import {
+  HEADINGS_BY_TARGET,
+  HOME_ADDRESS_WORD,
+  LABEL_COLUMN_HEADING,
+  OTHER_ADDRESS_WORD,
+} from "./headings";
 import { ADDRESS_TARGETS, hasAnyTarget, type ColumnTarget } from "./targets";
 
 const MAX_KEY_LENGTH = 80;
@@ -37,6 +42,7 @@ function lookUpAddressPart(key: string): HeadingDefinition | undefined {
 
 /** A qualifier is dropped last, because it can decide the target: "Person 2" is To. */
 export function lookUpHeading(heading: string): HeadingDefinition | undefined {
+  if (LABEL_COLUMN_HEADING.test(heading)) return { target: "nextHeading", rank: 0 };
   const key = getHeadingKey(heading);
   const unqualifiedKey = key.replace(HEADING_QUALIFIER, "");
   return (

@@ -10,6 +10,7 @@ import { listBodyRows, listHeadings } from "./tableRows";
 import { hasEndpoints, hasPeople } from "./targets";
 import type { MappedTable } from "./types";
 
+const MAX_CELL_LENGTH = 200;
 const RELATION_PREFIXES = {
   manager: "Reports to",
   parent: "Child of",
@@ -63,7 +64,8 @@ function previewConnection(row: Row, tables: MappedTable[]): RowPreview | undefi
 
 /** Returns what the first row of `table` becomes, or undefined if it cannot be imported. */
 export function previewFirstRow(table: MappedTable, tables: MappedTable[]): RowPreview | undefined {
-  const row = createRowReader(table)(listBodyRows(table).at(0)?.cells ?? []);
+  const cells = listBodyRows(table).at(0)?.cells ?? [];
+  const row = createRowReader(table)(cells.map((cell) => cell.slice(0, MAX_CELL_LENGTH)));
   if (hasPeople(table.targets)) return previewPerson(table, row, tables);
   return hasEndpoints(table.targets) ? previewConnection(row, tables) : undefined;
 }

@@ -1,5 +1,5 @@
 import { parseLines } from "@test/importFixtures";
-import { describeConnections } from "@test/tableFixtures";
+import { describeConnections, parseFiles } from "@test/tableFixtures";
 
 describe("a list of relations", () => {
   test("adds a manager who has no row", async () => {
@@ -22,6 +22,18 @@ describe("a list of relations", () => {
       { name: "Ben" },
       { name: "Cy" },
     ]);
+  });
+
+  test("keeps namesakes with different details apart", async () => {
+    const source = await parseLines("Pupil,Class,Parent", "Al,4B,Ana", "Al,5A,Ben");
+
+    expect(source.connections).toMatchObject([{ bId: "0" }, { bId: "1" }]);
+  });
+
+  test("names the people of a file that is picked after it", async () => {
+    const { people } = await parseFiles("Name,Manager\nBen,Ana", "Name,Phone\nAna,1\nBen,2");
+
+    expect(people).toMatchObject([{ phone: "1" }, { phone: "2" }]);
   });
 
   test("does not add a person for an answer such as Yes", async () => {

@@ -48,6 +48,8 @@ export const CONNECTION_DETAIL_TARGETS = [
   "role",
 ] as const;
 
+const DETAIL_TARGETS = ["jobTitle", "workplace", "phone", "email", ...ADDRESS_TARGETS] as const;
+
 export function hasAnyTarget(
   targets: readonly ColumnTarget[],
   searchedTargets: readonly ColumnTarget[],
@@ -68,6 +70,6 @@ export function hasEndpoints(targets: ColumnTarget[]): boolean {
  * in it is one person, also a name that has no row or several rows.
  */
 export function isRelationList(targets: ColumnTarget[]): boolean {
-  const hasDetails = hasAnyTarget(targets, ["jobTitle", "workplace", "phone", "email", "address"]);
+  const hasDetails = hasAnyTarget(targets, DETAIL_TARGETS);
   return hasAnyTarget(targets, RELATION_TARGETS) && !hasDetails;
 }
