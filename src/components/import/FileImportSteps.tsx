@@ -14,11 +14,11 @@ import type { MappedTable } from "@/lib/import/table/types";
 import type { ImportResult } from "@/lib/import/types";
 import { formatPersonCount } from "@/utils/counts";
 
-import { ColumnsStep } from "./columns/ColumnsStep";
 import { FileSourceChooser } from "./FileSourceChooser";
 import { ImportSelection } from "./ImportSelection";
 import { ListNotice } from "./ListNotice";
 import { PasteNamesForm } from "./PasteNamesForm";
+import { ColumnsStep } from "./columns/ColumnsStep";
 
 const TITLE = "Import from a file";
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Screen } from "@/components/layout/Screen";
@@ -52,7 +52,7 @@ export function ColumnsStep({
   onBack,
 }: ColumnsStepProps) {
   const [editedItem, setEditedItem] = useState<EditedItem>();
-  const problem = useMemo(() => findMappingProblem(tables), [tables]) ?? errorMessage;
+  const problem = findMappingProblem(tables) ?? errorMessage;
   const closeSheet = () => setEditedItem(undefined);
 
   function replaceTable(oldTable: MappedTable, newTable: MappedTable) {

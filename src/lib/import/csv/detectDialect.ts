@@ -4,9 +4,9 @@ import { groupBy } from "@/utils/collections";
 
 import { MAX_TABLE_COLUMNS } from "../limits";
 import { normalizeLineEndings } from "../lineEndings";
+import { trimQuotedCells } from "./rewriteCsv";
 import { countKnownTargets, findHeadingRow, MAX_HEADING_ROW_COUNT } from "../table/findHeadingRow";
 import { isBlankRow, listFilledCells } from "../table/tableRows";
-import { trimQuotedCells } from "./rewriteCsv";
 
 // The first delimiter wins a tie, so that a single column keeps a name such as "Silva, Ana" whole.
 const DELIMITERS = ["\t", ";", ",", "|"];

@@ -5,10 +5,10 @@ import { groupBy } from "@/utils/collections";
 
 import { ImportError } from "../importError";
 import { normalizeLineEndings } from "../lineEndings";
-import { createRowCollector } from "../table/rowCollector";
-import type { TableRow } from "../table/types";
 import type { CsvDialect } from "./detectDialect";
 import { removeTrailingDelimiters, trimQuotedCells } from "./rewriteCsv";
+import { createRowCollector } from "../table/rowCollector";
+import type { TableRow } from "../table/types";
 
 /** Papa Parse's own `chunkSize` copies the rest of the text for each chunk, which Hermes pays for. */
 const SLICE_LENGTH = 32_768;

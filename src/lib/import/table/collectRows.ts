@@ -4,7 +4,12 @@ import { joinNonEmpty } from "@/utils/joinNonEmpty";
 import { convertCardToPerson } from "../contactCard";
 import type { ImportedPerson, ImportSource } from "../types";
 import type { ImportWarning } from "../warnings";
-import { takeConnectionCells, takeConnectionRow, type ConnectionRow } from "./connectionRows";
+import {
+  EMPTY_CONNECTION_CELLS,
+  takeConnectionCells,
+  takeConnectionRow,
+  type ConnectionRow,
+} from "./connectionRows";
 import { detectExportFormat } from "./exportFormats";
 import { listDataRows } from "./listDataRows";
 import type { PersonIndex } from "./personIndex";
@@ -84,7 +89,7 @@ export function* collectRows(
   function collectPerson(row: Row, rowName: string): void {
     const fileId = hasReferences ? takeValue(row, "id") : (row.get("id")?.[0].value ?? "");
     const relationCells = takeRelationCells(row);
-    const connectionCells = takeConnectionCells(listsRelations ? row : new Map());
+    const connectionCells = listsRelations ? takeConnectionCells(row) : EMPTY_CONNECTION_CELLS;
     const isMe = AFFIRMATIVE_VALUE.test(takeValue(row, "me"));
     const details = convertCardToPerson(takeContactCard(row, format));
     if (!details) {

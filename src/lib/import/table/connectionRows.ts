@@ -26,13 +26,21 @@ export interface ConnectionRow extends ConnectionCells {
   to: PersonReference;
 }
 
+export const EMPTY_CONNECTION_CELLS: ConnectionCells = {
+  typeName: "",
+  typeColorHex: "",
+  strength: "",
+  label: "",
+  role: "",
+};
+
 export function takeConnectionCells(row: Row): ConnectionCells {
   const typeName = takeValue(row, "type");
   const typeColorHex = takeValue(row, "typeColor");
   return {
     typeName: typeColorHex === "" && EDGE_DIRECTION.test(typeName) ? "" : typeName,
     typeColorHex,
-    strength: takeValue(row, "strength").toLowerCase() || "strong",
+    strength: takeValue(row, "strength").toLowerCase(),
     label: takeValue(row, "label"),
     role: takeValue(row, "role"),
   };
@@ -82,7 +90,7 @@ export function createConnectionAdder(connections: ImportedConnection[]) {
       ...createConnectionRole(relativeRole, aId, bId),
     });
     checkCount("connections", connections.length);
-    const isKnownStrength = strength === cells.strength;
+    const isKnownStrength = cells.strength === "" || cells.strength === strength;
     return isKnownStrength ? undefined : { kind: "unknownStrength", subject: rowName };
   };
 }

@@ -53,9 +53,11 @@ function applyValueKinds(columns: Column[]): void {
   for (const column of columns) {
     const { target, kind } = column;
     const isName = hasAnyTarget(NAME_TARGETS, [target]);
-    if ((isName || !hasKnownHeading) && (kind === "phone" || kind === "email"))
+    if ((isName || !hasKnownHeading) && (kind === "phone" || kind === "email")) {
       column.target = kind;
-    else if (target === "jobTitle" && kind === "honorific") column.target = "notes";
+    } else if (target === "jobTitle" && kind === "honorific") {
+      column.target = "notes";
+    }
   }
 }
 

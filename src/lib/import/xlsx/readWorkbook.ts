@@ -7,10 +7,10 @@ import { createStageOptions, runInSlices, yieldToInterface } from "@/utils/tasks
 
 import { DAMAGED_ZIP_MESSAGE } from "../fileFormats";
 import { ImportError } from "../importError";
-import { createRowCollector } from "../table/rowCollector";
-import type { Table } from "../table/types";
 import { checkSheetSizes } from "./checkSheetSizes";
 import { unpackWorkbook } from "./unpackWorkbook";
+import { createRowCollector } from "../table/rowCollector";
+import type { Table } from "../table/types";
 
 /** The date that Excel gives a time of day, and the time that it gives a date. */
 const UNUSED_DATE_PART = /^1899-12-3\d | 00:00$/;
