@@ -1,8 +1,9 @@
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
 
+import { getMatchedText } from "@/lib/search/getMatchedText";
 import { prepareSearchIndex } from "@/lib/search/searchIndex";
-import { searchPeople } from "@/lib/search/searchPeople";
-import type { PersonDetails } from "@/types/entities";
+import { searchPeople, type SearchablePerson } from "@/lib/search/searchPeople";
+import type { Group } from "@/types/entities";
 
 import { useBackgroundTask } from "./useBackgroundTask";
 
@@ -12,12 +13,22 @@ export interface PersonSearch<Item> {
   /** The trimmed query that produced `results`. It lags behind `query` while the user types. */
   appliedQuery: string;
   results: Item[];
+  /** Returns the text outside the name that the query matched. */
+  describeMatch: (person: Item) => string | undefined;
 }
 
-export function usePersonSearch<Item extends PersonDetails>(people: Item[]): PersonSearch<Item> {
+/** With `groups`, the name of a group also finds its members. */
+export function usePersonSearch<Item extends SearchablePerson>(
+  people: Item[],
+  groups?: Group[],
+): PersonSearch<Item> {
   const [query, setQuery] = useState("");
   const appliedQuery = useDeferredValue(query.trim());
-  const results = useMemo(() => searchPeople(people, appliedQuery), [people, appliedQuery]);
+  const results = useMemo(
+    () => searchPeople(people, appliedQuery, groups),
+    [people, appliedQuery, groups],
+  );
   useBackgroundTask(useCallback((signal) => prepareSearchIndex(people, { signal }), [people]));
-  return { query, setQuery, appliedQuery, results };
+  const describeMatch = (person: Item) => getMatchedText(person, appliedQuery, groups);
+  return { query, setQuery, appliedQuery, results, describeMatch };
 }

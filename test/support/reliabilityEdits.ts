@@ -1,24 +1,27 @@
 import * as fc from "fast-check";
 
+import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
 import { findTypeByName } from "@/lib/model/relationshipTypes";
+import { createConnectionRole, RELATIVE_ROLES } from "@/lib/model/roles";
 import { personDetailsSchema } from "@/lib/validation/personSchema";
 import { deleteNetwork, deletePeople } from "@/redux/actions";
 import { selectDataset } from "@/redux/selectors/datasetSelectors";
 import { selectMergePlan } from "@/redux/selectors/mergeSelectors";
-import { deleteConnections, updateConnection } from "@/redux/slices/connectionsSlice";
+import { openNetwork } from "@/redux/slices/historySlice";
 import { reorderNetworks, setViewport, updateNetwork } from "@/redux/slices/networksSlice";
-import { movePeople } from "@/redux/slices/peopleSlice";
 import { updateRelationshipType } from "@/redux/slices/relationshipTypesSlice";
 import { updateSettings } from "@/redux/slices/settingsSlice";
-import { shareBackup } from "@/redux/thunks/backupThunks";
-import { connectPersonToMany, undoBulkConnection } from "@/redux/thunks/bulkConnectionThunks";
-import { createConnections, insertConnections } from "@/redux/thunks/connectionThunks";
+import { createBackup } from "@/redux/thunks/backupThunks";
+import { connectPersonToMany } from "@/redux/thunks/bulkConnectionThunks";
+import { deleteConnection, saveConnection } from "@/redux/thunks/connectionThunks";
 import { copyPeople } from "@/redux/thunks/copyPeopleThunks";
+import { changeMembers, createGroups, deleteGroup, editGroup } from "@/redux/thunks/groupThunks";
+import { redoStep, undoStep } from "@/redux/thunks/historyThunks";
 import { previewContacts } from "@/redux/thunks/importPreviewThunks";
-import { undoImport } from "@/redux/thunks/importThunks";
+import { applyLayout } from "@/redux/thunks/layoutThunks";
 import { mergePeople } from "@/redux/thunks/mergeThunks";
 import { createNetwork } from "@/redux/thunks/networkThunks";
-import { createPeople, editPerson } from "@/redux/thunks/personThunks";
+import { createPerson, editPerson, movePerson, toggleMe } from "@/redux/thunks/personThunks";
 import {
   createRelationshipType,
   deleteRelationshipType,
@@ -42,157 +45,217 @@ export class InjectedWriteError extends Error {}
 
 const CONNECTION_LIST = "From,To,Type\nAna,Ivy,Choir\nIvy,Jon,Family";
 
-async function importPreview({ dispatch, network, undoActions }, preview) {
-  const result = await importNewPeople({ dispatch }, preview, { networkId: network.id });
-  undoActions.push(undoImport(result));
+/** An edit that is stored before it is applied rejects when its write fails. */
+async function ignoreWriteError(pendingEdit) {
+  try {
+    await pendingEdit;
+  } catch (error) {
+    if (!(error instanceof InjectedWriteError)) throw error;
+  }
 }
 
-const GLOBAL_EDITS = {
-  createNetwork: ({ dispatch, values }) => dispatch(createNetwork(values.network)),
-  reorderNetworks: ({ dispatch, networks }) =>
-    dispatch(reorderNetworks(networks.map(({ id }) => id).reverse())),
-  updateSettings: ({ dispatch, values }) => dispatch(updateSettings(values.settings)),
-  createType({ dispatch, types, values }) {
-    if (!findTypeByName(types, values.type.name)) dispatch(createRelationshipType(values.type));
+function importPreview({ dispatch, network }, preview) {
+  return ignoreWriteError(importNewPeople({ dispatch }, preview, { networkId: network.id }));
+}
+
+// Each key lists the edits that need that kind of record, or "app" for none.
+
+/** The edits that are steps of the history, and Undo and Redo. */
+const UNDOABLE_EDITS = {
+  app: {
+    undo: ({ dispatch }) => dispatch(undoStep()),
+    undoTwice({ dispatch }) {
+      dispatch(undoStep());
+      dispatch(undoStep());
+    },
+    redo: ({ dispatch }) => dispatch(redoStep()),
   },
-  updateType({ dispatch, types, type, values }) {
-    if (findTypeByName(types, values.type.name)) return;
-    dispatch(updateRelationshipType({ ...values.type, id: type.id }));
+  network: {
+    async createPerson({ dispatch, services, network, values }) {
+      const photoUris = [await services.photoStore.importImage("file:///cache/new.jpg")];
+      dispatch(
+        createPerson(network.id, { ...values.person, photoUris, mainPhotoIndex: 0, groupIds: [] }),
+      );
+    },
+    applyLayout: ({ dispatch, network, people, values }) =>
+      dispatch(
+        applyLayout(
+          network.id,
+          people.map(({ id }) => ({ id, ...values.position })),
+        ),
+      ),
+    createGroup: ({ dispatch, network, people, values }) =>
+      dispatch(
+        createGroups(network.id, [
+          { name: values.type.name, personIds: people.map(({ id }) => id) },
+        ]),
+      ),
+    async importContact(context) {
+      const { dispatch, services, network, values } = context;
+      services.contacts.listContacts.mockResolvedValue([
+        { id: values.contactId, name: values.person.name },
+      ]);
+      services.contacts.getImageUri.mockResolvedValue("file:///cache/contact.jpg");
+      await importPreview(context, await dispatch(previewContacts(network.id, {})));
+    },
+    async importConnectionList(context) {
+      const networkId = context.network.id;
+      await importPreview(
+        context,
+        await previewFileContent(context, CONNECTION_LIST, { networkId }),
+      );
+    },
   },
-  deleteType: ({ dispatch, types }) => dispatch(deleteRelationshipType(types.at(-1))),
-  undoLastEdit({ dispatch, undoActions }) {
-    if (undoActions.length > 0) dispatch(undoActions.pop());
+  person: {
+    async editPerson({ dispatch, services, person, values }) {
+      const newPath = await services.photoStore.importImage("file:///cache/replacement.jpg");
+      const photoUris = [newPath, ...person.photoUris.slice(1)];
+      dispatch(
+        editPerson(person.networkId, person.id, { ...values.person, photoUris, mainPhotoIndex: 0 }),
+      );
+    },
+    movePerson: ({ dispatch, person, values }) =>
+      dispatch(movePerson(person.networkId, { id: person.id, ...values.position })),
+    toggleMe: ({ dispatch, person }) => dispatch(toggleMe(person)),
+    saveConnection({ dispatch, person, otherPerson, type, values }) {
+      if (person === otherPerson) return;
+      const role = createConnectionRole(values.relativeRole, person.id, otherPerson.id);
+      const draft = {
+        ...values.connection,
+        ...role,
+        typeId: type.id,
+        aId: person.id,
+        bId: otherPerson.id,
+      };
+      dispatch(saveConnection(person.networkId, draft));
+    },
+    connectToMany({ dispatch, person, people, type, values }) {
+      const otherPeople = people.filter((otherPerson) => otherPerson !== person);
+      const targets = [...otherPeople, { id: "new", name: values.person.name, isNew: true }];
+      const details = { ...values.connection, typeId: type.id };
+      dispatch(connectPersonToMany(person, targets, details, { relativeRole: values.relativeRole }));
+    },
+    mergePeople({ dispatch, getState, person: { id, networkId }, otherPerson }) {
+      const draft = selectMergePlan(getState(), networkId, id, otherPerson.id)?.draft;
+      if (!draft) return;
+      dispatch(
+        mergePeople(networkId, id, otherPerson.id, { ...draft, ...personDetailsSchema.parse(draft), photoUris: draft.photoUris.slice(0, MAX_PHOTO_COUNT) }),
+      );
+    },
+  },
+  connection: {
+    deleteConnection: ({ dispatch, connection }) => dispatch(deleteConnection(connection)),
+  },
+  group: {
+    recolorGroup: ({ dispatch, group, values }) =>
+      dispatch(editGroup(group, { name: group.name, colorHex: values.type.colorHex })),
+    changeMembers: ({ dispatch, group, person, otherPerson }) =>
+      dispatch(changeMembers(group, [person?.id], [otherPerson?.id])),
+    deleteGroup: ({ dispatch, group }) => dispatch(deleteGroup(group)),
   },
 };
 
-const NETWORK_EDITS = {
-  updateNetwork({ dispatch, network, values }) {
-    const changes = { ...values.network, showLabels: !network.showLabels };
-    dispatch(updateNetwork({ id: network.id, changes }));
-    dispatch(setViewport({ networkId: network.id, viewport: values.viewport }));
+const FINAL_EDITS = {
+  app: {
+    createNetwork: ({ dispatch, values }) => dispatch(createNetwork(values.network)),
+    reorderNetworks: ({ dispatch, networks }) =>
+      dispatch(reorderNetworks(networks.map(({ id }) => id).reverse())),
+    updateSettings: ({ dispatch, values }) => dispatch(updateSettings(values.settings)),
+    createType({ dispatch, types, values }) {
+      if (!findTypeByName(types, values.type.name)) dispatch(createRelationshipType(values.type));
+    },
+    updateType({ dispatch, types, type, values }) {
+      if (findTypeByName(types, values.type.name)) return;
+      dispatch(updateRelationshipType({ ...values.type, id: type.id }));
+    },
+    deleteType: ({ dispatch, types }) => dispatch(deleteRelationshipType(types.at(-1))),
   },
-  deleteNetwork: ({ dispatch, network }) => dispatch(deleteNetwork(network.id)),
-  async createPerson({ dispatch, services, network, values }) {
-    const photoUris = [await services.photoStore.importImage("file:///cache/new.jpg")];
-    dispatch(createPeople(network.id, [{ ...values.person, photoUris, mainPhotoIndex: 0 }]));
+  network: {
+    openNetwork: ({ dispatch, network }) => dispatch(openNetwork(network.id)),
+    updateNetwork({ dispatch, network, values }) {
+      const changes = { ...values.network, showLabels: !network.showLabels };
+      dispatch(updateNetwork({ id: network.id, changes }));
+      dispatch(setViewport({ networkId: network.id, viewport: values.viewport }));
+    },
+    deleteNetwork: ({ dispatch, network }) => dispatch(deleteNetwork(network.id)),
+    async copyPeople({ dispatch, networks, network, people }) {
+      const targetNetworkId = networks.find(({ id }) => id !== network.id)?.id;
+      if (targetNetworkId === undefined) return;
+      const personIds = people.map(({ id }) => id);
+      await ignoreWriteError(
+        dispatch(copyPeople({ sourceNetworkId: network.id, targetNetworkId, personIds })),
+      );
+    },
+    async restoreNetwork({ dispatch, services, network }) {
+      const sharedFiles = recordSharedFiles(services);
+      await dispatch(createBackup("shareSheet"));
+      await ignoreWriteError(
+        restoreBytes({ dispatch, services }, sharedFiles[0].bytes, { networkIds: [network.id] }),
+      );
+    },
   },
-  movePeople({ dispatch, people, values, undoActions }) {
-    dispatch(movePeople(people.map(({ id }) => ({ id, ...values.position }))));
-    undoActions.push(movePeople(people));
-  },
-  async copyPeople({ dispatch, networks, network, people }) {
-    const targetNetworkId = networks.find(({ id }) => id !== network.id)?.id;
-    if (targetNetworkId === undefined) return;
-    const personIds = people.map(({ id }) => id);
-    await dispatch(copyPeople({ sourceNetworkId: network.id, targetNetworkId, personIds }));
-  },
-  async importContact(context) {
-    const { dispatch, services, network, values } = context;
-    services.contacts.listContacts.mockResolvedValue([
-      { id: values.contactId, name: values.person.name },
-    ]);
-    services.contacts.getImageUri.mockResolvedValue("file:///cache/contact.jpg");
-    await importPreview(context, await dispatch(previewContacts(network.id, {})));
-  },
-  async importConnectionList(context) {
-    const networkId = context.network.id;
-    await importPreview(context, await previewFileContent(context, CONNECTION_LIST, { networkId }));
-  },
-  async restoreNetwork({ dispatch, services, network }) {
-    const sharedFiles = recordSharedFiles(services);
-    await dispatch(shareBackup());
-    try {
-      await restoreBytes({ dispatch, services }, sharedFiles[0].bytes, {
-        networkIds: [network.id],
-      });
-    } catch (error) {
-      if (!(error instanceof InjectedWriteError)) throw error;
-    }
-  },
-};
-
-const PERSON_EDITS = {
-  async editPerson({ dispatch, services, person, values }) {
-    const newPath = await services.photoStore.importImage("file:///cache/replacement.jpg");
-    const photoUris = [newPath, ...person.photoUris.slice(1)];
-    dispatch(editPerson(person.id, { ...values.person, photoUris, mainPhotoIndex: 0 }));
-  },
-  deletePerson: ({ dispatch, person }) => dispatch(deletePeople([person.id])),
-  connectPair({ dispatch, person, otherPerson, type, values }) {
-    const draft = { ...values.connection, typeId: type.id, aId: person.id, bId: otherPerson.id };
-    dispatch(createConnections(person.networkId, [draft]));
-  },
-  connectToMany({ dispatch, person, people, type, values, undoActions }) {
-    const targets = [...people, { id: "new", name: values.person.name, isNew: true }];
-    const details = { ...values.connection, typeId: type.id };
-    undoActions.push(undoBulkConnection(dispatch(connectPersonToMany(person, targets, details))));
-  },
-  mergePeople({ dispatch, getState, person, otherPerson }) {
-    const draft = selectMergePlan(getState(), person.id, otherPerson.id)?.draft;
-    if (!draft) return;
-    dispatch(
-      mergePeople(person.id, otherPerson.id, { ...draft, ...personDetailsSchema.parse(draft) }),
-    );
+  person: {
+    deletePerson: ({ dispatch, person }) =>
+      dispatch(deletePeople({ networkId: person.networkId, personIds: [person.id] })),
   },
 };
 
-const CONNECTION_EDITS = {
-  updateConnection: ({ dispatch, connection, type, values }) =>
-    dispatch(
-      updateConnection({ id: connection.id, changes: { ...values.connection, typeId: type.id } }),
+function createEditArbitrary(editTables, networkIndexArbitrary) {
+  const edits = editTables.flatMap((table) =>
+    Object.entries(table).flatMap(([targetKind, editsByName]) =>
+      Object.entries(editsByName).map(([name, runEdit]) => ({ name, targetKind, runEdit })),
     ),
-  deleteConnection({ dispatch, connection, undoActions }) {
-    dispatch(deleteConnections([connection.id]));
-    undoActions.push(insertConnections([connection]));
-  },
-};
+  );
+  return fc.record({
+    edit: fc.constantFrom(...edits),
+    targetIndices: fc.record({
+      network: networkIndexArbitrary,
+      group: fc.nat(),
+      person: fc.nat(),
+      otherPerson: fc.nat(),
+      connection: fc.nat(),
+      type: fc.nat(),
+    }),
+    values: fc.record({
+      network: networkDetailsArbitrary,
+      viewport: viewportArbitrary,
+      person: personDetailsArbitrary,
+      position: pointArbitrary,
+      connection: connectionDetailsArbitrary,
+      type: typeDetailsArbitrary,
+      settings: settingsArbitrary,
+      relativeRole: fc.constantFrom(undefined, ...Object.keys(RELATIVE_ROLES)),
+      contactId: fc.constantFrom("C1", "C2", "C3"),
+    }),
+  });
+}
 
-export const editArbitrary = fc.record({
-  name: fc.constantFrom(
-    ...Object.keys({ ...GLOBAL_EDITS, ...NETWORK_EDITS, ...PERSON_EDITS, ...CONNECTION_EDITS }),
-  ),
-  targetIndices: fc.record({
-    network: fc.nat(),
-    person: fc.nat(),
-    otherPerson: fc.nat(),
-    connection: fc.nat(),
-    type: fc.nat(),
-  }),
-  values: fc.record({
-    network: networkDetailsArbitrary,
-    viewport: viewportArbitrary,
-    person: personDetailsArbitrary,
-    position: pointArbitrary,
-    connection: connectionDetailsArbitrary,
-    type: typeDetailsArbitrary,
-    settings: settingsArbitrary,
-    contactId: fc.constantFrom("C1", "C2", "C3"),
-  }),
-});
+export const editArbitrary = createEditArbitrary(
+  [UNDOABLE_EDITS, FINAL_EDITS],
+  fc.constantFrom(0, 0, 0, 1, 2),
+);
+/** Edits only the first network, so that one history holds all the steps. */
+export const undoableEditArbitrary = createEditArbitrary([UNDOABLE_EDITS], fc.constant(0));
 
 function pickTargets(dataset, indices) {
   const network = pickItem(dataset.networks, indices.network);
-  const people = dataset.people.filter(({ networkId }) => networkId === network.id);
+  const isInNetwork = ({ networkId }) => networkId === network.id;
+  const people = dataset.people.filter(isInNetwork);
   return {
     networks: dataset.networks,
     network,
     people,
     person: pickItem(people, indices.person),
     otherPerson: pickItem(people, indices.otherPerson),
-    connection: pickItem(dataset.connections, indices.connection),
+    connection: pickItem(dataset.connections.filter(isInNetwork), indices.connection),
+    group: pickItem(dataset.groups.filter(isInNetwork), indices.group),
     types: dataset.relationshipTypes,
     type: pickItem(dataset.relationshipTypes, indices.type),
   };
 }
 
-/** Applies a value of `editArbitrary`. Does nothing when the state has no record to apply it to. */
-export async function applyEdit(app, { name, targetIndices, values }) {
+/** Applies a value of an edit arbitrary. Does nothing when the state has no record to apply it to. */
+export async function applyEdit(app, { edit: { targetKind, runEdit }, targetIndices, values }) {
   const targets = pickTargets(selectDataset(app.getState()), targetIndices);
-  const availableEdits = {
-    ...GLOBAL_EDITS,
-    ...(targets.network && NETWORK_EDITS),
-    ...(targets.person && PERSON_EDITS),
-    ...(targets.connection && CONNECTION_EDITS),
-  };
-  await availableEdits[name]?.({ ...app, ...targets, values });
+  if (targetKind === "app" || targets[targetKind]) await runEdit({ ...app, ...targets, values });
 }

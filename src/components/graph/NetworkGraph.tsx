@@ -22,7 +22,7 @@ import { GraphCanvas } from "./GraphCanvas";
 import { GraphEmptyState } from "./GraphEmptyState";
 import { GraphHeader } from "./GraphHeader";
 import { GraphToolbar } from "./GraphToolbar";
-import { HistoryButtons } from "./HistoryButtons";
+import { HISTORY_BUTTONS_WIDTH, HistoryButtons } from "./HistoryButtons";
 import { LayoutProgressCard } from "./LayoutProgressCard";
 
 /** The canvas of one network, with the controls that overlay it. */
@@ -53,7 +53,11 @@ export function NetworkGraph({ network }: { network: Network }) {
   }
 
   return (
-    <Screen header={<GraphHeader network={network} />} toastOffset={frame?.bottomInset}>
+    <Screen
+      header={<GraphHeader network={network} />}
+      toastOffset={frame?.bottomInset}
+      toastRightOffset={hasHistory ? HISTORY_BUTTONS_WIDTH : 0}
+    >
       <View testID="graph-canvas" className="flex-1 overflow-hidden" onLayout={onCanvasLayout}>
         {personCount === 0 && <GraphEmptyState networkId={networkId} frame={frame} />}
         {personCount > 0 && frame && (

@@ -22,9 +22,18 @@ export interface NetworkRowHandlers {
 interface NetworkRowProps extends NetworkRowHandlers {
   network: Network;
   onMove: (indexOffset: -1 | 1) => void;
+  /** Receives the row when its actions start to show. */
+  onSwipeOpen: (row: SwipeableMethods | null) => void;
 }
 
-export function NetworkRow({ network, onOpen, onEdit, onDelete, onMove }: NetworkRowProps) {
+export function NetworkRow({
+  network,
+  onOpen,
+  onEdit,
+  onDelete,
+  onMove,
+  onSwipeOpen,
+}: NetworkRowProps) {
   const { system } = useServices();
   const sizeText = useNetworkSizeText(network.id);
   const swipeableRef = useRef<SwipeableMethods>(null);
@@ -57,7 +66,10 @@ export function NetworkRow({ network, onOpen, onEdit, onDelete, onMove }: Networ
           onClose={() => swipeableRef.current?.close()}
         />
       )}
-      onSwipeableWillOpen={() => setIsSwipedOpen(true)}
+      onSwipeableWillOpen={() => {
+        setIsSwipedOpen(true);
+        onSwipeOpen(swipeableRef.current);
+      }}
       onSwipeableWillClose={() => setIsSwipedOpen(false)}
     >
       <Pressable

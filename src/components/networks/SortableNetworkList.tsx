@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
+import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 
@@ -22,6 +23,19 @@ export function SortableNetworkList({
 }: SortableNetworkListProps) {
   const dispatch = useAppDispatch();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
+  const shownCountRef = useRef(networks.length);
+  const openRowRef = useRef<SwipeableMethods>(null);
+
+  function closeOtherRow(row: SwipeableMethods | null) {
+    if (openRowRef.current !== row) openRowRef.current?.close();
+    openRowRef.current = row;
+  }
+
+  // A new network is the last row, which can be below the screen.
+  function revealNewNetwork() {
+    if (networks.length > shownCountRef.current) scrollViewRef.current?.scrollToEnd();
+    shownCountRef.current = networks.length;
+  }
 
   function moveNetwork(fromIndex: number, toIndex: number) {
     if (toIndex < 0 || toIndex >= networks.length) return;
@@ -33,7 +47,7 @@ export function SortableNetworkList({
   }
 
   return (
-    <Animated.ScrollView ref={scrollViewRef}>
+    <Animated.ScrollView ref={scrollViewRef} onContentSizeChange={revealNewNetwork}>
       {header}
       <Sortable.Grid
         data={networks}
@@ -41,6 +55,7 @@ export function SortableNetworkList({
           <NetworkRow
             network={item}
             onMove={(indexOffset) => moveNetwork(index, index + indexOffset)}
+            onSwipeOpen={closeOtherRow}
             {...rowHandlers}
           />
         )}

@@ -11,7 +11,7 @@ interface PersonRowProps extends PersonSummaryProps {
   onPress: (personId: string) => void;
 }
 
-export function PersonRow({ person, subtitle, trailing, onPress }: PersonRowProps) {
+export function PersonRow({ person, subtitle, query, trailing, onPress }: PersonRowProps) {
   return (
     <View className="flex-row items-center border-b border-divider">
       <Pressable
@@ -20,7 +20,7 @@ export function PersonRow({ person, subtitle, trailing, onPress }: PersonRowProp
         className="flex-1 flex-row px-4 active:opacity-60"
         onPress={() => onPress(person.id)}
       >
-        <PersonSummary person={person} subtitle={subtitle} />
+        <PersonSummary person={person} subtitle={subtitle} query={query} />
       </Pressable>
       {trailing}
     </View>

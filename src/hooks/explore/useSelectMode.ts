@@ -3,6 +3,7 @@ import { useCallback, useState } from "react";
 import { useBackPress } from "@/hooks/useBackPress";
 import { useSelection } from "@/hooks/useSelection";
 import { useAppSelector } from "@/hooks/useStore";
+import { selectContents } from "@/redux/selectors/networkSelectors";
 
 /**
  * The Select mode of the People screen. It ends when a network is edited: a completed bulk
@@ -19,7 +20,7 @@ export function useSelectMode() {
   }, [setSelectedIds]);
   useBackPress(isSelecting, stopSelecting);
 
-  const contents = useAppSelector((state) => state.contents);
+  const contents = useAppSelector(selectContents);
   const [previousContents, setPreviousContents] = useState(contents);
   if (contents !== previousContents) {
     setPreviousContents(contents);

@@ -1,55 +1,48 @@
-import type { PersonDetails } from "@/types/entities";
-import { normalizeText } from "@/utils/normalizeText";
+import { formatOccupation } from "@/lib/people/occupation";
+import type { Group } from "@/types/entities";
 
-import {
-  DETAIL_FIELDS,
-  getSearchEntry,
-  matchesPhone,
-  parseQuery,
-  type SearchTerm,
-} from "./searchIndex";
+import { splitAtFirstMatch } from "./matchRanges";
+import { parseQuery, type SearchTerm } from "./parseQuery";
+import { DETAIL_FIELD_NAMES, getSearchEntry } from "./searchIndex";
+import type { SearchablePerson } from "./searchPeople";
 
 /** The most characters that an excerpt keeps before the match. */
 const CONTEXT_LENGTH = 16;
 
-/** Converts an index into the normalised text to an index into `characters`, by binary search. */
-function findSourceIndex(characters: string[], normalizedIndex: number): number {
-  let low = 0;
-  let high = characters.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const prefixLength = normalizeText(characters.slice(0, middle).join("")).length;
-    if (prefixLength < normalizedIndex) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+function createExcerpt(line: string, terms: SearchTerm[]): string | undefined {
+  const parts = splitAtFirstMatch(line, terms);
+  if (!parts) return undefined;
+  const precedingCharacters = [...parts.before];
+  if (precedingCharacters.length <= CONTEXT_LENGTH) return line;
+  const context = precedingCharacters.slice(-CONTEXT_LENGTH).join("");
+  return `…${context.slice(context.indexOf(" ") + 1)}${parts.match}${parts.after}`;
 }
 
-function createExcerpt(line: string, terms: SearchTerm[]): string | undefined {
-  const normalizedLine = normalizeText(line);
-  const matchIndexes = terms
-    .map((term) => normalizedLine.indexOf(term.text))
-    .filter((index) => index >= 0);
-  if (matchIndexes.length === 0) return undefined;
-
-  const characters = [...line];
-  const matchIndex = findSourceIndex(characters, Math.min(...matchIndexes));
-  if (matchIndex <= CONTEXT_LENGTH) return line;
-  const context = characters.slice(matchIndex - CONTEXT_LENGTH, matchIndex).join("");
-  const wholeWordContext = context.slice(context.indexOf(" ") + 1);
-  return `…${wholeWordContext}${characters.slice(matchIndex).join("")}`;
+function listExcerpts(text: string | undefined, terms: SearchTerm[]): string[] {
+  return (text?.split("\n") ?? []).flatMap((line) => createExcerpt(line.trim(), terms) ?? []);
 }
 
 /** Returns the text outside the name that `query` matched, or undefined if the name suffices. */
-export function getMatchedText(person: PersonDetails, query: string): string | undefined {
+export function getMatchedText(
+  person: SearchablePerson,
+  query: string,
+  groups: Group[] = [],
+): string | undefined {
   const entry = getSearchEntry(person);
-  const terms = parseQuery(query).filter((term) => !entry.name.includes(term.text));
+  const terms = parseQuery(query, groups).filter((term) => !entry.name.includes(term.text));
   if (terms.length === 0) return undefined;
 
-  const isPhoneMatch = terms.some((term) => matchesPhone(entry, term));
-  const excerpts = DETAIL_FIELDS.flatMap((field) => {
-    if (field === "phone" && isPhoneMatch) return person.phone;
-    return person[field]?.split("\n").map((line) => createExcerpt(line.trim(), terms));
+  const excerpts = DETAIL_FIELD_NAMES.flatMap((fieldName) => {
+    const isOccupation = fieldName === "jobTitle" || fieldName === "workplace";
+    const lines = listExcerpts(isOccupation ? formatOccupation(person) : person[fieldName], terms);
+    return fieldName === "notes" && lines.length > 0 ? `Notes: ${lines.join(" · ")}` : lines;
   });
-  return excerpts.filter((excerpt) => excerpt !== undefined).join(" · ");
+  const groupNames = (person.groupIds ?? []).flatMap((groupId) =>
+    terms.flatMap((term) => term.groupNamesById.get(groupId) ?? []),
+  );
+  // A group that is named after the workplace would repeat it.
+  const groupTexts = groupNames
+    .filter((name) => name !== person.workplace)
+    .map((name) => `Group: ${name}`);
+  return [...new Set([...excerpts, ...groupTexts])].join(" · ");
 }

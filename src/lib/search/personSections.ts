@@ -1,3 +1,4 @@
+import { getWorkplaceKey } from "@/lib/model/workplaces";
 import type { Person } from "@/types/entities";
 import { groupBy } from "@/utils/collections";
 import { sortByName } from "@/utils/names";
@@ -29,9 +30,9 @@ function getIndexLetter(person: Person): string {
   return letterMatch ? letterMatch[0].toUpperCase() : "#";
 }
 
-/** Ignores case and accents, and omits people without a workplace. The first spelling is kept. */
+/** Ignores case, accents and legal forms, and omits people without a workplace. The first spelling is kept. */
 export function groupByWorkplace(people: Person[]): PersonSection[] {
-  const peopleByWorkplace = groupBy(people, (person) => normalizeText(person.workplace ?? ""));
+  const peopleByWorkplace = groupBy(people, (person) => getWorkplaceKey(person.workplace ?? ""));
   return [...peopleByWorkplace.values()].flatMap((members) => {
     const name = members[0].workplace;
     return name === undefined ? [] : [{ name, people: members }];

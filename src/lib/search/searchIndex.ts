@@ -1,22 +1,24 @@
+import { PERSON_FIELD_NAMES } from "@/lib/model/personFields";
 import type { PersonDetails } from "@/types/entities";
 import type { TaskOptions } from "@/types/task";
 import { extractDigits, normalizeText } from "@/utils/normalizeText";
 import { forEachInSlices } from "@/utils/tasks";
 
-export const DETAIL_FIELDS = ["workplace", "phone", "address", "notes"] as const;
+import { indexNumbers } from "./numberSearch";
 
-const PHONE_LIKE_WORD = /^[\d+().-]+$/;
-
-export interface SearchTerm {
-  text: string;
-  /** The digits of a term that could be part of a phone number. Empty for any other term. */
-  digits: string;
-}
+export const DETAIL_FIELD_NAMES = PERSON_FIELD_NAMES.filter((fieldName) => fieldName !== "name");
 
 export interface SearchEntry {
   name: string;
   details: string;
+  /** The result of indexNumbers for the phone and the notes. */
+  numbers: string;
   phoneDigits: string;
+}
+
+/** Also removes apostrophes, so that "obrien" finds O’Brien. */
+export function normalizeSearchText(text: string): string {
+  return normalizeText(text).replaceAll("'", "");
 }
 
 // People are immutable, so an edit invalidates only the entry of the edited person.
@@ -25,10 +27,14 @@ const entryCache = new WeakMap<PersonDetails, SearchEntry>();
 export function getSearchEntry(person: PersonDetails): SearchEntry {
   let entry = entryCache.get(person);
   if (!entry) {
+    const { phone = "", notes = "" } = person;
     entry = {
-      name: normalizeText(person.name),
-      details: normalizeText(DETAIL_FIELDS.map((field) => person[field]).join("\n")),
-      phoneDigits: extractDigits(person.phone ?? ""),
+      name: normalizeSearchText(person.name),
+      details: normalizeSearchText(
+        DETAIL_FIELD_NAMES.map((fieldName) => person[fieldName]).join("\n"),
+      ),
+      numbers: indexNumbers(`${phone}\n${notes}`),
+      phoneDigits: extractDigits(phone),
     };
     entryCache.set(person, entry);
   }
@@ -41,15 +47,4 @@ export async function prepareSearchIndex(
   options: TaskOptions,
 ): Promise<void> {
   await forEachInSlices(people, options, getSearchEntry);
-}
-
-export function parseQuery(query: string): SearchTerm[] {
-  return normalizeText(query)
-    .split(/\s+/)
-    .filter((text) => text !== "")
-    .map((text) => ({ text, digits: PHONE_LIKE_WORD.test(text) ? extractDigits(text) : "" }));
-}
-
-export function matchesPhone(entry: SearchEntry, term: SearchTerm): boolean {
-  return term.digits !== "" && entry.phoneDigits.includes(term.digits);
 }

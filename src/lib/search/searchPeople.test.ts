@@ -7,10 +7,14 @@ const PEOPLE = [
   { name: "Priya Shah", workplace: "Northwind", phone: "555 0142" },
   { name: "Niamh O’Brien" },
   { name: "김민지" },
+  { name: "Tom Hale", jobTitle: "Analyst", email: "th@example.com", phone: "+44 7700 900123" },
+  { name: "Uma Rao", phone: "07700 900456", notes: "Office: 0113 496 0000", groupIds: ["choir"] },
 ];
 
 function searchNames(people, query) {
-  return searchPeople(people, query).map((person) => person.name);
+  return searchPeople(people, query, [{ id: "choir", name: "Village choir" }]).map(
+    (person) => person.name,
+  );
 }
 
 test.each([
@@ -24,6 +28,15 @@ test.each([
   ["leeds", "Álvaro Núñez"],
   ["tuesday", "Søren Berg"],
   ["o'brien", "Niamh O’Brien"],
+  ["obrien", "Niamh O’Brien"],
+  ["analyst", "Tom Hale"],
+  ["th@example", "Tom Hale"],
+  ["07700 900123", "Tom Hale"],
+  ["07700900123", "Tom Hale"],
+  ["+44 7700 900456", "Uma Rao"],
+  ["0044 (0)7700 9004", "Uma Rao"],
+  ["01134960000", "Uma Rao"],
+  ["choir", "Uma Rao"],
 ])("%j finds only %s", (query, expectedName) => {
   expect(searchNames(PEOPLE, query)).toEqual([expectedName]);
 });
@@ -45,4 +58,8 @@ test("matches rank by name start, word start, rest of the name, then other field
   ];
 
   expect(searchNames(people, "ana")).toEqual(["Ana Ruiz", "Mary Anand", "Diana Fox", "Ben Cole"]);
+});
+
+test("a number with another country code finds nobody", () => {
+  expect(searchPeople(PEOPLE, "+49 7700 900123")).toEqual([]);
 });

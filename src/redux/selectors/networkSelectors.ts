@@ -14,6 +14,11 @@ export function selectNetwork(state: RootState, networkId?: string): Network | u
   return networkId === undefined ? undefined : state.networks.entities[networkId];
 }
 
+/** The records of every network, by network id. */
+export function selectContents(state: RootState): Record<string, NetworkContent> {
+  return state.contents;
+}
+
 /** A deleted network has no records. */
 export function selectNetworkContent(state: RootState, networkId: string): NetworkContent {
   return state.contents[networkId] ?? EMPTY_CONTENT;

@@ -3,9 +3,10 @@ import { LocatablePersonRow } from "@/components/people/LocatablePersonRow";
 import { PersonSearchList } from "@/components/people/PersonSearchList";
 import { Header } from "@/components/ui/Header";
 import { useGraphHighlight } from "@/hooks/explore/useGraphHighlight";
-import { usePersonSearch } from "@/hooks/usePersonSearch";
+import { useNetworkPersonSearch } from "@/hooks/useNetworkPersonSearch";
 import { useRouteRemoval } from "@/hooks/useRouteRemoval";
 import { useAppSelector } from "@/hooks/useStore";
+import { formatOccupation } from "@/lib/people/occupation";
 import { selectHighlightedPeople } from "@/redux/selectors/graphViewSelectors";
 import type { NetworksScreenProps } from "@/types/routes";
 import { formatPersonCount } from "@/utils/counts";
@@ -16,7 +17,7 @@ export function HighlightedPeopleScreen({
 }: NetworksScreenProps<"HighlightedPeople">) {
   const { networkId, title } = route.params;
   const people = useAppSelector((state) => selectHighlightedPeople(state, networkId));
-  const search = usePersonSearch(people);
+  const search = useNetworkPersonSearch(networkId, people);
   const openHighlight = useGraphHighlight(networkId);
   // An edit from a Profile above this screen can end the highlight.
   useRouteRemoval(people.length === 0);
@@ -37,7 +38,7 @@ export function HighlightedPeopleScreen({
         renderRow={({ person, matchedText }) => (
           <LocatablePersonRow
             person={person}
-            subtitle={matchedText ?? person.workplace}
+            subtitle={matchedText ?? formatOccupation(person)}
             onPress={(personId) => navigation.navigate("Profile", { networkId, personId })}
             onLocate={(personId) => openHighlight({ kind: "person", personId })}
           />

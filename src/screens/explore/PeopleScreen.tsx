@@ -13,7 +13,7 @@ import { UnderlineTabs } from "@/components/ui/UnderlineTabs";
 import { useGraphHighlight } from "@/hooks/explore/useGraphHighlight";
 import { usePeopleTab, type PeopleTab } from "@/hooks/explore/usePeopleTab";
 import { useSelectMode } from "@/hooks/explore/useSelectMode";
-import { usePersonSearch } from "@/hooks/usePersonSearch";
+import { useNetworkPersonSearch } from "@/hooks/useNetworkPersonSearch";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
 import type { Person } from "@/types/entities";
@@ -31,7 +31,7 @@ export function PeopleScreen({ navigation, route }: NetworksScreenProps<"People"
   const hasPeople = useAppSelector((state) => selectNetworkPeople(state, networkId).length > 0);
   const [tab, setTab] = useState<PeopleTab>("name");
   const { people, sectionsByFirstPersonId } = usePeopleTab(networkId, tab);
-  const search = usePersonSearch(people);
+  const search = useNetworkPersonSearch(networkId, people);
   const { isSelecting, selectedIds, setSelectedIds, toggleId, startSelecting, stopSelecting } =
     useSelectMode();
 

@@ -7,9 +7,10 @@ import { SelectablePersonRow } from "@/components/people/SelectablePersonRow";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { useEditorExit } from "@/hooks/useEditorExit";
-import { usePersonSearch } from "@/hooks/usePersonSearch";
+import { useNetworkPersonSearch } from "@/hooks/useNetworkPersonSearch";
 import { useSelection } from "@/hooks/useSelection";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { formatOccupation } from "@/lib/people/occupation";
 import { selectGroupsById } from "@/redux/selectors/groupSelectors";
 import { selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
 import { changeMembers } from "@/redux/thunks/groupThunks";
@@ -29,7 +30,7 @@ export function GroupMembersScreen({ navigation, route }: RootScreenProps<"Group
       candidates: [...members, ...otherPeople],
     };
   }, [people, groupId]);
-  const search = usePersonSearch(candidates);
+  const search = useNetworkPersonSearch(networkId, candidates);
   const { selectedIds, toggleId } = useSelection(memberIds);
   const addedIds = [...selectedIds].filter((id) => !memberIds.has(id));
   const removedIds = [...memberIds].filter((id) => !selectedIds.has(id));
@@ -63,7 +64,7 @@ export function GroupMembersScreen({ navigation, route }: RootScreenProps<"Group
         renderRow={({ person, matchedText }) => (
           <SelectablePersonRow
             person={person}
-            subtitle={matchedText ?? person.workplace}
+            subtitle={matchedText ?? formatOccupation(person)}
             isSelected={selectedIds.has(person.id)}
             onToggle={toggleId}
           />

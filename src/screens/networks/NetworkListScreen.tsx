@@ -57,8 +57,18 @@ export function NetworkListScreen({ navigation }: NetworksScreenProps<"NetworkLi
     );
   }
 
+  const header = (
+    <Header title="Networks">
+      <IconButton
+        icon="search"
+        label="Search all networks"
+        className="-mr-2.5"
+        onPress={() => navigation.navigate("Search")}
+      />
+    </Header>
+  );
   return (
-    <Screen header={<Header title="Networks" />} toastOffset={FLOATING_BUTTON_AREA_HEIGHT}>
+    <Screen header={header} toastOffset={FLOATING_BUTTON_AREA_HEIGHT}>
       <SortableNetworkList
         networks={networks}
         header={<BackupReminderCard onBackUp={() => navigation.navigate("Backup")} />}

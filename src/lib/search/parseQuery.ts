@@ -1,0 +1,34 @@
+import type { Group } from "@/types/entities";
+
+import { listNumberKeys } from "./numberSearch";
+import { normalizeSearchText } from "./searchIndex";
+
+const NUMERIC_WORD = /^[\d+()./-]+$/;
+
+/** One word of a query. */
+export interface SearchTerm {
+  text: string;
+  /** Empty unless the word could be part of a phone number. */
+  numberKeys: string[];
+  /** The names of the groups that the word matches, by group id. */
+  groupNamesById: Map<string, string>;
+}
+
+export function parseQuery(query: string, groups: Group[]): SearchTerm[] {
+  const words = normalizeSearchText(query)
+    .split(/\s+/)
+    .filter((word) => word !== "");
+  // The numeric words also match as one number, in which "+44" need not be found by itself.
+  const wholeNumberKeys = listNumberKeys(words.filter((word) => NUMERIC_WORD.test(word)).join(" "));
+  return words.map((text) => ({
+    text,
+    numberKeys: NUMERIC_WORD.test(text)
+      ? [...new Set([...listNumberKeys(text), ...wholeNumberKeys])]
+      : [],
+    groupNamesById: new Map(
+      groups
+        .filter(({ name }) => normalizeSearchText(name).includes(text))
+        .map(({ id, name }) => [id, name]),
+    ),
+  }));
+}
