@@ -53,3 +53,23 @@ test("a long press without a drag does not open the network", async ({ page }) =
 
   await expect(getControl(page, "heading", "Networks")).toBeVisible();
 });
+
+test("a new network below the screen is scrolled into view", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 420 });
+  await openScenario(page);
+
+  await createNetwork(page, "Band");
+
+  await expect(getNetworkRow(page, "Band")).toBeInViewport({ ratio: 1 });
+});
+
+test("swiping a row open closes the other one", async ({ page }) => {
+  await openScenario(page);
+  await swipeNetworkRow(page, "Work");
+
+  await swipeNetworkRow(page, "Family");
+
+  await expect(page.getByRole("button", { name: /^Delete / })).toHaveAccessibleName(
+    "Delete Family",
+  );
+});

@@ -1,6 +1,19 @@
-import { fillField, swipeNetworkRow, tapButton, tapControl } from "../support/actions";
+import { fillField, fillSearch, swipeNetworkRow, tapButton, tapControl } from "../support/actions";
+
+async function searchNetworks(page, query) {
+  await tapButton(page, "Search all networks");
+  await fillSearch(page, query);
+}
 
 export const networkStates = [
+  { name: "search", enterState: (page) => searchNetworks(page, "") },
+  { name: "search-results", enterState: (page) => searchNetworks(page, "ac") },
+  { name: "search-no-results", enterState: (page) => searchNetworks(page, "zanzibar") },
+  {
+    name: "search-extremes",
+    scenario: "extremes",
+    enterState: (page) => searchNetworks(page, "w"),
+  },
   { name: "networks" },
   { name: "networks-empty", scenario: "empty" },
   { name: "networks-extremes", scenario: "extremes" },

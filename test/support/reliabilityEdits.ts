@@ -133,13 +133,19 @@ const UNDOABLE_EDITS = {
       const otherPeople = people.filter((otherPerson) => otherPerson !== person);
       const targets = [...otherPeople, { id: "new", name: values.person.name, isNew: true }];
       const details = { ...values.connection, typeId: type.id };
-      dispatch(connectPersonToMany(person, targets, details, { relativeRole: values.relativeRole }));
+      dispatch(
+        connectPersonToMany(person, targets, details, { relativeRole: values.relativeRole }),
+      );
     },
     mergePeople({ dispatch, getState, person: { id, networkId }, otherPerson }) {
       const draft = selectMergePlan(getState(), networkId, id, otherPerson.id)?.draft;
       if (!draft) return;
       dispatch(
-        mergePeople(networkId, id, otherPerson.id, { ...draft, ...personDetailsSchema.parse(draft), photoUris: draft.photoUris.slice(0, MAX_PHOTO_COUNT) }),
+        mergePeople(networkId, id, otherPerson.id, {
+          ...draft,
+          ...personDetailsSchema.parse(draft),
+          photoUris: draft.photoUris.slice(0, MAX_PHOTO_COUNT),
+        }),
       );
     },
   },
