@@ -133,9 +133,7 @@ const UNDOABLE_EDITS = {
       const otherPeople = people.filter((otherPerson) => otherPerson !== person);
       const targets = [...otherPeople, { id: "new", name: values.person.name, isNew: true }];
       const details = { ...values.connection, typeId: type.id };
-      dispatch(
-        connectPersonToMany(person, targets, details, { relativeRole: values.relativeRole }),
-      );
+      dispatch(connectPersonToMany(person, targets, details, values.relativeRole));
     },
     mergePeople({ dispatch, getState, person: { id, networkId }, otherPerson }) {
       const draft = selectMergePlan(getState(), networkId, id, otherPerson.id)?.draft;

@@ -5,6 +5,7 @@ import Svg, { Path } from "react-native-svg";
 import { useTheme } from "@/context/ThemeContext";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { createThumbnail, THUMBNAIL_SIZE } from "@/lib/graph/thumbnail";
+import { getVisibleColor } from "@/lib/theme/visibleColor";
 import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
 import { selectNetworkPeople, selectPeopleById } from "@/redux/selectors/personSelectors";
 import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeSelectors";
@@ -13,7 +14,7 @@ import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeS
 const MIN_WINDOW_WIDTH = 290;
 
 export function NetworkThumbnail({ networkId }: { networkId: string }) {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const people = useFocusedSelector((state) => selectNetworkPeople(state, networkId));
   const connections = useFocusedSelector((state) => selectNetworkConnections(state, networkId));
@@ -32,7 +33,7 @@ export function NetworkThumbnail({ networkId }: { networkId: string }) {
           key={typeId}
           d={path}
           fill="none"
-          stroke={typesById[typeId].colorHex}
+          stroke={getVisibleColor(typesById[typeId].colorHex, colorScheme)}
           strokeWidth={dotDiameter / 4}
         />
       ))}

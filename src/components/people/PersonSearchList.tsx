@@ -2,10 +2,9 @@ import type { ReactElement, ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
 import { KeyboardSpacer } from "@/components/layout/KeyboardSpacer";
+import { NoResultsMessage } from "@/components/search/NoResultsMessage";
 import { SearchField, type SearchInputProps } from "@/components/ui/SearchField";
-import { StatusMessage } from "@/components/ui/StatusMessage";
 import type { PersonSearch } from "@/hooks/usePersonSearch";
-import { getMatchedText } from "@/lib/search/getMatchedText";
 import type { PersonDetails } from "@/types/entities";
 
 export interface PersonListItem<Item> {
@@ -32,7 +31,7 @@ interface PersonSearchListProps<Item> {
 
 /** The virtualised, searchable list behind every screen that shows or picks people. */
 export function PersonSearchList<Item extends PersonDetails & { id: string }>({
-  search: { query, setQuery, appliedQuery, results },
+  search: { query, setQuery, appliedQuery, results, describeMatch },
   placeholder = "Name, workplace or notes",
   inputProps,
   scrollResetKey = "",
@@ -57,7 +56,7 @@ export function PersonSearchList<Item extends PersonDetails & { id: string }>({
           data={results}
           keyExtractor={(person) => person.id}
           renderItem={({ item: person, index }) =>
-            renderRow({ person, index, matchedText: getMatchedText(person, appliedQuery) })
+            renderRow({ person, index, matchedText: describeMatch(person) })
           }
           windowSize={7}
           keyboardShouldPersistTaps="handled"
@@ -66,11 +65,7 @@ export function PersonSearchList<Item extends PersonDetails & { id: string }>({
       )}
       {hasNoPeople && emptyState}
       {shouldReportNoMatch && results.length === 0 && appliedQuery !== "" && (
-        <StatusMessage
-          icon="search-off"
-          title="Nobody found"
-          message={`Nothing matches “${appliedQuery}”. Check the spelling, or try fewer words.`}
-        />
+        <NoResultsMessage query={appliedQuery} />
       )}
       <KeyboardSpacer />
     </>

@@ -43,7 +43,3 @@ export function selectPhotoPaths(state: RootState): Set<string> {
   const people = Object.values(state.contents).flatMap((content) => content.people);
   return new Set(people.flatMap((person) => person.photoUris));
 }
-
-export function selectAllPeople(state: RootState): Person[] {
-  return Object.values(state.contents).flatMap((content) => content.people);
-}
