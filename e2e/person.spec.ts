@@ -1,6 +1,6 @@
-import { getControl, openScenario, restartApp, tapButton } from "./support/actions";
+import { getControl, fillSearch, openScenario, restartApp, tapButton } from "./support/actions";
 import { expect, test } from "./support/fixtures";
-import { openPersonEditor, openProfile, pickPhoto } from "./support/people";
+import { openPersonEditor, openProfile, pickPhoto, tapProfileAction } from "./support/people";
 import { getCenter, performTouchGesture } from "./support/touch";
 
 test.beforeEach(({ page }) => openScenario(page));
@@ -28,15 +28,23 @@ test("a swipe moves the carousel to the next photo", async ({ page }) => {
   await expect(getControl(page, "img", "Ana Silva, photo 2 of 3")).toBeInViewport({ ratio: 0.99 });
 });
 
-test("Return moves from the name through the workplace and phone to the address", async ({
-  page,
-}) => {
+test("Return moves from the name through each field to the address", async ({ page }) => {
   await openPersonEditor(page, "Ben Okafor");
   await getControl(page, "textbox", "Name").tap();
 
-  for (const nextLabel of ["Workplace", "Phone", "Address"]) {
+  for (const nextLabel of ["Job title", "Workplace", "Phone", "Email", "Address"]) {
     await page.keyboard.press("Enter");
 
     await expect(getControl(page, "textbox", nextLabel)).toBeFocused();
   }
+});
+
+test("Return adds a relative and leaves the search field ready for the next", async ({ page }) => {
+  await tapProfileAction(page, "Add child", "Ben Okafor");
+  await fillSearch(page, "Zoe");
+
+  await page.keyboard.press("Enter");
+
+  await expect(getControl(page, "checkbox", "Zoe, New person")).toBeChecked();
+  await expect(page.getByRole("searchbox")).toBeFocused();
 });

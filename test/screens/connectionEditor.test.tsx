@@ -4,6 +4,7 @@ import { pressButton, pressByRole, typeText } from "@test/app";
 import { buildConnection, buildDataset, buildPerson } from "@test/factories";
 import { launchGraph, tapPerson } from "@test/graph";
 import { launchProfile } from "@test/profile";
+import { parseRoles } from "@test/roleConnections";
 
 const CONNECTION = buildConnection("ana", "ben", { label: "cousin" });
 const DATASET = buildDataset({
@@ -32,6 +33,47 @@ describe("a new connection", () => {
     const newConnection = (await loadConnections(services)).find(({ id }) => id !== CONNECTION.id);
     expect(newConnection).toMatchObject({ typeId: "personal", strength: "strong" });
     expect(newConnection.label).toBeUndefined();
+  });
+
+  test("selects the type that matches a role", async () => {
+    await launchEditor();
+
+    await pressByRole("checkbox", "Manager");
+
+    expect(screen.getByRole("radio", { name: "Professional" })).toBeChecked();
+  });
+
+  test("keeps a chosen type when a role is selected", async () => {
+    await launchEditor();
+    await pressByRole("radio", "Family");
+
+    await pressByRole("checkbox", "Manager");
+
+    expect(screen.getByRole("radio", { name: "Family" })).toBeChecked();
+  });
+
+  test.each([
+    ["Parent", "ana"],
+    ["Child", "cy"],
+  ])("stores the direction of “Ana is Cy's %s”", async (roleLabel, expectedParentId) => {
+    const services = await launchEditor();
+
+    await pressByRole("checkbox", roleLabel);
+    await pressButton("Save");
+
+    const [, connection] = await loadConnections(services);
+    expect(connection).toMatchObject({ role: "parent", fromPersonId: expectedParentId });
+  });
+
+  test.each([
+    ["Parent", "arrowhead-right"],
+    ["Child", "arrowhead-left"],
+  ])("points the sample line at the child for %s", async (roleLabel, expectedTestId) => {
+    await launchEditor();
+
+    await pressByRole("checkbox", roleLabel);
+
+    expect(screen.getByTestId(expectedTestId, { includeHiddenElements: true })).toBeTruthy();
   });
 
   test("starts with the type that was used last", async () => {
@@ -110,5 +152,50 @@ describe("an existing connection", () => {
     await pressButton("Undo");
 
     expect(await loadConnections(services)).toEqual([CONNECTION]);
+  });
+});
+
+describe("an existing role", () => {
+  async function launchEditor(statements) {
+    const services = await launchProfile({ ...DATASET, connections: parseRoles(statements) });
+    await pressButton(/^Ben, /);
+    return services;
+  }
+
+  test("is selected as the Profile's row shows it", async () => {
+    await launchEditor("ana>ben");
+
+    expect(screen.getByRole("checkbox", { name: "Child" })).toBeChecked();
+  });
+
+  test("is cleared by a press on its chip", async () => {
+    const services = await launchEditor("ana>ben");
+
+    await pressByRole("checkbox", "Child");
+    await pressButton("Save");
+
+    expect(await loadConnections(services)).toEqual(parseRoles("ana-ben"));
+  });
+
+  test("can be reversed without changing the type", async () => {
+    const services = await launchEditor("ana>ben");
+
+    await pressByRole("checkbox", "Parent");
+    await pressButton("Save");
+
+    expect(await loadConnections(services)).toMatchObject([
+      { fromPersonId: "ben", typeId: "personal" },
+    ]);
+  });
+
+  test("is not replaced by one that forms a cycle", async () => {
+    await launchEditor("ana~ben ana>cy cy>ben");
+
+    await pressByRole("checkbox", "Parent");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      "Ben can't be Ana's parent: Ana is already Ben's ancestor.",
+    );
+    expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
   });
 });

@@ -229,6 +229,15 @@ describe("photo files", () => {
     expect(await services.photoStore.listPhotos()).toHaveLength(1);
   });
 
+  test("a double tap removes one photo", async () => {
+    await launchEditor({ photoUris: STORED_PATHS });
+
+    await pressButton("Remove photo 1");
+    await pressButton("Remove photo 1");
+
+    expect(screen.getByText("1/10")).toBeOnTheScreen();
+  });
+
   test("Cancel deletes the added files and keeps a removed stored one", async () => {
     const services = await launchEditor({ photoUris: STORED_PATHS });
     await pickImages(services);

@@ -1,4 +1,6 @@
-import { launchApp, openNetwork, pressButton } from "./app";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { launchApp, openNetwork, pressButton, typeText } from "./app";
 
 /** Launches the app on `dataset`, opens the Profile of `name` in Work, and returns the services. */
 export async function launchProfile(dataset, name = "Ana") {
@@ -7,4 +9,10 @@ export async function launchProfile(dataset, name = "Ana") {
   await pressButton("Search people");
   await pressButton(new RegExp(`^${name}, `));
   return services;
+}
+
+/** Types `name` into the search field and presses Return. */
+export async function submitName(name) {
+  await typeText("Search", name);
+  await fireEvent(screen.getByLabelText("Search"), "submitEditing");
 }

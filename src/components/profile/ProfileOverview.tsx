@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
+import { RelationshipCard } from "@/components/tree/RelationshipCard";
 import { Button } from "@/components/ui/Button";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StatsRow } from "@/components/ui/StatsRow";
@@ -61,6 +62,7 @@ export function ProfileOverview({ person, connections }: ProfileOverviewProps) {
           onPress={() => navigation.navigate("Tree", { networkId, personId })}
         />
       </View>
+      <RelationshipCard person={person} />
       <DetailsCard person={person} />
       <View>
         <SectionHeader title="Connections">

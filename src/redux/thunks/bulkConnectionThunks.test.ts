@@ -1,7 +1,8 @@
 import { buildConnection, buildDataset, buildPerson } from "@test/factories";
 import { createTestStore } from "@test/testStore";
 
-import { connectPersonToMany, undoBulkConnection } from "./bulkConnectionThunks";
+import { addRelatives, connectPersonToMany } from "./bulkConnectionThunks";
+import { undoStep } from "./historyThunks";
 
 const ANA = buildPerson("Ana", { x: 5000, y: 5000 });
 const BEN = buildPerson("Ben");
@@ -33,11 +34,33 @@ test("connectPersonToMany creates a new person near the person, not at the viewp
   expect(Math.hypot(x - ANA.x, y - ANA.y)).toBeLessThan(200);
 });
 
-test("undoBulkConnection removes exactly the people and connections that were created", async () => {
+test("one Undo reverts the new people, the new connections and the gained roles", async () => {
   const { dispatch, getDataset } = await createTestStore(DATASET);
-  const result = dispatch(connectPersonToMany(ANA, [BEN, CLEO, TYPED_NAME], DETAILS));
+  dispatch(addRelatives([ANA], [BEN, CLEO, TYPED_NAME], "child"));
 
-  dispatch(undoBulkConnection(result));
+  dispatch(undoStep());
 
   expect(getDataset()).toEqual(DATASET);
+});
+
+test("addRelatives gives an existing connection the role and changes nothing else", async () => {
+  const { dispatch, getDataset } = await createTestStore(DATASET);
+
+  dispatch(addRelatives([ANA], [BEN], "manager"));
+
+  expect(getDataset().connections).toEqual([
+    { ...DATASET.connections[0], role: "manager", fromPersonId: "ben" },
+  ]);
+});
+
+test("addRelatives leaves the role that a co-parent already has with the child", async () => {
+  const connection = buildConnection("ben", "cleo", { role: "sibling" });
+  const { dispatch, getDataset } = await createTestStore({ ...DATASET, connections: [connection] });
+
+  dispatch(addRelatives([ANA, BEN], [CLEO], "child"));
+
+  expect(getDataset().connections).toMatchObject([
+    connection,
+    { aId: "ana", bId: "cleo", role: "parent", fromPersonId: "ana", typeId: "family" },
+  ]);
 });

@@ -1,0 +1,129 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { describeKinship } from "@/lib/kinship/describeKinship";
+import { chooseMenuItem, pressButton, pressByRole, typeText } from "@test/app";
+import { buildDataset, buildPerson } from "@test/factories";
+import { launchGraph } from "@test/graph";
+import { launchProfile, submitName } from "@test/profile";
+import { parseRoles } from "@test/roleConnections";
+
+async function launchForm(buttonName, statements) {
+  const people = ["Ana", "Ben", "Cy"].map((name) => buildPerson(name));
+  const connections = statements ? parseRoles(statements) : [];
+  const services = await launchProfile(buildDataset({ people, connections }));
+  await pressButton(buttonName);
+  return services;
+}
+
+async function saveAndListParentIds({ repository }) {
+  await pressButton("Save");
+  const { connections } = await repository.loadDataset();
+  return connections.filter(({ role }) => role === "parent").map((item) => item.fromPersonId);
+}
+
+test("Save adds ticked and typed relatives without a further step", async () => {
+  await launchForm("Add direct report");
+
+  await pressByRole("checkbox", "Ben");
+  await typeText("Search", "Zoe");
+  await pressButton("Save");
+
+  const rows = screen.getAllByRole("button", { name: /, Direct report, Professional, Strong$/ });
+  expect(rows).toHaveLength(2);
+});
+
+test("a person who is connected without a role gains it", async () => {
+  const services = await launchForm("Add parent", "ana-ben");
+
+  await pressByRole("checkbox", "Ben, Connected");
+
+  expect(await saveAndListParentIds(services)).toEqual(["ben"]);
+});
+
+test("a person who has a role cannot be ticked", async () => {
+  await launchForm("Add parent", "ana~ben");
+
+  expect(screen.getByRole("checkbox", { name: "Ben, Sibling" })).toBeDisabled();
+});
+
+test("a descendant is refused as a parent, with the reason", async () => {
+  await launchForm("Add parent", "ana>ben ben>cy");
+
+  await pressByRole("checkbox", "Cy");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/Ana is already Cy's ancestor/);
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
+describe("a child", () => {
+  test.each([
+    ["the one current partner", "ana=ben ana/cy", ["ana", "ben"]],
+    ["neither of two current partners", "ana=ben,cy", ["ana"]],
+  ])("is by default also the child of %s", async (_description, statements, expectedIds) => {
+    const services = await launchForm("Add child", statements);
+
+    await submitName("Zoe");
+
+    expect(await saveAndListParentIds(services)).toEqual(expectedIds);
+  });
+
+  test("is the child of the partners whose switches are on", async () => {
+    const services = await launchForm("Add child", "ana=ben ana/cy");
+    await submitName("Zoe");
+
+    await fireEvent(screen.getByLabelText("Also Ben's child"), "valueChange", false);
+    await fireEvent(screen.getByLabelText("Also Cy's child"), "valueChange", true);
+
+    expect(await saveAndListParentIds(services)).toEqual(["ana", "cy"]);
+  });
+});
+
+const FAMILY_TEST_TIMEOUT_MS = 120_000;
+
+// The steps are a user's shortest route, so each tap that a change of the app adds to the route
+// must be added to them. It then counts against the limit.
+test(
+  "a three-generation family of 26 takes at most 65 taps from an empty network",
+  async () => {
+    const { repository } = await launchGraph(buildDataset());
+    const pressSpy = jest.spyOn(fireEvent, "press");
+    const openProfile = (name) => pressButton(`Open profile of ${name}`);
+    async function addRelatives(roleNoun, ...names) {
+      await pressButton(`Add ${roleNoun}`);
+      for (const name of names) await submitName(name);
+      await pressButton("Save");
+    }
+    async function addHousehold(name, partnerName, ...childNames) {
+      await openProfile(name);
+      await addRelatives("partner", partnerName);
+      await addRelatives("child", ...childNames);
+    }
+
+    await chooseMenuItem("Add person", "New person");
+    await typeText("Name", "June");
+    await pressButton("Save");
+    await pressButton("Search people");
+    await pressButton(/^June, /);
+    await addRelatives("sibling", "Edith");
+    await addRelatives("partner", "Walter");
+    await addRelatives("child", "Alice", "Ben", "Tom");
+    await addHousehold("Alice", "Sam", "Ivy", "Noah");
+    await pressButton("Back");
+    await addHousehold("Ben", "Karen", "Jake", "Emma");
+    await pressButton("Back");
+    await addHousehold("Tom", "Maria", "Sofia", "Leo");
+    await openProfile("Maria");
+    await addRelatives("parent", "Rosa", "Luis");
+    await addHousehold("Rosa", "Luis", "Elena", "Diego");
+    await addHousehold("Elena", "Omar", "Nina", "Hugo");
+    await pressButton("Back");
+    await addHousehold("Diego", "Mei", "Lucas", "Pia", "Wei");
+
+    const { people, connections } = await repository.loadDataset();
+    const getId = (name) => people.find((person) => person.name === name).id;
+    expect(people).toHaveLength(26);
+    expect(describeKinship(connections, getId("Leo"), getId("Pia"))).toBe("cousin");
+    expect(pressSpy.mock.calls.length).toBeLessThanOrEqual(65);
+  },
+  FAMILY_TEST_TIMEOUT_MS,
+);
