@@ -31,6 +31,24 @@ export const bulkConnectionStates = [
     scenario: "extremes",
     enterState: (page) => tapProfileAction(page, "Connect to…", "Cher", "One person"),
   },
+  { name: "connect-to-known-name", enterState: (page) => typeNewName(page, "Ben Okafor") },
+  {
+    name: "add-children",
+    async enterState(page) {
+      await tapProfileAction(page, "Add child", "Diego", "Family");
+      await fillSearch(page, "Zoe Ortiz");
+      await page.keyboard.press("Enter");
+    },
+  },
+  {
+    name: "add-children-cycle",
+    async enterState(page) {
+      await tapProfileAction(page, "Add child", "Lucas", "Family");
+      await fillSearch(page, "Rosa");
+      await tapControl(page, "checkbox", /^Rosa/);
+      await page.getByRole("alert").waitFor();
+    },
+  },
   {
     name: "connect-to-sheet",
     async enterState(page) {

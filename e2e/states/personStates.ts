@@ -8,6 +8,7 @@ import {
   openNetwork,
   tapButton,
   waitForHeading,
+  waitForTransitions,
 } from "../support/actions";
 import { openPersonEditor, openPhotoLibrary, openProfile, pickPhoto } from "../support/people";
 
@@ -28,10 +29,17 @@ async function openMergePreview(page, keptName, mergedName, networkName) {
   await fillSearch(page, mergedName);
   await tapButton(page, createPrefixPattern(mergedName));
   await getControl(page, "button", "Continue").waitFor();
+  await waitForTransitions(page);
 }
 
 async function scrollToHeading(page, name) {
   await getControl(page, "heading", name).evaluate((heading) => heading.scrollIntoView());
+}
+
+async function openRoleEditor(page) {
+  await openProfile(page, "Diego", "Family");
+  await tapButton(page, /^Rosa.*, Parent, /);
+  await getControl(page, "button", "Delete connection").waitFor();
 }
 
 const profileStates = [
@@ -70,6 +78,16 @@ const profileStates = [
       await page.getByText("Delete “Ben Okafor”?").waitFor();
     },
   },
+  {
+    name: "profile-photo-viewer",
+    async enterState(page) {
+      await openProfile(page, "Ana Silva");
+      await tapButton(page, "Open Ana Silva, photo 1 of 3");
+      await getControl(page, "button", "Close").waitFor();
+    },
+  },
+  { name: "profile-roles", enterState: (page) => openProfile(page, "Diego", "Family") },
+  { name: "profile-role-editor", enterState: openRoleEditor },
   {
     name: "profile-connection-editor",
     async enterState(page) {
@@ -152,7 +170,16 @@ const mergeStates = [
     scenario: "extremes",
     async enterState(page) {
       await openMergePreview(page, "Nguyễn", "Alexandria", EXTREMES_NETWORK);
-      await scrollToHeading(page, "Photos left out");
+      await scrollToHeading(page, "Connections left out");
+    },
+  },
+  {
+    name: "merge-editor-photo-limit",
+    scenario: "extremes",
+    async enterState(page) {
+      await openMergePreview(page, "Nguyễn", "Alexandria", EXTREMES_NETWORK);
+      await tapButton(page, "Continue");
+      await page.getByRole("alert").waitFor();
     },
   },
   {

@@ -2,51 +2,52 @@ import { Card } from "@/components/ui/Card";
 import { CardRow } from "@/components/ui/CardRow";
 import { Icon } from "@/components/ui/Icon";
 import type { MergePlan } from "@/lib/merge/planMerge";
+import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
 import { PERSON_FIELDS } from "@/lib/model/personFields";
 import { formatConnectionCount, formatCount, formatNumber } from "@/utils/counts";
 import { isWithinGraphemeLimit } from "@/utils/graphemes";
 
-function formatDroppedCounts({ droppedPhotoPaths, droppedConnections }: MergePlan): string[] {
-  const droppedCountTexts: string[] = [];
-  if (droppedPhotoPaths.length > 0) {
-    droppedCountTexts.push(formatCount(droppedPhotoPaths.length, "photo"));
-  }
-  if (droppedConnections.length > 0) {
-    droppedCountTexts.push(formatConnectionCount(droppedConnections.length));
-  }
-  return droppedCountTexts;
+function listWarnings({ draft, droppedConnections, cyclicConnections }: MergePlan) {
+  const maxNotesLength = PERSON_FIELDS.notes.maxLength;
+  return [
+    droppedConnections.length > 0 && {
+      title: `${formatConnectionCount(droppedConnections.length)} can't be kept`,
+      subtitle: "See which below.",
+    },
+    cyclicConnections.length > 0 && {
+      title: `${formatCount(cyclicConnections.length, "role")} can't be kept`,
+      subtitle: "See which below.",
+    },
+    draft.photoUris.length > MAX_PHOTO_COUNT && {
+      title: `Together they have ${draft.photoUris.length} photos`,
+      subtitle: `Choose the ${MAX_PHOTO_COUNT} to keep in the next step.`,
+    },
+    !isWithinGraphemeLimit(draft.notes ?? "", maxNotesLength) && {
+      title: "The notes are too long",
+      subtitle: `Shorten them to ${formatNumber(maxNotesLength)} characters in the next step.`,
+    },
+  ].filter((warning) => warning !== false);
 }
 
-/** Summarises what `plan` drops, and warns when the combined notes exceed their limit. */
+/** Summarises what `plan` drops, and what exceeds its limit. */
 export function MergeLossCard({ plan }: { plan: MergePlan }) {
-  const droppedCountTexts = formatDroppedCounts(plan);
-  const maxNotesLength = PERSON_FIELDS.notes.maxLength;
-  const areNotesTooLong = !isWithinGraphemeLimit(plan.draft.notes ?? "", maxNotesLength);
-  const warningIcon = <Icon name="error-outline" color="danger" />;
-
+  const warnings = listWarnings(plan);
   return (
     <Card>
-      {droppedCountTexts.length === 0 && !areNotesTooLong && (
+      {warnings.length === 0 && (
         <CardRow
           leading={<Icon name="check-circle" color="success" />}
           title="Nothing is lost"
           subtitle="Details that differ go into the notes."
         />
       )}
-      {droppedCountTexts.length > 0 && (
+      {warnings.map((warning) => (
         <CardRow
-          leading={warningIcon}
-          title={`${droppedCountTexts.join(" and ")} can't be kept`}
-          subtitle="See which below. Details that differ go into the notes."
+          key={warning.title}
+          leading={<Icon name="error-outline" color="danger" />}
+          {...warning}
         />
-      )}
-      {areNotesTooLong && (
-        <CardRow
-          leading={warningIcon}
-          title="The notes are too long"
-          subtitle={`Shorten them to ${formatNumber(maxNotesLength)} characters in the next step.`}
-        />
-      )}
+      ))}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { FlatList, View } from "react-native";
+import { SectionList, View } from "react-native";
 
 import { ConnectionSummary } from "@/components/connections/ConnectionSummary";
 import { PersonAvatar } from "@/components/people/PersonAvatar";
@@ -8,12 +8,11 @@ import { useConnectedPeople } from "@/hooks/person/useConnectedPeople";
 import type { MergePlan } from "@/lib/merge/planMerge";
 import type { ConnectedPerson } from "@/lib/model/connectedPeople";
 
-import { DroppedPhotos } from "./DroppedPhotos";
 import { MergeLossCard } from "./MergeLossCard";
 import { MergePair } from "./MergePair";
 import { MergeResult } from "./MergeResult";
 
-function renderDroppedConnection({ item }: { item: ConnectedPerson }) {
+function renderConnection({ item }: { item: ConnectedPerson }) {
   return (
     <View accessible className="flex-row items-center gap-3 pt-4">
       <PersonAvatar person={item.person} />
@@ -23,36 +22,41 @@ function renderDroppedConnection({ item }: { item: ConnectedPerson }) {
 }
 
 export function MergePreview({ plan }: { plan: MergePlan }) {
-  const { keptPerson, mergedPerson, droppedPhotoPaths, droppedConnections } = plan;
-  const droppedItems = useConnectedPeople(
-    keptPerson.networkId,
-    mergedPerson.id,
-    droppedConnections,
-  );
+  const { keptPerson, mergedPerson, droppedConnections, cyclicConnections } = plan;
+  const { id: mergedId, networkId } = mergedPerson;
+  const sections = [
+    {
+      title: "Connections left out",
+      reason: `These would replace a connection that ${keptPerson.name} already has, or connect them to themselves.`,
+      data: useConnectedPeople(networkId, mergedId, droppedConnections),
+    },
+    {
+      title: "Roles left out",
+      reason:
+        "These people stay connected, without the role. It would make someone their own ancestor or manager.",
+      data: useConnectedPeople(networkId, mergedId, cyclicConnections),
+    },
+  ];
 
   return (
-    <FlatList
-      contentContainerClassName="p-4"
-      tabIndex={0}
-      data={droppedItems}
+    <SectionList
+      contentContainerStyle={{ padding: 16 }}
+      sections={sections.filter(({ data }) => data.length > 0)}
       keyExtractor={({ connection }) => connection.id}
-      renderItem={renderDroppedConnection}
+      renderItem={renderConnection}
+      renderSectionHeader={({ section }) => (
+        <View className="pt-3">
+          <SectionHeader title={section.title} />
+          <Text variant="secondary">{section.reason}</Text>
+        </View>
+      )}
+      stickySectionHeadersEnabled={false}
       windowSize={7}
       ListHeaderComponent={
         <View className="gap-3">
           <MergePair keptPerson={keptPerson} mergedPerson={mergedPerson} />
           <MergeLossCard plan={plan} />
           <MergeResult plan={plan} />
-          {droppedPhotoPaths.length > 0 && <DroppedPhotos plan={plan} />}
-          {droppedItems.length > 0 && (
-            <View>
-              <SectionHeader title="Connections left out" />
-              <Text variant="secondary">
-                These would replace a connection that {keptPerson.name} already has, or connect them
-                to themselves.
-              </Text>
-            </View>
-          )}
         </View>
       }
     />

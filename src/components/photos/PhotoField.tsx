@@ -10,6 +10,7 @@ import type { PhotoDraft } from "@/hooks/person/usePhotoDraft";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTapGuard } from "@/hooks/useTapGuard";
 import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
+import { formatCount } from "@/utils/counts";
 
 import { AddPhotoTile } from "./AddPhotoTile";
 import { PhotoGrid } from "./PhotoGrid";
@@ -24,11 +25,18 @@ export function PhotoField({ draft }: { draft: PhotoDraft }) {
   const guardTap = useTapGuard();
   const { photoUris, mainPhotoIndex, pendingCount, error } = draft;
   const canAddPhoto = pendingCount === 0 && photoUris.length < MAX_PHOTO_COUNT;
+  // Only the draft of a merge starts above the limit.
+  const excessCount = photoUris.length - MAX_PHOTO_COUNT;
   useAnnouncement(pendingCount > 0 ? PROGRESS_TEXT : undefined);
 
   return (
     <View className="gap-1.5">
       <FieldLabel label="Photos" counter={{ count: photoUris.length, limit: MAX_PHOTO_COUNT }} />
+      {excessCount > 0 && (
+        <FieldError
+          message={`Choose the ${MAX_PHOTO_COUNT} to keep: remove ${formatCount(excessCount, "photo")} to save.`}
+        />
+      )}
       <PhotoGrid>
         {photoUris.map((photoPath, index) => (
           <PhotoTile

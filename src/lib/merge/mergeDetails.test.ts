@@ -2,7 +2,9 @@ import { mergeDetails } from "./mergeDetails";
 
 const DETAILS = {
   name: "Ana Silva",
+  jobTitle: "Designer",
   workplace: "Acme",
+  email: "ana@example.com",
   phone: "555 0142",
   address: "12 Elm Row\nLeeds",
   notes: "Climbs",
@@ -34,6 +36,25 @@ test("words beside an equal phone number are kept", () => {
   const { notes } = mergeDetails(DETAILS, { ...DETAILS, phone: "555 0142 (evenings)" });
 
   expect(notes).toContain("Other phone: 555 0142 (evenings)");
+});
+
+test("a conflicting job title and email go into the notes", () => {
+  const { notes } = mergeDetails(DETAILS, { ...DETAILS, jobTitle: "Chef", email: "a@example.org" });
+
+  expect(notes).toBe("Climbs\n\nOther job title: Chef\nOther email: a@example.org");
+});
+
+test("a line that both notes have is not repeated", () => {
+  const kept = { name: "Ana", notes: "Climbs\nMet in Leeds" };
+  const merged = { name: "Ana", notes: "met in  Leeds\nSings\n\nHas a dog" };
+
+  expect(mergeDetails(kept, merged).notes).toBe("Climbs\nMet in Leeds\n\nSings\n\nHas a dog");
+});
+
+test("a conflict that the notes already record is not repeated", () => {
+  const kept = { name: "Ana", notes: "Other name: Annie" };
+
+  expect(mergeDetails(kept, { name: "Annie" }).notes).toBe("Other name: Annie");
 });
 
 test("two people without notes or conflicts give no notes", () => {

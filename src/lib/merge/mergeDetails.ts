@@ -1,58 +1,51 @@
+import {
+  mapPersonFields,
+  PERSON_FIELD_NAMES,
+  PERSON_FIELDS,
+  type PersonFieldName,
+} from "@/lib/model/personFields";
 import type { PersonDetails } from "@/types/entities";
 import { joinNonEmpty } from "@/utils/joinNonEmpty";
 import { foldCase } from "@/utils/normalizeText";
 
-/** The label of each field's conflicting value in the notes. */
-const CONFLICT_LABELS = [
-  { field: "name", label: "Other name" },
-  { field: "workplace", label: "Other workplace" },
-  { field: "phone", label: "Other phone" },
-  { field: "address", label: "Other address" },
-] as const;
-
-/** Returns a key that is equal for values that differ only in case, spacing or phone punctuation. */
-function getValueKey(field: keyof PersonDetails, value: string): string {
-  const key = foldCase(value);
-  return field === "phone" ? key.replace(/[\s().-]/g, "") : key.replace(/\s+/g, " ");
+/** Returns a key that is equal for texts that differ only in case or spacing. */
+export function getTextKey(text: string): string {
+  return foldCase(text).replace(/\s+/g, " ").trim();
 }
 
-function hasConflict(
-  field: keyof PersonDetails,
-  keptDetails: PersonDetails,
-  mergedDetails: PersonDetails,
-) {
-  const keptValue = keptDetails[field];
-  const mergedValue = mergedDetails[field];
-  if (keptValue === undefined || mergedValue === undefined) return false;
-  return getValueKey(field, keptValue) !== getValueKey(field, mergedValue);
+function getValueKey(fieldName: PersonFieldName, value: string): string {
+  return getTextKey(fieldName === "phone" ? value.replace(/[\s().-]/g, "") : value);
 }
 
-function mergeNotes(keptDetails: PersonDetails, mergedDetails: PersonDetails): string | undefined {
-  const conflicts = CONFLICT_LABELS.filter(({ field }) =>
-    hasConflict(field, keptDetails, mergedDetails),
-  );
-  const conflictLines = conflicts.map(({ field, label }) => `${label}: ${mergedDetails[field]}`);
-  const paragraphs = [
-    keptDetails.notes ?? mergedDetails.notes,
-    hasConflict("notes", keptDetails, mergedDetails) ? mergedDetails.notes : undefined,
-    conflictLines.join("\n"),
-  ];
-  return joinNonEmpty(paragraphs, "\n\n") || undefined;
+/** Returns a line such as "Other phone: 555 0142" for each value that `kept` cannot take. */
+function listConflictLines(kept: PersonDetails, merged: PersonDetails): string[] {
+  return PERSON_FIELD_NAMES.flatMap((fieldName) => {
+    const keptValue = kept[fieldName];
+    const mergedValue = merged[fieldName];
+    if (fieldName === "notes" || keptValue === undefined || mergedValue === undefined) return [];
+    if (getValueKey(fieldName, keptValue) === getValueKey(fieldName, mergedValue)) return [];
+    const label = PERSON_FIELDS[fieldName].label.toLowerCase();
+    return `Other ${label}: ${mergedValue.replace(/\s*\n\s*/g, ", ")}`;
+  });
+}
+
+/** Appends, as a paragraph, the `lines` that `notes` lacks. */
+function appendNewLines(notes: string, lines: string[]): string {
+  const lineKeys = new Set(notes.split("\n").map(getTextKey));
+  lineKeys.delete("");
+  const newLines = lines.filter((line) => !lineKeys.has(getTextKey(line)));
+  return joinNonEmpty([notes, newLines.join("\n").trim()], "\n\n");
 }
 
 /**
- * Fills the empty fields of `keptDetails` from `mergedDetails`, and appends each conflicting value to
- * the notes. The notes are never truncated, so they can exceed their limit.
+ * Fills the empty fields of `kept` from `merged`, and appends each conflicting value to the notes.
+ * The notes are never truncated, so they can exceed their limit.
  */
-export function mergeDetails(
-  keptDetails: PersonDetails,
-  mergedDetails: PersonDetails,
-): PersonDetails {
+export function mergeDetails(kept: PersonDetails, merged: PersonDetails): PersonDetails {
+  const notes = appendNewLines(kept.notes ?? "", merged.notes?.split("\n") ?? []);
   return {
-    name: keptDetails.name,
-    workplace: keptDetails.workplace ?? mergedDetails.workplace,
-    phone: keptDetails.phone ?? mergedDetails.phone,
-    address: keptDetails.address ?? mergedDetails.address,
-    notes: mergeNotes(keptDetails, mergedDetails),
+    ...mapPersonFields((fieldName) => kept[fieldName] ?? merged[fieldName]),
+    name: kept.name,
+    notes: appendNewLines(notes, listConflictLines(kept, merged)) || undefined,
   };
 }

@@ -1,74 +1,34 @@
-import { getOtherPersonId, includesPerson } from "@/lib/model/connections";
-import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
 import { listPhotosMainFirst } from "@/lib/model/photoSet";
 import type { Connection, Person, PersonDraft } from "@/types/entities";
 
+import { mergeConnections, type MergedConnections } from "./mergeConnections";
 import { mergeDetails } from "./mergeDetails";
 
-/** The effect of merging `mergedPerson`, who is then deleted, into `keptPerson`. */
-export interface MergePlan {
+/** The effect of merging `mergedPerson`, who is then removed, into `keptPerson`. */
+export interface MergePlan extends MergedConnections {
   keptPerson: Person;
   mergedPerson: Person;
+  /** Its photos and notes can exceed their limits. The user reduces them in the Person editor. */
   draft: PersonDraft;
-  /** The photos of `mergedPerson` beyond MAX_PHOTO_COUNT. */
-  droppedPhotoPaths: string[];
-  /** Connections of `mergedPerson`, rewritten to end at `keptPerson`. */
-  movedConnections: Connection[];
-  /** Connections of `mergedPerson` whose type, strength or label no remaining connection has. */
-  droppedConnections: Connection[];
-  /** The number of connections that `keptPerson` has after the merge. */
-  connectionCount: number;
 }
 
-function isRedundant(connection: Connection, keptConnection: Connection): boolean {
-  return (
-    connection.typeId === keptConnection.typeId &&
-    connection.strength === keptConnection.strength &&
-    (connection.label === undefined || connection.label === keptConnection.label)
-  );
-}
-
-function indexByOtherPersonId(connections: Connection[], personId: string) {
-  return new Map(
-    connections
-      .filter((connection) => includesPerson(connection, personId))
-      .map((connection) => [getOtherPersonId(connection, personId), connection]),
-  );
-}
-
-function planConnections(keptId: string, mergedId: string, connections: Connection[]) {
-  const keptConnectionsByOtherId = indexByOtherPersonId(connections, keptId);
-  keptConnectionsByOtherId.delete(mergedId);
-  const movedConnections: Connection[] = [];
-  const droppedConnections: Connection[] = [];
-  for (const [otherId, connection] of indexByOtherPersonId(connections, mergedId)) {
-    const keptConnection = keptConnectionsByOtherId.get(otherId);
-    if (otherId === keptId) droppedConnections.push(connection);
-    else if (!keptConnection) movedConnections.push({ ...connection, aId: keptId, bId: otherId });
-    else if (!isRedundant(connection, keptConnection)) droppedConnections.push(connection);
-  }
-  const connectionCount = keptConnectionsByOtherId.size + movedConnections.length;
-  return { movedConnections, droppedConnections, connectionCount };
-}
-
-/** Requires two different people of one network. `connections` must include all of theirs. */
+/** Requires two different people of one network, and all `connections` of that network. */
 export function planMerge(
   keptPerson: Person,
   mergedPerson: Person,
   connections: Connection[],
 ): MergePlan {
-  const photoPaths = [...keptPerson.photoUris, ...listPhotosMainFirst(mergedPerson)];
   return {
     keptPerson,
     mergedPerson,
     draft: {
       ...mergeDetails(keptPerson, mergedPerson),
-      photoUris: photoPaths.slice(0, MAX_PHOTO_COUNT),
+      photoUris: [...keptPerson.photoUris, ...listPhotosMainFirst(mergedPerson)],
       mainPhotoIndex: keptPerson.mainPhotoIndex,
       groupIds: [...new Set([...keptPerson.groupIds, ...mergedPerson.groupIds])],
+      isMe: keptPerson.isMe ?? mergedPerson.isMe,
       sourceContactId: keptPerson.sourceContactId ?? mergedPerson.sourceContactId,
     },
-    droppedPhotoPaths: photoPaths.slice(MAX_PHOTO_COUNT),
-    ...planConnections(keptPerson.id, mergedPerson.id, connections),
+    ...mergeConnections(keptPerson.id, mergedPerson.id, connections),
   };
 }

@@ -31,6 +31,16 @@ test("an initial that also starts the surname matches the given name", () => {
   expect(reasonsByPersonId.get(candidate.id)).toBe("Similar name");
 });
 
+test("an email that differs only in case is the same email", () => {
+  const candidate = buildPerson("Mum", { email: "ANA@example.com" });
+
+  const { reasonsByPersonId } = rankMergeCandidates({ ...ANA, email: "ana@example.com" }, [
+    candidate,
+  ]);
+
+  expect(reasonsByPersonId.get(candidate.id)).toBe("Same email");
+});
+
 test("two missing phones do not count as the same phone", () => {
   const { reasonsByPersonId } = rankMergeCandidates(buildPerson("Ana"), [buildPerson("Ben")]);
 

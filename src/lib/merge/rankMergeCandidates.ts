@@ -1,11 +1,14 @@
+import { arePhonesEqual, getSignificantDigits } from "@/lib/phone/comparePhones";
 import { getSearchEntry } from "@/lib/search/searchIndex";
 import type { Person } from "@/types/entities";
 import { groupBy } from "@/utils/collections";
+import { foldCase } from "@/utils/normalizeText";
 
 /** From the strongest evidence to the weakest. */
 const DUPLICATE_REASONS = [
   "Same name and phone",
   "Similar name, same phone",
+  "Same email",
   "Same name",
   "Similar name",
   "Same phone",
@@ -18,20 +21,26 @@ const MIN_PHONE_DIGIT_COUNT = 6;
 
 interface MatchKeys {
   nameWords: string[];
-  phoneDigits: string;
+  phone?: string;
+  email?: string;
 }
 
 function getMatchKeys(person: Person): MatchKeys {
-  const { name, phoneDigits } = getSearchEntry(person);
+  const { name } = getSearchEntry(person);
+  const { phone, email } = person;
   return {
     nameWords: name.match(/[^\s.,()-]+/g) ?? [name],
-    // Without its leading zeros, a national number is a suffix of the international one.
-    phoneDigits: phoneDigits.replace(/^0+/, ""),
+    phone,
+    email: email && foldCase(email),
   };
 }
 
-function endsWithPhone(digits: string, suffix: string): boolean {
-  return suffix.length >= MIN_PHONE_DIGIT_COUNT && digits.endsWith(suffix);
+function hasSamePhone({ phone }: MatchKeys, other: MatchKeys): boolean {
+  if (phone === undefined || other.phone === undefined) return false;
+  return (
+    arePhonesEqual(phone, other.phone) &&
+    getSignificantDigits(phone).length >= MIN_PHONE_DIGIT_COUNT
+  );
 }
 
 /** "ana", "ana s" and "silva ana" are all short forms of "ana silva". */
@@ -48,19 +57,20 @@ function isShortForm(words: string[], fullWords: string[]): boolean {
 }
 
 function findDuplicateReason(first: MatchKeys, second: MatchKeys): DuplicateReason | undefined {
-  const isSamePhone =
-    endsWithPhone(first.phoneDigits, second.phoneDigits) ||
-    endsWithPhone(second.phoneDigits, first.phoneDigits);
+  const isSamePhone = hasSamePhone(first, second);
   const isFirstShortForm = isShortForm(first.nameWords, second.nameWords);
   const isSecondShortForm = isShortForm(second.nameWords, first.nameWords);
-
-  if (isFirstShortForm && isSecondShortForm) {
-    return isSamePhone ? "Same name and phone" : "Same name";
-  }
-  if (isFirstShortForm || isSecondShortForm) {
-    return isSamePhone ? "Similar name, same phone" : "Similar name";
-  }
-  return isSamePhone ? "Same phone" : undefined;
+  const isSameName = isFirstShortForm && isSecondShortForm;
+  const isSimilarName = isFirstShortForm || isSecondShortForm;
+  const evidence: Record<DuplicateReason, boolean> = {
+    "Same name and phone": isSameName && isSamePhone,
+    "Similar name, same phone": isSimilarName && isSamePhone,
+    "Same email": first.email !== undefined && first.email === second.email,
+    "Same name": isSameName,
+    "Similar name": isSimilarName,
+    "Same phone": isSamePhone,
+  };
+  return DUPLICATE_REASONS.find((reason) => evidence[reason]);
 }
 
 export interface MergeCandidates {

@@ -4,17 +4,19 @@ import { createSqliteRepository } from "@/api/sqlite/sqliteRepository";
 import { getPairKey } from "@/lib/model/connections";
 import { buildConnection, buildDataset, buildNetwork, buildPerson } from "@test/factories";
 import { openNodeDatabase } from "@test/nodeDatabase";
+import { parseRoles } from "@test/roleConnections";
 import { createTestStore } from "@test/testStore";
 
+import { undoStep } from "./historyThunks";
 import { mergePeople } from "./mergeThunks";
 import { createUpsertChangeSet } from "../../../dev/upsertChangeSet";
 
-const DRAFT = { name: "Ana Silva", photoUris: ["photos/1.jpg"], mainPhotoIndex: 0 };
+const DRAFT = { name: "Ana Silva", photoUris: ["photos/1.jpg"], mainPhotoIndex: 0, groupIds: [] };
 const DATASET = buildDataset({
   networks: [buildNetwork("Work"), buildNetwork("Home")],
   people: [
     buildPerson("Ana", { x: 70 }),
-    buildPerson("Annie", { photoUris: ["photos/1.jpg", "photos/2.jpg"] }),
+    buildPerson("Annie", { photoUris: ["photos/1.jpg", "photos/2.jpg"], isMe: true }),
     buildPerson("Ben"),
     buildPerson("Cy"),
     buildPerson("Mum", { networkId: "home" }),
@@ -24,7 +26,7 @@ const DATASET = buildDataset({
 
 async function mergeAnnieIntoAna() {
   const store = await createTestStore(DATASET);
-  store.dispatch(mergePeople("ana", "annie", DRAFT));
+  store.dispatch(mergePeople("work", "ana", "annie", DRAFT));
   await store.flushWrites();
   return store;
 }
@@ -46,16 +48,48 @@ test("mergePeople writes the whole merge in one transaction", async () => {
   ]);
 });
 
-test("mergePeople deletes only the photo files that the draft omits", async () => {
+test("mergePeople moves the mark of the owner to the kept person", async () => {
+  const { getDataset } = await mergeAnnieIntoAna();
+
+  expect(getDataset().people.filter(({ isMe }) => isMe)).toMatchObject([{ id: "ana" }]);
+});
+
+test("mergePeople gives a shared connection the merged person's role", async () => {
+  const connections = parseRoles("ana-ben annie>ben");
+  const { dispatch, getDataset } = await createTestStore({ ...DATASET, connections });
+
+  dispatch(mergePeople("work", "ana", "annie", DRAFT));
+
+  expect(getDataset().connections).toEqual([
+    { ...connections[0], role: "parent", fromPersonId: "ana" },
+  ]);
+});
+
+test("one Undo restores both people and their connections", async () => {
+  const { dispatch, getDataset } = await mergeAnnieIntoAna();
+
+  dispatch(undoStep());
+
+  expect(getDataset()).toEqual(DATASET);
+});
+
+test("mergePeople keeps the file of an omitted photo for Undo", async () => {
   const { services } = await mergeAnnieIntoAna();
 
-  expect(await services.photoStore.listPhotos()).toEqual(["photos/1.jpg"]);
+  expect(await services.photoStore.listPhotos()).toEqual(["photos/1.jpg", "photos/2.jpg"]);
+});
+
+test("mergePeople refuses a draft with 11 photos", async () => {
+  const { dispatch } = await createTestStore(DATASET);
+  const draft = { ...DRAFT, photoUris: [..."abcdefghijk"] };
+
+  expect(() => dispatch(mergePeople("work", "ana", "annie", draft))).toThrow("more than 10");
 });
 
 test.each(["ana", "mum", "unknown"])("mergePeople refuses to merge %s into ana", async (id) => {
   const { dispatch } = await createTestStore(DATASET);
 
-  expect(() => dispatch(mergePeople("ana", id, DRAFT))).toThrow("not two people of one network");
+  expect(() => dispatch(mergePeople("work", "ana", id, DRAFT))).toThrow("not two people of work");
 });
 
 test("after any merge, SQLite holds each remaining pair once and no self-link", async () => {
@@ -73,7 +107,7 @@ test("after any merge, SQLite holds each remaining pair once and no self-link", 
     );
     expectedKeys.delete("ana|ana");
 
-    dispatch(mergePeople("ana", "annie", DRAFT));
+    dispatch(mergePeople("work", "ana", "annie", DRAFT));
     await flushWrites();
 
     const storedKeys = (await repository.loadDataset()).connections.map(getPairKey);

@@ -1,7 +1,8 @@
-import { appendConnections } from "@/lib/edits/connectionEdits";
+import { appendConnections, updateConnection } from "@/lib/edits/connectionEdits";
 import { formatStepName } from "@/lib/edits/formatStepName";
 import { removePeople, updatePerson } from "@/lib/edits/personEdits";
-import type { PersonDraft } from "@/types/entities";
+import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
+import type { NetworkContent, PersonDraft } from "@/types/entities";
 
 import { selectMergePlan } from "../selectors/mergeSelectors";
 import type { AppThunk } from "../store";
@@ -16,26 +17,28 @@ export function mergePeople(
 ): AppThunk {
   return (dispatch, getState, { system }) => {
     const plan = selectMergePlan(getState(), networkId, keptId, mergedId);
-    if (!plan)
+    if (!plan) {
       throw new Error(
         `keptId ${keptId} and mergedId ${mergedId} are not two people of ${networkId}`,
       );
+    }
+    if (draft.photoUris.length > MAX_PHOTO_COUNT) {
+      throw new Error(`draft.photoUris has more than ${MAX_PHOTO_COUNT} paths`);
+    }
 
-    const changes = { ...draft, updatedAt: new Date().toISOString() };
-    const connections = plan.movedConnections.map((connection) => ({
-      ...connection,
-      id: system.createId(),
-    }));
-    dispatch(
-      editNetwork({
-        networkId,
-        description: `merge ${formatStepName(plan.mergedPerson)} into ${formatStepName(plan.keptPerson)}`,
-        updateContent: (content) =>
-          appendConnections(
-            updatePerson(removePeople(content, [mergedId]), keptId, changes),
-            connections,
-          ),
-      }),
-    );
+    const { keptPerson, mergedPerson, movedConnections, updatedConnections } = plan;
+    const changes = { ...draft, isMe: plan.draft.isMe, updatedAt: new Date().toISOString() };
+    const newConnections = movedConnections.map((moved) => ({ ...moved, id: system.createId() }));
+
+    function updateContent(previousContent: NetworkContent): NetworkContent {
+      let content = updatePerson(removePeople(previousContent, [mergedId]), keptId, changes);
+      for (const { id, label, role, fromPersonId } of updatedConnections) {
+        content = updateConnection(content, id, { label, role, fromPersonId });
+      }
+      return appendConnections(content, newConnections);
+    }
+
+    const description = `merge ${formatStepName(mergedPerson)} into ${formatStepName(keptPerson)}`;
+    dispatch(editNetwork({ networkId, description, updateContent }));
   };
 }

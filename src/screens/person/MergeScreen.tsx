@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { useBackPress } from "@/hooks/useBackPress";
 import { useAppSelector } from "@/hooks/useStore";
+import { useTapGuard } from "@/hooks/useTapGuard";
 import { selectMergePlan } from "@/redux/selectors/mergeSelectors";
 import { selectPerson } from "@/redux/selectors/personSelectors";
 import type { RootScreenProps } from "@/types/routes";
@@ -20,6 +21,8 @@ export function MergeScreen({ navigation, route }: RootScreenProps<"Merge">) {
   );
   const closePreview = useCallback(() => setMergedPersonId(undefined), []);
   useBackPress(plan !== undefined, closePreview);
+  // Continue appears where the lowest candidates were.
+  const guardTap = useTapGuard();
   if (!keptPerson) return null;
 
   if (!plan) {
@@ -29,7 +32,10 @@ export function MergeScreen({ navigation, route }: RootScreenProps<"Merge">) {
           <Header title="Merge with…" subtitle={keptPerson.name} onClose={navigation.goBack} />
         }
       >
-        <MergeCandidateList keptPerson={keptPerson} onSelect={setMergedPersonId} />
+        <MergeCandidateList
+          keptPerson={keptPerson}
+          onSelect={(candidateId) => guardTap(() => setMergedPersonId(candidateId))}
+        />
       </Screen>
     );
   }
@@ -43,11 +49,11 @@ export function MergeScreen({ navigation, route }: RootScreenProps<"Merge">) {
       header={
         <Header
           title="Merge preview"
-          subtitle="Nothing changes until you save"
+          subtitle="You can undo a merge afterwards"
           onBack={closePreview}
         />
       }
-      footer={<Button label="Continue" onPress={openCombinedDraft} />}
+      footer={<Button label="Continue" onPress={() => guardTap(openCombinedDraft)} />}
     >
       <MergePreview plan={plan} />
     </Screen>
