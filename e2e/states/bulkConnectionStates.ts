@@ -35,15 +35,15 @@ export const bulkConnectionStates = [
   {
     name: "add-children",
     async enterState(page) {
-      await tapProfileAction(page, "Add child", "Diego", "Family");
-      await fillSearch(page, "Zoe Ortiz");
+      await tapProfileAction(page, "Add child", "Helena", "Family");
+      await fillSearch(page, "Zoe Ward");
       await page.keyboard.press("Enter");
     },
   },
   {
     name: "add-children-cycle",
     async enterState(page) {
-      await tapProfileAction(page, "Add child", "Lucas", "Family");
+      await tapProfileAction(page, "Add child", "Marta", "Family");
       await fillSearch(page, "Rosa");
       await tapControl(page, "checkbox", /^Rosa/);
       await page.getByRole("alert").waitFor();

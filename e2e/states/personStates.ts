@@ -37,7 +37,7 @@ async function scrollToHeading(page, name) {
 }
 
 async function openRoleEditor(page) {
-  await openProfile(page, "Diego", "Family");
+  await openProfile(page, "Helena", "Family");
   await tapButton(page, /^Rosa.*, Parent, /);
   await getControl(page, "button", "Delete connection").waitFor();
 }
@@ -86,7 +86,7 @@ const profileStates = [
       await getControl(page, "button", "Close").waitFor();
     },
   },
-  { name: "profile-roles", enterState: (page) => openProfile(page, "Diego", "Family") },
+  { name: "profile-roles", enterState: (page) => openProfile(page, "Helena", "Family") },
   { name: "profile-role-editor", enterState: openRoleEditor },
   {
     name: "profile-connection-editor",

@@ -8,7 +8,7 @@ import {
   pressTwiceInOneFrame,
   typeText,
 } from "@test/app";
-import { buildDataset, buildPerson } from "@test/factories";
+import { buildDataset, buildGroup, buildPerson } from "@test/factories";
 import { UNREADABLE_IMAGE_URI } from "@test/inMemoryPhotoStore";
 import { launchProfile } from "@test/profile";
 
@@ -96,6 +96,17 @@ describe("the Person editor", () => {
     await pressButton("Cancel");
 
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Ana");
+  });
+
+  test("saves a chosen group", async () => {
+    const dataset = buildDataset({ people: [buildPerson("Ana")], groups: [buildGroup("Choir")] });
+    const services = await launchProfile(dataset);
+    await pressButton("Edit");
+
+    await chooseMenuItem("Add to a group", "Choir");
+    await pressButton("Save");
+
+    expect(await loadPerson(services)).toMatchObject({ groupIds: ["choir"] });
   });
 
   test("clears an optional field and changes nothing else", async () => {

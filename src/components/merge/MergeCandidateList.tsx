@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { PersonSearchList, type PersonListItem } from "@/components/people/PersonSearchList";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StatusMessage } from "@/components/ui/StatusMessage";
-import { usePersonSearch } from "@/hooks/usePersonSearch";
+import { useNetworkPersonSearch } from "@/hooks/useNetworkPersonSearch";
 import { useAppSelector } from "@/hooks/useStore";
 import { rankMergeCandidates } from "@/lib/merge/rankMergeCandidates";
 import { selectSortedNetworkPeople } from "@/redux/selectors/personSelectors";
@@ -32,7 +32,7 @@ export function MergeCandidateList({ keptPerson, onSelect }: MergeCandidateListP
     () => rankMergeCandidates(keptPerson, networkPeople),
     [keptPerson, networkPeople],
   );
-  const search = usePersonSearch(people);
+  const search = useNetworkPersonSearch(keptPerson.networkId, people);
 
   function renderRow({ person, index, matchedText }: PersonListItem<Person>) {
     const sectionTitle =

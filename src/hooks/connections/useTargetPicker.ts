@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 
-import { usePersonSearch } from "@/hooks/usePersonSearch";
+import { useNetworkPersonSearch } from "@/hooks/useNetworkPersonSearch";
 import { useSelection } from "@/hooks/useSelection";
 import { useAppSelector } from "@/hooks/useStore";
 import { getOtherPersonId } from "@/lib/model/connections";
@@ -50,7 +50,7 @@ export function useTargetPicker(person: Person, canGainRole: boolean) {
     typedTargets,
     canGainRole,
   );
-  const search = usePersonSearch(rows);
+  const search = useNetworkPersonSearch(person.networkId, rows);
   // Once a row is ticked among its results, a query is a search and no longer a name to add.
   const [isQueryUsed, setIsQueryUsed] = useState(false);
   const typedName = resolveTypedName(search.query, {

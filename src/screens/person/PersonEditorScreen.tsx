@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { PersonGroupsField } from "@/components/groups/PersonGroupsField";
 import { EditorScreen } from "@/components/layout/EditorScreen";
 import { PersonFields } from "@/components/people/PersonFields";
 import { PhotoField } from "@/components/photos/PhotoField";
@@ -8,6 +9,7 @@ import { usePersonForm } from "@/hooks/person/usePersonForm";
 import { usePhotoDraft } from "@/hooks/person/usePhotoDraft";
 import { useEditorExit } from "@/hooks/useEditorExit";
 import { useAppDispatch, useAppStore } from "@/hooks/useStore";
+import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
 import type { PhotoSet } from "@/lib/model/photoSet";
 import type { RootState } from "@/redux/rootReducer";
 import { selectMergePlan } from "@/redux/selectors/mergeSelectors";
@@ -40,6 +42,7 @@ export function PersonEditorScreen({ navigation, route }: RootScreenProps<"Perso
     () => recoveredDraft ?? getInitialDraft(store.getState(), route.params),
   );
   const form = usePersonForm(initialDraft);
+  const [groupIds, setGroupIds] = useState(initialDraft.groupIds);
   const isRecovered = recoveredDraft !== undefined;
   const photoDraft = usePhotoDraft(initialDraft, {
     isRecovered,
@@ -50,13 +53,16 @@ export function PersonEditorScreen({ navigation, route }: RootScreenProps<"Perso
       values: createDraft(form.getValues(), photoSet),
     }),
   });
-  const finishEditing = useEditorExit(isRecovered || form.formState.isDirty || photoDraft.isDirty);
+  const areGroupsDirty = groupIds.join() !== initialDraft.groupIds.join();
+  const finishEditing = useEditorExit(
+    form.formState.isDirty || photoDraft.isDirty || areGroupsDirty || isRecovered,
+  );
 
   function createDraft(
     details: PersonDetails,
     { photoUris, mainPhotoIndex }: PhotoSet,
   ): PersonDraft {
-    const { groupIds, sourceContactId } = initialDraft;
+    const { sourceContactId } = initialDraft;
     return { ...details, photoUris, mainPhotoIndex, groupIds, sourceContactId };
   }
 
@@ -75,12 +81,13 @@ export function PersonEditorScreen({ navigation, route }: RootScreenProps<"Perso
   return (
     <EditorScreen
       title={getTitle(route.params)}
-      isSaveDisabled={photoDraft.pendingCount > 0}
+      isSaveDisabled={photoDraft.pendingCount > 0 || photoDraft.photoUris.length > MAX_PHOTO_COUNT}
       onCancel={navigation.goBack}
       onSave={form.handleSubmit((details) => finishEditing(() => savePerson(details)))}
     >
       <PhotoField draft={photoDraft} />
       <PersonFields form={form} shouldFocusName={personId === undefined} />
+      <PersonGroupsField networkId={networkId} groupIds={groupIds} onChange={setGroupIds} />
     </EditorScreen>
   );
 }
