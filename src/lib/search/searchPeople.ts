@@ -3,7 +3,7 @@ import { flattenGroupsDescending, groupBy } from "@/utils/collections";
 
 import { hasNumberKey } from "./numberSearch";
 import { parseQuery, type SearchTerm } from "./parseQuery";
-import { getSearchEntry, normalizeSearchText, type SearchEntry } from "./searchIndex";
+import { getSearchEntry, type SearchEntry } from "./searchIndex";
 
 /** A stored person, or a candidate of an import, who has no groups yet. */
 export type SearchablePerson = PersonDetails & { groupIds?: string[] };
@@ -44,10 +44,4 @@ export function searchPeople<Item extends SearchablePerson>(
   const peopleByScore = groupBy(people, (person) => scorePerson(person, terms));
   peopleByScore.delete(SCORES.none);
   return flattenGroupsDescending(peopleByScore);
-}
-
-/** Ignores case and accents. */
-export function includesName(people: PersonDetails[], name: string): boolean {
-  const normalizedName = normalizeSearchText(name);
-  return people.some((person) => getSearchEntry(person).name === normalizedName);
 }
