@@ -21,6 +21,12 @@ async function openInsights(page, networkName) {
   await waitForHeading(page, "Key people");
 }
 
+async function saveSuggestions(page) {
+  await openInsights(page, "Everyone");
+  await tapButton(page, /^Save all/);
+  await page.getByText("No more groups to suggest.").waitFor();
+}
+
 const highlightStates = [
   {
     name: "filter",
@@ -38,10 +44,13 @@ const highlightStates = [
   },
   { name: "highlight-focus", enterState: (page) => tapProfileAction(page, "Focus", "Ana Silva") },
   {
-    name: "highlight-group",
+    name: "highlight-suggestion",
+    scenario: "people-500",
     async enterState(page) {
-      await openInsights(page);
-      await tapButton(page, /^Brightline/);
+      await openInsights(page, "Everyone");
+      await getControl(page, "button", /Same.workplace$/)
+        .first()
+        .tap();
     },
   },
   { name: "find-path", enterState: (page) => openGraphMenuItem(page, "Find a path") },
@@ -80,6 +89,28 @@ const insightStates = [
       await openInsights(page);
       await getControl(page, "button", "Tom Reed").scrollIntoViewIfNeeded();
     },
+  },
+  {
+    name: "insights-suggestions",
+    scenario: "people-500",
+    enterState: (page) => openInsights(page, "Everyone"),
+  },
+  { name: "insights-saved", scenario: "people-500", enterState: saveSuggestions },
+  {
+    name: "insights-arranged",
+    scenario: "people-500",
+    async enterState(page) {
+      await saveSuggestions(page);
+      // The button ignores a tap that follows Save all as fast as a double tap.
+      await page.waitForTimeout(400);
+      await tapButton(page, "Arrange");
+      await page.getByText("Layout applied").first().waitFor();
+    },
+  },
+  {
+    name: "insights-address-book",
+    scenario: "address-book",
+    enterState: (page) => openInsights(page, "Everyone"),
   },
   {
     name: "insights-empty",

@@ -15,10 +15,6 @@ function splitWords(name: string): string[] {
   return name.trim().split(/\s+/);
 }
 
-export function getFirstName(name: string): string {
-  return splitWords(name)[0];
-}
-
 /** Returns the first grapheme of the name, and that of its last word that starts with a letter. */
 export function getInitials(name: string): string {
   const [firstWord, ...otherWords] = splitWords(name);

@@ -7,26 +7,26 @@ import {
   includesDeletedPerson,
   type Insights,
 } from "@/lib/analysis/computeInsights";
-import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
-import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
+import { selectNetworkContent } from "@/redux/selectors/networkSelectors";
+import { selectShortNames } from "@/redux/selectors/personSelectors";
 
 /**
  * Computes the insights of a network, and again after each edit. The previous result stays available
  * meanwhile, unless it could offer an action on a person who has been deleted.
  */
 export function useInsights(networkId: string): { insights?: Insights; progress: number } {
-  const people = useFocusedSelector((state) => selectNetworkPeople(state, networkId));
-  const connections = useFocusedSelector((state) => selectNetworkConnections(state, networkId));
+  const content = useFocusedSelector((state) => selectNetworkContent(state, networkId));
+  const shortNames = useFocusedSelector((state) => selectShortNames(state, networkId));
   const [insights, setInsights] = useState<Insights>();
   const [progress, setProgress] = useState(0);
 
   const updateInsights = useCallback(
     async (signal: AbortSignal) =>
-      setInsights(await computeInsights(people, connections, { signal, onProgress: setProgress })),
-    [people, connections],
+      setInsights(await computeInsights(content, shortNames, { signal, onProgress: setProgress })),
+    [content, shortNames],
   );
   useBackgroundTask(updateInsights);
 
-  const isStale = insights !== undefined && includesDeletedPerson(insights, people);
+  const isStale = insights !== undefined && includesDeletedPerson(insights, content.people);
   return { insights: isStale ? undefined : insights, progress };
 }

@@ -1,59 +1,56 @@
-import type { Connection, Person } from "@/types/entities";
+import type { NetworkContent, Person } from "@/types/entities";
 import type { TaskOptions } from "@/types/task";
-import { flattenGroupsDescending, groupBy } from "@/utils/collections";
 import { sortByName } from "@/utils/names";
-import { createScheduler } from "@/utils/scheduler";
+import { createStageOptions, runInSlices, yieldToInterface } from "@/utils/tasks";
 
-import { buildConnectionGraph, compareIds } from "./connectionGraph";
-import { createGroups, type Group } from "./createGroups";
+import { buildConnectionGraph } from "./connectionGraph";
 import { findCommunities } from "./findCommunities";
 import { findKeyPeople, type KeyPerson } from "./findKeyPeople";
+import { suggestGroups, type SuggestedGroup } from "./suggestGroups";
 import { suggestPairs, type SuggestedPair } from "./suggestPairs";
 
 export interface Insights {
-  personCount: number;
-  connectionCount: number;
-  groups: Group[];
+  /** The records that the other fields describe. */
+  content: NetworkContent;
   keyPeople: KeyPerson[];
+  suggestedGroups: SuggestedGroup[];
   suggestedPairs: SuggestedPair[];
   unconnectedPeople: Person[];
 }
 
-/** The result depends on neither the order of `people` and `connections` nor the positions. */
+const KEY_PEOPLE_END_PROGRESS = 0.6;
+
+/** `shortNames` has an entry for each person id. The rankings depend on neither ids nor row order. */
 export async function computeInsights(
-  people: Person[],
-  connections: Connection[],
-  options?: TaskOptions,
+  content: NetworkContent,
+  shortNames: ReadonlyMap<string, string>,
+  options: TaskOptions = {},
 ): Promise<Insights> {
-  const scheduler = createScheduler(options);
-  // graphology's calls cannot be interrupted, so the caller gets a frame before the first of them.
-  await scheduler.yieldControl(0);
-  const graph = buildConnectionGraph(connections);
-
-  if (scheduler.shouldYield()) await scheduler.yieldControl(0.25);
-  const partition = findCommunities(graph);
-
-  if (scheduler.shouldYield()) await scheduler.yieldControl(0.6);
-  const sortedPeople = sortByName([...people].sort(compareIds));
-  const connectedPeople = sortedPeople.filter(({ id }) => graph.hasNode(id));
-  const rankedPeople = flattenGroupsDescending(
-    groupBy(connectedPeople, ({ id }) => graph.degree(id)),
+  // Building the graph cannot be interrupted, so the caller gets a frame first.
+  await yieldToInterface(options.signal);
+  const graph = buildConnectionGraph(content.people, content.connections);
+  const keyPeople = await runInSlices(
+    findKeyPeople(graph),
+    createStageOptions(options, 0, KEY_PEOPLE_END_PROGRESS),
   );
-  const groups = createGroups(rankedPeople, partition);
+  const communities = await runInSlices(findCommunities(graph), options);
 
-  if (scheduler.shouldYield()) await scheduler.yieldControl(0.8);
+  const people = sortByName(content.people);
+  const suggestedGroups = await runInSlices(
+    suggestGroups({ people, groups: content.groups, communities, shortNames }),
+    options,
+  );
+  const connectedPeople = new Set(graph.people);
   return {
-    personCount: people.length,
-    connectionCount: connections.length,
-    groups,
-    keyPeople: findKeyPeople(rankedPeople, connections, partition),
-    suggestedPairs: suggestPairs(rankedPeople, graph),
-    unconnectedPeople: sortedPeople.filter(({ id }) => !graph.hasNode(id)),
+    content,
+    keyPeople,
+    suggestedGroups,
+    suggestedPairs: suggestPairs(graph),
+    unconnectedPeople: people.filter((person) => !connectedPeople.has(person)),
   };
 }
 
-export function includesDeletedPerson(insights: Insights, currentPeople: Person[]): boolean {
-  const currentIds = new Set(currentPeople.map((person) => person.id));
-  const connectedPeople = insights.groups.flatMap((group) => group.members);
-  return [...connectedPeople, ...insights.unconnectedPeople].some(({ id }) => !currentIds.has(id));
+export function includesDeletedPerson({ content }: Insights, currentPeople: Person[]): boolean {
+  const currentIds = new Set(currentPeople.map(({ id }) => id));
+  return content.people.some(({ id }) => !currentIds.has(id));
 }

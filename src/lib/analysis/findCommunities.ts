@@ -1,5 +1,9 @@
+import { UndirectedGraph } from "graphology";
 import louvain from "graphology-communities-louvain";
 
+import type { Person } from "@/types/entities";
+import type { TaskGenerator } from "@/types/task";
+import { addToGroup } from "@/utils/collections";
 import { createSeededRandom } from "@/utils/random";
 
 import type { ConnectionGraph } from "./connectionGraph";
@@ -9,17 +13,41 @@ const MAX_RUN_COUNT = 30;
 /** The number of edges that all runs together may process. A larger graph gets a single run. */
 const EDGE_BUDGET = 6000;
 
-/** A community number for each person who has a connection. */
-export type Partition = Record<string, number>;
+/** Omits the person with `isMe`, whose connections would join unrelated communities. */
+function* createLibraryGraph(graph: ConnectionGraph): TaskGenerator<UndirectedGraph> {
+  const { people, adjacencyList } = graph;
+  const libraryGraph = new UndirectedGraph();
+  for (let index = 0; index < people.length; index++) {
+    if (people[index].isMe) continue;
+    libraryGraph.addNode(index);
+    for (const neighborIndex of adjacencyList[index]) {
+      if (neighborIndex >= index) break;
+      if (!people[neighborIndex].isMe) libraryGraph.addEdge(neighborIndex, index);
+    }
+    yield;
+  }
+  return libraryGraph;
+}
 
-/** Louvain's result depends on its random start node, so this keeps the best of several runs. */
-export function findCommunities(graph: ConnectionGraph): Partition {
+/**
+ * Returns the members of each community, best-connected first. Louvain's result depends on its
+ * random start node, so this keeps the best of several runs.
+ */
+export function* findCommunities(graph: ConnectionGraph): TaskGenerator<Person[][]> {
+  const libraryGraph = yield* createLibraryGraph(graph);
+  if (libraryGraph.size === 0) return [];
   const options = { rng: createSeededRandom(SEED), getEdgeWeight: null };
-  const runCount = Math.min(Math.floor(EDGE_BUDGET / graph.size), MAX_RUN_COUNT);
-  let bestResult = louvain.detailed(graph, options);
+  const runCount = Math.min(Math.floor(EDGE_BUDGET / libraryGraph.size), MAX_RUN_COUNT);
+  let bestResult = louvain.detailed(libraryGraph, options);
   for (let runIndex = 1; runIndex < runCount; runIndex++) {
-    const result = louvain.detailed(graph, options);
+    yield;
+    const result = louvain.detailed(libraryGraph, options);
     if (result.modularity > bestResult.modularity) bestResult = result;
   }
-  return bestResult.communities;
+
+  const membersByCommunity = new Map<number, Person[]>();
+  graph.people.forEach((person, index) => {
+    if (!person.isMe) addToGroup(membersByCommunity, bestResult.communities[index], person);
+  });
+  return [...membersByCommunity.values()];
 }

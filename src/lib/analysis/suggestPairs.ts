@@ -12,38 +12,28 @@ export interface SuggestedPair {
   mutualPeople: Person[];
 }
 
-/** For each person, the indexes of their neighbours. */
-type AdjacencyList = number[][];
-
 interface IndexPair {
   aIndex: number;
   bIndex: number;
   mutualCount: number;
 }
 
-function buildAdjacencyList(people: Person[], graph: ConnectionGraph): AdjacencyList {
-  const indexesById = Object.fromEntries(people.map((person, index) => [person.id, index]));
-  const adjacencyList: AdjacencyList = people.map(() => []);
-  graph.forEachEdge((_id, { aId, bId }) => {
-    adjacencyList[indexesById[aId]].push(indexesById[bId]);
-    adjacencyList[indexesById[bId]].push(indexesById[aId]);
-  });
-  return adjacencyList;
-}
-
-function listIntermediaries(adjacencyList: AdjacencyList, index: number): number[] {
+/** The person with `isMe` knows everyone, so that a connection with them is no evidence. */
+function listIntermediaries({ people, adjacencyList }: ConnectionGraph, index: number): number[] {
   return adjacencyList[index].filter(
-    (neighborIndex) => adjacencyList[neighborIndex].length <= MAX_INTERMEDIARY_DEGREE,
+    (neighborIndex) =>
+      adjacencyList[neighborIndex].length <= MAX_INTERMEDIARY_DEGREE && !people[neighborIndex].isMe,
   );
 }
 
 /** Returns the unconnected pairs (aIndex, bIndex > aIndex) that reach `minMutualCount`. */
 function findCandidates(
-  adjacencyList: AdjacencyList,
+  graph: ConnectionGraph,
   aIndex: number,
   minMutualCount: number,
 ): IndexPair[] {
-  const intermediaries = listIntermediaries(adjacencyList, aIndex);
+  const { adjacencyList } = graph;
+  const intermediaries = listIntermediaries(graph, aIndex);
   if (intermediaries.length < minMutualCount) return [];
 
   const mutualCounts = new Map<number, number>();
@@ -69,31 +59,27 @@ function comparePairs(first: IndexPair, second: IndexPair): number {
   );
 }
 
-function findTopPairs(adjacencyList: AdjacencyList): IndexPair[] {
+function findTopPairs(graph: ConnectionGraph): IndexPair[] {
   let topPairs: IndexPair[] = [];
-  for (let aIndex = 0; aIndex < adjacencyList.length; aIndex++) {
+  for (let aIndex = 0; aIndex < graph.people.length; aIndex++) {
     // Once the list is full, a candidate must exceed the `mutualCount` of its last pair.
     const lastPair = topPairs.at(MAX_SUGGESTION_COUNT - 1);
     const minMutualCount = lastPair ? lastPair.mutualCount + 1 : MIN_MUTUAL_COUNT;
-    const candidates = findCandidates(adjacencyList, aIndex, minMutualCount);
+    const candidates = findCandidates(graph, aIndex, minMutualCount);
     if (candidates.length === 0) continue;
     topPairs = [...topPairs, ...candidates].sort(comparePairs).slice(0, MAX_SUGGESTION_COUNT);
   }
   return topPairs;
 }
 
-/**
- * Returns the unconnected pairs with the most mutual connections. `rankedPeople` holds the nodes of
- * `graph`, and its order resolves ties.
- */
-export function suggestPairs(rankedPeople: Person[], graph: ConnectionGraph): SuggestedPair[] {
-  const adjacencyList = buildAdjacencyList(rankedPeople, graph);
-  return findTopPairs(adjacencyList).map(({ aIndex, bIndex }) => {
+/** Returns the unconnected pairs with the most mutual connections. */
+export function suggestPairs(graph: ConnectionGraph): SuggestedPair[] {
+  const { people, adjacencyList } = graph;
+  return findTopPairs(graph).map(({ aIndex, bIndex }) => {
     const bNeighborIndexes = new Set(adjacencyList[bIndex]);
-    const mutualPeople = listIntermediaries(adjacencyList, aIndex)
+    const mutualPeople = listIntermediaries(graph, aIndex)
       .filter((index) => bNeighborIndexes.has(index))
-      .sort((first, second) => first - second)
-      .map((index) => rankedPeople[index]);
-    return { people: [rankedPeople[aIndex], rankedPeople[bIndex]], mutualPeople };
+      .map((index) => people[index]);
+    return { people: [people[aIndex], people[bIndex]], mutualPeople };
   });
 }

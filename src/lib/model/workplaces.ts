@@ -1,3 +1,4 @@
+import { groupBy } from "@/utils/collections";
 import { normalizeText } from "@/utils/normalizeText";
 
 const LEGAL_FORMS = new Set(
@@ -14,4 +15,30 @@ export function getWorkplaceKey(workplace: string): string {
     .filter(Boolean);
   while (words.length > 1 && LEGAL_FORMS.has(words[words.length - 1])) words.pop();
   return words.join(" ");
+}
+
+interface Workplace<Member> {
+  /** The spelling that most members have, or the shortest of several such spellings. */
+  name: string;
+  members: Member[];
+}
+
+/** Returns each workplace of `people` by its key. */
+export function indexByWorkplace<Member extends { workplace?: string }>(
+  people: Member[],
+): Map<string, Workplace<Member>> {
+  const membersBySpelling = groupBy(people, ({ workplace = "" }) => workplace);
+  membersBySpelling.delete("");
+  const spellings = [...membersBySpelling].sort(
+    ([firstName, first], [secondName, second]) =>
+      second.length - first.length || firstName.length - secondName.length,
+  );
+  const workplacesByKey = new Map<string, Workplace<Member>>();
+  for (const [name, members] of spellings) {
+    const key = getWorkplaceKey(name);
+    const workplace = workplacesByKey.get(key);
+    if (workplace) workplace.members.push(...members);
+    else workplacesByKey.set(key, { name, members });
+  }
+  return workplacesByKey;
 }

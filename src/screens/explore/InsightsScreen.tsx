@@ -1,24 +1,31 @@
 import { InsightList } from "@/components/explore/insights/InsightList";
 import { InsightsEmptyState } from "@/components/explore/insights/InsightsEmptyState";
+import { SuggestedGroupsSection } from "@/components/explore/insights/SuggestedGroupsSection";
 import { Screen } from "@/components/layout/Screen";
 import { Header } from "@/components/ui/Header";
 import { TaskProgress } from "@/components/ui/TaskProgress";
-import { useGraphHighlight } from "@/hooks/explore/useGraphHighlight";
 import { useInsights } from "@/hooks/explore/useInsights";
-import type { Group } from "@/lib/analysis/createGroups";
+import { useSaveSuggestions } from "@/hooks/explore/useSaveSuggestions";
+import { useAutoLayout } from "@/hooks/graph/useAutoLayout";
 import type { NetworksScreenProps } from "@/types/routes";
 
 export function InsightsScreen({ navigation, route }: NetworksScreenProps<"Insights">) {
   const { networkId } = route.params;
-  const openHighlight = useGraphHighlight(networkId);
   const { insights, progress } = useInsights(networkId);
-
-  function highlightGroup({ name, members }: Group) {
-    const personIds = members.map((member) => member.id);
-    openHighlight({ kind: "group", name, personIds });
-  }
+  const { hasNewGroups, saveSuggestions } = useSaveSuggestions(networkId);
+  const autoLayout = useAutoLayout(networkId, () => navigation.popTo("Graph", { networkId }));
 
   function renderContent() {
+    if (autoLayout.progress !== undefined) {
+      return (
+        <TaskProgress
+          icon="auto-awesome"
+          title="Arranging…"
+          fraction={autoLayout.progress}
+          onCancel={autoLayout.cancelLayout}
+        />
+      );
+    }
     if (!insights) {
       return (
         <TaskProgress
@@ -29,11 +36,12 @@ export function InsightsScreen({ navigation, route }: NetworksScreenProps<"Insig
         />
       );
     }
-    if (insights.connectionCount === 0) {
+    const { people, connections, groups } = insights.content;
+    if (connections.length + groups.length + insights.suggestedGroups.length === 0) {
       return (
         <InsightsEmptyState
           networkId={networkId}
-          personCount={insights.personCount}
+          personCount={people.length}
           onBack={navigation.goBack}
         />
       );
@@ -41,8 +49,16 @@ export function InsightsScreen({ navigation, route }: NetworksScreenProps<"Insig
     return (
       <InsightList
         insights={insights}
+        suggestedGroupsSection={
+          <SuggestedGroupsSection
+            networkId={networkId}
+            suggestions={insights.suggestedGroups}
+            hasGroups={groups.length > 0}
+            onSave={saveSuggestions}
+            onArrange={hasNewGroups ? autoLayout.startLayout : undefined}
+          />
+        }
         onPersonPress={(personId) => navigation.navigate("Profile", { networkId, personId })}
-        onGroupPress={highlightGroup}
         onConnect={(pair) => navigation.navigate("ConnectionEditor", { networkId, ...pair })}
       />
     );

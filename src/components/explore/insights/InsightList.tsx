@@ -1,53 +1,47 @@
+import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 
 import { StatsRow } from "@/components/ui/StatsRow";
 import type { Insights } from "@/lib/analysis/computeInsights";
-import type { Group } from "@/lib/analysis/createGroups";
 import type { PersonPair } from "@/types/entities";
 import { pluralizeNoun } from "@/utils/counts";
 
-import { GroupRow, KeyPersonRow, UnconnectedPersonRow } from "./InsightRows";
+import { KeyPersonRow, UnconnectedPersonRow } from "./InsightRows";
 import { InsightSection } from "./InsightSection";
 import { SuggestedPairRow } from "./SuggestedPairRow";
 
 interface InsightListProps {
   insights: Insights;
+  suggestedGroupsSection: ReactNode;
   onPersonPress: (personId: string) => void;
-  onGroupPress: (group: Group) => void;
   onConnect: (pair: PersonPair) => void;
 }
 
 export function InsightList({
   insights,
+  suggestedGroupsSection,
   onPersonPress,
-  onGroupPress,
   onConnect,
 }: InsightListProps) {
-  const { personCount, connectionCount, groups } = insights;
+  const { people, connections, groups } = insights.content;
   return (
     <ScrollView contentContainerClassName="gap-2 p-4">
       <StatsRow
         stats={[
-          { count: personCount, label: pluralizeNoun(personCount, "person", "people") },
-          { count: connectionCount, label: pluralizeNoun(connectionCount, "connection") },
+          { count: people.length, label: pluralizeNoun(people.length, "person", "people") },
+          { count: connections.length, label: pluralizeNoun(connections.length, "connection") },
           { count: groups.length, label: pluralizeNoun(groups.length, "group") },
         ]}
       />
       <InsightSection
         title="Key people"
         items={insights.keyPeople}
-        emptyMessage="Nobody links one group to another yet."
+        emptyMessage="People appear here when they are the link between others."
         renderRow={(keyPerson) => (
           <KeyPersonRow key={keyPerson.person.id} {...keyPerson} onPress={onPersonPress} />
         )}
       />
-      <InsightSection
-        title="Groups"
-        items={groups}
-        renderRow={(group) => (
-          <GroupRow key={group.members[0].id} group={group} onPress={onGroupPress} />
-        )}
-      />
+      {suggestedGroupsSection}
       <InsightSection
         title="May know each other"
         items={insights.suggestedPairs}

@@ -1,12 +1,9 @@
-import { AvatarStack } from "@/components/people/AvatarStack";
 import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { CardRow } from "@/components/ui/CardRow";
-import { useAppSelector } from "@/hooks/useStore";
-import type { Group } from "@/lib/analysis/createGroups";
 import type { KeyPerson } from "@/lib/analysis/findKeyPeople";
-import { selectPersonConnections } from "@/redux/selectors/connectionSelectors";
+import { formatOccupation } from "@/lib/people/occupation";
 import type { Person } from "@/types/entities";
-import { formatConnectionCount, formatCount, formatPersonCount, joinCounts } from "@/utils/counts";
+import { formatConnectionCount, joinCounts } from "@/utils/counts";
 
 const MAX_LINE_COUNT = 2;
 
@@ -15,19 +12,25 @@ interface PersonRowProps {
   onPress: (personId: string) => void;
 }
 
-export function KeyPersonRow({ person, groupCount, onPress }: PersonRowProps & KeyPerson) {
-  const connections = useAppSelector((state) =>
-    selectPersonConnections(state, person.networkId, person.id),
-  );
-  const countText = joinCounts(
-    formatCount(groupCount, "group"),
-    formatConnectionCount(connections.length),
+function formatPercentage(ratio: number): string {
+  return ratio < 0.01 ? "under 1%" : `${Math.round(100 * ratio)}%`;
+}
+
+export function KeyPersonRow({
+  person,
+  pathRatio,
+  connectionCount,
+  onPress,
+}: PersonRowProps & KeyPerson) {
+  const subtitle = joinCounts(
+    `On ${formatPercentage(pathRatio)} of paths`,
+    formatConnectionCount(connectionCount),
   );
   return (
     <CardRow
       leading={<PersonAvatar person={person} />}
       title={person.name}
-      subtitle={`Links ${countText}`}
+      subtitle={subtitle}
       maxLineCount={MAX_LINE_COUNT}
       onPress={() => onPress(person.id)}
     />
@@ -39,21 +42,9 @@ export function UnconnectedPersonRow({ person, onPress }: PersonRowProps) {
     <CardRow
       leading={<PersonAvatar person={person} />}
       title={person.name}
-      subtitle={person.workplace}
+      subtitle={formatOccupation(person)}
       maxLineCount={MAX_LINE_COUNT}
       onPress={() => onPress(person.id)}
-    />
-  );
-}
-
-export function GroupRow({ group, onPress }: { group: Group; onPress: (group: Group) => void }) {
-  return (
-    <CardRow
-      leading={<AvatarStack people={group.members} />}
-      title={group.name}
-      subtitle={formatPersonCount(group.members.length)}
-      maxLineCount={MAX_LINE_COUNT}
-      onPress={() => onPress(group)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { CardSection } from "@/components/ui/CardSection";
@@ -11,8 +11,8 @@ const PAGE_SIZE = 25;
 interface InsightSectionProps<Item> {
   title: string;
   items: Item[];
-  /** Omitted for a section that always has items. */
-  emptyMessage?: string;
+  emptyMessage: string;
+  headerAction?: ReactNode;
   /** Returns an element with a key. */
   renderRow: (item: Item) => ReactElement;
 }
@@ -22,6 +22,7 @@ export function InsightSection<Item>({
   title,
   items,
   emptyMessage,
+  headerAction,
   renderRow,
 }: InsightSectionProps<Item>) {
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
@@ -40,7 +41,7 @@ export function InsightSection<Item>({
   );
 
   return (
-    <CardSection title={title} headerAction={collapseButton}>
+    <CardSection title={title} headerAction={headerAction || collapseButton}>
       {items.length === 0 && (
         <Text variant="secondary" className="p-4">
           {emptyMessage}

@@ -9,7 +9,7 @@ interface InsightsEmptyStateProps {
   onBack: () => void;
 }
 
-/** Shown for a network without connections. */
+/** Shown for a network without connections, groups and suggestions. */
 export function InsightsEmptyState({ networkId, personCount, onBack }: InsightsEmptyStateProps) {
   if (personCount < 2) {
     return (

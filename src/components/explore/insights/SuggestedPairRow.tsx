@@ -1,33 +1,28 @@
-import { useWindowDimensions, View } from "react-native";
-
-import { AvatarStack } from "@/components/people/AvatarStack";
 import { Button } from "@/components/ui/Button";
-import { Text } from "@/components/ui/Text";
-import { formatFirstNames } from "@/lib/analysis/descriptions";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import type { SuggestedPair } from "@/lib/analysis/suggestPairs";
-import type { PersonPair } from "@/types/entities";
+import { selectShortNames } from "@/redux/selectors/personSelectors";
+import type { Person, PersonPair } from "@/types/entities";
+import { formatNameList } from "@/utils/nameList";
 
-/** Below this window width, at a font scale of 1, the row's text needs the avatars' width. */
-const MIN_WIDTH_FOR_AVATARS = 350;
+import { SuggestionRow } from "./SuggestionRow";
+
+const MAX_MUTUAL_ITEM_COUNT = 2;
 
 interface SuggestedPairRowProps extends SuggestedPair {
   onConnect: (pair: PersonPair) => void;
 }
 
 export function SuggestedPairRow({ people, mutualPeople, onConnect }: SuggestedPairRowProps) {
-  const { width, fontScale } = useWindowDimensions();
   const [personA, personB] = people;
+  const shortNames = useFocusedSelector((state) => selectShortNames(state, personA.networkId));
+  const getShortName = ({ id, name }: Person) => shortNames.get(id) ?? name;
   return (
-    <View className="flex-row items-center gap-2 py-2.5 pl-4 pr-3">
-      {width / fontScale >= MIN_WIDTH_FOR_AVATARS && <AvatarStack people={people} />}
-      <View className="flex-1">
-        <Text variant="row" numberOfLines={2}>
-          {formatFirstNames(people)}
-        </Text>
-        <Text variant="caption" numberOfLines={2}>
-          Both know {formatFirstNames(mutualPeople, 2)}
-        </Text>
-      </View>
+    <SuggestionRow
+      people={people}
+      title={formatNameList(people.map(getShortName))}
+      reason={`Both know ${formatNameList(mutualPeople.map(getShortName), MAX_MUTUAL_ITEM_COUNT)}`}
+    >
       <Button
         label="Connect"
         accessibilityLabel={`Connect ${personA.name} and ${personB.name}`}
@@ -35,6 +30,6 @@ export function SuggestedPairRow({ people, mutualPeople, onConnect }: SuggestedP
         size="small"
         onPress={() => onConnect({ aId: personA.id, bId: personB.id })}
       />
-    </View>
+    </SuggestionRow>
   );
 }
