@@ -8,7 +8,9 @@ const MAX_EXAMPLE_LENGTH = 48;
 
 const WARNING_TITLES = {
   unreadableCard: "Skipped: the card is damaged",
-  groupCard: "Skipped: a group, not a person",
+  unsupportedCharset:
+    "Skipped: the card is in an older encoding, such as Shift_JIS. Export it again as vCard 3.0",
+  groupCard: "Skipped: a group with no members in this file",
   missingName: "Skipped: no name",
   extraCells: "Skipped: more cells than headings",
   incompleteConnection: "Not connected: From or To is missing",
@@ -25,7 +27,7 @@ const WARNING_TITLES = {
   shortenedValue: "Shortened: the full text is in Notes",
   truncatedValue: "Too long, so the end was cut off",
   linkedPhoto: "No photo: the file only links to it",
-  failedPhoto: "No photo: it couldn't be read or saved",
+  failedPhoto: "No photo: it couldn't be read",
 };
 
 export interface ImportWarning {
