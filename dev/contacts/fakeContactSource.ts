@@ -17,7 +17,7 @@ export function createFakeContactSource(
   return {
     getPermission: async () => permission,
     async requestPermission() {
-      if (permission === "undetermined") permission = "granted";
+      if (permission === "undetermined" || permission === "deniedOnce") permission = "granted";
       return permission;
     },
     async presentAccessPicker() {
@@ -26,7 +26,7 @@ export function createFakeContactSource(
     async listContacts() {
       return [...contactsById]
         .slice(0, accessibleCount)
-        .map(([id, { name, company, phone, address }]) => ({ id, name, company, phone, address }));
+        .map(([id, contact]) => ({ ...contact, id }));
     },
     getImageUri: async (contactId) => contactsById.get(contactId)?.imageUri,
   };

@@ -11,22 +11,64 @@ export interface SampleContact extends Omit<DeviceContact, "id"> {
 const ORDINARY_CONTACTS: SampleContact[] = [
   {
     name: "Maya Ortiz",
+    jobTitle: "Product designer",
     company: "Brightline",
     phone: "555 0142",
+    email: "maya@brightline.example",
+    relations: [{ label: "manager", name: "Ada Okafor" }],
     address: "12 Elm Row\nLeeds",
     imageUri: getPortraitUri("maya"),
   },
-  { name: "Ada Okafor", company: "Brightline", imageUri: getPortraitUri("amara") },
-  { name: "Alex Chen", phone: "555 0188" },
-  { name: "Carla Díaz", company: "Northwind", imageUri: getPortraitUri("helena") },
+  {
+    name: "Ada Okafor",
+    jobTitle: "Head of design",
+    company: "Brightline",
+    imageUri: getPortraitUri("amara"),
+  },
+  {
+    name: "Alex Chen",
+    groupNames: ["Climbing"],
+    relations: [{ label: "spouse", name: "Freya Lindqvist" }],
+    phone: "555 0188",
+  },
+  {
+    name: "Carla Díaz",
+    jobTitle: "Buyer",
+    email: "carla@northwind.example",
+    company: "Northwind",
+    imageUri: getPortraitUri("helena"),
+  },
   // The name and phone of a person in Work, where this contact is a possible duplicate.
-  { name: "Ben Okafor", company: "Acme", phone: "555-0123" },
-  { name: "Dev Patel", phone: "555 0107", imageUri: getPortraitUri("ravi") },
+  { name: "Ben Okafor", email: "ben.okafor@acme.example", company: "Acme", phone: "555-0123" },
+  {
+    name: "Dev Patel",
+    groupNames: ["Climbing"],
+    relations: [{ label: "sister", name: "Anjali" }],
+    phone: "555 0107",
+    imageUri: getPortraitUri("ravi"),
+  },
   { name: "Émile Laurent", company: "City Library", phone: "555 0112" },
-  { name: "Freya Lindqvist", phone: "555 0119", imageUri: getPortraitUri("jess") },
-  { name: "George Whitaker", phone: "555 0121", address: "90 Kingsway\nManchester" },
+  {
+    name: "Freya Lindqvist",
+    groupNames: ["Climbing", "Book club"],
+    phone: "555 0119",
+    imageUri: getPortraitUri("jess"),
+  },
+  {
+    name: "George Whitaker",
+    groupNames: ["Book club"],
+    email: "george@mail.example",
+    phone: "555 0121",
+    address: "90 Kingsway\nManchester",
+  },
   { name: "Hana Sato", company: "Maple Studio", imageUri: getPortraitUri("yuna") },
-  { name: "Isaac Boateng", phone: "555 0126", imageUri: getPortraitUri("sam") },
+  {
+    name: "Isaac Boateng",
+    groupNames: ["Book club"],
+    relations: [{ label: "cousin", name: "Thandi Dlamini" }],
+    phone: "555 0126",
+    imageUri: getPortraitUri("sam"),
+  },
   { name: "José Núñez", company: "Harbour Bank", phone: "555 0129" },
   { name: "Katya Ivanova", phone: "+44 7700 900461" },
   { name: "Liam O'Brien", phone: "555 0134", imageUri: getPortraitUri("finn") },
@@ -37,15 +79,18 @@ const ORDINARY_CONTACTS: SampleContact[] = [
   { name: "Rhys Morgan", company: "Morgan Plumbing", phone: "555 0151" },
   { name: "Søren Eriksen", phone: "555 0153", imageUri: getPortraitUri("david") },
   { name: "Thandi Dlamini", company: "Northwind", phone: "555 0158" },
-  { name: "Victor Almeida", phone: "555 0161" },
+  { name: "Victor Almeida", company: "Northwind Ltd", phone: "555 0161" },
   { name: "Wei Zhang", company: "Kestrel Press", phone: "555 0166" },
   { name: "Zoë Bailey", phone: "555 0169" },
 ];
 
-const RELATIVES_WITH_ONE_PHONE = ["Aoife", "Ciarán", "Maeve", "Niall", "Orla"].map((givenName) => ({
-  name: `${givenName} Quinn`,
-  phone: "555 0175",
-}));
+const RELATIVES_WITH_ONE_PHONE: SampleContact[] = [
+  { name: "Aoife Quinn", relations: [{ label: "spouse", name: "Ciarán Quinn" }] },
+  { name: "Ciarán Quinn" },
+  { name: "Maeve Quinn", relations: [{ label: "mother", name: "Aoife Quinn" }] },
+  { name: "Niall Quinn", relations: [{ label: "mother", name: "Aoife Quinn" }] },
+  { name: "Orla Quinn", relations: [{ label: "brother", name: "Ciarán Quinn" }] },
+].map((contact) => ({ ...contact, phone: "555 0175", groupNames: ["Family"] }));
 
 const UNUSUAL_CONTACTS: SampleContact[] = [
   { name: "Henderson" },
@@ -68,8 +113,8 @@ export const SAMPLE_CONTACTS: SampleContact[] = [
 export function generateContacts(contactCount: number): SampleContact[] {
   const getRandom = createSeededRandom(contactCount);
   return Array.from({ length: contactCount }, () => {
-    const { name, workplace, phone, address } = generatePersonDetails(getRandom);
+    const { workplace, ...details } = generatePersonDetails(getRandom);
     const { imageUri } = pickRandom(ORDINARY_CONTACTS, getRandom);
-    return { name, company: workplace, phone, address, imageUri };
+    return { ...details, company: workplace, imageUri };
   });
 }

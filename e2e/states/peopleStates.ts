@@ -73,7 +73,7 @@ const copyStates = [
   {
     name: "copy-people-error",
     scenario: "disk-full",
-    enterState: (page) => startCopy(page, "Couldn't copy the photos"),
+    enterState: (page) => startCopy(page, "Couldn't copy"),
   },
 ];
 

@@ -1,12 +1,22 @@
-export type ContactsPermission = "undetermined" | "denied" | "limited" | "granted";
+/** After "deniedOnce" the app can ask again. After "denied" only the system settings give access. */
+export type ContactsPermission = "undetermined" | "deniedOnce" | "denied" | "limited" | "granted";
 
 /** An address book entry. A missing or blank field is undefined. */
 export interface DeviceContact {
   id: string;
   name?: string;
+  jobTitle?: string;
   company?: string;
+  /** The first mobile number, or else the first number that is not a fax. */
   phone?: string;
+  otherPhones?: string[];
+  email?: string;
+  otherEmails?: string[];
   address?: string;
+  /** `label` is the system's, such as "mother", or the user's own, or "". */
+  relations?: { label: string; name: string }[];
+  /** expo-contacts reads groups only on iOS. */
+  groupNames?: string[];
 }
 
 export interface ContactSource {

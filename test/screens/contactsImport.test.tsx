@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
   advanceTime,
@@ -148,4 +148,51 @@ test("a summary with warnings stays until Done, and Undo is offered after it", a
   await pressButton("Undo");
 
   expect((await repository.loadDataset()).people).toEqual([]);
+});
+
+test("after a dismissed dialog the app asks for access again", async () => {
+  const { contacts } = await launchWithContacts({ permission: "deniedOnce" });
+  await openImport();
+
+  await pressButton("Allow access");
+
+  expect(contacts.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test("Try again after a full disk imports the same selection", async () => {
+  const { repository } = await launchWithContacts();
+  await openImport();
+  await pressByRole("checkbox", "Ben");
+  repository.saveChanges.mockRejectedValueOnce(new Error("database or disk is full"));
+  await pressButton("Import 1 person");
+
+  await pressButton("Try again");
+
+  expect((await repository.loadDataset()).people).toMatchObject([{ name: "Ben" }]);
+});
+
+test("with its switch off, an import adds no group", async () => {
+  const { contacts, repository } = await launchWithContacts();
+  contacts.listContacts.mockResolvedValue([{ id: "C1", name: "Ben", groupNames: ["Choir"] }]);
+  await openImport();
+  await pressButton("Select all");
+
+  await fireEvent(screen.getByRole("switch", { name: "Add 1 group" }), "valueChange", false);
+  await pressButton("Import 1 person");
+
+  expect(await repository.loadDataset()).toMatchObject({ people: [{ name: "Ben" }], groups: [] });
+});
+
+test("Fill in missing details completes a person who was typed in", async () => {
+  const { repository } = await launchWithContacts({ people: [buildPerson("Maya Ortiz")] });
+  await openImport();
+
+  await fireEvent(
+    screen.getByRole("switch", { name: "Fill in missing details" }),
+    "valueChange",
+    true,
+  );
+  await pressButton("Update 1 person");
+
+  expect((await repository.loadDataset()).people).toMatchObject([{ phone: "555 0142" }]);
 });

@@ -1,21 +1,37 @@
-import { listNewCandidateIds, planImport } from "@/lib/import/planImport";
-import { previewFile } from "@/redux/thunks/importPreviewThunks";
+import { parseImportFile } from "@/lib/import/parseImportFile";
+import { DEFAULT_IMPORT_CHOICES, listNewCandidateIds, planImport } from "@/lib/import/planImport";
+import { copyPeople, previewCopy } from "@/redux/thunks/copyPeopleThunks";
+import { previewSource } from "@/redux/thunks/importPreviewThunks";
 import { runImport } from "@/redux/thunks/importThunks";
 
 import { NETWORK_ID } from "./factories";
-import { buildPickedFile } from "./testFiles";
+
+/** Plans the people of `preview` that "Select all" selects. */
+export function planNewPeople(preview, choices = {}) {
+  const selectedIds = new Set(listNewCandidateIds(preview.people));
+  return planImport(preview, selectedIds, { ...DEFAULT_IMPORT_CHOICES, ...choices });
+}
 
 /** `content` is a string or bytes. */
-export function previewFileContent({ dispatch }, content, { networkId = NETWORK_ID } = {}) {
-  return dispatch(previewFile(networkId, buildPickedFile("people", content), {}));
+export async function previewFileContent({ dispatch }, content, { networkId = NETWORK_ID } = {}) {
+  const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content;
+  return dispatch(previewSource(networkId, await parseImportFile(bytes), {}));
 }
 
-/** Imports the people of `preview` that "Select all" selects, with their connections. */
-export function importNewPeople({ dispatch }, preview, { networkId = NETWORK_ID, signal } = {}) {
-  const plan = planImport(preview, new Set(listNewCandidateIds(preview.people)));
-  return dispatch(runImport(networkId, plan, { signal }));
+export function importNewPeople(
+  { dispatch },
+  preview,
+  { networkId = NETWORK_ID, signal, ...choices } = {},
+) {
+  return dispatch(runImport(networkId, planNewPeople(preview, choices), { signal }));
 }
 
-export async function importFileContent(store, content) {
-  return importNewPeople(store, await previewFileContent(store, content));
+export async function importFileContent(store, content, choices) {
+  return importNewPeople(store, await previewFileContent(store, content), choices);
+}
+
+/** Copies the people of `request` whom the target network does not seem to have. */
+export async function copyNewPeople({ dispatch }, request, { signal, ...choices } = {}) {
+  const plan = planNewPeople(await dispatch(previewCopy(request, {})), choices);
+  return dispatch(copyPeople(request.targetNetworkId, plan, { signal }));
 }

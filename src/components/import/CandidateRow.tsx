@@ -1,5 +1,6 @@
 import { SelectablePersonRow } from "@/components/people/SelectablePersonRow";
 import type { PersonCandidate } from "@/lib/import/types";
+import { joinNonEmpty } from "@/utils/joinNonEmpty";
 
 const BADGES = { new: undefined, added: "Added", possibleDuplicate: "Possible duplicate" };
 
@@ -11,12 +12,14 @@ interface CandidateRowProps {
 }
 
 export function CandidateRow({ candidate, matchedText, isSelected, onToggle }: CandidateRowProps) {
-  const { name, workplace, phone, status } = candidate;
+  const { name, jobTitle, workplace, groupNames, phone, email, status } = candidate;
+  // A nameless entry is named after its workplace, its phone or its email.
+  const jobText = joinNonEmpty([jobTitle, workplace === name ? undefined : workplace], " · ");
+  const subtitles = [matchedText, jobText, groupNames?.join(", "), phone, email];
   return (
     <SelectablePersonRow
       person={candidate}
-      // A nameless entry is named after its workplace or its phone.
-      subtitle={[matchedText, workplace, phone].find((text) => text !== undefined && text !== name)}
+      subtitle={subtitles.find((text) => text && text !== name)}
       badge={BADGES[status]}
       isSelected={isSelected}
       isDisabled={status === "added"}

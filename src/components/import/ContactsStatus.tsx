@@ -51,6 +51,17 @@ export function ContactsStatus({
           <Button label="Continue" onPress={onRequestAccess} />
         </StatusMessage>
       );
+    case "deniedOnce":
+      return (
+        <StatusMessage
+          icon="lock-outline"
+          title="No access to Contacts"
+          message="To choose people from your address book, allow Kithmap to read it. Nothing leaves this phone."
+        >
+          <Button label="Allow access" onPress={onRequestAccess} />
+          {fileButton}
+        </StatusMessage>
+      );
     case "denied":
       return (
         <StatusMessage

@@ -1,28 +1,31 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { formatImportSize } from "@/lib/import/formatImportSize";
+import { formatPlanAction } from "@/lib/import/importCounts";
 import type { ImportPlan } from "@/lib/import/types";
 import { formatCount } from "@/utils/counts";
 
 interface ImportFooterProps {
   plan: ImportPlan;
+  verb: string;
+  /** The row above the button. */
+  structureRow: ReactNode;
   onReview: () => void;
   onImport: () => void;
 }
 
-/** The warning count changes with the selection. Above the list, it would shift the rows. */
-export function ImportFooter({
-  plan: { people, connections, warnings },
-  onReview,
-  onImport,
-}: ImportFooterProps) {
-  const isEmpty = people.length === 0 && connections.length === 0;
+/** The counts change with the selection. Above the list, they would shift the rows. */
+export function ImportFooter({ plan, verb, structureRow, onReview, onImport }: ImportFooterProps) {
+  const actionLabel = formatPlanAction(plan, verb);
   return (
     <View>
-      {warnings.length > 0 && (
+      {structureRow ? (
+        <View className="-mx-4 -mt-3 mb-3 border-b border-divider px-4 py-2">{structureRow}</View>
+      ) : null}
+      {plan.warnings.length > 0 && (
         <Button
-          label={`Review ${formatCount(warnings.length, "warning")}`}
+          label={`Review ${formatCount(plan.warnings.length, "warning")}`}
           icon="info-outline"
           variant="link"
           size="small"
@@ -30,11 +33,7 @@ export function ImportFooter({
           onPress={onReview}
         />
       )}
-      <Button
-        label={isEmpty ? "Import" : `Import ${formatImportSize(people.length, connections.length)}`}
-        isDisabled={isEmpty}
-        onPress={onImport}
-      />
+      <Button label={actionLabel ?? verb} isDisabled={!actionLabel} onPress={onImport} />
     </View>
   );
 }

@@ -9,16 +9,17 @@ import type { ImportWarning } from "@/lib/import/warnings";
 import { WarningList } from "./WarningList";
 
 interface WarningReviewProps {
+  title: string;
   warnings: ImportWarning[];
   onBack: () => void;
 }
 
-export function WarningReview({ warnings, onBack }: WarningReviewProps) {
+export function WarningReview({ title, warnings, onBack }: WarningReviewProps) {
   useBackPress(true, onBack);
   return (
-    <Screen header={<Header title="Before you import" onBack={onBack} />}>
-      <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-4">
-        <Text variant="secondary">Anything not listed here is imported unchanged.</Text>
+    <Screen header={<Header title={title} onBack={onBack} />}>
+      <ScrollView contentContainerClassName="gap-3 p-4">
+        <Text variant="secondary">Anything not listed here comes in unchanged.</Text>
         <WarningList warnings={warnings} />
       </ScrollView>
     </Screen>

@@ -5,10 +5,13 @@ import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch } from "@/hooks/useStore";
 import type { ImportPreview } from "@/lib/import/types";
 import { previewContacts } from "@/redux/thunks/importPreviewThunks";
+import { startTask } from "@/utils/cancellation";
 
 export type ContactsState =
-  | { status: "loading" | "undetermined" | "denied" | "failed" }
+  | { status: "loading" | "undetermined" | "deniedOnce" | "denied" | "failed" }
   | { status: "ready"; preview: ImportPreview; isLimited: boolean };
+
+const FAILED_STATE: ContactsState = { status: "failed" };
 
 /** Lists the address book once access is allowed, and checks again on return to the app. */
 export function useContactsPreview(networkId: string) {
@@ -18,24 +21,17 @@ export function useContactsPreview(networkId: string) {
   const [reloadCount, requestReload] = useReducer((count: number) => count + 1, 0);
 
   useEffect(() => {
-    const controller = new AbortController();
-    const { signal } = controller;
-
-    async function loadState(): Promise<ContactsState> {
-      try {
-        const permission = await contacts.getPermission();
-        if (permission === "undetermined" || permission === "denied") return { status: permission };
-        const preview = await dispatch(previewContacts(networkId, { signal }));
-        return { status: "ready", preview, isLimited: permission === "limited" };
-      } catch {
-        return { status: "failed" };
-      }
+    async function loadState(signal: AbortSignal): Promise<ContactsState> {
+      const permission = await contacts.getPermission();
+      if (permission !== "granted" && permission !== "limited") return { status: permission };
+      const preview = await dispatch(previewContacts(networkId, { signal }));
+      return { status: "ready", preview, isLimited: permission === "limited" };
     }
 
-    void loadState().then((loadedState) => {
+    return startTask(async (signal) => {
+      const loadedState = await loadState(signal).catch(() => FAILED_STATE);
       if (!signal.aborted) setState(loadedState);
-    });
-    return () => controller.abort();
+    }).cancelTask;
   }, [contacts, dispatch, networkId, reloadCount]);
 
   // Without a full list, the user may leave the app to grant access or to add contacts.
@@ -55,7 +51,7 @@ export function useContactsPreview(networkId: string) {
   }
 
   function showFailure() {
-    setState({ status: "failed" });
+    setState(FAILED_STATE);
   }
 
   return {

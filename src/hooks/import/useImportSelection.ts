@@ -1,21 +1,38 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 
 import { usePersonSearch } from "@/hooks/usePersonSearch";
 import { useSelection } from "@/hooks/useSelection";
-import { listNewCandidateIds, planImport } from "@/lib/import/planImport";
+import {
+  DEFAULT_IMPORT_CHOICES,
+  listNewCandidateIds,
+  planImport,
+  type ImportChoices,
+} from "@/lib/import/planImport";
 import type { ImportPreview } from "@/lib/import/types";
 
-/** The search and the selection of the import list, and the plan that follows from them. */
+/** The search, the selection and the switches of the import list, and the plan that follows from them. */
 export function useImportSelection(preview: ImportPreview, isPreselected: boolean) {
   const search = usePersonSearch(preview.people);
   const listedNewIds = useMemo(() => listNewCandidateIds(search.results), [search.results]);
   const { selectedIds, setSelectedIds, toggleId } = useSelection(isPreselected ? listedNewIds : []);
-  const plan = useMemo(() => planImport(preview, selectedIds), [preview, selectedIds]);
+  const [choices, setChoices] = useState(DEFAULT_IMPORT_CHOICES);
+  const plan = useMemo(
+    () => planImport(preview, selectedIds, choices),
+    [preview, selectedIds, choices],
+  );
+  const matchCount = useMemo(
+    () =>
+      preview.people.filter(({ existingPerson, original }) => existingPerson ?? original).length,
+    [preview],
+  );
 
   return {
     search,
     plan,
     selectedIds,
+    choices,
+    matchCount,
+    updateChoices: (changes: Partial<ImportChoices>) => setChoices({ ...choices, ...changes }),
     canSelectMore: listedNewIds.some((id) => !selectedIds.has(id)),
     toggleId,
     selectAll: () => setSelectedIds(new Set([...selectedIds, ...listedNewIds])),

@@ -3,8 +3,6 @@ import { joinNonEmpty } from "@/utils/joinNonEmpty";
 
 import type { ImportedPerson, StatedRelation } from "./types";
 
-export { isFaxLabel } from "@/lib/phone/selectMainPhone";
-
 export interface LabelledValue {
   label: string;
   value: string;
@@ -40,11 +38,11 @@ export function isSystemGroupName(name: string): boolean {
 }
 
 /** Returns "label: value", only the value if `label` is "", or "" if `value` is "". */
-export function formatLabelledValue({ label, value }: LabelledValue): string {
+function formatLabelledValue({ label, value }: LabelledValue): string {
   return value === "" ? "" : joinNonEmpty([label, value], ": ");
 }
 
-function omitEmptyList<Item>(items: Item[] = []): Item[] | undefined {
+function omitEmptyList<Item>(items: Item[]): Item[] | undefined {
   return items.length > 0 ? items : undefined;
 }
 

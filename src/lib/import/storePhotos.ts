@@ -1,10 +1,10 @@
-import { runWithPhotoRollback } from "@/lib/model/photoRollback";
+import { createPhotoSet, type PhotoSet } from "@/lib/model/photoSet";
 import type { AppServices } from "@/types/services";
 import type { TaskOptions } from "@/types/task";
-import { throwIfCancelled } from "@/utils/cancellation";
-import { createScheduler } from "@/utils/scheduler";
+import { classifyStorageError } from "@/utils/storageErrors";
+import { forEachInSlices } from "@/utils/tasks";
 
-import type { ImportedPerson } from "./types";
+import type { ImportedPerson, ImportPlan } from "./types";
 import type { ImportWarning } from "./warnings";
 
 type PhotoServices = Pick<AppServices, "contacts" | "photoStore">;
@@ -16,7 +16,7 @@ function decodeBase64(base64: string): Uint8Array {
   return bytes;
 }
 
-async function storePhoto(
+async function importImage(
   { photoBase64, sourceContactId }: ImportedPerson,
   { contacts, photoStore }: PhotoServices,
 ): Promise<string | undefined> {
@@ -25,25 +25,47 @@ async function storePhoto(
   return imageUri ? photoStore.importImage(imageUri) : undefined;
 }
 
-/** Stores one photo at a time. A failed photo is a warning. Cancelling deletes the stored files. */
-export function storePhotos(
-  people: ImportedPerson[],
+/**
+ * Stores the photos of `plan` one at a time, and records each new file in `newPhotoPaths`. An
+ * unreadable image is a warning, and a full disk rejects.
+ */
+export async function storePhotos(
+  { people, updates }: ImportPlan,
   services: PhotoServices,
+  newPhotoPaths: Map<string, string>,
   options: TaskOptions,
 ) {
-  return runWithPhotoRollback(services.photoStore, async (photoPathsById) => {
-    const scheduler = createScheduler(options);
-    const warnings: ImportWarning[] = [];
-    for (const [index, person] of people.entries()) {
-      if (scheduler.shouldYield()) await scheduler.yieldControl(index / people.length);
-      try {
-        const photoPath = await storePhoto(person, services);
-        if (photoPath !== undefined) photoPathsById.set(person.id, photoPath);
-      } catch {
-        warnings.push({ kind: "failedPhoto", subject: person.name });
-      }
+  const photoSetsById = new Map<string, PhotoSet>();
+  const warnings: ImportWarning[] = [];
+
+  /** Leaves out a file that is missing. */
+  async function copyPhotos({ photoUris = [], mainPhotoIndex = 0 }: ImportedPerson) {
+    for (const path of photoUris) {
+      const bytes = await services.photoStore.readPhoto(path);
+      if (bytes) newPhotoPaths.set(path, await services.photoStore.writePhoto(bytes));
     }
-    throwIfCancelled(options.signal);
-    return { photoPathsById, warnings };
+    const copiedPaths = photoUris.flatMap((path) => newPhotoPaths.get(path) ?? []);
+    return createPhotoSet(copiedPaths, newPhotoPaths.get(photoUris[mainPhotoIndex]));
+  }
+
+  async function importPhoto(source: ImportedPerson): Promise<PhotoSet> {
+    const path = await importImage(source, services).catch((error: unknown) => {
+      if (classifyStorageError(error) === "full") throw error;
+      warnings.push({ kind: "failedPhoto", subject: source.name });
+      return undefined;
+    });
+    if (path !== undefined) newPhotoPaths.set(source.id, path);
+    return createPhotoSet(path === undefined ? [] : [path]);
+  }
+
+  const requests = [
+    ...people.map((person) => ({ personId: person.id, photoSource: person })),
+    ...updates,
+  ];
+  await forEachInSlices(requests, options, async ({ personId, photoSource }) => {
+    if (!photoSource || photoSetsById.has(personId)) return;
+    const photoSet = await (photoSource.photoUris ? copyPhotos : importPhoto)(photoSource);
+    if (photoSet.photoUris.length > 0) photoSetsById.set(personId, photoSet);
   });
+  return { photoSetsById, warnings };
 }

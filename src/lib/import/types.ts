@@ -1,4 +1,16 @@
-import type { ConnectionRole, Group, PersonDetails, PersonPair, Strength } from "@/types/entities";
+import type { GroupRequest } from "@/lib/edits/groupEdits";
+import type { PhotoSet } from "@/lib/model/photoSet";
+import type {
+  Connection,
+  ConnectionRole,
+  Group,
+  NetworkContent,
+  Person,
+  PersonDetails,
+  PersonPair,
+  Strength,
+} from "@/types/entities";
+import type { Point } from "@/types/geometry";
 
 import type { ImportWarning } from "./warnings";
 
@@ -7,19 +19,21 @@ export interface StatedRelation {
   /** What the named person is to the person who has the relation, in the source's words. */
   wording: string;
   name: string;
+  /** The id of the ImportedPerson, if the source refers to them by an id and not by name. */
+  personId?: string;
 }
 
 /** A person as the source describes them. A value can still exceed its length limit. */
-export interface ImportedPerson extends PersonDetails {
+export interface ImportedPerson extends PersonDetails, Partial<PhotoSet> {
   /** Unique within one source. */
   id: string;
   sourceContactId?: string;
   photoBase64?: string;
+  /** Set, like `photoUris`, only for a person who is copied from another network. */
+  position?: Point;
   /** The notes hold these too. They keep a person's second number from counting as a conflict. */
   otherPhones?: string[];
   otherEmails?: string[];
-  /** The source holds only names, so the name alone identifies this person. */
-  isNameOnly?: boolean;
   /** The file gives this person an id, so a namesake in the same source is another person. */
   hasFileId?: boolean;
   isMe?: true;
@@ -30,13 +44,14 @@ export interface ImportedPerson extends PersonDetails {
 
 /** `aId`, `bId` and `fromPersonId` are ids of ImportedPerson. */
 export interface ImportedConnection extends PersonPair, ConnectionRole {
+  /** Without it, the connection has the built-in type of its role, or else the default type. */
   typeName?: string;
   typeColorHex?: string;
   strength: Strength;
   label?: string;
 }
 
-/** The content of an address book, a file or a pasted list. */
+/** The content of an address book, a file, a pasted list or a selection to copy. */
 export interface ImportSource {
   people: ImportedPerson[];
   connections: ImportedConnection[];
@@ -45,40 +60,79 @@ export interface ImportSource {
    * form no group, and each person is drawn in the first of their `groupNames`.
    */
   groups?: Pick<Group, "name" | "colorHex">[];
+  /** The groups and relations of an entry that matches a person are then imported only on request. */
+  isAddressBook?: boolean;
   warnings: ImportWarning[];
 }
 
-/** A row of the selection list. Its values are within their limits. */
+/** A row of the selection list. Its values are within their limits, and no Person has its id. */
 export interface PersonCandidate extends ImportedPerson {
   status: "new" | "added" | "possibleDuplicate";
-  /** The person of the network whom a possible duplicate matches, unless that is ambiguous. */
-  existingPersonId?: string;
+  /** The person of the network whom this candidate matches, unless that is ambiguous. */
+  existingPerson?: Person;
+  /** The fuller entry of the same source that this candidate repeats, unless that is ambiguous. */
+  original?: PersonCandidate;
   /** Reported only if the candidate is imported. */
   warning?: ImportWarning;
 }
 
-export interface ConnectionCandidate extends Omit<ImportedConnection, keyof PersonPair> {
-  endpoints: [PersonCandidate, PersonCandidate];
-  /** Both endpoints match people who are already connected. */
-  isInNetwork: boolean;
-  /** Reported only if the candidate is imported. */
-  warning?: ImportWarning;
+/** An endpoint is the id of a PersonCandidate or of a person of the network. */
+export interface ProposedConnection extends ImportedConnection {
+  /** A built-in type, for a connection without `typeName`. */
+  defaultTypeId: string;
+  isTruncated: boolean;
+}
+
+export interface ProposedRelation extends StatedRelation {
+  /** The candidate whose entry states the relation. */
+  candidate: PersonCandidate;
+  /** Set if the relation names exactly one person. `aId` is the id of `candidate`. */
+  connection?: ProposedConnection;
 }
 
 /** An ImportSource after comparison with the target network. `people` is sorted by name. */
-export interface ImportPreview {
+export interface ImportPreview extends Pick<ImportSource, "groups" | "isAddressBook" | "warnings"> {
   people: PersonCandidate[];
-  connections: ConnectionCandidate[];
+  candidatesById: Map<string, PersonCandidate>;
+  connections: ProposedConnection[];
+  relations: ProposedRelation[];
+  network: NetworkContent;
+  existingConnectionsByPairKey: Map<string, Connection>;
+}
+
+/** The values of an unselected duplicate that the person whom it matches lacks. */
+export interface PersonUpdate {
+  personId: string;
+  details: Partial<Pick<Person, keyof PersonDetails | "sourceContactId">>;
+  /** Set if the person has no photo. */
+  photoSource?: PersonCandidate;
+}
+
+export interface PlannedGroup extends GroupRequest {
+  isNew: boolean;
+}
+
+export interface GroupPlan {
+  /** The groups that are created or gain a member. */
+  groups: PlannedGroup[];
+  /** The groups that each person joins, starting with the one to draw them in. */
+  groupsByPersonId: Map<string, PlannedGroup[]>;
+}
+
+/** What the user's selection adds. A person id is that of one of `people` or of the network. */
+export interface ImportPlan extends GroupPlan {
+  people: PersonCandidate[];
+  updates: PersonUpdate[];
+  connections: ProposedConnection[];
   warnings: ImportWarning[];
 }
 
-/** The part of an ImportPreview that the user's selection includes. */
-export type ImportPlan = ImportPreview;
-
-/** The records that an import created. */
+/** What an import stored. */
 export interface ImportResult {
   personIds: string[];
-  connectionIds: string[];
-  typeIds: string[];
+  connectionCount: number;
+  groupCount: number;
+  /** The number of people who were in the network before, and gained details. */
+  updatedCount: number;
   warnings: ImportWarning[];
 }

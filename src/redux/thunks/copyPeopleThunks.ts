@@ -1,21 +1,24 @@
-import { findConnectionsAmong } from "@/lib/analysis/subgraphs";
-import { appendConnections } from "@/lib/edits/connectionEdits";
-import { appendPeople } from "@/lib/edits/personEdits";
-import { remapEndpoints } from "@/lib/model/connections";
-import { runWithPhotoRollback } from "@/lib/model/photoRollback";
-import { replacePhotoPaths } from "@/lib/model/photoSet";
-import type { Person } from "@/types/entities";
-import type { PhotoStore } from "@/types/photos";
+import { computeRevealViewport, type CanvasFrame } from "@/lib/graph/fit";
+import { ORIGIN } from "@/lib/graph/geometry";
+import { convertSelection } from "@/lib/import/convertSelection";
+import { placeCopies } from "@/lib/import/placeCopies";
+import type { ImportPlan, ImportPreview, ImportResult } from "@/lib/import/types";
 import type { TaskOptions } from "@/types/task";
-import { throwIfCancelled } from "@/utils/cancellation";
-import { createScheduler } from "@/utils/scheduler";
 
-import { selectNetworkConnections } from "../selectors/connectionSelectors";
+import { selectNetworkContent } from "../selectors/networkSelectors";
 import { selectNetworkPeople } from "../selectors/personSelectors";
+import { selectRelationshipTypes } from "../selectors/relationshipTypeSelectors";
+import { setViewport } from "../slices/networksSlice";
 import type { AppThunk } from "../store";
-import { buildConnections } from "./connectionThunks";
-import { editNetwork } from "./editThunks";
-import { buildPeople } from "./personThunks";
+import { previewSource } from "./importPreviewThunks";
+import { commitPlan } from "./importThunks";
+
+/** The target's Graph is closed, so its view is fitted to the free canvas of the smallest phone. */
+const SMALLEST_FRAME: CanvasFrame = {
+  size: { width: 320, height: 320 },
+  topInset: 0,
+  bottomInset: 0,
+};
 
 interface CopyRequest {
   sourceNetworkId: string;
@@ -23,62 +26,39 @@ interface CopyRequest {
   personIds: string[];
 }
 
-/**
- * Resolves to the path of each copy by its source path. A missing file has no entry. After a failure
- * or a cancellation, no copy remains.
- */
-function copyPhotos(photoStore: PhotoStore, sourcePaths: string[], options: TaskOptions) {
-  return runWithPhotoRollback(photoStore, async (copiedPaths) => {
-    const scheduler = createScheduler(options);
-    // Lets the caller show its progress, even when there is no photo to wait for.
-    await scheduler.yieldControl(0);
-    for (const [index, sourcePath] of sourcePaths.entries()) {
-      if (scheduler.shouldYield()) await scheduler.yieldControl(index / sourcePaths.length);
-      const bytes = await photoStore.readPhoto(sourcePath);
-      if (bytes) copiedPaths.set(sourcePath, await photoStore.writePhoto(bytes));
-    }
-    throwIfCancelled(options.signal);
-    return copiedPaths;
-  });
+/** Compares the people to copy with the target network, by the duplicate rule of an import. */
+export function previewCopy(
+  { sourceNetworkId, targetNetworkId, personIds }: CopyRequest,
+  options: TaskOptions,
+): AppThunk<Promise<ImportPreview>> {
+  return (dispatch, getState) => {
+    const content = selectNetworkContent(getState(), sourceNetworkId);
+    const source = convertSelection(content, personIds, selectRelationshipTypes(getState()));
+    return dispatch(previewSource(targetNetworkId, source, options));
+  };
 }
 
 /**
- * Adds independent copies of people, their photo files and the connections among them to another
- * network. When it rejects, nothing has changed.
+ * Adds independent copies, with their own photo files, to a network that is not open. The open
+ * network's view and history stay as they are. When it rejects, nothing has changed.
  */
 export function copyPeople(
-  { sourceNetworkId, targetNetworkId, personIds }: CopyRequest,
-  options: TaskOptions = {},
-): AppThunk<Promise<Person[]>> {
-  return async (dispatch, getState, { photoStore }) => {
-    const state = getState();
-    const sourceIds = new Set(personIds);
-    const people = selectNetworkPeople(state, sourceNetworkId).filter(({ id }) =>
-      sourceIds.has(id),
+  networkId: string,
+  plan: ImportPlan,
+  options: TaskOptions,
+): AppThunk<Promise<ImportResult>> {
+  return async (dispatch, getState) => {
+    const positions = placeCopies(
+      plan.people.map(({ position = ORIGIN }) => position),
+      selectNetworkPeople(getState(), networkId),
     );
-    const connections = selectNetworkConnections(state, sourceNetworkId);
-
-    const sourcePaths = people.flatMap((person) => person.photoUris);
-    const copiedPaths = await copyPhotos(photoStore, sourcePaths, options);
-
-    const personDrafts = people.map((person) => ({
-      ...replacePhotoPaths(person, copiedPaths),
-      groupIds: [],
-    }));
-    const copies = dispatch(buildPeople(targetNetworkId, personDrafts));
-    const copyIds = Object.fromEntries(people.map(({ id }, index) => [id, copies[index].id]));
-    const connectionDrafts = findConnectionsAmong(connections, personIds).map((connection) =>
-      remapEndpoints(connection, (personId) => copyIds[personId]),
+    const result = await dispatch(
+      commitPlan({ networkId, plan, positions, description: undefined }, options),
     );
-    const newConnections = dispatch(buildConnections(targetNetworkId, connectionDrafts));
-    dispatch(
-      editNetwork({
-        networkId: targetNetworkId,
-        description: undefined,
-        updateContent: (content) =>
-          appendConnections(appendPeople(content, copies), newConnections),
-      }),
-    );
-    return copies;
+    if (positions.length > 0) {
+      const people = selectNetworkPeople(getState(), networkId);
+      dispatch(setViewport({ networkId, viewport: computeRevealViewport(people, SMALLEST_FRAME) }));
+    }
+    return result;
   };
 }

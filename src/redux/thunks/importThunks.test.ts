@@ -1,15 +1,30 @@
+import { getDistance } from "@/lib/graph/geometry";
 import { planImport } from "@/lib/import/planImport";
 import { CancellationError } from "@/utils/cancellation";
-import { buildConnection, buildDataset, buildPerson, NETWORK_ID } from "@test/factories";
+import {
+  buildConnection,
+  buildDataset,
+  buildGroup,
+  buildNetwork,
+  buildPerson,
+  NETWORK_ID,
+} from "@test/factories";
 import { buildVCard } from "@test/importFixtures";
 import { UNREADABLE_IMAGE_URI } from "@test/inMemoryPhotoStore";
-import { importFileContent, importNewPeople, previewFileContent } from "@test/testImports";
+import {
+  copyNewPeople,
+  importFileContent,
+  importNewPeople,
+  previewFileContent,
+} from "@test/testImports";
 import { createTestStore } from "@test/testStore";
 
 import { previewContacts } from "./importPreviewThunks";
-import { runImport, undoImport } from "./importThunks";
-import { updateConnection } from "../slices/connectionsSlice";
-import { selectPendingFitPersonIds } from "../slices/graphViewSlice";
+import { undoStep } from "./historyThunks";
+import { runImport } from "./importThunks";
+import { selectCameraRequest } from "../slices/graphViewSlice";
+
+const FULL_DISK_ERROR = new Error("ENOSPC: No space left on device");
 
 async function importContacts(store, contacts, options) {
   store.services.contacts.listContacts.mockResolvedValue(contacts);
@@ -47,7 +62,10 @@ describe("importing contacts", () => {
   test("gives each person a distinct position", async () => {
     const store = await createStoreWith({ people: [buildPerson("Mum")] });
 
-    await importContacts(store, [{ id: "1" }, { id: "2" }]);
+    await importContacts(store, [
+      { id: "1", name: "Ana" },
+      { id: "2", name: "Ben" },
+    ]);
 
     const positionKeys = store.getDataset().people.map(({ x, y }) => `${x},${y}`);
     expect(new Set(positionKeys).size).toBe(3);
@@ -73,7 +91,14 @@ describe("importing contacts", () => {
         return "file:///cache/contact.jpg";
       });
 
-      const task = importContacts(store, [{ id: "1" }, { id: "2" }], { signal: controller.signal });
+      const task = importContacts(
+        store,
+        [
+          { id: "1", name: "Ana" },
+          { id: "2", name: "Ben" },
+        ],
+        { signal: controller.signal },
+      );
 
       await expect(task).rejects.toThrow(CancellationError);
       expect(store.getDataset().people).toEqual([]);
@@ -104,12 +129,15 @@ describe("importing a file", () => {
     expect(personIds).toEqual([]);
   });
 
-  test("treats the same name at another workplace as a new person", async () => {
-    const store = await createStoreWith({ people: [buildPerson("Ana", { workplace: "Acme" })] });
+  test("stores the job title and the email in their fields", async () => {
+    const store = await createTestStore();
 
-    const { personIds } = await importFileContent(store, "Name,Workplace\nAna,Northwind");
+    await importFileContent(
+      store,
+      buildVCard("3.0", "FN:Ana", "TITLE:Chef", "EMAIL:a@example.com"),
+    );
 
-    expect(personIds).toHaveLength(1);
+    expect(store.getDataset().people).toMatchObject([{ jobTitle: "Chef", email: "a@example.com" }]);
   });
 });
 
@@ -153,9 +181,10 @@ describe("importing connections", () => {
   test("asks the Graph to show the new people and the newly connected ones", async () => {
     const store = await createStoreWith(RECORDS);
 
-    const { personIds } = await importFileContent(store, NEW_CONNECTIONS);
+    await importFileContent(store, NEW_CONNECTIONS);
 
-    expect(selectPendingFitPersonIds(store.getState())).toEqual([...personIds, "ana", "cy"]);
+    const { positions } = selectCameraRequest(store.getState(), NETWORK_ID);
+    expect(positions.map(({ name }) => name)).toEqual(["Ana", "Cy", "Dev"]);
   });
 
   test("reports a pair that is already connected", async () => {
@@ -165,8 +194,7 @@ describe("importing connections", () => {
     );
 
     expect(result).toMatchObject({
-      connectionIds: [],
-      typeIds: [],
+      connectionCount: 0,
       warnings: [{ kind: "existingConnection" }],
     });
   });
@@ -195,7 +223,7 @@ describe("importing connections", () => {
     const result = await importFileContent(store, "From,To\nAlex,Ben");
 
     expect(result).toMatchObject({
-      connectionIds: [],
+      connectionCount: 0,
       warnings: [{ kind: "ambiguousName", subject: "Alex" }],
     });
   });
@@ -211,20 +239,147 @@ describe("importing connections", () => {
 
   test("Undo removes the new people, connections and types", async () => {
     const store = await createStoreWith(RECORDS);
-    const result = await importFileContent(store, NEW_CONNECTIONS);
+    await importFileContent(store, NEW_CONNECTIONS);
 
-    store.dispatch(undoImport(result));
+    store.dispatch(undoStep());
 
     expect(store.getDataset()).toEqual(buildDataset(RECORDS));
   });
 
-  test("Undo keeps a new type that another connection has since used", async () => {
-    const store = await createStoreWith(RECORDS);
-    const result = await importFileContent(store, NEW_CONNECTIONS);
-    store.dispatch(updateConnection({ id: "ana-ben", changes: { typeId: result.typeIds[0] } }));
+  test("Undo keeps a new type that another network has since used", async () => {
+    const people = ["Eva", "Flo"].map((name) => buildPerson(name, { networkId: "home" }));
+    const networks = [buildNetwork(), buildNetwork("Home", { order: 1 })];
+    const store = await createStoreWith({ networks, people: [...RECORDS.people, ...people] });
+    const { personIds } = await importFileContent(store, NEW_CONNECTIONS);
+    const request = { sourceNetworkId: NETWORK_ID, targetNetworkId: "home" };
+    await copyNewPeople(store, { ...request, personIds: ["ana", ...personIds] });
 
-    store.dispatch(undoImport(result));
+    store.dispatch(undoStep());
 
     expect(store.getDataset().relationshipTypes.at(-1).name).toBe("Band");
+  });
+});
+
+describe("building a map", () => {
+  const CONTACTS = ["Choir", "Rowing"].flatMap((groupName) =>
+    ["Ana", "Ben", "Cy", "Dev"].map((givenName) => ({
+      id: `${givenName} ${groupName}`,
+      name: `${givenName} ${groupName}`,
+      groupNames: [groupName],
+      relations: givenName === "Ana" ? [{ label: "mother", name: `Ben ${groupName}` }] : [],
+    })),
+  );
+
+  test("an empty network ends with each person nearest to a member of their group", async () => {
+    const store = await createTestStore();
+
+    await importContacts(store, CONTACTS);
+
+    const { people } = store.getDataset();
+    const findNearest = (person) =>
+      people.toSorted((a, b) => getDistance(a, person) - getDistance(b, person))[1];
+    expect(people.map((person) => findNearest(person).groupIds)).toEqual(
+      people.map(({ groupIds }) => groupIds),
+    );
+  });
+
+  test("one Undo removes a laid-out import with its groups", async () => {
+    const store = await createTestStore();
+    await importContacts(store, CONTACTS);
+
+    store.dispatch(undoStep());
+
+    expect(store.getDataset()).toEqual(buildDataset());
+  });
+
+  test("a network with people keeps their positions", async () => {
+    const people = [buildPerson("Mum", { x: 7, y: 9 })];
+    const store = await createStoreWith({ people });
+
+    await importContacts(store, CONTACTS);
+
+    expect(store.getDataset().people[0]).toEqual(people[0]);
+  });
+
+  test("a stated mother is stored as the parent", async () => {
+    const store = await createTestStore();
+
+    await importContacts(store, CONTACTS.slice(0, 2));
+
+    const { people, connections } = store.getDataset();
+    expect(connections).toMatchObject([
+      { role: "parent", fromPersonId: people[1].id, typeId: "family" },
+    ]);
+  });
+
+  test("a label joins the network's group of that name", async () => {
+    const store = await createStoreWith({ groups: [buildGroup("CHOIR")] });
+
+    await importContacts(store, CONTACTS.slice(0, 1));
+
+    expect(store.getDataset()).toMatchObject({
+      groups: [{ id: "choir" }],
+      people: [{ groupIds: ["choir"] }],
+    });
+  });
+});
+
+describe("filling in missing details", () => {
+  const CARD = buildVCard("3.0", "FN:Ana", "ORG:Acme", "TEL:555 0100", "PHOTO;ENCODING=b:/9gA");
+
+  test("adds the missing values and replaces none", async () => {
+    const store = await createStoreWith({ people: [buildPerson("ana", { workplace: "Mill" })] });
+
+    await importFileContent(store, CARD, { shouldFillDetails: true });
+
+    expect(store.getDataset().people).toMatchObject([
+      { name: "ana", workplace: "Mill", phone: "555 0100", photoUris: [expect.any(String)] },
+    ]);
+  });
+
+  test("stores no photo for a person who has one", async () => {
+    const people = [buildPerson("Ana", { photoUris: ["photos/ana.jpg"] })];
+    const store = await createStoreWith({ people });
+
+    await importFileContent(store, CARD, { shouldFillDetails: true });
+
+    expect(await store.services.photoStore.listPhotos()).toEqual(["photos/ana.jpg"]);
+  });
+
+  test("completes a new person from their repeated entry", async () => {
+    const store = await createTestStore();
+    const text = `${CARD}\n${buildVCard("3.0", "FN:Ana", "TITLE:Chef")}`;
+
+    await importFileContent(store, text, { shouldFillDetails: true });
+
+    expect(store.getDataset().people).toMatchObject([{ workplace: "Acme", jobTitle: "Chef" }]);
+  });
+});
+
+describe("on a full disk", () => {
+  const CONTACTS = ["Ana", "Ben"].map((name) => ({ id: name, name }));
+
+  function failRecordWrite({ repository }) {
+    repository.saveChanges.mockRejectedValue(FULL_DISK_ERROR);
+  }
+
+  function failSecondPhotoWrite({ photoStore }) {
+    const { importImage } = photoStore;
+    const spy = jest.spyOn(photoStore, "importImage");
+    spy.mockImplementationOnce(importImage).mockRejectedValue(FULL_DISK_ERROR);
+  }
+
+  test.each([
+    ["the records", failRecordWrite],
+    ["a photo", failSecondPhotoWrite],
+  ])("a failure to write %s leaves no person and no file", async (_name, injectFailure) => {
+    const store = await createTestStore();
+    store.services.contacts.getImageUri.mockResolvedValue("file:///cache/contact.jpg");
+    injectFailure(store.services);
+
+    await expect(importContacts(store, CONTACTS)).rejects.toThrow(FULL_DISK_ERROR);
+
+    expect(store.getDataset()).toEqual(buildDataset());
+    expect(await store.services.photoStore.listPhotos()).toEqual([]);
   });
 });

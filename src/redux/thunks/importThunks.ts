@@ -1,136 +1,117 @@
-import { appendConnections } from "@/lib/edits/connectionEdits";
-import { appendPeople } from "@/lib/edits/personEdits";
+import { arrangePeople } from "@/lib/graph/arrangePeople";
+import { addJitter, findFreePositions } from "@/lib/graph/placement";
+import { applyPlan, type PlanContext } from "@/lib/import/applyPlan";
+import { countNewGroups, countUpdatedPeople } from "@/lib/import/importCounts";
+import { resolveTypes } from "@/lib/import/resolveTypes";
 import { storePhotos } from "@/lib/import/storePhotos";
-import type {
-  ConnectionCandidate,
-  ImportPlan,
-  ImportResult,
-  PersonCandidate,
-} from "@/lib/import/types";
-import { DEFAULT_TYPE_ID } from "@/lib/model/defaults";
-import { getNextOrder } from "@/lib/model/order";
-import { findTypeByName, suggestTypeColor } from "@/lib/model/relationshipTypes";
-import { typeDetailsSchema } from "@/lib/validation/relationshipTypeSchema";
-import type { ConnectionDraft, PersonDraft, RelationshipType } from "@/types/entities";
+import type { ImportPlan, ImportResult } from "@/lib/import/types";
+import { DEFAULT_VIEWPORT, EMPTY_CONTENT } from "@/lib/model/defaults";
+import { runWithPhotoRollback } from "@/lib/model/photoRollback";
+import type { Point } from "@/types/geometry";
 import type { TaskOptions } from "@/types/task";
+import { createStageOptions, yieldToInterface } from "@/utils/tasks";
 
-import { selectNetworkConnections } from "../selectors/connectionSelectors";
+import { selectNetwork } from "../selectors/networkSelectors";
+import { selectNetworkPeople } from "../selectors/personSelectors";
 import { selectRelationshipTypes } from "../selectors/relationshipTypeSelectors";
 import type { AppThunk } from "../store";
-import { buildConnections } from "./connectionThunks";
-import { editNetwork } from "./editThunks";
+import { commitEdit } from "./editThunks";
 import { fitPeople } from "./graphViewThunks";
-import { buildPeople } from "./personThunks";
 
-/** Returns a new record for each named type that is missing. An existing type keeps its colour. */
-function buildMissingTypes(
-  connections: ConnectionCandidate[],
-): AppThunk<{ typeIdsByName: Map<string, string>; createdTypes: RelationshipType[] }> {
-  return (_dispatch, getState, { system }) => {
-    const typeIdsByName = new Map<string, string>();
-    const existingTypes = selectRelationshipTypes(getState());
-    const types = [...existingTypes];
-    for (const { typeName: name, typeColorHex } of connections) {
-      if (name === undefined || typeIdsByName.has(name)) continue;
-      let type = findTypeByName(types, name);
-      if (!type) {
-        const parsedColor = typeDetailsSchema.shape.colorHex.safeParse(typeColorHex);
-        const colorHex = parsedColor.success ? parsedColor.data : suggestTypeColor(types);
-        type = {
-          id: system.createId(),
-          name,
-          colorHex,
-          builtIn: false,
-          order: getNextOrder(types),
-        };
-        types.push(type);
-      }
-      typeIdsByName.set(name, type.id);
-    }
-    return { typeIdsByName, createdTypes: types.slice(existingTypes.length) };
-  };
+interface PlanCommit {
+  networkId: string;
+  plan: ImportPlan;
+  /** The position of each of `plan.people`. */
+  positions: Point[];
+  /** Undefined adds no step to the history. */
+  description: string | undefined;
+  /** Runs Auto Layout on the new people, from `positions`. */
+  shouldArrange?: boolean;
 }
 
-function createPersonDraft(candidate: PersonCandidate, photoPath: string | undefined): PersonDraft {
-  const { name, workplace, phone, address, notes, sourceContactId } = candidate;
-  const photoUris = photoPath === undefined ? [] : [photoPath];
-  return {
-    name,
-    workplace,
-    phone,
-    address,
-    notes,
-    sourceContactId,
-    photoUris,
-    mainPhotoIndex: 0,
-    groupIds: [],
-  };
+function arrangeNewPeople(plan: ImportPlan, context: PlanContext, options: TaskOptions) {
+  const { people, connections } = applyPlan(EMPTY_CONTENT, plan, context);
+  return arrangePeople(people, connections, options);
 }
 
-/** An endpoint is the person who was created for it, or else the existing person whom it matches. */
-function createConnectionDrafts(
-  candidates: ConnectionCandidate[],
-  createdIdsByCandidate: Map<PersonCandidate, string>,
-  typeIdsByName: Map<string, string>,
-): ConnectionDraft[] {
-  const getPersonId = (endpoint: PersonCandidate) =>
-    createdIdsByCandidate.get(endpoint) ?? endpoint.existingPersonId;
-  return candidates.flatMap(({ endpoints, typeName = "", strength, label }) => {
-    const [aId, bId] = endpoints.map(getPersonId);
-    if (aId === undefined || bId === undefined) return [];
-    return { aId, bId, typeId: typeIdsByName.get(typeName) ?? DEFAULT_TYPE_ID, strength, label };
-  });
-}
+/** Stores the photos, then the records in one edit. When it rejects, nothing has changed. */
+export function commitPlan(
+  { networkId, plan, positions, description, shouldArrange = false }: PlanCommit,
+  options: TaskOptions,
+): AppThunk<Promise<ImportResult>> {
+  return (dispatch, getState, services) =>
+    runWithPhotoRollback(services.photoStore, async (newPhotoPaths) => {
+      const { createId } = services.system;
+      // Lets the screen show the progress, even when there is no photo to wait for.
+      await yieldToInterface(options.signal);
+      const photoStage = createStageOptions(options, 0, shouldArrange ? 0.5 : 1);
+      const { photoSetsById, warnings } = await storePhotos(
+        plan,
+        services,
+        newPhotoPaths,
+        photoStage,
+      );
 
-/** Synchronous, so that the types, people and connections are rendered and saved together. */
-function addPlannedRecords(
-  networkId: string,
-  plan: ImportPlan,
-  photoPathsById: Map<string, string>,
-): AppThunk<Omit<ImportResult, "warnings">> {
-  return (dispatch, getState) => {
-    const drafts = plan.people.map((person) =>
-      createPersonDraft(person, photoPathsById.get(person.id)),
-    );
-    const people = dispatch(buildPeople(networkId, drafts));
-    const personIds = people.map(({ id }) => id);
-    const createdIds = new Map(plan.people.map((person, index) => [person, personIds[index]]));
-
-    const { typeIdsByName, createdTypes } = dispatch(buildMissingTypes(plan.connections));
-    const connectionDrafts = createConnectionDrafts(plan.connections, createdIds, typeIdsByName);
-    const candidates = dispatch(buildConnections(networkId, connectionDrafts));
-    const previousCount = selectNetworkConnections(getState(), networkId).length;
-    dispatch(
-      editNetwork({
+      const types = selectRelationshipTypes(getState());
+      const { typeIdsByName, createdTypes } = resolveTypes(plan.connections, types, createId);
+      const context: PlanContext = {
         networkId,
-        description: "import",
-        updateContent: (content) => appendConnections(appendPeople(content, people), candidates),
-        createdTypes,
-        shouldRestoreView: true,
-      }),
-    );
-    const connections = selectNetworkConnections(getState(), networkId).slice(previousCount);
+        createId,
+        timestamp: new Date().toISOString(),
+        placements: positions.map(({ x, y }) => ({ id: createId(), x, y })),
+        typeIdsByName,
+        photoSetsById,
+      };
+      if (shouldArrange) {
+        const layoutStage = createStageOptions(options, 0.5, 1);
+        context.placements = await arrangeNewPeople(plan, context, layoutStage);
+      }
 
-    const affectedPersonIds = new Set(personIds);
-    for (const { aId, bId } of connections) affectedPersonIds.add(aId).add(bId);
-    dispatch(fitPeople(networkId, affectedPersonIds));
-    return {
-      personIds,
-      connectionIds: connections.map(({ id }) => id),
-      typeIds: createdTypes.map(({ id }) => id),
-    };
-  };
+      await dispatch(
+        commitEdit(() => ({
+          networkId,
+          description,
+          updateContent: (content) => applyPlan(content, plan, context),
+          createdTypes,
+          shouldRestoreView: true,
+        })),
+      );
+      return {
+        personIds: context.placements.map(({ id }) => id),
+        connectionCount: plan.connections.length,
+        groupCount: countNewGroups(plan),
+        updatedCount: countUpdatedPeople(plan),
+        warnings: [...plan.warnings, ...warnings],
+      };
+    });
 }
 
-/** Stores the photos, then adds the records. A cancelled import changes nothing. */
+/** Returns the ids in `plan` of the people who gain a connection, a group or details. */
+function listChangedIds({ connections, updates, groupsByPersonId }: ImportPlan): string[] {
+  return [
+    ...connections.flatMap(({ aId, bId }) => [aId, bId]),
+    ...updates.map(({ personId }) => personId),
+    ...groupsByPersonId.keys(),
+  ];
+}
+
+/** Imports into the open network as one undo step. An empty network ends laid out. */
 export function runImport(
   networkId: string,
   plan: ImportPlan,
   options: TaskOptions,
 ): AppThunk<Promise<ImportResult>> {
-  return async (dispatch, _getState, services) => {
-    const { photoPathsById, warnings } = await storePhotos(plan.people, services, options);
-    const recordIds = dispatch(addPlannedRecords(networkId, plan, photoPathsById));
-    return { ...recordIds, warnings: [...plan.warnings, ...warnings] };
+  return async (dispatch, getState) => {
+    const people = selectNetworkPeople(getState(), networkId);
+    const viewport = selectNetwork(getState(), networkId)?.viewport ?? DEFAULT_VIEWPORT;
+    const origin = addJitter(viewport, Math.random);
+    const positions = findFreePositions(people, origin, plan.people.length);
+    const shouldArrange = people.length === 0;
+
+    const result = await dispatch(
+      commitPlan({ networkId, plan, positions, description: "import", shouldArrange }, options),
+    );
+    dispatch(fitPeople(networkId, new Set([...result.personIds, ...listChangedIds(plan)])));
+    return result;
   };
 }

@@ -1,68 +1,93 @@
 import { useState } from "react";
 
 import { NetworkPicker } from "@/components/explore/people/NetworkPicker";
+import { IMPORT_MODES } from "@/components/import/importModes";
+import { ImportSelection } from "@/components/import/ImportSelection";
+import { StorageFailure } from "@/components/import/StorageFailure";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
-import { FailureMessage, STORAGE_FULL_MESSAGE } from "@/components/ui/FailureMessage";
 import { Header } from "@/components/ui/Header";
 import { TaskProgress } from "@/components/ui/TaskProgress";
 import { useSnackbar } from "@/context/SnackbarContext";
-import { useTask } from "@/hooks/useTask";
+import { useRetryableTask } from "@/hooks/import/useRetryableTask";
+import { useBackPress } from "@/hooks/useBackPress";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { listNewCandidateIds, planImport } from "@/lib/import/planImport";
+import type { ImportPreview, ImportResult } from "@/lib/import/types";
 import { selectNetworks } from "@/redux/selectors/networkSelectors";
-import { copyPeople } from "@/redux/thunks/copyPeopleThunks";
+import { copyPeople, previewCopy } from "@/redux/thunks/copyPeopleThunks";
 import type { RootScreenProps } from "@/types/routes";
 import { formatPersonCount } from "@/utils/counts";
+import { createStageOptions } from "@/utils/tasks";
 
+const { icon, progressTitle, failureTitle } = IMPORT_MODES.copy;
+
+function describeCopy({ personIds, updatedCount }: ImportResult, networkName: string): string {
+  if (personIds.length === 0) return `“${networkName}” updated`;
+  const updatedText = updatedCount > 0 ? `, and ${formatPersonCount(updatedCount)} updated` : "";
+  return `${formatPersonCount(personIds.length)} copied to “${networkName}”${updatedText}`;
+}
+
+/** Copies at once, unless the target may have some of the people: then the user chooses. */
 export function CopyPeopleScreen({ navigation, route }: RootScreenProps<"CopyPeople">) {
   const { networkId: sourceNetworkId, personIds } = route.params;
   const dispatch = useAppDispatch();
   const { showSnackbar } = useSnackbar();
-  const { progress, runTask, cancelTask } = useTask();
-  const [hasFailed, setHasFailed] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
+  const [previewToConfirm, setPreviewToConfirm] = useState<ImportPreview>();
   const networks = useAppSelector(selectNetworks).filter(({ id }) => id !== sourceNetworkId);
-  const targetNetwork =
-    networks.length === 1 ? networks[0] : networks.find(({ id }) => id === selectedId);
+  const target = networks.length === 1 ? networks[0] : networks.find(({ id }) => id === selectedId);
 
-  function startCopy() {
-    if (!targetNetwork) return;
-    setHasFailed(false);
-    runTask(async (options) => {
-      const request = { sourceNetworkId, targetNetworkId: targetNetwork.id, personIds };
-      const copies = await dispatch(copyPeople(request, options));
-      showSnackbar({
-        message: `${formatPersonCount(copies.length)} copied to “${targetNetwork.name}”`,
-      });
-      navigation.goBack();
-    }).catch(() => setHasFailed(true));
+  function finishCopy(result: ImportResult) {
+    if (target) showSnackbar({ message: describeCopy(result, target.name) });
+    navigation.goBack();
+  }
+
+  const { progress, failure, startTask, cancelTask } = useRetryableTask(async (options) => {
+    if (!target) return;
+    const request = { sourceNetworkId, targetNetworkId: target.id, personIds };
+    const preview = await dispatch(previewCopy(request, createStageOptions(options, 0, 0.1)));
+    const newIds = listNewCandidateIds(preview.people);
+    if (newIds.length < preview.people.length) return setPreviewToConfirm(preview);
+    const plan = planImport(preview, new Set(newIds));
+    finishCopy(await dispatch(copyPeople(target.id, plan, createStageOptions(options, 0.1, 1))));
+  });
+
+  const showNetworks = () => setPreviewToConfirm(undefined);
+  useBackPress(previewToConfirm !== undefined, showNetworks);
+
+  if (target && previewToConfirm) {
+    return (
+      <ImportSelection
+        mode="copy"
+        networkId={target.id}
+        preview={previewToConfirm}
+        headerProps={{
+          title: "Check duplicates",
+          subtitle: `Into ${target.name}`,
+          onBack: showNetworks,
+        }}
+        searchPlaceholder={`Search ${formatPersonCount(previewToConfirm.people.length)}`}
+        isPreselected
+        onImported={finishCopy}
+      />
+    );
   }
 
   const header = (
     <Header title={`Copy ${formatPersonCount(personIds.length)} to…`} onClose={navigation.goBack} />
   );
-
   if (progress !== undefined) {
     return (
       <Screen header={header}>
-        <TaskProgress
-          icon="content-copy"
-          title="Copying…"
-          fraction={progress}
-          onCancel={cancelTask}
-        />
+        <TaskProgress icon={icon} title={progressTitle} fraction={progress} onCancel={cancelTask} />
       </Screen>
     );
   }
-  if (hasFailed) {
+  if (failure) {
     return (
       <Screen header={header}>
-        <FailureMessage
-          title="Couldn't copy the photos"
-          message={STORAGE_FULL_MESSAGE}
-          actionLabel="Try again"
-          onAction={startCopy}
-        />
+        <StorageFailure title={failureTitle} error={failure.error} onRetry={startTask} />
       </Screen>
     );
   }
@@ -70,14 +95,12 @@ export function CopyPeopleScreen({ navigation, route }: RootScreenProps<"CopyPeo
     <Screen
       header={header}
       footer={
-        networks.length > 0 && (
-          <Button label="Copy" isDisabled={!targetNetwork} onPress={startCopy} />
-        )
+        networks.length > 0 && <Button label="Copy" isDisabled={!target} onPress={startTask} />
       }
     >
       <NetworkPicker
         networks={networks}
-        selectedId={targetNetwork?.id}
+        selectedId={target?.id}
         onSelect={setSelectedId}
         onCreate={() => navigation.navigate("NetworkEditor", {})}
       />

@@ -49,8 +49,8 @@ export function NetworkPicker({ networks, selectedId, onSelect, onCreate }: Netw
   return (
     <ScrollView>
       <Text variant="secondary" className="px-4 pb-1 pt-4">
-        Photos, and the connections among the people you selected, are copied too. Changing a copy
-        never changes the original.
+        Photos, groups and the connections among the people you selected are copied too. Changing a
+        copy never changes the original.
       </Text>
       <View role="radiogroup" aria-label="Network">
         {networks.map((network) => (

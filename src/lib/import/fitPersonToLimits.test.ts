@@ -1,9 +1,9 @@
-import { shortenPerson } from "./shortenPerson";
+import { fitPersonToLimits } from "./fitPersonToLimits";
 
 const LONG_PHONE = "5".repeat(31);
 
 test("an over-long value is shortened and kept whole in the notes", () => {
-  expect(shortenPerson({ name: "Ana", phone: LONG_PHONE, notes: "Hi" })).toEqual({
+  expect(fitPersonToLimits({ name: "Ana", phone: LONG_PHONE, notes: "Hi" })).toEqual({
     name: "Ana",
     phone: "5".repeat(30),
     notes: `Hi\nFull phone: ${LONG_PHONE}`,
@@ -14,18 +14,18 @@ test("an over-long value is shortened and kept whole in the notes", () => {
 test("a value that does not fit in the notes is reported as truncated", () => {
   const notes = "n".repeat(4990);
 
-  expect(shortenPerson({ name: "Ana", phone: LONG_PHONE, notes })).toMatchObject({
+  expect(fitPersonToLimits({ name: "Ana", phone: LONG_PHONE, notes })).toMatchObject({
     notes,
     warning: { kind: "truncatedValue" },
   });
 });
 
 test("over-long notes are truncated", () => {
-  expect(shortenPerson({ name: "Ana", notes: "n".repeat(5001) }).notes).toHaveLength(5000);
+  expect(fitPersonToLimits({ name: "Ana", notes: "n".repeat(5001) }).notes).toHaveLength(5000);
 });
 
 test("a limit counts graphemes", () => {
   const person = { name: "👩‍👩‍👧".repeat(200) };
 
-  expect(shortenPerson(person)).toEqual(person);
+  expect(fitPersonToLimits(person)).toEqual(person);
 });
