@@ -2,6 +2,7 @@ import { backupStates } from "./backupStates";
 import { bulkConnectionStates } from "./bulkConnectionStates";
 import { exploreStates } from "./exploreStates";
 import { exportStates } from "./exportStates";
+import { fileImportStates } from "./fileImportStates";
 import { graphStates } from "./graphStates";
 import { importStates } from "./importStates";
 import { networkStates } from "./networkStates";
@@ -22,6 +23,7 @@ export const SCREEN_STATES = [
   ...exploreStates,
   ...treeStates,
   ...importStates,
+  ...fileImportStates,
   ...exportStates,
   ...backupStates,
   ...settingsStates,

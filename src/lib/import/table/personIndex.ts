@@ -1,7 +1,7 @@
 import { addToGroup } from "@/utils/collections";
 
-import { getNameKey } from "../duplicates";
 import { checkCount } from "../limits";
+import { getNameKey } from "../samePerson";
 import type { ImportedPerson } from "../types";
 
 /** One word with a digit, such as "7" or "n12". */

@@ -1,4 +1,4 @@
-import { getNameKey } from "../duplicates";
+import { getNameKey } from "../samePerson";
 
 const NAME_SEPARATOR = /[;|\n]/;
 

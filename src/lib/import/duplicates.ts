@@ -1,1 +1,0 @@
-export { getNameKey } from "./samePerson";
