@@ -1,10 +1,28 @@
-import { fillField, getControl, openNetwork, tapButton } from "../support/actions";
-import { getCanvas, pinchCanvas, selectInConnectMode, tapCanvasElement } from "../support/canvas";
+import {
+  fillField,
+  getControl,
+  openNetwork,
+  tapButton,
+  waitForTransitions,
+} from "../support/actions";
+import {
+  getCanvas,
+  getNode,
+  pinchCanvas,
+  selectInConnectMode,
+  tapCanvasElement,
+} from "../support/canvas";
 import { getCenter } from "../support/touch";
 
 async function openGeneratedNetwork(page) {
   await openNetwork(page, "Everyone");
   await getCanvas(page).getByRole("button").first().waitFor();
+}
+
+async function openFittedNetwork(page) {
+  await openGeneratedNetwork(page);
+  await tapButton(page, "Recenter");
+  await waitForTransitions(page);
 }
 
 async function openZoomedNetwork(page, scale) {
@@ -40,6 +58,30 @@ const canvasStates = [
     enterState: (page) => openZoomedNetwork(page, 3),
   },
   { name: "graph-5000", scenario: "people-5000", enterState: openGeneratedNetwork },
+  { name: "graph-5000-groups", scenario: "groups-5000", enterState: openGeneratedNetwork },
+  { name: "graph-family", enterState: (page) => openNetwork(page, "Family") },
+  { name: "graph-long-names", scenario: "long-names", enterState: openFittedNetwork },
+  {
+    name: "graph-long-names-zoomed",
+    scenario: "long-names",
+    enterState: (page) => openZoomedNetwork(page, 2.4),
+  },
+  { name: "graph-address-book", scenario: "address-book", enterState: openFittedNetwork },
+  {
+    name: "graph-address-book-zoomed",
+    scenario: "address-book",
+    enterState: (page) => openZoomedNetwork(page, 2.6),
+  },
+  {
+    name: "graph-address-book-group",
+    scenario: "address-book",
+    async enterState(page) {
+      await openFittedNetwork(page);
+      await tapCanvasElement(page, getNode(page, "Globex group"));
+      await getNode(page, "Acme group").waitFor({ state: "detached" });
+      await waitForTransitions(page);
+    },
+  },
 ];
 
 const toolbarStates = [

@@ -8,7 +8,7 @@ const TITLES = new Set(
 );
 
 /** Returns the forms of `name` from the shortest: "Anna", "Anna M." and "Anna Moss". */
-function listNameForms(name: string): string[] {
+export function listNameForms(name: string): string[] {
   const [firstWord, ...otherWords] = name.trim().split(/\s+/);
   if (firstWord.endsWith(".") || TITLES.has(firstWord.toLowerCase())) return [name];
   const lastWord = otherWords.findLast((word) => /^\p{L}/u.test(word));

@@ -2,7 +2,15 @@ import { screen, within } from "@testing-library/react-native";
 
 import { chooseMenuItem, getLastAnnouncement, pressButton, pressByRole, typeText } from "@test/app";
 import { buildConnection, buildDataset } from "@test/factories";
-import { getDrawnEdges, getNode, launchGraph, tapConnection, tapPerson } from "@test/graph";
+import {
+  getDrawnEdges,
+  getNode,
+  getNodePosition,
+  tapCanvas,
+  launchGraph,
+  tapConnection,
+  tapPerson,
+} from "@test/graph";
 import { buildPeopleAt } from "@test/scenes";
 
 const DATASET = buildDataset({
@@ -18,7 +26,7 @@ describe("Connect mode", () => {
     return services;
   }
 
-  test("rings the first person and asks for the second", async () => {
+  test("draws a ring around the first person and asks for the second", async () => {
     await launchAndSelect("Ana");
 
     expect(within(getNode("Ana")).getByTestId("node-ring")).toBeOnTheScreen();
@@ -28,7 +36,9 @@ describe("Connect mode", () => {
   test("tells a screen reader which node is selected", async () => {
     await launchAndSelect("Ana");
 
-    expect(screen.getByHintText("Selected")).toHaveAccessibleName("Ana");
+    expect(
+      screen.getByRole("button", { selected: true, name: /^(Ana|Ben|Cy)$/ }),
+    ).toHaveAccessibleName("Ana");
   });
 
   test("confirms a tap with a haptic and an announcement", async () => {
@@ -50,6 +60,15 @@ describe("Connect mode", () => {
     await tapConnection("Ana", "Ben");
 
     expect(screen.queryByDisplayValue("cousin")).toBeNull();
+  });
+
+  test("picks the person whom a tap on their line narrowly misses", async () => {
+    await launchAndSelect();
+    const { x, y } = getNodePosition("Ana");
+
+    await tapCanvas({ x: x + 40, y });
+
+    expect(screen.getByText("Tap second person")).toBeOnTheScreen();
   });
 
   test("stays on after Save", async () => {

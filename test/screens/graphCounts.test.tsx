@@ -22,6 +22,7 @@ jest.mock("@/redux/rootReducer", () => ({
 }));
 
 const FRAME_COUNT = 30;
+const ZOOMS = [4, 0.5, 0.4, 0.01];
 const MAX_VIEW_COUNT = 1500;
 /** The generator places people on a grid, 130 pt apart. */
 const POINT_BETWEEN_NODES = { x: CANVAS_CENTER.x + 65, y: CANVAS_CENTER.y + 65 };
@@ -39,10 +40,13 @@ async function countFrameWork(runFrame) {
   };
 }
 
-function measureCanvas() {
-  const { width, height } = screen.getByTestId("graph-surface", { hidden: true }).props;
-  const viewCount = screen.getByTestId("graph-world").queryAll(() => true).length;
-  return { svgSize: { width, height }, viewCount };
+async function measureAtEachZoom(measureCanvas) {
+  const results = [];
+  for (const zoom of ZOOMS) {
+    await pinchCanvas(zoom / getZoom());
+    results.push(measureCanvas());
+  }
+  return results;
 }
 
 describe.each([
@@ -73,7 +77,7 @@ describe.each([
     expect(work).toEqual(NO_WORK);
   });
 
-  test("a long pan renders once each time the margin is exhausted", async () => {
+  test("a long pan renders once each time it leaves the margin", async () => {
     const touch = await startTouch(POINT_BETWEEN_NODES);
 
     const work = await countFrameWork((frame) => touch.movePointer({ x: 0, y: 10 * frame }));
@@ -87,31 +91,43 @@ describe.each([
 
     const work = await countFrameWork((frame) => pinch.setScale(1 + frame / FRAME_COUNT));
 
-    expect(getZoom()).toBeCloseTo(2);
-    expect(work).toEqual(NO_WORK);
+    expect({ ...work, zoom: getZoom() }).toEqual({ ...NO_WORK, zoom: expect.closeTo(2) });
   });
 
-  test("a drag neither renders nor dispatches until its end writes one person", async () => {
+  test("a drag neither renders nor dispatches while it moves", async () => {
     const touch = await startTouch(CANVAS_CENTER);
     await touch.movePointer({ x: 10, y: 0 });
 
     const work = await countFrameWork((frame) => touch.movePointer({ x: 10, y: 5 * frame }));
+
+    expect(work).toEqual(NO_WORK);
+  });
+
+  test("the end of a drag writes one person", async () => {
+    const touch = await startTouch(CANVAS_CENTER);
+    await touch.movePointer({ x: 10, y: 50 });
+
     await touch.releasePointer();
 
-    const expectedChanges = { people: { upserted: [{ x: x + 10, y: y + 5 * FRAME_COUNT }] } };
-    expect(work).toEqual(NO_WORK);
+    const expectedChanges = { people: { upserted: [{ x: x + 10, y: y + 50 }] } };
     expect(services.repository.saveChanges.mock.calls).toMatchObject([[expectedChanges]]);
   });
 
-  test("the Svg's size and the number of views are bounded at every zoom", async () => {
+  test("the Svg is 1.5 times the canvas at every zoom", async () => {
+    const sizes = await measureAtEachZoom(() => {
+      const { width, height } = screen.getByTestId("graph-surface", { hidden: true }).props;
+      return { width, height };
+    });
+
     const expectedSize = { width: 1.5 * CANVAS_SIZE.width, height: 1.5 * CANVAS_SIZE.height };
+    expect(sizes).toEqual(ZOOMS.map(() => expectedSize));
+  });
 
-    for (const zoom of [4, 0.5, 0.4, 0.01]) {
-      await pinchCanvas(zoom / getZoom());
+  test("the number of views is bounded at every zoom", async () => {
+    const viewCounts = await measureAtEachZoom(
+      () => screen.getByTestId("graph-world").queryAll(() => true).length,
+    );
 
-      const { svgSize, viewCount } = measureCanvas();
-      expect(svgSize).toEqual(expectedSize);
-      expect(viewCount).toBeLessThan(MAX_VIEW_COUNT);
-    }
+    expect(Math.max(...viewCounts)).toBeLessThan(MAX_VIEW_COUNT);
   });
 });

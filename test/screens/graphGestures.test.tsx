@@ -1,10 +1,12 @@
 import { screen } from "@testing-library/react-native";
+import { PixelRatio } from "react-native";
 
 import { NAME_METRICS } from "@/lib/graph/metrics";
-import { pressButton } from "@test/app";
+import { advanceTime, pressButton } from "@test/app";
 import { buildConnection, buildDataset, buildNetwork } from "@test/factories";
 import {
   CANVAS_CENTER,
+  CANVAS_SIZE,
   dragPerson,
   getNodePosition,
   getZoom,
@@ -13,6 +15,7 @@ import {
   pinchCanvas,
   startPinch,
   startTouch,
+  tapCanvas,
   tapPerson,
   waitForAnimations,
 } from "@test/graph";
@@ -85,7 +88,9 @@ describe("pan and pinch", () => {
 
     await pinchCanvas(4);
 
-    expect(screen.getByText("Ana")).toHaveStyle({ fontSize: 4 * NAME_METRICS.fontSize });
+    expect(screen.getByText("Ana", { hidden: true })).toHaveStyle({
+      fontSize: 2 * NAME_METRICS.fontSize,
+    });
   });
 
   test("Recenter centres the network between the controls", async () => {
@@ -101,7 +106,62 @@ describe("pan and pinch", () => {
   });
 });
 
+describe("a second tap on the background", () => {
+  const BACKGROUND_POINT = { x: CANVAS_CENTER.x - 100, y: CANVAS_CENTER.y - 100 };
+
+  async function tapTwice({ delayMs = 0, secondPoint = BACKGROUND_POINT } = {}) {
+    await launchGraph(DATASET);
+    await tapCanvas(BACKGROUND_POINT);
+    await advanceTime(delayMs);
+    await tapCanvas(secondPoint);
+    await waitForAnimations();
+  }
+
+  test("doubles the zoom around the tap", async () => {
+    await tapTwice();
+
+    const expectedPosition = { x: CANVAS_CENTER.x + 100, y: CANVAS_CENTER.y + 100 };
+    expect(getNodePosition("Ana")).toEqual(matchPoint(expectedPosition));
+  });
+
+  // tapCanvas itself takes 119 ms.
+  test.each([
+    [340, 2],
+    [360, 1],
+  ])("after %d ms ends at zoom %d", async (intervalMs, expectedZoom) => {
+    await tapTwice({ delayMs: intervalMs - 119 });
+
+    expect(getZoom()).toBe(expectedZoom);
+  });
+
+  test("does not zoom at another position", async () => {
+    await tapTwice({ secondPoint: { x: 10, y: 10 } });
+
+    expect(getZoom()).toBe(1);
+  });
+});
+
 describe("a drag", () => {
+  test("on a name moves its person", async () => {
+    const services = await launchGraph(DATASET);
+    const touch = await startTouch({ x: CANVAS_CENTER.x, y: CANVAS_CENTER.y + 42 });
+
+    await touch.movePointer({ x: -50, y: 0 });
+    await touch.releasePointer();
+
+    expect(await loadAna(services)).toMatchObject({ x: -50, y: 0 });
+  });
+
+  test("draws its lines at 1.25 pixels per point", async () => {
+    await launchGraph(DATASET);
+    const touch = await startTouch(getNodePosition("Ana"));
+
+    await touch.movePointer({ x: -50, y: 0 });
+
+    const { width } = screen.getByTestId("drag-surface", { hidden: true }).props;
+    expect(width).toBe(Math.ceil((1.25 * CANVAS_SIZE.width) / PixelRatio.get()));
+  });
+
   test("saves the distance in world units", async () => {
     const services = await launchAtZoom(2);
 

@@ -31,7 +31,7 @@ async function launchAndLocate(name) {
 }
 
 describe("a located person", () => {
-  test("is ringed", async () => {
+  test("has a ring", async () => {
     await launchAndLocate("Ben");
 
     expect(within(getNode("Ben")).getByTestId("node-ring")).toBeOnTheScreen();
@@ -83,9 +83,15 @@ describe("Focus", () => {
   });
 
   test("dims the people outside the neighbourhood", () => {
-    const isDimmed = (name) => within(getNode(name)).queryByTestId("dimmed-node") !== null;
+    const isDimmed = (name) => getNode(name).parent.props.testID === "dimmed-node";
 
     expect(["Ana", "Ben", "Cy"].filter(isDimmed)).toEqual(["Cy"]);
+  });
+
+  test("draws the dimmed people behind the lines", () => {
+    const layers = screen.getAllByTestId(/^(dimmed-node|graph-surface)$/, { hidden: true });
+
+    expect(layers.map(({ props }) => props.testID)).toEqual(["dimmed-node", "graph-surface"]);
   });
 
   test("tells a screen reader who is outside the neighbourhood", () => {

@@ -80,9 +80,13 @@ export function getNodeNames() {
   return nodes.map((node) => node.props["aria-label"]).sort();
 }
 
-export function getNodePosition(name) {
-  const { left, top, width, height } = StyleSheet.flatten(getNode(name).parent.props.style);
+export function getViewCenter(view) {
+  const { left, top, width, height } = StyleSheet.flatten(view.props.style);
   return applyWorldTransform({ x: left + width / 2, y: top + height / 2 });
+}
+
+export function getNodePosition(name) {
+  return getViewCenter(getNode(name).parent);
 }
 
 export function isNodeOnScreen(name) {
@@ -162,7 +166,7 @@ export async function pinchCanvas(scale, focus) {
   await pinch.endPinch();
 }
 
-async function dragFinger(startPoint, offset) {
+async function dragPointer(startPoint, offset) {
   const touch = await startTouch(startPoint);
   for (let frame = 1; frame <= GESTURE_FRAME_COUNT; frame++) {
     await touch.movePointer(interpolatePoint(ORIGIN, offset, frame / GESTURE_FRAME_COUNT));
@@ -172,14 +176,14 @@ async function dragFinger(startPoint, offset) {
 
 /** Drags from the canvas's top left corner, which must be empty. */
 export async function panCanvas(offset) {
-  await dragFinger(CORNER_POINT, offset);
+  await dragPointer(CORNER_POINT, offset);
 }
 
 export async function dragPerson(name, offset) {
-  await dragFinger(getNodePosition(name), offset);
+  await dragPointer(getNodePosition(name), offset);
 }
 
-async function tapCanvas(point) {
+export async function tapCanvas(point) {
   const touch = await startTouch(point);
   const tap = createGestureController("canvas-tap");
   tap.begin(point);

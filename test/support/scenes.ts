@@ -14,13 +14,21 @@ export function buildPeopleAt(positionsByName) {
   return Object.entries(positionsByName).map(([name, [x, y]]) => buildPerson(name, { x, y }));
 }
 
-export function buildEmphasis({ ringedPersonIds = [], personIds, connectionIds = [] }) {
+export function buildEmphasis({ ringedPersonIds = [], personIds, connectionIds = [], groupId }) {
   const subgraph = { personIds: new Set(personIds), connectionIds: new Set(connectionIds) };
-  return { ringedPersonIds, subgraph };
+  return { ringedPersonIds, subgraph, groupId };
 }
 
-export function buildScene({ people, connections = [], emphasis }) {
-  return createScene({ people, connections, emphasis, typesById: TYPES_BY_ID });
+export function buildScene({ people, connections = [], groups = [], ...options }) {
+  return createScene({
+    people,
+    connections,
+    groups,
+    typesById: TYPES_BY_ID,
+    colorScheme: "dark",
+    isFiltered: false,
+    ...options,
+  });
 }
 
 export function drawScene(scene, { x = 0, y = 0, zoom = 1, ...options } = {}) {

@@ -6,24 +6,23 @@ import { LABEL_METRICS } from "@/lib/graph/metrics";
 interface ConnectionLabelProps {
   label: string;
   color: string;
-  /** Multiplies every length. */
-  scale?: number;
 }
 
-/** The pill on the midpoint of a connection's line. */
-export function ConnectionLabel({ label, color, scale = 1 }: ConnectionLabelProps) {
+/** The pill on a sample of a connection's line. */
+export function ConnectionLabel({ label, color }: ConnectionLabelProps) {
   const { colors } = useTheme();
-  const { fontSize, height, maxWidth, paddingX } = LABEL_METRICS;
+  const { fontSize, lineHeight, maxLineWidth, paddingX, paddingY } = LABEL_METRICS;
+  const height = lineHeight + 2 * paddingY;
   return (
     <View
       style={{
         flexShrink: 1,
-        height: height * scale,
-        maxWidth: maxWidth * scale,
-        paddingHorizontal: paddingX * scale,
+        height,
+        maxWidth: maxLineWidth + 2 * paddingX,
+        paddingHorizontal: paddingX,
         justifyContent: "center",
-        borderWidth: scale,
-        borderRadius: (height * scale) / 2,
+        borderWidth: 1,
+        borderRadius: height / 2,
         borderColor: color,
         backgroundColor: colors.background,
       }}
@@ -31,7 +30,7 @@ export function ConnectionLabel({ label, color, scale = 1 }: ConnectionLabelProp
       <Text
         numberOfLines={1}
         allowFontScaling={false}
-        style={{ fontSize: fontSize * scale, fontWeight: "500", color: colors.textPrimary }}
+        style={{ fontSize, fontWeight: "500", color: colors.textPrimary }}
       >
         {label}
       </Text>

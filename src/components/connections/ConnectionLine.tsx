@@ -1,7 +1,9 @@
 import { View } from "react-native";
 import Svg, { Line, Polyline } from "react-native-svg";
 
+import { useTheme } from "@/context/ThemeContext";
 import { EDGE_WIDTH, WEAK_EDGE_DASH_LENGTH } from "@/lib/graph/metrics";
+import { getVisibleColor } from "@/lib/theme/visibleColor";
 import type { Strength } from "@/types/entities";
 
 import { ConnectionLabel } from "./ConnectionLabel";
@@ -18,7 +20,9 @@ interface ConnectionLineProps {
 }
 
 /** A horizontal sample of a connection, as the canvas draws it. It fills the rest of its row. */
-export function ConnectionLine({ color, strength, label, arrowSide }: ConnectionLineProps) {
+export function ConnectionLine(props: ConnectionLineProps) {
+  const { strength, label, arrowSide } = props;
+  const color = getVisibleColor(props.color, useTheme().colorScheme);
   return (
     <View aria-hidden className="flex-1 flex-row items-center justify-center self-stretch">
       <View className="absolute inset-0 justify-center">

@@ -1,4 +1,5 @@
 import { useMemo } from "react";
+import { PixelRatio } from "react-native";
 import { useAnimatedProps, type SharedValue } from "react-native-reanimated";
 
 import {
@@ -12,6 +13,12 @@ import type { Point, Size, Viewport } from "@/types/geometry";
 
 import { AnimatedPath } from "./AnimatedPath";
 import { SurfaceSvg } from "./SurfaceSvg";
+
+/**
+ * Android allocates a new bitmap for the overlay in every frame. At this density it has about an
+ * eighth of the pixels that a 3.5× display would give it.
+ */
+const OVERLAY_PIXELS_PER_POINT = 1.25;
 
 interface BatchPathProps {
   batch: DraggedEdgeBatch;
@@ -38,8 +45,10 @@ interface DraggedEdgesProps {
 export function DraggedEdges({ scene, node, position, viewport, canvasSize }: DraggedEdgesProps) {
   const surface = useMemo(() => ({ viewport, size: canvasSize }), [viewport, canvasSize]);
   const batches = useMemo(() => batchDraggedEdges(scene, node, surface), [scene, node, surface]);
+  if (batches.length === 0) return null;
+  const resolution = Math.min(OVERLAY_PIXELS_PER_POINT / PixelRatio.get(), 1);
   return (
-    <SurfaceSvg surface={surface}>
+    <SurfaceSvg testID="drag-surface" surface={surface} resolution={resolution}>
       {batches.map((batch) => (
         <BatchPath key={batch.key} batch={batch} position={position} surface={surface} />
       ))}

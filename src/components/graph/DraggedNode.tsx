@@ -1,8 +1,11 @@
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
-import { scaleNameMetrics } from "@/lib/graph/detailLevel";
+import { useTheme } from "@/context/ThemeContext";
+import { getTextScale } from "@/lib/graph/detailLevel";
 import { ORIGIN } from "@/lib/graph/geometry";
-import { NODE_DIAMETER } from "@/lib/graph/metrics";
+import { NAME_GAP, NAME_METRICS, NODE_DIAMETER, RING_DIAMETER } from "@/lib/graph/metrics";
+import { getFullName } from "@/lib/graph/names";
+import { layOutText } from "@/lib/graph/textLayout";
 import type { Person } from "@/types/entities";
 import type { Point } from "@/types/geometry";
 
@@ -20,7 +23,11 @@ interface DraggedNodeProps {
 }
 
 export function DraggedNode({ person, position, zoom }: DraggedNodeProps) {
+  const { colors } = useTheme();
   const scale = Math.max(zoom, MIN_SCREEN_SCALE);
+  const textScale = getTextScale(scale);
+  const { text, height } = layOutText(getFullName(person), NAME_METRICS);
+  const nameOffset = { x: 0, y: (RING_DIAMETER / 2) * scale + (NAME_GAP + height / 2) * textScale };
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = position.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale: 1 / zoom }] };
@@ -33,10 +40,11 @@ export function DraggedNode({ person, position, zoom }: DraggedNodeProps) {
     >
       <NodeFigure
         person={person}
-        isRinged
+        isSelected
         isDimmed={false}
-        scale={scale}
-        nameMetrics={scaleNameMetrics(scale)}
+        backdropColor={colors.background}
+        diameter={NODE_DIAMETER * scale}
+        name={{ text, offset: nameOffset, scale: textScale }}
       />
     </Animated.View>
   );

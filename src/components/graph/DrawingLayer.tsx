@@ -2,66 +2,91 @@ import { memo } from "react";
 import { useDerivedValue, type SharedValue } from "react-native-reanimated";
 import { Path } from "react-native-svg";
 
-import { getLayoutScale, isOverview, OVERVIEW_ZOOM } from "@/lib/graph/detailLevel";
+import { useTheme } from "@/context/ThemeContext";
+import { MARKER_DIAMETER } from "@/lib/graph/detailLevel";
 import type { Drawing } from "@/lib/graph/drawing";
+import { getBoundsCenter } from "@/lib/graph/geometry";
+import { NODE_DIAMETER } from "@/lib/graph/metrics";
+import type { NodeView } from "@/lib/graph/names";
+import { getBackdropColor } from "@/lib/graph/regionPaths";
 import type { SceneNode } from "@/lib/graph/scene";
-import { getLabelCenter } from "@/lib/graph/textBounds";
 import type { Viewport } from "@/types/geometry";
 
-import { AvatarNode } from "./AvatarNode";
+import { CanvasNode } from "./CanvasNode";
 import { EdgeLabel } from "./EdgeLabel";
-import { MarkerNode } from "./MarkerNode";
+import { RegionName } from "./RegionName";
 import { SurfaceSvg } from "./SurfaceSvg";
+
+/** Above this zoom a marker grows like an avatar, which replaces it at the next redraw. */
+const MAX_MARKER_ZOOM = MARKER_DIAMETER / NODE_DIAMETER;
 
 interface DrawingLayerProps {
   drawing: Drawing;
   liveViewport: SharedValue<Viewport>;
-  draggedNode: SceneNode | undefined;
+  draggedNode?: SceneNode;
   onPersonActivate: (personId: string) => void;
+  onGroupActivate: (groupId: string) => void;
 }
 
 /** Mounts a Drawing in world space. */
 export const DrawingLayer = memo(function DrawingLayer(props: DrawingLayerProps) {
-  const { drawing, liveViewport, draggedNode, onPersonActivate } = props;
-  const drawnZoom = drawing.surface.viewport.zoom;
-  const layoutScale = getLayoutScale(drawnZoom);
-  // Above OVERVIEW_ZOOM a marker grows like an avatar, which replaces it at the next redraw.
-  const counterScale = useDerivedValue(() => 1 / Math.min(liveViewport.get().zoom, OVERVIEW_ZOOM));
+  const { drawing, liveViewport, draggedNode, onPersonActivate, onGroupActivate } = props;
+  const { colorScheme } = useTheme();
+  const { zoom } = drawing.surface.viewport;
+  const counterScale = useDerivedValue(() => 1 / liveViewport.get().zoom);
+  const markerScale = useDerivedValue(() => Math.max(counterScale.get(), 1 / MAX_MARKER_ZOOM));
 
-  function getNodeProps(node: SceneNode) {
-    const { person, isRinged, isDimmed } = node;
-    // A dragged node stays mounted, so that its photo need not load again when the drag ends.
-    const isHidden = node === draggedNode;
-    return { person, isRinged, isDimmed, isHidden, onActivate: onPersonActivate };
+  function renderNode({ node, name }: NodeView) {
+    const nameCenter = name ? getBoundsCenter(name.bounds) : node;
+    return (
+      <CanvasNode
+        key={node.person.id}
+        person={node.person}
+        isSelected={node.isSelected}
+        isDimmed={node.isDimmed}
+        backdropColor={getBackdropColor(node, colorScheme)}
+        zoom={zoom}
+        counterScale={drawing.hasAvatars ? undefined : markerScale}
+        nameText={name?.text}
+        nameOffsetX={nameCenter.x - node.x}
+        nameOffsetY={nameCenter.y - node.y}
+        // A dragged node stays mounted, so that its photo need not load again when the drag ends.
+        isHidden={node === draggedNode}
+        onActivate={onPersonActivate}
+      />
+    );
   }
 
-  return (
-    <>
-      <SurfaceSvg surface={drawing.surface}>
-        {drawing.paths.map(({ key, pathData, style }) => (
-          <Path key={key} d={pathData} {...style} />
-        ))}
-      </SurfaceSvg>
-      {drawing.labeledEdges.map((edge) => (
-        <EdgeLabel
-          key={edge.connection.id}
-          {...getLabelCenter(edge)}
-          label={edge.connection.label ?? ""}
-          color={edge.color}
-          layoutScale={layoutScale}
-        />
+  // One array lets a node keep its view when a highlight moves it behind the Svg.
+  return [
+    ...drawing.nodeViews.filter(({ node }) => node.isDimmed).map(renderNode),
+    <SurfaceSvg key="surface" surface={drawing.surface}>
+      {drawing.paths.map(({ key, pathData, style }) => (
+        <Path key={key} d={pathData} {...style} />
       ))}
-      {drawing.avatarNodes.map((node) => (
-        <AvatarNode
-          key={node.person.id}
-          {...getNodeProps(node)}
-          layoutScale={layoutScale}
-          isNameVisible={!isOverview(drawnZoom)}
-        />
-      ))}
-      {drawing.markerNodes.map((node) => (
-        <MarkerNode key={node.person.id} {...getNodeProps(node)} counterScale={counterScale} />
-      ))}
-    </>
-  );
+    </SurfaceSvg>,
+    ...drawing.edgeLabels.map(({ connection, text, color, bounds }) => (
+      <EdgeLabel
+        key={`label ${connection.id}`}
+        {...getBoundsCenter(bounds)}
+        text={text}
+        color={color}
+        zoom={zoom}
+      />
+    )),
+    ...drawing.groupNames.map(({ group: { group, color }, text, bounds }) => (
+      <RegionName
+        key={`group ${group.id}`}
+        {...getBoundsCenter(bounds)}
+        width={bounds.width * zoom}
+        height={bounds.height * zoom}
+        group={group}
+        text={text}
+        color={color}
+        counterScale={counterScale}
+        onActivate={onGroupActivate}
+      />
+    )),
+    ...drawing.nodeViews.filter(({ node }) => !node.isDimmed).map(renderNode),
+  ];
 });

@@ -1,29 +1,38 @@
 import { memo } from "react";
 import { View } from "react-native";
 
-import { ConnectionLabel } from "@/components/connections/ConnectionLabel";
+import { useTheme } from "@/context/ThemeContext";
+import { getTextScale } from "@/lib/graph/detailLevel";
 import { LABEL_METRICS } from "@/lib/graph/metrics";
 import type { Point } from "@/types/geometry";
 
+import { CanvasText } from "./CanvasText";
 import { getCenteredStyle } from "./canvasStyles";
 
+/** The centre of the view about which the label scales. The label overflows it. */
+const ANCHOR: Point = { x: 8, y: 8 };
+
 interface EdgeLabelProps extends Point {
-  label: string;
+  text: string;
   color: string;
-  layoutScale: number;
+  zoom: number;
 }
 
-export const EdgeLabel = memo(function EdgeLabel(props: EdgeLabelProps) {
-  const { x, y, label, color, layoutScale } = props;
-  const { maxWidth, height } = LABEL_METRICS;
+export const EdgeLabel = memo(function EdgeLabel({ x, y, text, color, zoom }: EdgeLabelProps) {
+  const { colors } = useTheme();
   return (
     <View
-      style={[
-        getCenteredStyle({ x, y }, maxWidth * layoutScale, height * layoutScale),
-        { transform: [{ scale: 1 / layoutScale }] },
-      ]}
+      cssInterop={false}
+      style={[getCenteredStyle({ x, y }, 2 * ANCHOR.x), { transform: [{ scale: 1 / zoom }] }]}
     >
-      <ConnectionLabel label={label} color={color} scale={layoutScale} />
+      <CanvasText
+        text={text}
+        center={ANCHOR}
+        metrics={LABEL_METRICS}
+        scale={getTextScale(zoom)}
+        borderColor={color}
+        style={{ color: colors.textPrimary, backgroundColor: colors.background }}
+      />
     </View>
   );
 });

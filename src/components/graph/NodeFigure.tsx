@@ -3,84 +3,83 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { useTheme } from "@/context/ThemeContext";
 import { DIMMED_NODE_OPACITY } from "@/lib/graph/dotPaths";
-import { NODE_DIAMETER, type NameMetrics } from "@/lib/graph/metrics";
+import { NAME_METRICS, NODE_DIAMETER } from "@/lib/graph/metrics";
 import type { Person } from "@/types/entities";
+import type { Point } from "@/types/geometry";
 
-import { NodeName } from "./NodeName";
+import { CanvasText } from "./CanvasText";
 import { NodeRing } from "./NodeRing";
+import { getCanvasButtonProps } from "./canvasButton";
 import { getCircleStyle } from "./canvasStyles";
 
-/** In world units. A circle in the background colour separates the avatar from its edges. */
-const BACKGROUND_DIAMETER = NODE_DIAMETER + 6;
-
-const ACCESSIBILITY_ACTIONS = [{ name: "activate" }];
+/** In world units. A circle in the backdrop's colour separates the avatar from its edges. */
+const BACKDROP_DIAMETER = NODE_DIAMETER + 6;
 
 export interface NodeAppearance {
   person: Person;
-  isRinged: boolean;
+  isSelected: boolean;
   isDimmed: boolean;
+  /** The colour of the canvas or of the region behind the node. */
+  backdropColor: string;
 }
 
+/** Lengths are in layout points. */
 interface NodeFigureProps extends NodeAppearance {
-  /** Layout points per world unit. */
-  scale: number;
-  /** In layout points. Without it the name is hidden. */
-  nameMetrics?: NameMetrics;
-  /** Called by a screen reader. Touches go to the canvas, which does its own hit testing. */
+  diameter: number;
+  /** `offset` is from the centre of the avatar to that of the name. `scale` multiplies NAME_METRICS. */
+  name?: { text: string; offset: Point; scale: number };
+  /** Called by a screen reader. */
   onActivate?: (personId: string) => void;
 }
 
-/** ARIA gives a button no selected state, so a hint says what the ring and the dimming show. */
-function getAppearanceHint({ isRinged, isDimmed }: NodeAppearance): string | undefined {
-  if (isRinged) return "Selected";
-  return isDimmed ? "Not highlighted" : undefined;
-}
-
-function getButtonProps(appearance: NodeAppearance, activateButton: () => void): ViewProps {
+function getButtonProps({ person, isSelected, isDimmed, onActivate }: NodeFigureProps): ViewProps {
+  if (!onActivate) return {};
+  const hints = [person.isMe && "This is you", isDimmed && "Not highlighted"].filter(Boolean);
   return {
-    accessible: true,
-    role: "button",
-    "aria-label": appearance.person.name,
-    accessibilityHint: getAppearanceHint(appearance),
-    // TalkBack sends the action, and VoiceOver the tap.
-    accessibilityActions: ACCESSIBILITY_ACTIONS,
-    onAccessibilityAction: activateButton,
-    onAccessibilityTap: activateButton,
+    ...getCanvasButtonProps(person.name, () => onActivate(person.id)),
+    accessibilityState: { selected: isSelected },
+    accessibilityHint: hints.join(". "),
   };
 }
 
-/** A person's avatar, ring and name. The avatar's centre is the centre of the layout box. */
+/** A person's avatar, ring and name, for a parent of the avatar's size that centres its children. */
 export function NodeFigure(props: NodeFigureProps) {
-  const { person, isRinged, isDimmed, scale, nameMetrics, onActivate } = props;
+  const { person, isSelected, isDimmed, backdropColor, diameter, name } = props;
   const { colors } = useTheme();
-  const avatarDiameter = NODE_DIAMETER * scale;
-  const buttonProps = onActivate ? getButtonProps(props, () => onActivate(person.id)) : undefined;
+  const scale = diameter / NODE_DIAMETER;
+  const backgroundColor = isDimmed ? undefined : backdropColor;
+  const opacity = isDimmed ? DIMMED_NODE_OPACITY : 1;
+  const nameStyle = person.isMe
+    ? { color: colors.onFill, backgroundColor: colors.buttonBackground, opacity }
+    : { color: colors.textPrimary, backgroundColor, opacity };
 
   return (
-    <View
-      {...buttonProps}
-      style={[
-        styles.background,
-        getCircleStyle(BACKGROUND_DIAMETER * scale),
-        { backgroundColor: colors.background },
-      ]}
-    >
-      {isRinged && <NodeRing scale={scale} />}
+    <>
       <View
-        testID={isDimmed ? "dimmed-node" : undefined}
-        style={[styles.content, isDimmed && styles.dimmed]}
+        cssInterop={false}
+        {...getButtonProps(props)}
+        style={[
+          styles.backdrop,
+          getCircleStyle(BACKDROP_DIAMETER * scale),
+          { backgroundColor, opacity },
+        ]}
       >
-        <PersonAvatar person={person} size={avatarDiameter} />
-        {nameMetrics && (
-          <NodeName name={person.name} avatarDiameter={avatarDiameter} metrics={nameMetrics} />
-        )}
+        {isSelected && <NodeRing scale={scale} />}
+        <PersonAvatar person={person} size={diameter} />
       </View>
-    </View>
+      {name && (
+        <CanvasText
+          text={name.text}
+          center={{ x: diameter / 2 + name.offset.x, y: diameter / 2 + name.offset.y }}
+          metrics={NAME_METRICS}
+          scale={name.scale}
+          style={nameStyle}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { alignItems: "center", justifyContent: "center" },
-  content: { alignItems: "center" },
-  dimmed: { opacity: DIMMED_NODE_OPACITY },
+  backdrop: { alignItems: "center", justifyContent: "center" },
 });

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/context/ThemeContext";
-import { NODE_DIAMETER } from "@/lib/graph/metrics";
+import { NODE_DIAMETER, RING_DIAMETER } from "@/lib/graph/metrics";
 
 import { getCircleStyle } from "./canvasStyles";
 
 // In world units.
-const RING_DIAMETER = NODE_DIAMETER + 11;
 const RING_WIDTH = 2.5;
 const HALO_DIAMETER = NODE_DIAMETER + 28;
 
@@ -22,8 +21,12 @@ export function NodeRing({ scale }: { scale: number }) {
 
   return (
     <>
-      <View style={[styles.halo, getCircleStyle(HALO_DIAMETER * scale), haloStyle]} />
       <View
+        cssInterop={false}
+        style={[styles.halo, getCircleStyle(HALO_DIAMETER * scale), haloStyle]}
+      />
+      <View
+        cssInterop={false}
         testID="node-ring"
         style={[styles.ring, getCircleStyle(RING_DIAMETER * scale), ringStyle]}
       />

@@ -4,9 +4,10 @@ import Animated, {
   type DerivedValue,
 } from "react-native-reanimated";
 
+import { useTheme } from "@/context/ThemeContext";
 import { getDotDiameter } from "@/lib/graph/dotPaths";
 import { interpolatePoint, ORIGIN } from "@/lib/graph/geometry";
-import { NAME_METRICS, NODE_DIAMETER } from "@/lib/graph/metrics";
+import { NODE_DIAMETER } from "@/lib/graph/metrics";
 import type { SceneNode } from "@/lib/graph/scene";
 import type { PathStyle } from "@/lib/graph/svgPath";
 import {
@@ -21,18 +22,19 @@ import { NodeFigure } from "./NodeFigure";
 import { getCenteredStyle } from "./canvasStyles";
 
 /** The completed fraction of the movement, and the zoom that belongs to it. */
-type Motion = DerivedValue<{ progress: number; zoom: number }>;
+type TransitionFrame = DerivedValue<{ progress: number; zoom: number }>;
 
 interface MovingNodeProps {
   node: SceneNode;
   trajectory: Trajectory;
-  motion: Motion;
+  frame: TransitionFrame;
 }
 
-export function MovingNode({ node, trajectory, motion }: MovingNodeProps) {
-  const { person, isRinged, isDimmed } = node;
+export function MovingNode({ node, trajectory, frame }: MovingNodeProps) {
+  const { colors } = useTheme();
+  const { person, isSelected, isDimmed } = node;
   const positionStyle = useAnimatedStyle(() => {
-    const { progress, zoom } = motion.get();
+    const { progress, zoom } = frame.get();
     const { x, y } = interpolatePoint(trajectory.from, trajectory.to, progress);
     return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
   });
@@ -40,10 +42,10 @@ export function MovingNode({ node, trajectory, motion }: MovingNodeProps) {
     <Animated.View style={[getCenteredStyle(ORIGIN, NODE_DIAMETER), positionStyle]}>
       <NodeFigure
         person={person}
-        isRinged={isRinged}
+        isSelected={isSelected}
         isDimmed={isDimmed}
-        scale={1}
-        nameMetrics={NAME_METRICS}
+        backdropColor={colors.background}
+        diameter={NODE_DIAMETER}
       />
     </Animated.View>
   );
@@ -52,12 +54,12 @@ export function MovingNode({ node, trajectory, motion }: MovingNodeProps) {
 interface MovingEdgesProps {
   style: PathStyle;
   trajectoryPairs: TrajectoryPair[];
-  motion: Motion;
+  frame: TransitionFrame;
 }
 
-export function MovingEdges({ style, trajectoryPairs, motion }: MovingEdgesProps) {
+export function MovingEdges({ style, trajectoryPairs, frame }: MovingEdgesProps) {
   const animatedProps = useAnimatedProps(() => ({
-    d: formatMovingEdges(trajectoryPairs, motion.get().progress),
+    d: formatMovingEdges(trajectoryPairs, frame.get().progress),
   }));
   return <AnimatedPath {...style} animatedProps={animatedProps} />;
 }
@@ -65,13 +67,13 @@ export function MovingEdges({ style, trajectoryPairs, motion }: MovingEdgesProps
 interface MovingDotsProps {
   style: PathStyle;
   trajectories: Trajectory[];
-  motion: Motion;
+  frame: TransitionFrame;
 }
 
-export function MovingDots({ style, trajectories, motion }: MovingDotsProps) {
+export function MovingDots({ style, trajectories, frame }: MovingDotsProps) {
   const animatedProps = useAnimatedProps(() => ({
-    d: formatMovingDots(trajectories, motion.get().progress),
-    strokeWidth: getDotDiameter(motion.get().zoom),
+    d: formatMovingDots(trajectories, frame.get().progress),
+    strokeWidth: getDotDiameter(frame.get().zoom),
   }));
   return <AnimatedPath {...style} animatedProps={animatedProps} />;
 }

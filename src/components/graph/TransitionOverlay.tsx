@@ -54,7 +54,7 @@ export const TransitionOverlay = memo(function TransitionOverlay(props: Transiti
     );
   }, [transition, elapsedMs, onEnd]);
 
-  const motion = useDerivedValue(() => {
+  const frame = useDerivedValue(() => {
     const progress = Easing.inOut(Easing.cubic)(Math.min(elapsedMs.get() / MOVE_DURATION_MS, 1));
     return { progress, zoom: interpolate(progress, [0, 1], [startZoom, endZoom]) };
   });
@@ -71,14 +71,14 @@ export const TransitionOverlay = memo(function TransitionOverlay(props: Transiti
     >
       <Svg {...canvasSize} fill="none">
         {plan.edgeBatches.map(({ key, ...batch }) => (
-          <MovingEdges key={key} {...batch} motion={motion} />
+          <MovingEdges key={key} {...batch} frame={frame} />
         ))}
         {plan.dotBatches.map(({ key, ...batch }) => (
-          <MovingDots key={key} {...batch} motion={motion} />
+          <MovingDots key={key} {...batch} frame={frame} />
         ))}
       </Svg>
       {plan.nodes.map(({ node, trajectory }) => (
-        <MovingNode key={node.person.id} node={node} trajectory={trajectory} motion={motion} />
+        <MovingNode key={node.person.id} node={node} trajectory={trajectory} frame={frame} />
       ))}
     </Animated.View>
   );

@@ -12,7 +12,8 @@ import type { Camera } from "@/hooks/camera/camera";
 import { TOUCH_SLOP, useCameraGestures } from "@/hooks/camera/useCameraGestures";
 import { MIN_DIRECT_DRAG_ZOOM } from "@/lib/graph/detailLevel";
 import { ORIGIN } from "@/lib/graph/geometry";
-import { findNodeIndex, getNodePosition, type NodeHitMap } from "@/lib/graph/hitTest";
+import { findNodeNear, type HitMap } from "@/lib/graph/hitMap";
+import { TOUCH_RADIUS } from "@/lib/graph/hitTest";
 import { convertScreenToWorld } from "@/lib/graph/viewport";
 import type { Point, Size } from "@/types/geometry";
 
@@ -24,9 +25,9 @@ interface CanvasGestureOptions {
   camera: Camera;
   canvasSize: Size;
   minZoom: number;
-  hitMap: NodeHitMap;
+  hitMap: HitMap;
   nodeDrag: NodeDrag;
-  onTap: (worldPoint: Point) => void;
+  onTap: (screenPoint: Point, worldPoint: Point) => void;
 }
 
 /** Combines pan, pinch, node drag and tap. Every callback but `onTap` runs on the UI thread. */
@@ -47,9 +48,8 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
     "worklet";
     if (isDragging()) return;
     const point = touchStartWorldPoint.get();
-    const nodeIndex = findNodeIndex(sharedHitMap.get(), point, camera.viewport.get().zoom);
-    if (nodeIndex === undefined) return;
-    startDrag(nodeIndex, getNodePosition(sharedHitMap.get(), nodeIndex), point);
+    const hit = findNodeNear(sharedHitMap.get(), point, TOUCH_RADIUS / camera.viewport.get().zoom);
+    if (hit) startDrag(hit, point);
   }
 
   const { pan, pinch, hasStoppedFling, hasPinched } = useCameraGestures({
@@ -86,8 +86,8 @@ export function useCanvasGesture(options: CanvasGestureOptions) {
   const tap = useTapGesture({
     testID: "canvas-tap",
     maxDistance: TOUCH_SLOP,
-    onActivate: (event) => {
-      if (!hasStoppedFling.get()) scheduleOnRN(onTap, getWorldPoint(event));
+    onActivate: ({ x, y }) => {
+      if (!hasStoppedFling.get()) scheduleOnRN(onTap, { x, y }, getWorldPoint({ x, y }));
     },
   });
 

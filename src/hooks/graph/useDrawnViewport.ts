@@ -2,13 +2,13 @@ import { useEffect, useState } from "react";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { isMarginExhausted } from "@/lib/graph/surface";
+import { isOutsideSurfaceMargin } from "@/lib/graph/surface";
 import { areViewportsEqual } from "@/lib/graph/viewport";
 import type { Size, Viewport } from "@/types/geometry";
 
 import type { Camera } from "@/hooks/camera/camera";
 
-/** Returns the viewport to draw. It updates when the camera stops or exhausts the margin. */
+/** Returns the viewport to draw. It updates when the camera stops or leaves the margin. */
 export function useDrawnViewport(
   camera: Camera,
   initialViewport: Viewport,
@@ -26,7 +26,7 @@ export function useDrawnViewport(
       if (!committed) return false;
       const isMoving = camera.isGestureActive.get() || camera.animation.get() !== undefined;
       return isMoving
-        ? isMarginExhausted(camera.viewport.get(), committed, canvasSize)
+        ? isOutsideSurfaceMargin(camera.viewport.get(), committed, canvasSize)
         : !areViewportsEqual(camera.viewport.get(), committed);
     },
     (needsRedraw) => {

@@ -1,10 +1,11 @@
-import { useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useServices } from "@/context/ServicesContext";
 import { useAppDispatch } from "@/hooks/useStore";
-import { ORIGIN } from "@/lib/graph/geometry";
+import { getDistance, ORIGIN } from "@/lib/graph/geometry";
+import type { NodeHit } from "@/lib/graph/hitMap";
 import type { Scene } from "@/lib/graph/scene";
 import { movePerson } from "@/redux/thunks/personThunks";
 import type { Point } from "@/types/geometry";
@@ -13,26 +14,33 @@ export type NodeDrag = ReturnType<typeof useNodeDrag>;
 
 /**
  * Moves one node on the UI thread. React renders when the drag starts, and the store changes when
- * it ends. Every point is in world space.
+ * it ends. The drag holds the person's id, because an edit can reorder the scene meanwhile. Every
+ * point is in world space.
  */
-export function useNodeDrag(scene: Scene) {
+export function useNodeDrag(networkId: string, scene: Scene) {
   const dispatch = useAppDispatch();
   const { system } = useServices();
-  const [draggedIndex, setDraggedIndex] = useState<number>();
+  const [draggedId, setDraggedId] = useState<string>();
+  // A short drag can end before the render that `draggedId` causes.
+  const draggedIdRef = useRef<string>(undefined);
   const position = useSharedValue(ORIGIN);
-  const activeDrag = useSharedValue<{ nodeIndex: number; offset: Point } | undefined>(undefined);
+  const activeDrag = useSharedValue<{ startPosition: Point; offset: Point } | undefined>(undefined);
 
-  function showDraggedNode(nodeIndex: number) {
+  function showDraggedNode(hit: NodeHit) {
+    const node = scene.nodes.at(hit.nodeIndex);
+    // The UI thread's hit map can be one edit behind the scene.
+    if (!node || getDistance(node, hit) > 0) return;
     system.playLightHaptic();
-    setDraggedIndex(nodeIndex);
+    draggedIdRef.current = node.person.id;
+    setDraggedId(node.person.id);
   }
 
-  function savePosition(nodeIndex: number, { x, y }: Point) {
-    const person = scene.nodes.at(nodeIndex)?.person;
-    if (person && (person.x !== x || person.y !== y)) {
-      dispatch(movePerson(person.networkId, { id: person.id, x, y }));
-    }
-    setDraggedIndex(undefined);
+  function savePosition(startPosition: Point, { x, y }: Point) {
+    const id = draggedIdRef.current;
+    const hasMoved = getDistance(startPosition, { x, y }) > 0;
+    if (id !== undefined && hasMoved) dispatch(movePerson(networkId, { id, x, y }));
+    draggedIdRef.current = undefined;
+    setDraggedId(undefined);
   }
 
   function isDragging(): boolean {
@@ -40,12 +48,14 @@ export function useNodeDrag(scene: Scene) {
     return activeDrag.get() !== undefined;
   }
 
-  function startDrag(nodeIndex: number, nodePosition: Point, touchPoint: Point) {
+  function startDrag({ nodeIndex, x, y }: NodeHit, touchPoint: Point) {
     "worklet";
-    const offset = { x: nodePosition.x - touchPoint.x, y: nodePosition.y - touchPoint.y };
-    activeDrag.set({ nodeIndex, offset });
-    position.set(nodePosition);
-    scheduleOnRN(showDraggedNode, nodeIndex);
+    activeDrag.set({
+      startPosition: { x, y },
+      offset: { x: x - touchPoint.x, y: y - touchPoint.y },
+    });
+    position.set({ x, y });
+    scheduleOnRN(showDraggedNode, { nodeIndex, x, y });
   }
 
   function updateDrag(touchPoint: Point) {
@@ -59,9 +69,15 @@ export function useNodeDrag(scene: Scene) {
     const drag = activeDrag.get();
     if (!drag) return;
     activeDrag.set(undefined);
-    scheduleOnRN(savePosition, drag.nodeIndex, position.get());
+    scheduleOnRN(savePosition, drag.startPosition, position.get());
   }
 
-  const draggedNode = draggedIndex === undefined ? undefined : scene.nodes.at(draggedIndex);
+  const draggedNode = useMemo(
+    () =>
+      draggedId === undefined
+        ? undefined
+        : scene.nodes.find(({ person }) => person.id === draggedId),
+    [scene, draggedId],
+  );
   return { draggedNode, position, isDragging, startDrag, updateDrag, endDrag };
 }

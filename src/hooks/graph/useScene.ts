@@ -1,18 +1,27 @@
 import { useMemo } from "react";
 
+import { useTheme } from "@/context/ThemeContext";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
+import { isFilterActive } from "@/lib/analysis/connectionFilter";
 import { createScene, type Scene } from "@/lib/graph/scene";
 import {
   selectGraphEmphasis,
   selectVisibleConnections,
 } from "@/redux/selectors/graphViewSelectors";
+import { selectNetworkGroups } from "@/redux/selectors/groupSelectors";
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
 import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeSelectors";
+import { selectConnectionFilter } from "@/redux/slices/graphViewSlice";
 
-/** `selectedPersonId`, the first person of Connect mode, replaces a highlight's ringed people. */
+/** `selectedPersonId`, the first person of Connect mode, replaces a highlight's selected people. */
 export function useScene(networkId: string, selectedPersonId: string | undefined): Scene {
+  const { colorScheme } = useTheme();
   const people = useFocusedSelector((state) => selectNetworkPeople(state, networkId));
   const connections = useFocusedSelector((state) => selectVisibleConnections(state, networkId));
+  const groups = useFocusedSelector((state) => selectNetworkGroups(state, networkId));
+  const isFiltered = useFocusedSelector((state) =>
+    isFilterActive(selectConnectionFilter(state, networkId)),
+  );
   const typesById = useFocusedSelector(selectRelationshipTypesById);
   const highlightEmphasis = useFocusedSelector((state) => selectGraphEmphasis(state, networkId));
 
@@ -21,6 +30,23 @@ export function useScene(networkId: string, selectedPersonId: string | undefined
       selectedPersonId === undefined
         ? highlightEmphasis
         : { ...highlightEmphasis, ringedPersonIds: [selectedPersonId] };
-    return createScene({ people, connections, typesById, emphasis });
-  }, [people, connections, typesById, highlightEmphasis, selectedPersonId]);
+    return createScene({
+      people,
+      connections,
+      groups,
+      typesById,
+      colorScheme,
+      isFiltered,
+      emphasis,
+    });
+  }, [
+    people,
+    connections,
+    groups,
+    typesById,
+    colorScheme,
+    isFiltered,
+    highlightEmphasis,
+    selectedPersonId,
+  ]);
 }

@@ -1,7 +1,10 @@
 import type { Point } from "@/types/geometry";
+import { groupBy } from "@/utils/collections";
 
 import { getEdgeStyle } from "./edgeStyle";
-import { batchEdges, isIncidentEdge, type Scene, type SceneNode } from "./scene";
+import { getDistance } from "./geometry";
+import type { Scene, SceneNode } from "./scene";
+import { isIncidentEdge } from "./sceneEdges";
 import { formatWorldPoint, type Surface } from "./surface";
 import type { PathStyle } from "./svgPath";
 
@@ -20,16 +23,25 @@ export function batchDraggedEdges(
   node: SceneNode,
   surface: Surface,
 ): DraggedEdgeBatch[] {
-  const edges = scene.edges
-    .filter((edge) => isIncidentEdge(edge, node))
-    .sort((first, second) => first.length - second.length)
-    .slice(0, MAX_DRAGGED_EDGE_COUNT);
-  return batchEdges(edges).map((batch) => ({
+  const neighbors = scene.edgeBatches.flatMap((batch) =>
+    batch.edges
+      .filter((edge) => isIncidentEdge(edge, node))
+      .map(({ from, to }) => ({
+        batch,
+        neighbor: from === node ? to : from,
+        length: getDistance(from, to),
+      })),
+  );
+  neighbors.sort((first, second) => first.length - second.length);
+  const neighborsByBatch = groupBy(
+    neighbors.slice(0, MAX_DRAGGED_EDGE_COUNT),
+    ({ batch }) => batch,
+  );
+  return Array.from(neighborsByBatch, ([batch, batchNeighbors]) => ({
     key: batch.key,
-    style: getEdgeStyle(batch, surface.viewport.zoom),
-    fixedPoints: batch.edges.map(({ from, to }) =>
-      formatWorldPoint(from === node ? to : from, surface),
-    ),
+    // The overlay's low resolution would hide a hairline.
+    style: getEdgeStyle({ ...batch, prominence: "regular" }, surface.viewport.zoom),
+    fixedPoints: batchNeighbors.map(({ neighbor }) => formatWorldPoint(neighbor, surface)),
   }));
 }
 

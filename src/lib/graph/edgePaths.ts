@@ -1,29 +1,18 @@
-import type { Bounds } from "@/types/geometry";
-
+import type { DrawingContext } from "./drawingContext";
 import { getEdgeStyle } from "./edgeStyle";
-import { clipSegment, interpolatePoint } from "./geometry";
-import { isIncidentEdge, type EdgeBatch, type SceneEdge, type SceneNode } from "./scene";
-import { formatWorldPoint, type Surface } from "./surface";
+import { clipSegment, getDistance, interpolatePoint } from "./geometry";
+import type { EdgeBatch, SceneEdge } from "./sceneEdges";
+import { formatWorldPoint } from "./surface";
 import type { BatchedPath } from "./svgPath";
 
-export interface PathContext {
-  surface: Surface;
-  /** The world rectangle outside which nothing is drawn. */
-  clipBounds: Bounds;
-  /** The formatted position of each node inside `clipBounds`, by node index. */
-  nodePoints: (string | undefined)[];
-  /** The drag overlay draws this node and its edges. */
-  draggedNode?: SceneNode;
-}
-
-function formatClippedEdge(edge: SceneEdge, context: PathContext, dashLength?: number): string {
-  const { surface, clipBounds } = context;
+function formatClippedEdge(edge: SceneEdge, context: DrawingContext, dashLength?: number): string {
+  const { surface, clipBounds, zoom } = context;
   const range = clipSegment(edge, clipBounds);
   if (!range) return "";
   let { start } = range;
   if (dashLength !== undefined) {
     // Starting at a whole number of dash periods keeps the dashes in position between redraws.
-    const periodFraction = (2 * dashLength) / (edge.length * surface.viewport.zoom);
+    const periodFraction = (2 * dashLength) / (getDistance(edge.from, edge.to) * zoom);
     start -= start % periodFraction;
   }
   const startPoint = formatWorldPoint(interpolatePoint(edge.from, edge.to, start), surface);
@@ -31,25 +20,23 @@ function formatClippedEdge(edge: SceneEdge, context: PathContext, dashLength?: n
   return `M${startPoint}L${endPoint}`;
 }
 
-function createEdgePath(batch: EdgeBatch, context: PathContext): BatchedPath {
-  const { surface, nodePoints, draggedNode } = context;
-  const style = getEdgeStyle(batch, surface.viewport.zoom);
+export function createEdgePath(batch: EdgeBatch, context: DrawingContext): BatchedPath {
+  const { zoom, outcodes, nodePoints, draggedNode } = context;
+  const style = getEdgeStyle(batch, zoom);
   const dashLength = style.strokeDasharray?.[0];
-  const segments = batch.edges.map((edge) => {
-    if (isIncidentEdge(edge, draggedNode)) return "";
-    const startPoint = nodePoints[edge.from.index];
-    const endPoint = nodePoints[edge.to.index];
-    return startPoint && endPoint
-      ? `M${startPoint}L${endPoint}`
-      : formatClippedEdge(edge, context, dashLength);
+  const parts: string[] = [];
+  batch.edges.forEach((edge) => {
+    const { from, to } = edge;
+    if (from === draggedNode || to === draggedNode) return;
+    const fromOutcode = outcodes[from.index];
+    const toOutcode = outcodes[to.index];
+    if ((fromOutcode | toOutcode) === 0) {
+      parts.push("M", nodePoints[from.index], "L", nodePoints[to.index]);
+    } else if ((fromOutcode & toOutcode) === 0) {
+      parts.push(formatClippedEdge(edge, context, dashLength));
+    }
   });
   // On iOS, a mounted Path keeps its dashes when strokeDasharray becomes undefined.
   const key = dashLength === undefined ? batch.key : `${batch.key} dashed`;
-  return { key, pathData: segments.join(""), style };
-}
-
-export function createEdgePaths(batches: EdgeBatch[], context: PathContext): BatchedPath[] {
-  return batches
-    .map((batch) => createEdgePath(batch, context))
-    .filter(({ pathData }) => pathData !== "");
+  return { key, pathData: parts.join(""), style };
 }

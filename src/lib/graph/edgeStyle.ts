@@ -1,5 +1,5 @@
 import { EDGE_WIDTH, WEAK_EDGE_DASH_LENGTH } from "./metrics";
-import type { EdgeBatch, EdgeProminence } from "./scene";
+import type { EdgeBatch, EdgeProminence } from "./sceneEdges";
 import type { PathStyle } from "./svgPath";
 
 /** At most one pixel on a 3.5× display. Skia draws such a line about ten times as fast. */
@@ -31,11 +31,10 @@ function getStrokeWidth(prominence: EdgeProminence, zoom: number): number {
   }
 }
 
-export function getEdgeStyle({ edges }: EdgeBatch, zoom: number): PathStyle {
-  const { color, prominence, connection } = edges[0];
+export function getEdgeStyle({ color, prominence, strength }: EdgeBatch, zoom: number): PathStyle {
   const strokeWidth = getStrokeWidth(prominence, zoom);
   const canShowDashes = strokeWidth > HAIRLINE_WIDTH || zoom >= MIN_HAIRLINE_DASH_ZOOM;
-  const isDashed = connection.strength === "weak" && canShowDashes;
+  const isDashed = strength === "weak" && canShowDashes;
   const dashLength = Math.max(WEAK_EDGE_DASH_LENGTH * zoom, MIN_DASH_LENGTH);
   return {
     stroke: color,

@@ -44,6 +44,15 @@ export function containsPoint(bounds: Bounds, { x, y }: Point): boolean {
   );
 }
 
+export function areBoundsIntersecting(first: Bounds, second: Bounds): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
+}
+
 /** Returns the smallest rectangle that contains all `points`. */
 export function computeBounds(points: Point[]): Bounds {
   let left = Infinity;
@@ -51,10 +60,10 @@ export function computeBounds(points: Point[]): Bounds {
   let right = -Infinity;
   let bottom = -Infinity;
   for (const { x, y } of points) {
-    left = Math.min(left, x);
-    top = Math.min(top, y);
-    right = Math.max(right, x);
-    bottom = Math.max(bottom, y);
+    if (x < left) left = x;
+    if (y < top) top = y;
+    if (x > right) right = x;
+    if (y > bottom) bottom = y;
   }
   return { x: left, y: top, width: right - left, height: bottom - top };
 }

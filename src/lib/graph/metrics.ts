@@ -1,6 +1,8 @@
 // Sizes of what the canvas draws, in world units (points at zoom 1).
 export const NODE_DIAMETER = 56;
 export const NODE_RADIUS = NODE_DIAMETER / 2;
+/** The outer diameter of the ring around a selected avatar. */
+export const RING_DIAMETER = NODE_DIAMETER + 11;
 /** The smallest distance between two node centres that the app's own placement produces. */
 export const MIN_NODE_DISTANCE = 80;
 
@@ -8,41 +10,45 @@ export const EDGE_WIDTH = 2;
 /** The length of each dash, and of each gap, of a weak connection. */
 export const WEAK_EDGE_DASH_LENGTH = 6;
 
+/** The distance from the centre of an outer member to the border of the group's region. */
+export const REGION_PADDING = 64;
+
+/** In points, at a text scale of 1. */
 export interface TextMetrics {
   fontSize: number;
-  height: number;
+  lineHeight: number;
   paddingX: number;
-  maxWidth: number;
+  paddingY: number;
+  maxLineWidth: number;
+  maxLineCount: number;
 }
 
-export interface NameMetrics extends TextMetrics {
-  /** The distance between the bottom of the node and the top of the name. */
-  gap: number;
-}
-
-/** The one-line name, centred below its node. */
-export const NAME_METRICS: NameMetrics = {
+export const NAME_METRICS: TextMetrics = {
   fontSize: 13,
-  height: 20,
-  paddingX: 4,
-  maxWidth: 128,
-  gap: 6,
+  lineHeight: 16,
+  paddingX: 3,
+  paddingY: 1,
+  maxLineWidth: 124,
+  maxLineCount: 3,
 };
-/** The vertical distance from the centre of a node to the centre of its name. */
-export const NAME_CENTER_OFFSET = NODE_RADIUS + NAME_METRICS.gap + NAME_METRICS.height / 2;
+/** The distance between an avatar and its name, at a text scale of 1. */
+export const NAME_GAP = 4;
 
-/** The one-line connection label, on its edge. */
-export const LABEL_METRICS: TextMetrics = { fontSize: 11, height: 22, paddingX: 9, maxWidth: 128 };
+/** The padding includes the border. */
+export const LABEL_METRICS: TextMetrics = {
+  fontSize: 12,
+  lineHeight: 14,
+  paddingX: 8,
+  paddingY: 4,
+  maxLineWidth: 112,
+  maxLineCount: 6,
+};
 
-const AVERAGE_CHARACTER_WIDTH_EM = 0.58;
-/** A character from this UTF-16 code unit on (CJK, Hangul syllables, emoji) is about 1 em wide. */
-const FIRST_WIDE_CODE_UNIT = 0x2e80;
-
-/** Estimates the width of a name or a label, padding included, without measuring a view. */
-export function estimateTextWidth(text: string, metrics: TextMetrics): number {
-  let widthEm = 0;
-  for (const character of text) {
-    widthEm += character.charCodeAt(0) >= FIRST_WIDE_CODE_UNIT ? 1 : AVERAGE_CHARACTER_WIDTH_EM;
-  }
-  return Math.min(widthEm * metrics.fontSize + 2 * metrics.paddingX, metrics.maxWidth);
-}
+export const GROUP_NAME_METRICS: TextMetrics = {
+  fontSize: 12,
+  lineHeight: 15,
+  paddingX: 7,
+  paddingY: 2,
+  maxLineWidth: 104,
+  maxLineCount: 2,
+};

@@ -1,4 +1,4 @@
-import { buildConnection, buildPerson } from "@test/factories";
+import { buildConnection, buildGroup, buildPerson } from "@test/factories";
 import { buildEmphasis, buildPeopleAt, buildScene } from "@test/scenes";
 
 const FAMILY_COLOR = "#2ECC71";
@@ -24,16 +24,16 @@ test("the best-connected person ranks first", () => {
   expect(getNames(buildScene(RECORDS).rankedNodes)).toEqual(["Ben", "Ana", "Cy", "Di"]);
 });
 
-test("ringed and highlighted people rank before better-connected ones", () => {
+test("selected and highlighted people rank before better-connected ones", () => {
   const scene = buildScene({ ...RECORDS, emphasis: EMPHASIS });
 
   expect(getNames(scene.rankedNodes)).toEqual(["Di", "Cy", "Ben", "Ana"]);
 });
 
 test("a subgraph makes its edges bold and dims the others", () => {
-  const { edges } = buildScene({ ...RECORDS, emphasis: EMPHASIS });
+  const { edgeBatches } = buildScene({ ...RECORDS, emphasis: EMPHASIS });
 
-  expect(edges.map((edge) => edge.prominence)).toEqual(["dimmed", "dimmed", "bold"]);
+  expect(edgeBatches.map((batch) => batch.prominence)).toEqual(["dimmed", "dimmed", "bold"]);
 });
 
 test("a ring without a subgraph dims no node", () => {
@@ -53,5 +53,28 @@ test.each([
 
   const { nodes } = buildScene({ people: [buildPerson("Ana"), ...neighbors], connections });
 
-  expect(nodes[0].typeColor).toBe(FAMILY_COLOR);
+  expect(nodes[0].dotColor).toBe(FAMILY_COLOR);
+});
+
+describe("the colour of a dot", () => {
+  const groups = [buildGroup("Acme"), buildGroup("Choir", { colorHex: "#14B8A6" })];
+  const member = buildPerson("Ana", { groupIds: ["choir", "acme"] });
+
+  test("is that of the person's first group, not of their connections", () => {
+    const people = [member, buildPerson("Ben")];
+
+    const { nodes } = buildScene({ people, groups, connections: [buildConnection("ana", "ben")] });
+
+    expect(nodes[0].dotColor).toBe("#14B8A6");
+  });
+
+  test("is absent without a group or a connection", () => {
+    expect(buildScene({ people: [buildPerson("Taxi")] }).nodes[0].dotColor).toBeUndefined();
+  });
+
+  test("is absent for a member outside the filter", () => {
+    const { nodes } = buildScene({ people: [member], groups, isFiltered: true });
+
+    expect(nodes[0].dotColor).toBeUndefined();
+  });
 });

@@ -1,4 +1,4 @@
-import { isMarginExhausted } from "./surface";
+import { isOutsideSurfaceMargin } from "./surface";
 
 const CANVAS_SIZE = { width: 400, height: 600 };
 const DRAWN_VIEWPORT = { x: 0, y: 0, zoom: 1 };
@@ -8,6 +8,6 @@ test.each([
   ["zooming in", false, { x: 150, y: 0, zoom: 4 }],
   ["a pan almost to the surface's border", true, { x: 90, y: 0, zoom: 1 }],
   ["zooming out", true, { x: 0, y: 0, zoom: 0.7 }],
-])("after %s isMarginExhausted is %s", (_name, expectedResult, viewport) => {
-  expect(isMarginExhausted(viewport, DRAWN_VIEWPORT, CANVAS_SIZE)).toBe(expectedResult);
+])("after %s isOutsideSurfaceMargin is %s", (_name, expectedResult, viewport) => {
+  expect(isOutsideSurfaceMargin(viewport, DRAWN_VIEWPORT, CANVAS_SIZE)).toBe(expectedResult);
 });

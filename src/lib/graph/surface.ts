@@ -26,7 +26,7 @@ export function getSurfaceSize({ width, height }: Size): Size {
 }
 
 /** Returns whether `viewport` is about to show more than the surface drawn for `drawnViewport`. */
-export function isMarginExhausted(
+export function isOutsideSurfaceMargin(
   viewport: Viewport,
   drawnViewport: Viewport,
   canvasSize: Size,

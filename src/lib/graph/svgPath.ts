@@ -5,14 +5,16 @@ export const DOT_SEGMENT = "h.01";
 
 /** The props of an SVG Path. Lengths are in screen points. */
 export interface PathStyle {
-  stroke: string;
-  strokeWidth: number;
-  strokeOpacity: number;
+  fill?: string;
+  fillOpacity?: number;
+  stroke?: string;
+  strokeWidth?: number;
+  strokeOpacity?: number;
   strokeDasharray?: number[];
   strokeLinecap?: "round";
 }
 
-/** Every line or dot of one style, as a single Path. */
+/** Every shape of one style, as a single Path. */
 export interface BatchedPath {
   key: string;
   pathData: string;

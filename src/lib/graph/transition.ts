@@ -50,7 +50,7 @@ export function planTransition(
 
   if (scene.nodes.length > MAX_ANIMATED_NODE_COUNT) {
     const dotNodes = scene.rankedNodes.slice(0, MAX_ANIMATED_DOT_COUNT);
-    const batches = batchDots(dotNodes, scene.nodes.length, viewport.zoom);
+    const batches = batchDots(dotNodes, scene, viewport.zoom);
     const dotBatches = batches.map(({ key, style, nodes }) => ({
       key,
       style,
@@ -59,7 +59,8 @@ export function planTransition(
     return { nodes: [], edgeBatches: [], dotBatches };
   }
 
-  const edgeBatches = scene.edges.length > MAX_ANIMATED_EDGE_COUNT ? [] : scene.edgeBatches;
+  const edgeCount = scene.edgeBatches.reduce((count, { edges }) => count + edges.length, 0);
+  const edgeBatches = edgeCount > MAX_ANIMATED_EDGE_COUNT ? [] : scene.edgeBatches;
   return {
     nodes: scene.nodes.map((node) => ({ node, trajectory: getTrajectory(node) })),
     edgeBatches: edgeBatches.map((batch) => ({
