@@ -1,3 +1,4 @@
+import { groupStates } from "./groupStates";
 import { fillField, fillSearch, swipeNetworkRow, tapButton, tapControl } from "../support/actions";
 
 async function searchNetworks(page, query) {
@@ -6,6 +7,7 @@ async function searchNetworks(page, query) {
 }
 
 export const networkStates = [
+  ...groupStates,
   { name: "search", enterState: (page) => searchNetworks(page, "") },
   { name: "search-results", enterState: (page) => searchNetworks(page, "ac") },
   { name: "search-no-results", enterState: (page) => searchNetworks(page, "zanzibar") },

@@ -42,6 +42,7 @@ export function NetworkGraph({ network }: { network: Network }) {
     network,
     frame,
   );
+  // Undo restores the stored viewport.
   const autoLayout = useAutoLayout(networkId, saveViewport);
   const connectMode = useConnectMode(networkId, personCount >= 2, openConnectionEditor);
   useGraphExit(networkId, connectMode.isActive, connectMode.toggleMode);

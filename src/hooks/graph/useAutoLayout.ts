@@ -7,8 +7,8 @@ import { useTask } from "@/hooks/useTask";
 import { applyLayout, computeNetworkLayout } from "@/redux/thunks/layoutThunks";
 import type { TaskOptions } from "@/types/task";
 
-/** Runs Auto Layout and offers Undo. `saveViewport` stores the view that Undo restores. */
-export function useAutoLayout(networkId: string, saveViewport: () => void) {
+/** Runs Auto Layout and offers Undo. `onBeforeApply` runs once the positions are ready. */
+export function useAutoLayout(networkId: string, onBeforeApply: () => void) {
   const dispatch = useAppDispatch();
   const { showSnackbar } = useSnackbar();
   const { progress, runTask, cancelTask } = useTask();
@@ -22,7 +22,7 @@ export function useAutoLayout(networkId: string, saveViewport: () => void) {
       showSnackbar({ message: "Auto Layout stopped, to keep your change" });
       return;
     }
-    saveViewport();
+    onBeforeApply();
     dispatch(applyLayout(networkId, positions));
     showSnackbar({ message: "Layout applied", canUndo: true });
   }
