@@ -1,3 +1,12 @@
+const { engines } = require("./package.json");
+
+// On an older Node, each test that uses node:sqlite would fail with an error of its own.
+const minNodeVersion = parseInt(engines.node.replace(">=", ""), 10);
+if (parseInt(process.versions.node, 10) < minNodeVersion) {
+  console.error(`The tests need Node ${minNodeVersion} or later, and this is ${process.version}.`);
+  process.exit(1);
+}
+
 // Packages whose entry is untranspiled source or an ES module.
 const transformedPackages = [
   "react-native",

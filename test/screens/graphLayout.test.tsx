@@ -5,6 +5,7 @@ import { throwIfCancelled } from "@/utils/cancellation";
 import { advanceTime, chooseMenuItem, getLastAnnouncement, pressButton } from "@test/app";
 import { buildConnection, buildDataset } from "@test/factories";
 import {
+  dragPerson,
   getNodePosition,
   isNodeOnScreen,
   launchGraph,
@@ -94,6 +95,31 @@ describe("a slow Auto Layout", () => {
     expect(screen.queryAllByRole("progressbar")).toHaveLength(expectedCount);
   });
 
+  test("keeps a drag that happens meanwhile, and drops its own result", async () => {
+    const repository = await launchAndArrange(SLOW_RUN_MS);
+
+    await dragPerson("Ben", { x: 0, y: 50 });
+    await advanceTime(SLOW_RUN_MS);
+
+    expect((await repository.loadDataset()).people).toMatchObject([
+      { x: 0, y: 0 },
+      { x: 100, y: 50 },
+    ]);
+  });
+
+  test("keeps the screen awake until it ends", async () => {
+    setLayoutDuration(SLOW_RUN_MS);
+    const { system } = await launchGraph(DATASET);
+    await pressButton("Auto Layout");
+    const allowScreenSleep = system.keepScreenAwake.mock.results[0].value;
+
+    await advanceTime(SLOW_RUN_MS - 100);
+    const releaseCountBefore = allowScreenSleep.mock.calls.length;
+    await advanceTime(100);
+
+    expect([releaseCountBefore, allowScreenSleep.mock.calls.length]).toEqual([0, 1]);
+  });
+
   test("is announced", async () => {
     await launchAndArrange(SLOW_RUN_MS);
 
@@ -128,13 +154,15 @@ describe("Undo", () => {
     expect(["Ana", "Ben"].map(getNodePosition)).toEqual(expectedPositions);
   });
 
-  test("disappears after 5 seconds", async () => {
+  test.each([
+    [4900, 1],
+    [5000, 0],
+  ])("after %d ms shows %d snackbar buttons", async (elapsedMs, expectedCount) => {
     await launchAndArrange();
-    const undoButton = screen.getByRole("button", { name: "Undo" });
 
-    await advanceTime(5000);
+    await advanceTime(elapsedMs);
 
-    expect(undoButton).not.toBeOnTheScreen();
+    expect(screen.queryAllByRole("button", { name: "Undo" })).toHaveLength(expectedCount);
   });
 
   test("stays longer with a screen reader", async () => {

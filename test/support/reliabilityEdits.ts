@@ -14,7 +14,6 @@ import { updateSettings } from "@/redux/slices/settingsSlice";
 import { createBackup } from "@/redux/thunks/backupThunks";
 import { connectPersonToMany } from "@/redux/thunks/bulkConnectionThunks";
 import { deleteConnection, saveConnection } from "@/redux/thunks/connectionThunks";
-import { copyPeople } from "@/redux/thunks/copyPeopleThunks";
 import { changeMembers, createGroups, deleteGroup, editGroup } from "@/redux/thunks/groupThunks";
 import { redoStep, undoStep } from "@/redux/thunks/historyThunks";
 import { previewContacts } from "@/redux/thunks/importPreviewThunks";
@@ -39,7 +38,7 @@ import {
 } from "./arbitraries";
 import { restoreBytes } from "./testBackups";
 import { recordSharedFiles } from "./testFiles";
-import { importNewPeople, previewFileContent } from "./testImports";
+import { copyNewPeople, importNewPeople, previewFileContent } from "./testImports";
 
 export class InjectedWriteError extends Error {}
 
@@ -187,7 +186,7 @@ const FINAL_EDITS = {
       if (targetNetworkId === undefined) return;
       const personIds = people.map(({ id }) => id);
       await ignoreWriteError(
-        dispatch(copyPeople({ sourceNetworkId: network.id, targetNetworkId, personIds })),
+        copyNewPeople({ dispatch }, { sourceNetworkId: network.id, targetNetworkId, personIds }),
       );
     },
     async restoreNetwork({ dispatch, services, network }) {

@@ -66,6 +66,7 @@ export function NetworkGraph({ network }: { network: Network }) {
             network={network}
             camera={camera}
             frame={frame}
+            isConnectModeActive={connectMode.isActive}
             selectedPersonId={connectMode.firstPerson?.id}
             transition={transition}
             onTransitionEnd={endTransition}

@@ -7,7 +7,7 @@ import {
 import { View } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 
-import { countGraphemes } from "@/utils/graphemes";
+import { countGraphemes, getMaxUnitCount } from "@/utils/graphemes";
 
 import { FieldError } from "./FieldError";
 import { FieldLabel } from "./FieldLabel";
@@ -51,6 +51,8 @@ export function FormTextField<Values extends FieldValues, Output>({
         accessibilityHint={error?.message}
         maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
         value={text}
+        // Keeps a huge pasted text from being counted on each render. The schema still refuses it.
+        maxLength={counterLimit && getMaxUnitCount(counterLimit) + 1}
         error={error !== undefined}
         onChangeText={onChange}
         onBlur={onBlur}

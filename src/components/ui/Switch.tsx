@@ -15,7 +15,6 @@ export function Switch({ label, isOn, onChange }: SwitchProps) {
   return (
     <Pressable
       accessible={false}
-      tabIndex={-1}
       className="min-h-11 min-w-11 items-center justify-center"
       onPress={() => onChange(!isOn)}
     >

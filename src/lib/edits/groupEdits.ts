@@ -7,7 +7,7 @@ import { updatePeople } from "./personEdits";
 /** A group to find by its name, or else to create. */
 export interface GroupRequest {
   name: string;
-  /** Used only for a new group. The default is the least used colour. */
+  /** Used only for a new group. The default is an unused colour. */
   colorHex?: string;
 }
 

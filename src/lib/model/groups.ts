@@ -3,6 +3,7 @@ import { addToGroup } from "@/utils/collections";
 import { foldCase } from "@/utils/normalizeText";
 
 import { TYPE_PALETTE } from "./relationshipTypes";
+import { suggestColor } from "./suggestColor";
 
 /** The canvas uses grey for people without a group. */
 export const GROUP_PALETTE = [
@@ -10,12 +11,8 @@ export const GROUP_PALETTE = [
   { name: "Lime", colorHex: "#84CC16" },
 ];
 
-/** Returns the first of the palette colours that the fewest of `groups` have. */
 export function suggestGroupColor(groups: Pick<Group, "colorHex">[]): string {
-  const useCounts = GROUP_PALETTE.map(
-    ({ colorHex }) => groups.filter((group) => group.colorHex === colorHex).length,
-  );
-  return GROUP_PALETTE[useCounts.indexOf(Math.min(...useCounts))].colorHex;
+  return suggestColor(GROUP_PALETTE, groups);
 }
 
 /** Returns a key that is equal for group names that differ only in case. */

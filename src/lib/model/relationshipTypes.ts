@@ -2,6 +2,7 @@ import type { RelationshipType } from "@/types/entities";
 import { foldCase } from "@/utils/normalizeText";
 
 import { BUILT_IN_TYPES } from "./defaults";
+import { suggestColor } from "./suggestColor";
 
 const [personal, professional, family, romantic, acquaintance] = BUILT_IN_TYPES;
 
@@ -20,11 +21,8 @@ export const TYPE_PALETTE = [
   { name: "Brown", colorHex: "#A16207" },
 ];
 
-/** Returns the first palette colour that no type has, and cycles once all are in use. */
 export function suggestTypeColor(types: Pick<RelationshipType, "colorHex">[]): string {
-  const usedColors = new Set(types.map((type) => type.colorHex));
-  const unusedColor = TYPE_PALETTE.find(({ colorHex }) => !usedColors.has(colorHex));
-  return (unusedColor ?? TYPE_PALETTE[types.length % TYPE_PALETTE.length]).colorHex;
+  return suggestColor(TYPE_PALETTE, types);
 }
 
 /** Returns a key that is equal for type names that differ only in case. */

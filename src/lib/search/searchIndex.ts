@@ -1,7 +1,7 @@
 import { PERSON_FIELD_NAMES } from "@/lib/model/personFields";
 import type { PersonDetails } from "@/types/entities";
 import type { TaskOptions } from "@/types/task";
-import { extractDigits, normalizeText } from "@/utils/normalizeText";
+import { normalizeText } from "@/utils/normalizeText";
 import { forEachInSlices } from "@/utils/tasks";
 
 import { indexNumbers } from "./numberSearch";
@@ -13,7 +13,6 @@ export interface SearchEntry {
   details: string;
   /** The result of indexNumbers for the phone and the notes. */
   numbers: string;
-  phoneDigits: string;
 }
 
 /** Also removes apostrophes, so that "obrien" finds O’Brien. */
@@ -34,7 +33,6 @@ export function getSearchEntry(person: PersonDetails): SearchEntry {
         DETAIL_FIELD_NAMES.map((fieldName) => person[fieldName]).join("\n"),
       ),
       numbers: indexNumbers(`${phone}\n${notes}`),
-      phoneDigits: extractDigits(phone),
     };
     entryCache.set(person, entry);
   }
