@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { DamagedDatabaseError } from "@/types/repository";
 import { CancellationError } from "@/utils/cancellation";
 import {
   advanceTime,
@@ -178,6 +179,15 @@ describe("Restore", () => {
     await launchWithChosenFile(buildDataset(), "Name,Phone");
 
     expect(screen.getByText("This isn't a Kithmap backup")).toBeOnTheScreen();
+  });
+
+  test("tells a damaged database from a full disk", async () => {
+    const { repository } = await launchWithChosenFile();
+    repository.saveChanges.mockRejectedValueOnce(new DamagedDatabaseError("malformed"));
+
+    await pressButton("Restore 2 networks");
+
+    expect(screen.getByText(/nothing can be added to it/)).toBeOnTheScreen();
   });
 
   test("can be tried again with the same file after a full disk", async () => {

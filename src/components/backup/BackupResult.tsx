@@ -39,9 +39,10 @@ export function BackupResult({
           icon="check"
           tone="success"
           title="Backup saved"
-          message="Kithmap read the file back, and it's complete. If the folder is only on this phone, keep a copy somewhere else too."
+          message="Kithmap read the file back to check it. If the folder is only on this phone, keep a copy somewhere else too."
         >
-          <BackupSummaryCard summary={summary} />
+          {/* The file's name is not shown, because a name that was in use gets a number. */}
+          <BackupSummaryCard summary={summary} title="In the file" />
         </StatusMessage>
       </Screen>
     );
@@ -59,7 +60,7 @@ export function BackupResult({
         title="Was the file saved?"
         message="Kithmap can't see where it went. It only counts as a backup once it has arrived."
       >
-        <BackupSummaryCard summary={summary} />
+        <BackupSummaryCard summary={summary} title={summary.fileName} />
       </StatusMessage>
     </Screen>
   );

@@ -9,7 +9,7 @@ import { formatCount } from "@/utils/counts";
 
 import { ContentCountGrid } from "./ContentCountGrid";
 
-export function BackupSummaryCard({ summary }: { summary: BackupSummary }) {
+export function BackupSummaryCard({ summary, title }: { summary: BackupSummary; title: string }) {
   return (
     <View className="self-stretch">
       <Card>
@@ -21,7 +21,7 @@ export function BackupSummaryCard({ summary }: { summary: BackupSummary }) {
           />
         )}
         <Text variant="label" className="px-4 py-3 text-center">
-          {summary.fileName}
+          {title}
         </Text>
         <ContentCountGrid counts={summary.counts} />
       </Card>

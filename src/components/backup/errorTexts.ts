@@ -51,6 +51,10 @@ export const RESTORE_ERROR_TEXTS: Record<BackupErrorCode, ErrorText> = {
     title: "Part of this backup is missing",
     message: `A photo or another file has been taken out of it. ${USE_ORIGINAL_TEXT}`,
   },
+  damagedDatabase: {
+    title: "Couldn't restore",
+    message: "The data on this phone is damaged, so nothing can be added to it. Fix that first.",
+  },
   writeFailed: {
     title: "Couldn't restore",
     message: STORAGE_FULL_MESSAGE,

@@ -73,7 +73,7 @@ export function FileDeliveryScreen<Result>({
     return (
       <Screen
         header={header}
-        footer={<Button label="Back" variant="outline" onPress={clearOutcome} />}
+        footer={<Button label="Choose another way" variant="outline" onPress={clearOutcome} />}
       >
         <FailureMessage
           {...getErrorText(outcome.reason, outcome.destination)}

@@ -1,3 +1,5 @@
+import { classifyStorageError } from "@/utils/storageErrors";
+
 export type BackupErrorCode =
   | "unreadableFile"
   | "foreignFile"
@@ -10,6 +12,7 @@ export type BackupErrorCode =
   | "invalidRecord"
   | "missingPerson"
   | "missingEntry"
+  | "damagedDatabase"
   | "writeFailed";
 
 /** A failed backup or restore. `code` selects the text that the user sees. */
@@ -22,7 +25,9 @@ export class BackupError extends Error {
   }
 }
 
-/** Returns `error` itself if it is a BackupError, and otherwise wraps it with `fallbackCode`. */
+/** Wraps `error` unless it is a BackupError. An unknown cause gets `fallbackCode`. */
 export function convertToBackupError(error: unknown, fallbackCode: BackupErrorCode): BackupError {
-  return error instanceof BackupError ? error : new BackupError(fallbackCode, String(error));
+  if (error instanceof BackupError) return error;
+  const code = classifyStorageError(error) === "damaged" ? "damagedDatabase" : fallbackCode;
+  return new BackupError(code, String(error));
 }

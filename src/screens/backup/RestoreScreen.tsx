@@ -35,7 +35,7 @@ export function RestoreScreen({ navigation }: RootScreenProps<"Restore">) {
     );
   }
   if (error) {
-    const canRetry = error.code === "writeFailed";
+    const canRetry = error.code === "writeFailed" || error.code === "damagedDatabase";
     return (
       <Screen header={header}>
         <FailureMessage
