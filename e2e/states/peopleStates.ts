@@ -27,9 +27,16 @@ async function chooseCopyTarget(page) {
   await tapControl(page, "radio", /^Friends/);
 }
 
-async function startCopy(page, expectedHeading) {
+/** The owner is in both sample networks, and so is a possible duplicate. */
+async function openCopyDuplicates(page) {
   await chooseCopyTarget(page);
   await tapButton(page, "Copy");
+  await waitForHeading(page, "Check duplicates");
+}
+
+async function startCopy(page, expectedHeading) {
+  await openCopyDuplicates(page);
+  await tapButton(page, /^Copy \d+ people$/);
   await waitForHeading(page, expectedHeading);
 }
 
@@ -70,6 +77,7 @@ const copyStates = [
     scenario: "files-slow",
     enterState: (page) => startCopy(page, "Copying…"),
   },
+  { name: "copy-people-duplicates", enterState: openCopyDuplicates },
   {
     name: "copy-people-error",
     scenario: "disk-full",

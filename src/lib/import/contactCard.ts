@@ -62,7 +62,8 @@ export function convertCardToPerson(card: ContactCard): Omit<ImportedPerson, "id
     ...card.addresses.slice(1).map((value) => ({ label: "Other address", value })),
     ...card.otherValues,
   ];
-  const notes = joinNonEmpty([card.notes, ...remainingValues.map(formatLabelledValue)], "\n");
+  const lines = new Set(remainingValues.map(formatLabelledValue));
+  const notes = joinNonEmpty([card.notes, ...lines], "\n");
   return {
     name,
     jobTitle: card.jobTitle || undefined,

@@ -1,8 +1,8 @@
 import { getGroupNameKey, indexMembersByGroupId } from "@/lib/model/groups";
 import { MAX_GROUP_NAME_LENGTH } from "@/lib/model/limits";
-import { getWorkplaceKey } from "@/lib/model/workplaces";
+import { getWorkplaceKey, indexByWorkplace } from "@/lib/model/workplaces";
 import { typeDetailsSchema } from "@/lib/validation/relationshipTypeSchema";
-import { addToGroup, groupBy } from "@/utils/collections";
+import { addToGroup } from "@/utils/collections";
 
 import { truncateValue } from "./fitPersonToLimits";
 import type { ImportScope } from "./importScope";
@@ -15,27 +15,8 @@ interface GroupTally extends PlannedGroup {
   memberIds: Set<string>;
 }
 
-interface Entry {
-  candidate: PersonCandidate;
+interface Entry extends Pick<PersonCandidate, "workplace" | "groupNames"> {
   personId: string;
-}
-
-/** Returns the entries of each workplace by its key, under the spelling that most of them have. */
-function groupByWorkplace(entries: Entry[]): Map<string, { name: string; personIds: Set<string> }> {
-  const entriesBySpelling = groupBy(entries, ({ candidate }) => candidate.workplace ?? "");
-  entriesBySpelling.delete("");
-  const workplacesByKey = new Map<string, { name: string; personIds: Set<string> }>();
-  const spellings = [...entriesBySpelling].sort(
-    ([firstName, first], [secondName, second]) =>
-      second.length - first.length || firstName.length - secondName.length,
-  );
-  for (const [name, spellingEntries] of spellings) {
-    const key = getWorkplaceKey(name);
-    const workplace = workplacesByKey.get(key) ?? { name, personIds: new Set() };
-    for (const { personId } of spellingEntries) workplace.personIds.add(personId);
-    workplacesByKey.set(key, workplace);
-  }
-  return workplacesByKey;
 }
 
 /** Returns the groups that the labels and the shared workplaces of the people of `scope` form. */
@@ -62,7 +43,8 @@ export function planGroups(preview: ImportPreview, scope: ImportScope): GroupPla
     const groupsByWorkplaceKey = new Map(
       [...groupsByNameKey.values()].map((group) => [getWorkplaceKey(group.name), group]),
     );
-    for (const [key, { name, personIds }] of groupByWorkplace(entries)) {
+    for (const [key, { name, members }] of indexByWorkplace(entries)) {
+      const personIds = new Set(members.map(({ personId }) => personId));
       const isShared = personIds.size >= MIN_WORKPLACE_MEMBER_COUNT;
       const group = groupsByWorkplaceKey.get(key) ?? (isShared ? ensureGroup(name) : undefined);
       if (group) for (const personId of personIds) addMember(group, personId);
@@ -75,15 +57,16 @@ export function planGroups(preview: ImportPreview, scope: ImportScope): GroupPla
     groupsByNameKey.set(getGroupNameKey(name), { name, isNew: false, memberIds });
   }
 
-  const entries = preview.people.filter(scope.isIncluded).map((candidate) => ({
-    candidate,
-    personId: scope.resolveId(candidate.id) ?? candidate.id,
+  const entries = preview.people.filter(scope.isIncluded).map(({ id, workplace, groupNames }) => ({
+    personId: scope.resolveId(id) ?? id,
+    workplace,
+    groupNames,
   }));
   for (const { name, colorHex } of entries.length > 0 ? (listedGroups ?? []) : []) {
     if (name !== "") ensureGroup(name, typeDetailsSchema.shape.colorHex.safeParse(colorHex).data);
   }
-  for (const { candidate, personId } of entries) {
-    for (const name of candidate.groupNames ?? []) addMember(ensureGroup(name), personId);
+  for (const { personId, groupNames = [] } of entries) {
+    for (const name of groupNames) addMember(ensureGroup(name), personId);
   }
   if (!listedGroups) {
     addWorkplaceMembers(entries);

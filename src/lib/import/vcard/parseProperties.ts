@@ -1,7 +1,6 @@
 import ICAL from "ical.js";
 
 import { sanitizeText } from "@/lib/validation/textSchemas";
-import { formatNumber } from "@/utils/counts";
 
 import { ImportError } from "../importError";
 import { normalizeLineEndings } from "../lineEndings";
@@ -35,8 +34,9 @@ type JCardValue = string | (string | string[])[];
 type JCardParameters = Partial<Record<"type" | "label" | "pref" | "encoding", JCardValue>>;
 type JCardProperty = [name: string, JCardParameters, valueType: string, ...values: JCardValue[]];
 
-/** A group card lists each of its members in a line. */
-const MAX_LINE_COUNT = 25_000;
+/** These two limit one card. They admit a group card that lists 10,000 members. */
+const MAX_LINE_COUNT = 12_000;
+const MAX_PARSED_LENGTH = 1_000_000;
 const MAX_HEAD_LENGTH = 2000;
 /** Exceeds the longest notes in any encoding, so a value that is cut here is still reported. */
 const MAX_VALUE_LENGTH = 200_000;
@@ -138,15 +138,24 @@ function parseLine(line: string): { group?: string; property: CardProperty } {
   }
 }
 
-/** Reads the lines of one card of vCard 2.1, 3.0 or 4.0. It leaves out properties without a value. */
-export function parseProperties(cardText: string): CardProperty[] {
-  const lines = unfoldLines(cardText);
-  if (lines.length > MAX_LINE_COUNT) {
+/** Throws an ImportError for a card that would take seconds to parse, which cannot be cancelled. */
+function listLines(cardText: string): string[] {
+  const lines: string[] = [];
+  let parsedLength = 0;
+  for (const line of unfoldLines(cardText)) {
+    lines.push(line);
+    parsedLength += Math.min(line.length, MAX_VALUE_LENGTH);
+    if (lines.length <= MAX_LINE_COUNT && parsedLength <= MAX_PARSED_LENGTH) continue;
     throw new ImportError(
-      `One contact in this file has more than ${formatNumber(MAX_LINE_COUNT)} lines, so the file is probably damaged. Export it again.`,
+      "One contact in this file holds far more text than a contact can, so the file is probably damaged. Export it again.",
     );
   }
-  const entries = lines.map(parseLine);
+  return lines;
+}
+
+/** Reads the lines of one card of vCard 2.1, 3.0 or 4.0. It leaves out properties without a value. */
+export function parseProperties(cardText: string): CardProperty[] {
+  const entries = listLines(cardText).map(parseLine);
   const labelsByGroup = new Map<string | undefined, string>();
   for (const { group, property } of entries) {
     if (group && property.name === "x-ablabel")

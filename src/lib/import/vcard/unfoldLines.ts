@@ -5,8 +5,8 @@ const BASE64_LINE = /^[^:]{0,200};(ENCODING=)?(B|BASE64)[;:]/i;
 const BASE64_TEXT = /^[A-Za-z0-9+/=]+$/;
 
 /** Joins folded lines, quoted-printable lines that end in a soft break, and unindented base64. */
-export function unfoldLines(text: string): string[] {
-  const partsByLine: string[][] = [];
+export function* unfoldLines(text: string): Generator<string> {
+  let parts: string[] = [];
   let isQuotedPrintable = false;
   let isBase64 = false;
   let hasSoftBreak = false;
@@ -15,13 +15,14 @@ export function unfoldLines(text: string): string[] {
     const isFolded = !hasSoftBreak && /^[ \t]/.test(physicalLine);
     if (!hasSoftBreak && !isFolded && !(isBase64 && BASE64_TEXT.test(physicalLine))) {
       if (physicalLine === "") continue;
-      partsByLine.push([]);
+      if (parts.length > 0) yield parts.join("").trimEnd();
+      parts = [];
       isQuotedPrintable = QUOTED_PRINTABLE_LINE.test(physicalLine);
       isBase64 = BASE64_LINE.test(physicalLine);
     }
     const part = isFolded ? physicalLine.slice(1) : physicalLine;
     hasSoftBreak = isQuotedPrintable && physicalLine.trimEnd().endsWith("=");
-    partsByLine.at(-1)?.push(hasSoftBreak ? part.slice(0, part.lastIndexOf("=")) : part);
+    parts.push(hasSoftBreak ? part.slice(0, part.lastIndexOf("=")) : part);
   }
-  return partsByLine.map((parts) => parts.join("").trimEnd());
+  yield parts.join("").trimEnd();
 }
