@@ -6,6 +6,15 @@ import { createSeededRandom } from "@/utils/random";
 import { SAMPLE_TIMESTAMP } from "./generateDataset";
 import { pickRandom } from "./randomDetails";
 
+const MAX_PARTNER_COUNT = 3;
+
+interface FamilyMember {
+  id: string;
+  generation: number;
+  hasParents: boolean;
+  partnerCount: number;
+}
+
 type RolePerson = Pick<Person, "id" | "networkId">;
 
 /** Collects connections with roles, at most one for each pair. */
@@ -36,11 +45,11 @@ export function generateFamilyRoles(people: RolePerson[], seed: number): Connect
   const getRandom = createSeededRandom(seed);
   const { addRole, listConnections } = createRoleCollector(people[0].networkId);
   const unusedIds = people.map(({ id }) => id).reverse();
-  const members: { id: string; generation: number; hasParents: boolean }[] = [];
+  const members: FamilyMember[] = [];
 
   function addMember(generation: number, hasParents = false): string | undefined {
     const id = unusedIds.pop();
-    if (id !== undefined) members.push({ id, generation, hasParents });
+    if (id !== undefined) members.push({ id, generation, hasParents, partnerCount: 0 });
     return id;
   }
 
@@ -65,6 +74,9 @@ export function generateFamilyRoles(people: RolePerson[], seed: number): Connect
       if (parentIds.length === 2) addRole(parentIds[0], "partner", parentIds[1]);
       addChildren(parentIds, generation - 1);
     } else if (choice < 0.8) {
+      // Each further partner is less likely.
+      if (getRandom() * MAX_PARTNER_COUNT < member.partnerCount) continue;
+      member.partnerCount++;
       const relative = pickRandom(members, getRandom);
       const isRelative = choice > 0.75 && relative !== member && relative.generation === generation;
       const partnerId = (isRelative ? relative.id : addMember(generation)) ?? id;

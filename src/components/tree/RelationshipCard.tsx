@@ -71,8 +71,7 @@ export function RelationshipCard({ person }: { person: Person }) {
       <MessageCard
         icon="person"
         title="This is you"
-        subtitle="See your tree"
-        onPress={() => navigation.navigate("Tree", { networkId, personId })}
+        subtitle="Other profiles say how you are linked."
       />
     );
   }

@@ -4,8 +4,8 @@ import { clampNumber } from "@/utils/clampNumber";
 import type { TreeLayout } from "./types";
 
 const FIT_PADDING = 8;
-/** Names are at least 10 pt at this zoom. */
-const MIN_READABLE_ZOOM = 0.8;
+/** A name is about 10 pt at this zoom, at which four generations fit a width of 390. */
+const MIN_READABLE_ZOOM = 0.75;
 const MAX_FIT_ZOOM = 1.25;
 
 /** Returns the zoom at which the whole tree is visible. */

@@ -6,7 +6,7 @@ import { PathEndpoints } from "@/components/explore/PathEndpoints";
 import { Screen } from "@/components/layout/Screen";
 import { PersonSearchList } from "@/components/people/PersonSearchList";
 import { Header } from "@/components/ui/Header";
-import { usePersonSearch } from "@/hooks/usePersonSearch";
+import { useNetworkPersonSearch } from "@/hooks/useNetworkPersonSearch";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useTapGuard } from "@/hooks/useTapGuard";
 import {
@@ -30,7 +30,7 @@ export function FindPathScreen({ navigation, route }: RootScreenProps<"FindPath"
     () => (hasEnoughPeople ? people.filter((person) => person !== source) : []),
     [hasEnoughPeople, people, source],
   );
-  const search = usePersonSearch(candidates);
+  const search = useNetworkPersonSearch(networkId, candidates);
 
   function selectEndpoint(personId: string) {
     if (!source) {
