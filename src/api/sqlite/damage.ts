@@ -31,6 +31,8 @@ export async function diagnoseError(database: Database, error: unknown): Promise
   if (error instanceof SyntaxError || DAMAGE_PATTERN.test(String(error))) {
     return new DamagedDatabaseError(String(error));
   }
+  // After a failed ROLLBACK, the checks would take the half-applied write for damage.
+  if (await database.isInTransactionAsync()) return error;
   // A corrupt index, for example, makes a valid write violate a constraint.
   const fault = await findDamage(database).catch(() => undefined);
   return fault === undefined ? error : new DamagedDatabaseError(fault);

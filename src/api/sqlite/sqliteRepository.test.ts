@@ -1,6 +1,6 @@
 import { FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
 import { NewerSchemaError } from "@/types/repository";
-import { buildConnection, buildDataset, buildPerson } from "@test/factories";
+import { buildConnection, buildCustomType, buildDataset, buildPerson } from "@test/factories";
 import { openNodeDatabase } from "@test/nodeDatabase";
 
 import { createSqliteRepository } from "./sqliteRepository";
@@ -61,6 +61,25 @@ test("saveChanges succeeds after a write whose ROLLBACK also failed", async () =
   await repository.saveChanges(createUpsertChangeSet(DATASET));
 
   expect(await repository.loadDataset()).toEqual(DATASET);
+});
+
+test("a half-applied write that was not rolled back is not reported as damage", async () => {
+  const band = buildCustomType("Band");
+  const connection = buildConnection("ana", "ben", { typeId: band.id });
+  let isDiskFailing = false;
+  const database = openNodeDatabase((source) => {
+    if (isDiskFailing && /^(INSERT|ROLLBACK)/.test(source)) throw new Error("disk I/O error");
+  });
+  const repository = openRepository(database);
+  await repository.replaceDataset(
+    buildDataset({ people: DATASET.people, connections: [connection], customTypes: [band] }),
+  );
+  // Between its two statements, the connection refers to a deleted type.
+  const changes = createUpsertChangeSet({ connections: DATASET.connections });
+  changes.relationshipTypes.deleted = [band];
+  isDiskFailing = true;
+
+  await expect(repository.saveChanges(changes)).rejects.toThrow("disk I/O error");
 });
 
 test("every read and delete of people and connections is filtered by networkId", async () => {
