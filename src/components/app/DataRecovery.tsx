@@ -34,7 +34,7 @@ function describeDamage(readableDataset: Dataset | undefined) {
     : {
         title: "Couldn't read your data",
         message:
-          "Kithmap's data on this phone is damaged or missing. Kithmap deletes nothing until you confirm it.",
+          "Kithmap's data on this phone is damaged or missing. Nothing is deleted until you confirm.",
       };
 }
 

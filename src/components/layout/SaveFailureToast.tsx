@@ -51,9 +51,8 @@ export function SaveFailureToast({ isInEditor }: { isInEditor: boolean }) {
         {saveFailure !== "damaged" && (
           <Button
             label={isRetrying ? "Retrying…" : "Retry"}
-            variant="outline"
+            variant="plain"
             size="small"
-            className="-mr-2"
             isDisabled={isRetrying}
             onPress={retrySave}
           />
@@ -61,9 +60,8 @@ export function SaveFailureToast({ isInEditor }: { isInEditor: boolean }) {
         {saveFailure === "damaged" && !isInEditor && (
           <Button
             label="Fix"
-            variant="outline"
+            variant="plain"
             size="small"
-            className="-mr-2"
             onPress={() => dispatch(setRecoveryOpen(true))}
           />
         )}
