@@ -1,3 +1,4 @@
+import type { Person } from "@/types/entities";
 import type { GraphHighlight } from "@/types/graphView";
 
 import { selectGraphEmphasis } from "../selectors/graphViewSelectors";
@@ -15,14 +16,26 @@ export function fitPeople(networkId: string, personIds: ReadonlySet<string>): Ap
   };
 }
 
+/** A few members who are drawn in other groups must not keep the view at an overview. */
+function narrowToRegion(
+  memberIds: ReadonlySet<string>,
+  groupId: string,
+  people: Person[],
+): ReadonlySet<string> {
+  const drawnIds = people.filter(({ groupIds }) => groupIds[0] === groupId).map(({ id }) => id);
+  return drawnIds.length >= memberIds.size / 2 ? new Set(drawnIds) : memberIds;
+}
+
 /** Sets the highlight and asks the Graph to bring its people into view. */
 export function showHighlight(networkId: string, highlight: GraphHighlight): AppThunk {
   return (dispatch, getState) => {
     dispatch(setHighlight({ networkId, highlight }));
     const emphasis = selectGraphEmphasis(getState(), networkId);
     if (!emphasis) return;
-    dispatch(
-      fitPeople(networkId, emphasis.subgraph?.personIds ?? new Set(emphasis.ringedPersonIds)),
-    );
+    const personIds = emphasis.subgraph?.personIds ?? new Set(emphasis.ringedPersonIds);
+    const people = selectNetworkPeople(getState(), networkId);
+    const fittedIds =
+      highlight.kind === "group" ? narrowToRegion(personIds, highlight.groupId, people) : personIds;
+    dispatch(fitPeople(networkId, fittedIds));
   };
 }
