@@ -87,7 +87,7 @@ const insightStates = [
     name: "insights-end",
     async enterState(page) {
       await openInsights(page);
-      await getControl(page, "button", "Tom Reed").scrollIntoViewIfNeeded();
+      await getControl(page, "button", createPrefixPattern("Tom Reed")).scrollIntoViewIfNeeded();
     },
   },
   {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime, chooseMenuItem, pressButton } from "@test/app";
+import { advanceTime, chooseMenuItem, pressButton, typeText } from "@test/app";
 import { buildConnection, buildDataset, buildPerson } from "@test/factories";
-import { getNodeNames, launchGraph, waitForAnimations } from "@test/graph";
+import { getNodeNames, launchGraph, tapPerson, waitForAnimations } from "@test/graph";
 
 const PEOPLE = [
   buildPerson("Ana", { x: -100, workplace: "Acme" }),
@@ -93,6 +93,37 @@ describe("suggested groups", () => {
 
     expect(screen.getByText("Layout applied")).toBeOnTheScreen();
     expect(getNodeNames()).toHaveLength(PEOPLE.length);
+  });
+});
+
+describe("the card of a highlighted community", () => {
+  async function openProfileOfNamesake() {
+    await openInsights({
+      people: ["Ana", "Ben", "Cleo"].map((name, index) => buildPerson(name, { x: 120 * index })),
+      connections: [buildConnection("ben", "ana"), buildConnection("ben", "cleo")],
+    });
+    await pressButton(/^Around Ben/);
+    await waitForAnimations();
+    await tapPerson("Ben");
+  }
+
+  test("follows the new name of the person that it is named after", async () => {
+    await openProfileOfNamesake();
+
+    await pressButton("Edit");
+    await typeText("Name", "Benedict");
+    await pressButton("Save");
+    await pressButton("Back");
+
+    expect(screen.getByText("Around Benedict")).toBeOnTheScreen();
+  });
+
+  test("is named after another member once that person is deleted", async () => {
+    await openProfileOfNamesake();
+
+    await chooseMenuItem("More", "Delete");
+
+    expect(screen.getByText("Around Ana")).toBeOnTheScreen();
   });
 });
 

@@ -16,7 +16,8 @@ interface GraphNode {
 }
 
 function compareText(first: string, second: string): number {
-  return first === second ? 0 : first < second ? -1 : 1;
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }
 
 function joinNeighborNames({ neighbors }: GraphNode): string {

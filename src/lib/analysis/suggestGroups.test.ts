@@ -29,7 +29,7 @@ describe("a workplace", () => {
   test("is truncated to the length of a group's name", async () => {
     const detailsById = assignDetails("abc", { workplace: "W".repeat(200) });
 
-    expect(await listSuggestions("a b c", detailsById)).toEqual([["W".repeat(40), "abc"]]);
+    expect(await listSuggestions("a b c", detailsById)).toEqual([[`${"W".repeat(39)}…`, "abc"]]);
   });
 
   test("replaces a community of mostly the same people", async () => {

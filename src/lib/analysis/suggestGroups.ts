@@ -4,7 +4,7 @@ import { getWorkplaceKey, indexByWorkplace } from "@/lib/model/workplaces";
 import type { Group, Person } from "@/types/entities";
 import type { TaskGenerator } from "@/types/task";
 import { addToGroup, groupBy } from "@/utils/collections";
-import { truncateGraphemes } from "@/utils/graphemes";
+import { abbreviateText } from "@/utils/graphemes";
 import { normalizeText } from "@/utils/normalizeText";
 
 export interface SuggestedGroup {
@@ -100,7 +100,8 @@ export function* suggestGroups(input: SuggestionInput): TaskGenerator<SuggestedG
   const suggestions: SuggestedGroup[] = [];
   for (const candidate of candidates) {
     yield;
-    const name = truncateGraphemes(candidate.name, MAX_GROUP_NAME_LENGTH).trimEnd();
+    // The ellipsis takes one character.
+    const name = abbreviateText(candidate.name, MAX_GROUP_NAME_LENGTH - 1);
     const nameKey = getWorkplaceKey(name);
     if (usedNameKeys.has(nameKey) || membershipIndex.hasSimilarMembers(candidate.members)) continue;
     usedNameKeys.add(nameKey);

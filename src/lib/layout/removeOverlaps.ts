@@ -16,9 +16,7 @@ import {
 } from "./settings";
 import type { LayoutGraph, LayoutNode, Pair } from "./types";
 
-export function getSeparation(
-  first: LayoutNode,
-  second: LayoutNode): number {
+export function getSeparation(first: LayoutNode, second: LayoutNode): number {
   if (first.groupIndex !== second.groupIndex) return GROUP_SEPARATION;
   return first.groupIndex === undefined ? NODE_SEPARATION : MEMBER_SEPARATION;
 }

@@ -1,6 +1,6 @@
+import { runInSlices } from "@/utils/tasks";
 import { createImportedPositions } from "@test/layoutInputs";
 
-import { runInSlices } from "@/utils/tasks";
 import { addAttraction } from "./attraction";
 import { updateFarRepulsion } from "./farRepulsion";
 import { addGravity } from "./gravity";
