@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { formatPlanAction } from "@/lib/import/importCounts";
+import { countChanges, describeChanges } from "@/lib/import/importCounts";
 import type { ImportPlan } from "@/lib/import/types";
 import { formatCount } from "@/utils/counts";
 
@@ -17,7 +17,7 @@ interface ImportFooterProps {
 
 /** The counts change with the selection. Above the list, they would shift the rows. */
 export function ImportFooter({ plan, verb, structureRow, onReview, onImport }: ImportFooterProps) {
-  const actionLabel = formatPlanAction(plan, verb);
+  const actionLabel = describeChanges(countChanges(plan), verb, "Update");
   return (
     <View>
       {structureRow ? (
@@ -33,7 +33,7 @@ export function ImportFooter({ plan, verb, structureRow, onReview, onImport }: I
           onPress={onReview}
         />
       )}
-      <Button label={actionLabel ?? verb} isDisabled={!actionLabel} onPress={onImport} />
+      <Button label={actionLabel || verb} isDisabled={actionLabel === ""} onPress={onImport} />
     </View>
   );
 }

@@ -15,10 +15,10 @@ import type { ImportPreview, ImportResult } from "@/lib/import/types";
 
 import { CandidateRow } from "./CandidateRow";
 import { ImportFooter } from "./ImportFooter";
-import { IMPORT_MODES, type ImportMode } from "./importModes";
 import { StorageFailure } from "./StorageFailure";
 import { SwitchRow } from "./SwitchRow";
 import { WarningReview } from "./WarningReview";
+import { IMPORT_MODES, type ImportMode } from "./importModes";
 
 interface ImportSelectionProps {
   networkId: string;

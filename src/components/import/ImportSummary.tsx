@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { useSnackbar } from "@/context/SnackbarContext";
-import { formatImportResult } from "@/lib/import/importCounts";
+import { describeChanges } from "@/lib/import/importCounts";
 import type { ImportResult } from "@/lib/import/types";
 
 import { WarningList } from "./WarningList";
@@ -16,7 +16,7 @@ import { WarningList } from "./WarningList";
 export function ImportSummary({ result }: { result: ImportResult }) {
   const navigation = useNavigation();
   const { showSnackbar } = useSnackbar();
-  const message = formatImportResult(result);
+  const message = describeChanges(result, "Imported", "Updated");
   const hasWarnings = result.warnings.length > 0;
 
   // The time for Undo starts when the Graph is visible again, however the screen closes.

@@ -1,48 +1,42 @@
 import { formatConnectionCount, formatCount, formatPersonCount } from "@/utils/counts";
-import { joinNonEmpty } from "@/utils/joinNonEmpty";
 
 import type { ImportStructure } from "./planImport";
-import type { ImportPlan, ImportPreview, ImportResult } from "./types";
+import type { ImportCounts, ImportPlan, ImportPreview } from "./types";
 
-/** Returns texts such as "3 people" and "1 connection", without a count of 0. */
-function listCountTexts(personCount: number, groupCount: number, connectionCount: number) {
+/** Returns texts such as "2 groups" and "1 connection", without a count of 0. */
+function listStructureTexts(groupCount: number, connectionCount: number): string[] {
   return [
-    personCount > 0 && formatPersonCount(personCount),
     groupCount > 0 && formatCount(groupCount, "group"),
     connectionCount > 0 && formatConnectionCount(connectionCount),
   ].filter((text) => text !== false);
 }
 
-export function countNewGroups({ groups }: Pick<ImportPlan, "groups">): number {
+function countNewGroups({ groups }: ImportStructure): number {
   return groups.filter(({ isNew }) => isNew).length;
 }
 
-/** Counts the people who are in the network already and gain details or a group. */
-export function countUpdatedPeople({ people, updates, groupsByPersonId }: ImportPlan): number {
-  const personIds = new Set([
+export function countChanges(plan: ImportPlan): ImportCounts {
+  const { people, updates, groupsByPersonId, connections } = plan;
+  const updatedIds = new Set([
     ...updates.map(({ personId }) => personId),
     ...groupsByPersonId.keys(),
   ]);
-  for (const { id } of people) personIds.delete(id);
-  return personIds.size;
+  for (const { id } of people) updatedIds.delete(id);
+  return {
+    personCount: people.length,
+    updatedCount: updatedIds.size,
+    groupCount: countNewGroups(plan),
+    connectionCount: connections.length,
+  };
 }
 
-/** Returns the label of the button that runs `plan`, or undefined if `plan` changes nothing. */
-export function formatPlanAction(plan: ImportPlan, verb: string): string | undefined {
-  if (plan.people.length > 0) return `${verb} ${formatPersonCount(plan.people.length)}`;
-  const updatedCount = countUpdatedPeople(plan);
-  if (updatedCount > 0) return `Update ${formatPersonCount(updatedCount)}`;
-  const countText = listCountTexts(0, countNewGroups(plan), plan.connections.length).at(-1);
-  return countText && `${verb} ${countText}`;
-}
-
-/** Returns a text such as "Imported 3 people, 1 group and 2 connections". */
-export function formatImportResult(result: ImportResult): string {
-  const texts = listCountTexts(result.personIds.length, result.groupCount, result.connectionCount);
-  const updatedText = formatPersonCount(result.updatedCount);
-  if (texts.length === 0) return `Updated ${updatedText}`;
-  const addedText = `Imported ${joinNonEmpty([texts.slice(0, -1).join(", "), texts.at(-1)], " and ")}`;
-  return result.updatedCount > 0 ? `${addedText}, and updated ${updatedText}` : addedText;
+/** Names the main change, as in "Import 3 people" or "Updated 1 person". No change gives "". */
+export function describeChanges(counts: ImportCounts, addVerb: string, updateVerb: string): string {
+  const { personCount, updatedCount, groupCount, connectionCount } = counts;
+  if (personCount > 0) return `${addVerb} ${formatPersonCount(personCount)}`;
+  if (updatedCount > 0) return `${updateVerb} ${formatPersonCount(updatedCount)}`;
+  const countText = listStructureTexts(groupCount, connectionCount).at(-1);
+  return countText === undefined ? "" : `${addVerb} ${countText}`;
 }
 
 function describeStructureSource({ groups, connections }: ImportPreview): string {
@@ -56,7 +50,7 @@ function describeStructureSource({ groups, connections }: ImportPreview): string
 export function describeStructure(preview: ImportPreview, structure: ImportStructure) {
   const { groups, connections } = structure;
   if (groups.length === 0 && connections.length === 0) return undefined;
-  const countTexts = listCountTexts(0, countNewGroups(structure), connections.length);
+  const countTexts = listStructureTexts(countNewGroups(structure), connections.length);
   const objectText = countTexts.join(", ") || `to ${formatCount(groups.length, "group")}`;
   return { title: `Add ${objectText}`, subtitle: describeStructureSource(preview) };
 }

@@ -127,12 +127,16 @@ export interface ImportPlan extends GroupPlan {
   warnings: ImportWarning[];
 }
 
-/** What an import stored. */
-export interface ImportResult {
-  personIds: string[];
-  connectionCount: number;
-  groupCount: number;
-  /** The number of people who were in the network before, and gained details. */
+export interface ImportCounts {
+  personCount: number;
+  /** The people who were in the network before, and gain details or a group. */
   updatedCount: number;
+  groupCount: number;
+  connectionCount: number;
+}
+
+/** What an import stored. */
+export interface ImportResult extends ImportCounts {
+  personIds: string[];
   warnings: ImportWarning[];
 }

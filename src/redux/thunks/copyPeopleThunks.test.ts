@@ -11,8 +11,8 @@ import { copyNewPeople } from "@test/testImports";
 import { createTestStore } from "@test/testStore";
 
 import { deleteNetwork } from "../actions";
-import { setHighlight } from "../slices/graphViewSlice";
 import { movePerson } from "./personThunks";
+import { setHighlight } from "../slices/graphViewSlice";
 
 const PHOTO_PATHS = ["photos/first.jpg", "photos/second.jpg"];
 const ANA_DETAILS = { jobTitle: "Chef", email: "ana@example.com", notes: "Climbs", isMe: true };

@@ -19,8 +19,8 @@ import {
 } from "@test/testImports";
 import { createTestStore } from "@test/testStore";
 
-import { previewContacts } from "./importPreviewThunks";
 import { undoStep } from "./historyThunks";
+import { previewContacts } from "./importPreviewThunks";
 import { runImport } from "./importThunks";
 import { selectCameraRequest } from "../slices/graphViewSlice";
 

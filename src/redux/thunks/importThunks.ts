@@ -1,7 +1,7 @@
 import { arrangePeople } from "@/lib/graph/arrangePeople";
 import { addJitter, findFreePositions } from "@/lib/graph/placement";
 import { applyPlan, type PlanContext } from "@/lib/import/applyPlan";
-import { countNewGroups, countUpdatedPeople } from "@/lib/import/importCounts";
+import { countChanges } from "@/lib/import/importCounts";
 import { resolveTypes } from "@/lib/import/resolveTypes";
 import { storePhotos } from "@/lib/import/storePhotos";
 import type { ImportPlan, ImportResult } from "@/lib/import/types";
@@ -78,9 +78,7 @@ export function commitPlan(
       );
       return {
         personIds: context.placements.map(({ id }) => id),
-        connectionCount: plan.connections.length,
-        groupCount: countNewGroups(plan),
-        updatedCount: countUpdatedPeople(plan),
+        ...countChanges(plan),
         warnings: [...plan.warnings, ...warnings],
       };
     });

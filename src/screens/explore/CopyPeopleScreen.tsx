@@ -1,9 +1,9 @@
 import { useState } from "react";
 
 import { NetworkPicker } from "@/components/explore/people/NetworkPicker";
-import { IMPORT_MODES } from "@/components/import/importModes";
 import { ImportSelection } from "@/components/import/ImportSelection";
 import { StorageFailure } from "@/components/import/StorageFailure";
+import { IMPORT_MODES } from "@/components/import/importModes";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
@@ -22,10 +22,15 @@ import { createStageOptions } from "@/utils/tasks";
 
 const { icon, progressTitle, failureTitle } = IMPORT_MODES.copy;
 
-function describeCopy({ personIds, updatedCount }: ImportResult, networkName: string): string {
-  if (personIds.length === 0) return `“${networkName}” updated`;
-  const updatedText = updatedCount > 0 ? `, and ${formatPersonCount(updatedCount)} updated` : "";
-  return `${formatPersonCount(personIds.length)} copied to “${networkName}”${updatedText}`;
+function describeCopy({ personCount }: ImportResult, networkName: string): string {
+  if (personCount === 0) return `“${networkName}” updated`;
+  return `${formatPersonCount(personCount)} copied to “${networkName}”`;
+}
+
+function moveDuplicatesFirst(preview: ImportPreview): ImportPreview {
+  const duplicates = preview.people.filter(({ status }) => status !== "new");
+  const newPeople = preview.people.filter(({ status }) => status === "new");
+  return { ...preview, people: [...duplicates, ...newPeople] };
 }
 
 /** Copies at once, unless the target may have some of the people: then the user chooses. */
@@ -48,7 +53,10 @@ export function CopyPeopleScreen({ navigation, route }: RootScreenProps<"CopyPeo
     const request = { sourceNetworkId, targetNetworkId: target.id, personIds };
     const preview = await dispatch(previewCopy(request, createStageOptions(options, 0, 0.1)));
     const newIds = listNewCandidateIds(preview.people);
-    if (newIds.length < preview.people.length) return setPreviewToConfirm(preview);
+    if (newIds.length < preview.people.length) {
+      setPreviewToConfirm(moveDuplicatesFirst(preview));
+      return;
+    }
     const plan = planImport(preview, new Set(newIds));
     finishCopy(await dispatch(copyPeople(target.id, plan, createStageOptions(options, 0.1, 1))));
   });

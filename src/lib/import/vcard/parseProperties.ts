@@ -159,7 +159,7 @@ export function parseProperties(cardText: string): CardProperty[] {
   const labelsByGroup = new Map<string | undefined, string>();
   for (const { group, property } of entries) {
     if (group && property.name === "x-ablabel")
-      labelsByGroup.set(group, formatLabel(property.text));
+      {labelsByGroup.set(group, formatLabel(property.text));}
   }
   for (const { group, property } of entries) property.label = labelsByGroup.get(group) ?? "";
   return entries
