@@ -59,6 +59,16 @@ const canvasStates = [
   },
   { name: "graph-5000", scenario: "people-5000", enterState: openGeneratedNetwork },
   { name: "graph-5000-groups", scenario: "groups-5000", enterState: openGeneratedNetwork },
+  {
+    name: "graph-drag",
+    enterState: createEnterState(async (page) => {
+      const { x, y } = await getCenter(getNode(page, "Ana Silva"));
+      await page.mouse.move(x, y);
+      await page.mouse.down();
+      await page.mouse.move(x - 50, y + 30, { steps: 10 });
+      await page.getByTestId("drag-surface").waitFor();
+    }),
+  },
   { name: "graph-family", enterState: (page) => openNetwork(page, "Family") },
   { name: "graph-long-names", scenario: "long-names", enterState: openFittedNetwork },
   {
@@ -70,7 +80,7 @@ const canvasStates = [
   {
     name: "graph-address-book-zoomed",
     scenario: "address-book",
-    enterState: (page) => openZoomedNetwork(page, 2.6),
+    enterState: (page) => openZoomedNetwork(page, 4.2),
   },
   {
     name: "graph-address-book-group",

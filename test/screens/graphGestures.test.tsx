@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { PixelRatio } from "react-native";
 
 import { NAME_METRICS } from "@/lib/graph/metrics";
-import { advanceTime, pressButton } from "@test/app";
+import { advanceTime, chooseMenuItem, pressButton } from "@test/app";
 import { buildConnection, buildDataset, buildNetwork } from "@test/factories";
 import {
   CANVAS_CENTER,
@@ -209,5 +209,51 @@ describe("a drag", () => {
 
     expect(getZoom()).toBe(2);
     expect(await loadAna(services)).toMatchObject({ x: 30, y: 0 });
+  });
+});
+
+describe("during a drag of Ben,", () => {
+  async function dragBenAround(editNetwork) {
+    const touch = await startTouch(getNodePosition("Ben"));
+    await touch.movePointer({ x: 0, y: -20 });
+    await editNetwork();
+    await touch.movePointer({ x: 0, y: -40 });
+    await touch.releasePointer();
+  }
+
+  async function deletePerson(name) {
+    await pressButton("Search people");
+    await pressButton(new RegExp(`^${name}`));
+    await chooseMenuItem("More", "Delete");
+  }
+
+  async function loadPositions({ repository }) {
+    const { people } = await repository.loadDataset();
+    return Object.fromEntries(people.map(({ name, x, y }) => [name, [x, y]]));
+  }
+
+  test("deleting an earlier person does not change who moves", async () => {
+    const services = await launchGraph(DATASET);
+
+    await dragBenAround(() => deletePerson("Ana"));
+
+    expect(await loadPositions(services)).toEqual({ Ben: [160, -40], Cy: [0, 200] });
+  });
+
+  test("deleting Ben moves nobody", async () => {
+    const services = await launchGraph(DATASET);
+
+    await dragBenAround(() => deletePerson("Ben"));
+
+    expect(await loadPositions(services)).toEqual({ Ana: [0, 0], Cy: [0, 200] });
+  });
+
+  test("an Undo applies, and so does the drag", async () => {
+    const services = await launchGraph(DATASET);
+    await dragPerson("Ana", { x: -30, y: 0 });
+
+    await dragBenAround(() => pressButton(/^Undo/));
+
+    expect(await loadPositions(services)).toEqual({ Ana: [0, 0], Ben: [160, -40], Cy: [0, 200] });
   });
 });

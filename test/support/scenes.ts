@@ -19,7 +19,7 @@ export function buildEmphasis({ ringedPersonIds = [], personIds, connectionIds =
   return { ringedPersonIds, subgraph, groupId };
 }
 
-export function buildScene({ people, connections = [], groups = [], ...options }) {
+export function buildScene({ people, connections = [], groups = [], ...options }, cache) {
   return createScene({
     people,
     connections,
@@ -28,7 +28,7 @@ export function buildScene({ people, connections = [], groups = [], ...options }
     colorScheme: "dark",
     isFiltered: false,
     ...options,
-  });
+  }, cache);
 }
 
 export function drawScene(scene, { x = 0, y = 0, zoom = 1, ...options } = {}) {

@@ -28,7 +28,7 @@ interface GraphCanvasProps {
   network: Network;
   camera: Camera;
   frame: CanvasFrame;
-  isConnectModeActive?: boolean;
+  isConnectModeActive: boolean;
   /** The first person of Connect mode. */
   selectedPersonId: string | undefined;
   transition: LayoutTransition | undefined;
@@ -41,7 +41,7 @@ export const GraphCanvas = memo(function GraphCanvas({
   network: { id: networkId, viewport: storedViewport, showLabels },
   camera,
   frame,
-  isConnectModeActive = false,
+  isConnectModeActive,
   selectedPersonId,
   transition,
   onTransitionEnd,

@@ -15,6 +15,8 @@ import { getCircleStyle } from "./canvasStyles";
 /** In world units. A circle in the backdrop's colour separates the avatar from its edges. */
 const BACKDROP_DIAMETER = NODE_DIAMETER + 6;
 
+const NAME_CORNER_RADIUS = 6;
+
 export interface NodeAppearance {
   person: Person;
   isSelected: boolean;
@@ -73,7 +75,7 @@ export function NodeFigure(props: NodeFigureProps) {
           center={{ x: diameter / 2 + name.offset.x, y: diameter / 2 + name.offset.y }}
           metrics={NAME_METRICS}
           scale={name.scale}
-          style={nameStyle}
+          style={{ ...nameStyle, borderRadius: NAME_CORNER_RADIUS * name.scale }}
         />
       )}
     </>

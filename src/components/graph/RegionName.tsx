@@ -12,7 +12,7 @@ import { FixedSizeView } from "./FixedSizeView";
 import { getCanvasButtonProps } from "./canvasButton";
 import { getCenteredStyle } from "./canvasStyles";
 
-const BACKING_TINT = 0.3;
+const BACKING_TINT = 0.24;
 
 /** The centre is in world space, and the size in screen points. */
 interface RegionNameProps extends Point, Size {
@@ -42,7 +42,7 @@ export const RegionName = memo(function RegionName(props: RegionNameProps) {
           color: colors.textPrimary,
           backgroundColor: mixColors(colors.background, color, BACKING_TINT),
           fontWeight: "600",
-          borderRadius: 6,
+          borderRadius: 5,
         }}
       />
     </FixedSizeView>

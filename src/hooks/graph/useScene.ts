@@ -1,9 +1,10 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 
 import { useTheme } from "@/context/ThemeContext";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { isFilterActive } from "@/lib/analysis/connectionFilter";
 import { createScene, type Scene } from "@/lib/graph/scene";
+import { createSceneCache } from "@/lib/graph/sceneCache";
 import {
   selectGraphEmphasis,
   selectVisibleConnections,
@@ -16,6 +17,7 @@ import { selectConnectionFilter } from "@/redux/slices/graphViewSlice";
 /** `selectedPersonId`, the first person of Connect mode, replaces a highlight's selected people. */
 export function useScene(networkId: string, selectedPersonId: string | undefined): Scene {
   const { colorScheme } = useTheme();
+  const [cache] = useState(createSceneCache);
   const people = useFocusedSelector((state) => selectNetworkPeople(state, networkId));
   const connections = useFocusedSelector((state) => selectVisibleConnections(state, networkId));
   const groups = useFocusedSelector((state) => selectNetworkGroups(state, networkId));
@@ -37,9 +39,8 @@ export function useScene(networkId: string, selectedPersonId: string | undefined
       typesById,
       colorScheme,
       isFiltered,
-      emphasis,
-    });
-  }, [
+      emphasis }, cache);
+  }, [cache, 
     people,
     connections,
     groups,

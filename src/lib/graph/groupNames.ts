@@ -1,4 +1,5 @@
 import type { Bounds, Point, Size } from "@/types/geometry";
+import { clampNumber } from "@/utils/clampNumber";
 
 import type { DrawingContext } from "./drawingContext";
 import {
@@ -12,10 +13,12 @@ import { GROUP_NAME_METRICS } from "./metrics";
 import type { SceneGroup } from "./scene";
 import { layOutText, type PlacedText } from "./textLayout";
 
-/** In screen points: the free distance around a name. */
-const MARGIN = 2;
+// In screen points: the free distance around a name. Many names would hide the regions under them.
+const MIN_MARGIN = 2;
+const MAX_MARGIN = 8;
+const MARGIN_PER_REGION = 0.1;
 /** The vertical offsets from the centre of a hull to try, in heights of the name. */
-const CENTER_OFFSETS = [0, -0.6, 0.6, -1.2, 1.2, -1.8, 1.8];
+const CENTER_OFFSETS = [0, -0.5, 0.5, -1, 1, -1.5, 1.5, -2, 2];
 /** The positions to try along each side of a hull. */
 const SIDE_FRACTIONS = [0.5, 0.15, 0.85];
 
@@ -24,11 +27,11 @@ export interface GroupName extends PlacedText {
   group: SceneGroup;
 }
 
-/** Returns points at and near the centre of `hull`, at which a name of `size` touches the hull. */
+/** Returns points at and near the centre of `hull`, spaced for a name of `size`. */
 function listCentralPoints({ bounds }: Hull, size: Size): Point[] {
   const { x, y } = getBoundsCenter(bounds);
   return CENTER_OFFSETS.map((offset) => offset * size.height)
-    .filter((offset) => Math.abs(offset) < (bounds.height + size.height) / 2)
+    .filter((offset) => Math.abs(offset) < bounds.height / 2)
     .map((offset) => ({ x, y: y + offset }));
 }
 
@@ -50,7 +53,8 @@ function listBorderPoints({ sides, bounds }: Hull): Point[] {
 /** Names each region, largest first: on its border among avatars, and at its centre among dots. */
 export function placeGroupNames(context: DrawingContext): GroupName[] {
   const { scene, zoom, hasAvatars, clipBounds, obstacles } = context;
-  const isFree = (bounds: Bounds) => obstacles.isFree(inflateBounds(bounds, MARGIN / zoom));
+  const margin = hasAvatars ? MIN_MARGIN : clampNumber(MARGIN_PER_REGION * scene.regions.length, MIN_MARGIN, MAX_MARGIN);
+  const isFree = (bounds: Bounds) => obstacles.isFree(inflateBounds(bounds, margin / zoom));
 
   return scene.regions.flatMap(({ group, hulls: [hull] }) => {
     if (group.isDimmed || !areBoundsIntersecting(hull.bounds, clipBounds)) return [];

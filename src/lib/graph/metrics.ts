@@ -26,7 +26,7 @@ export interface TextMetrics {
 export const NAME_METRICS: TextMetrics = {
   fontSize: 13,
   lineHeight: 16,
-  paddingX: 3,
+  paddingX: 4,
   paddingY: 1,
   maxLineWidth: 124,
   maxLineCount: 3,
@@ -45,10 +45,10 @@ export const LABEL_METRICS: TextMetrics = {
 };
 
 export const GROUP_NAME_METRICS: TextMetrics = {
-  fontSize: 12,
-  lineHeight: 15,
-  paddingX: 7,
+  fontSize: 11,
+  lineHeight: 13,
+  paddingX: 5,
   paddingY: 2,
-  maxLineWidth: 104,
+  maxLineWidth: 100,
   maxLineCount: 2,
 };

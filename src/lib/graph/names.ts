@@ -14,13 +14,19 @@ const MIN_NAME_LENGTH = 7;
 /** A full name that collides on one line is tried again at this width. */
 const NARROW_WRAP_WIDTH = 84;
 
-/** Unit vectors from an avatar to its name. */
+/** In points, at a text scale of 1. A name grows only if it keeps this distance from the others. */
+const EXPANSION_MARGIN = 2;
+
+// From an avatar to its name, in order of preference. At ±1 the name is clear of the avatar.
 const BELOW: Point = { x: 0, y: 1 };
 const OTHER_DIRECTIONS: Point[] = [
+  { x: 0.3, y: 1 },
+  { x: -0.3, y: 1 },
   { x: 1, y: 0 },
   { x: -1, y: 0 },
   { x: 0, y: -1 },
 ];
+const ALL_DIRECTIONS = [BELOW, ...OTHER_DIRECTIONS];
 
 /** A node that is mounted as a view. */
 export interface NodeView {
@@ -97,7 +103,7 @@ export function placeShortestName(
 ): boolean {
   const [shortestName] = listShortNames(view.node.person);
   const block = layOutText(abbreviateText(shortestName, MIN_NAME_LENGTH), NAME_METRICS);
-  const pinnedPlacement = { directions: [BELOW, ...OTHER_DIRECTIONS], isRequired: true };
+  const pinnedPlacement = { directions: ALL_DIRECTIONS, isRequired: true };
   return placeName(view, block, context, isPinned(view.node) ? pinnedPlacement : placement);
 }
 
@@ -113,18 +119,20 @@ export function placeShortestNames(views: NodeView[], context: DrawingContext): 
  * gets a full name, so that one long name does not truncate its neighbours.
  */
 export function expandNames(views: NodeView[], context: DrawingContext): void {
+  const margin = EXPANSION_MARGIN * context.textUnit;
+
   function replaceName(view: NodeView, text: string, wrapWidth?: number): boolean {
     if (!view.name || view.name.text === text) return true;
     const block = layOutText(text, NAME_METRICS, wrapWidth);
-    return placeName(view, block, context, {
-      directions: [view.name.direction],
-      margin: context.textUnit,
-    });
+    return placeName(view, block, context, { directions: [view.name.direction], margin });
   }
 
   const namedViews = views.filter((view) => view.name);
   for (const view of namedViews) {
-    listShortNames(view.node.person).findLast((name) => replaceName(view, name));
+    const shortNames = listShortNames(view.node.person);
+    if (shortNames.findLast((name) => replaceName(view, name))) continue;
+    // The name is truncated. It is better whole, even if that moves it.
+    placeName(view, layOutText(shortNames[0], NAME_METRICS), context, { directions: ALL_DIRECTIONS });
   }
   for (const view of namedViews) {
     const fullName = getFullName(view.node.person);

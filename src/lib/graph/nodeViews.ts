@@ -13,7 +13,7 @@ import {
   placeShortestNames,
   type NodeView,
 } from "./names";
-import { isPinned, type SceneNode } from "./scene";
+import type { SceneNode } from "./scene";
 
 /** Below this zoom, markers are only for what characterises the network. */
 const MIN_ANY_MARKER_ZOOM = 0.17;
@@ -66,7 +66,7 @@ function keepFirstInEachCell(nodes: SceneNode[], cellSize: number): SceneNode[] 
 function listMarkerCandidates({ scene, zoom }: DrawingContext): SceneNode[] {
   const isDistant = zoom < MIN_ANY_MARKER_ZOOM;
   if (isDistant && scene.isMostlyGrouped) return [];
-  const nodes = scene.rankedNodes.filter((node) => !node.isDimmed && !isPinned(node));
+  const nodes = scene.rankedNodes.slice(scene.pinnedNodes.length).filter((node) => !node.isDimmed);
   const hasColoredNode = nodes.at(0)?.dotColor !== undefined;
   const isSparse = nodes.length <= MAX_UNSPACED_MARKER_COUNT;
   return isDistant && hasColoredNode && !isSparse
@@ -75,10 +75,10 @@ function listMarkerCandidates({ scene, zoom }: DrawingContext): SceneNode[] {
 }
 
 /** Names the pinned nodes, then the groups, then the best-ranked people whose markers fit. */
-function placeMarkers(surfaceNodes: SceneNode[], context: DrawingContext): NamedElements {
-  const { obstacles, outcodes, zoom } = context;
+function placeMarkers(context: DrawingContext): NamedElements {
+  const { scene, obstacles, outcodes, zoom } = context;
   const radius = MARKER_DIAMETER / 2 / zoom;
-  const nodeViews = surfaceNodes.filter(isPinned).map((node): NodeView => ({ node, radius }));
+  const nodeViews = scene.pinnedNodes.filter(({ index }) => outcodes[index] === 0).map((node): NodeView => ({ node, radius }));
   for (const view of nodeViews) obstacles.addCircle(view.node, getOuterRadius(view), view);
   placeShortestNames(nodeViews, context);
   const groupNames = placeGroupNames(context);
@@ -107,5 +107,5 @@ function placeMarkers(surfaceNodes: SceneNode[], context: DrawingContext): Named
 export function placeNodeViews(surfaceNodes: SceneNode[], context: DrawingContext): NamedElements {
   return context.hasAvatars
     ? placeAvatars(surfaceNodes, context)
-    : placeMarkers(surfaceNodes, context);
+    : placeMarkers(context);
 }

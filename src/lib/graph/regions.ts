@@ -1,6 +1,7 @@
 import { getCenteredBounds, getDistance } from "./geometry";
 import { computeHull, isInsideHull, type Hull } from "./hull";
 import type { SceneGroup, SceneNode } from "./scene";
+import type { SceneCache } from "./sceneCache";
 import { createSpatialGrid } from "@/utils/spatialGrid";
 
 // In world units.
@@ -48,10 +49,10 @@ function findClusters(nodes: SceneNode[], maxDistance: number): SceneNode[][] {
  * Returns a region for each group with members. Where one hull would be mostly empty or would cover
  * a non-member, the members are divided into ever closer clusters, and at last into single people.
  */
-export function computeRegions(groups: SceneGroup[], nodes: SceneNode[]): Region[] {
+export function computeRegions(groups: SceneGroup[], nodes: SceneNode[], cache: SceneCache): Region[] {
   if (groups.length === 0) return [];
   const grid = createSpatialGrid<SceneNode>(GRID_CELL_SIZE);
-  for (const node of nodes) grid.addItem(node);
+  nodes.forEach(grid.addItem);
 
   function coversNonMember(hull: Hull, group: SceneGroup): boolean {
     return grid
@@ -65,7 +66,7 @@ export function computeRegions(groups: SceneGroup[], nodes: SceneNode[]): Region
   }
 
   function encloseMembers(members: SceneNode[], group: SceneGroup, depth: number): Cluster[] {
-    const hull = computeHull(members);
+    const hull = depth === 0 ? cache.getHull(group.group.id, members) : computeHull(members);
     const memberCount = members.length;
     const isSparse = depth === 0 && hull.perimeter > MAX_PERIMETER_FACTOR * Math.sqrt(memberCount);
     if (memberCount === 1 || !(isSparse || coversNonMember(hull, group))) {

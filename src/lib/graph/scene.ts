@@ -6,6 +6,7 @@ import type { GraphEmphasis } from "@/types/graphView";
 import { flattenGroupsDescending, groupBy } from "@/utils/collections";
 
 import { computeRegions, type Region } from "./regions";
+import { createSceneCache } from "./sceneCache";
 import { assignTypeColors, createEdgeBatches, type EdgeBatch } from "./sceneEdges";
 
 /** Exceeds any degree. */
@@ -42,6 +43,7 @@ export interface Scene {
   nodes: SceneNode[];
   /** Pinned nodes first and dimmed nodes last, then by descending degree. */
   rankedNodes: SceneNode[];
+  pinnedNodes: SceneNode[];
   /** The number of people in the highlight, or in the network without one. */
   undimmedCount: number;
   edgeBatches: EdgeBatch[];
@@ -103,23 +105,25 @@ function getRank(node: SceneNode): number {
   return node.dotColor === undefined ? -1 : node.degree;
 }
 
-export function createScene(input: SceneInput): Scene {
+export function createScene(input: SceneInput, cache = createSceneCache()): Scene {
   const groups = createGroups(input);
   const nodes = createNodes(input, groups);
-  const edgeBatches = createEdgeBatches(input, nodes);
+  const edgeBatches = createEdgeBatches(input, nodes, cache.getEndpoints(input.people, input.connections));
   const connectedUngroupedCount = nodes.filter((node) => !node.group && node.degree > 0).length;
   const groupedCount = groups.reduce((count, { members }) => count + members.length, 0);
   if (connectedUngroupedCount > 0) assignTypeColors(edgeBatches, nodes.length);
   if (input.isFiltered) {
     for (const node of nodes) if (node.degree === 0) node.dotColor = undefined;
   }
+  const nodesByRank = groupBy(nodes, getRank);
   return {
     colorScheme: input.colorScheme,
     nodes,
-    rankedNodes: flattenGroupsDescending(groupBy(nodes, getRank)),
+    rankedNodes: flattenGroupsDescending(nodesByRank),
+    pinnedNodes: nodesByRank.get(RANK_TIER_SIZE) ?? [],
     undimmedCount: input.emphasis?.subgraph?.personIds.size ?? nodes.length,
     edgeBatches,
-    regions: computeRegions(groups, nodes),
+    regions: computeRegions(groups, nodes, cache),
     isMostlyGrouped: !input.emphasis?.subgraph && groupedCount > connectedUngroupedCount,
   };
 }

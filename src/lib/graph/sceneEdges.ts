@@ -34,10 +34,8 @@ export interface EdgeBatch {
 type BatchTable = Record<Strength, Partial<Record<EdgeProminence, EdgeBatch>>>;
 
 /** Also counts the degree of each node. The loop runs after every edit, so it is a single pass. */
-export function createEdgeBatches(input: SceneInput, nodes: SceneNode[]): EdgeBatch[] {
+export function createEdgeBatches(input: SceneInput, nodes: SceneNode[], endpoints: Int32Array): EdgeBatch[] {
   const { connections, typesById, colorScheme, emphasis } = input;
-  const nodesById: Record<string, SceneNode> = {};
-  for (const node of nodes) nodesById[node.person.id] = node;
   const emphasizedIds = emphasis?.subgraph?.connectionIds;
   const isDense = (emphasizedIds?.size ?? connections.length) > DENSE_EDGE_COUNT;
   const batches: EdgeBatch[] = [];
@@ -51,9 +49,9 @@ export function createEdgeBatches(input: SceneInput, nodes: SceneNode[]): EdgeBa
     return batch;
   }
 
-  connections.forEach((connection) => {
-    const from = nodesById[connection.aId];
-    const to = nodesById[connection.bId];
+  connections.forEach((connection, index) => {
+    const from = nodes[endpoints[2 * index]];
+    const to = nodes[endpoints[2 * index + 1]];
     from.degree++;
     to.degree++;
 

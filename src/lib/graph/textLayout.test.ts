@@ -13,9 +13,9 @@ test.each([
 });
 
 test("a word that exceeds a line breaks between graphemes", () => {
-  const lines = layOutText("👍🏽".repeat(4), NAME_METRICS).text.split("\n");
+  const lines = layOutText("👍🏽".repeat(9), NAME_METRICS).text.split("\n");
 
-  expect(lines).toEqual(["👍🏽👍🏽", "👍🏽👍🏽"]);
+  expect(lines).toEqual(["👍🏽".repeat(7), "👍🏽".repeat(2)]);
 });
 
 test("a name ends in an ellipsis after three lines", () => {

@@ -30,15 +30,21 @@ const ALPHABETIC_WIDTH = 0.64;
 /** From this code point on (punctuation, symbols, CJK, Hangul syllables), characters are wide. */
 const FIRST_WIDE_CODE_POINT = 0x2020;
 const WIDE_WIDTH = 1.05;
+const EMOJI_WIDTH = 1.35;
+
+function getGraphemeWidth(grapheme: string): number {
+  const code = grapheme.charCodeAt(0);
+  if (code < ASCII_WIDTHS.length) return ASCII_WIDTHS[code];
+  if (code < FIRST_WIDE_CODE_POINT) return ALPHABETIC_WIDTH * grapheme.length;
+  return grapheme.length > 1 ? EMOJI_WIDTH : WIDE_WIDTH;
+}
 
 /** Estimates the width of one line without measuring a view. */
 function estimateWidth(line: string, fontSize: number): number {
+  // Segmentation is slow, and only an emoji is much narrower than its code units together.
+  const graphemes = /[\uD800-\uDBFF]/.test(line) ? [...splitGraphemes(line)] : line;
   let widthEm = 0;
-  for (let index = 0; index < line.length; index++) {
-    const code = line.charCodeAt(index);
-    if (code < ASCII_WIDTHS.length) widthEm += ASCII_WIDTHS[code];
-    else widthEm += code < FIRST_WIDE_CODE_POINT ? ALPHABETIC_WIDTH : WIDE_WIDTH;
-  }
+  for (let index = 0; index < graphemes.length; index++) widthEm += getGraphemeWidth(graphemes[index]);
   return widthEm * fontSize;
 }
 
