@@ -18,7 +18,7 @@ test("an export that is imported into an empty network exports the same rows aft
   await openScenario(page, "blank-network");
 
   await chooseImportFile(page, "Work.csv", originalCsv);
-  await tapButton(page, /^Import \d+ people and \d+ connections$/);
+  await tapButton(page, /^Import \d+ people$/);
   await restartApp(page);
 
   const csv = await downloadExport(page);

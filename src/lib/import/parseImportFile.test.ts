@@ -135,3 +135,7 @@ test("reads several vCard files as one", async () => {
 test("rejects a vCard file beside a spreadsheet", async () => {
   await expect(parseFiles(CARD, "Name\nBen")).rejects.toThrow("not both at once");
 });
+
+test("names the one of several files that is refused", async () => {
+  await expect(parseFiles("Name\nAna", "%PDF-1.7")).rejects.toThrow("2.csv: This is a PDF");
+});

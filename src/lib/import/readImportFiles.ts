@@ -51,7 +51,10 @@ export async function readImportFiles(
   const tables: MappedTable[] = [];
   for (const [index, file] of files.entries()) {
     const stage = createStageOptions(options, index / files.length, (index + 1) / files.length);
-    const content = await readFile(file, stage);
+    const content = await readFile(file, stage).catch((error: unknown) => {
+      const needsFileName = files.length > 1 && error instanceof ImportError;
+      throw needsFileName ? new ImportError(`${file.name}: ${error.message}`) : error;
+    });
     if ("tables" in content) tables.push(...content.tables);
     else vCardTexts.push(content.vCardText);
   }

@@ -32,7 +32,7 @@ export function TableSection({ table, tables, onEditHeadings, onEditColumn }: Ta
     <View>
       <View className="px-4 pt-3">
         {tables.length > 1 && <SectionHeader title={table.name} />}
-        <FirstRowCard preview={preview} />
+        {columns.length > 0 && <FirstRowCard preview={preview} />}
       </View>
       <ListRow
         role="button"
@@ -51,11 +51,6 @@ export function TableSection({ table, tables, onEditHeadings, onEditColumn }: Ta
           onPress={() => onEditColumn(column)}
         />
       ))}
-      {columns.length === 0 && (
-        <Text variant="secondary" className="p-4">
-          There is nothing below these headings. Choose another row, or no headings.
-        </Text>
-      )}
     </View>
   );
 }

@@ -33,6 +33,12 @@ function* connectRows(collected: CollectedRows): TaskGenerator<ImportedConnectio
     );
   }
 
+  // So far, the people have only the relations of "Other relation" columns.
+  for (const person of personIndex.people) {
+    person.relations &&= person.relations.flatMap(({ wording, name }) =>
+      splitNames(name).map((part) => ({ wording, name: part })),
+    );
+  }
   for (const [index, row] of connectionRows.entries()) {
     const fromEndpoints = findEndpoints(row.from);
     const toEndpoints = findEndpoints(row.to);

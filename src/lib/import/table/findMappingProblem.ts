@@ -44,6 +44,9 @@ export function findMappingProblem(tables: MappedTable[]): string | undefined {
     const problem = findTableProblem(table);
     if (problem) return includedTables.length > 1 ? `${table.name}: ${problem}` : problem;
   }
+  if (includedTables.every((table) => listBodyRows(table).length === 0)) {
+    return "There are only headings. Choose another file, or change the row under Headings.";
+  }
   const hasIds = includedTables.some(({ targets }) => hasPeople(targets) && targets.includes("id"));
   if (hasIds || !includedTables.some(hasOnlyIds)) return undefined;
   return "These connections give numbers instead of names. Choose the list of people too, as a second sheet or as two files at once, and set its numbers to ID.";

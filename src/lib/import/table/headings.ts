@@ -74,6 +74,6 @@ export const LABEL_COLUMN_HEADING = /\d - (label|type)$/i;
 export const HOME_ADDRESS_WORD = /home|mailing|privat|domicile|particular|^address(?=.)/;
 export const OTHER_ADDRESS_WORD = /work|business|office|other|geschaftlich|bureau|(del)?trabajo/;
 
-/** Headings of names that are also usual values, such as the type "Person" or the class "First". */
+/** Headings that are also usual values, such as the type "Person" or the class "First". */
 export const AMBIGUOUS_HEADING =
-  /^(person|employe|empleado|mitarbeiter|student|pupil|player|member|participant|guest|attendee|who|contact|first|last|label|de$|a$)(?!.*name)/;
+  /^(person|employe|empleado|mitarbeiter|student|pupil|player|member|participant|guest|attendee|who|contact|first|last|label|partner|spouse|husband|wife|parent|mother|father|manager|supervisor|club|de$|a$)(?!.*name)/;

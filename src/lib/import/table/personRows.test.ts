@@ -162,6 +162,12 @@ describe("a table of people", () => {
     expect(await parseRecord({ Name: "Ana", ...record })).toMatchObject({ groupNames });
   });
 
+  test("does not take a guest who is a partner for a second table", async () => {
+    const { people } = await parseLines("Name,Invited as", "Ana,Friend", "Guest,Partner");
+
+    expect(people).toMatchObject([{ name: "Ana" }, { name: "Guest" }]);
+  });
+
   test("keeps an ID that no column refers to in the notes", async () => {
     const person = await parseRecord({ "Employee ID": "E7", Name: "Ana" });
 

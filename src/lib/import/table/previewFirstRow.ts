@@ -11,6 +11,8 @@ import { hasEndpoints, hasPeople } from "./targets";
 import type { MappedTable } from "./types";
 
 const MAX_CELL_LENGTH = 200;
+/** The no-break space keeps the dot from starting a line. */
+const DETAIL_SEPARATOR = "\u00a0· ";
 const RELATION_PREFIXES = {
   manager: "Reports to",
   parent: "Child of",
@@ -51,7 +53,7 @@ function previewPerson(
   if (!person) return undefined;
   const { name, jobTitle, workplace, phone, email, groupNames = [] } = person;
   const details = [jobTitle, workplace, ...relations, ...groupNames, phone, email];
-  return { names: [name], details: joinNonEmpty(details, " · ") };
+  return { names: [name], details: joinNonEmpty(details, DETAIL_SEPARATOR) };
 }
 
 function previewConnection(row: Row, tables: MappedTable[]): RowPreview | undefined {
@@ -59,7 +61,7 @@ function previewConnection(row: Row, tables: MappedTable[]): RowPreview | undefi
   const references = [from, to].map(({ fileId, name }) => name || fileId);
   if (references.includes("")) return undefined;
   const names = references.map((reference) => resolveName(reference, tables));
-  return { names, details: joinNonEmpty([typeName, role, label], " · ") };
+  return { names, details: joinNonEmpty([typeName, role, label], DETAIL_SEPARATOR) };
 }
 
 /** Returns what the first row of `table` becomes, or undefined if it cannot be imported. */

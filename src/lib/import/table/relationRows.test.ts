@@ -62,6 +62,12 @@ describe("a table with details", () => {
     expect(describeConnections(source)).toEqual(["Ana is parent of Cy", "Ben is parent of Cy"]);
   });
 
+  test("states a relation for each name under Children", async () => {
+    const { people } = await parseLines("Name,Children", 'Ana Gil,"Ben Gil, Cy Gil"');
+
+    expect(people[0].relations).toMatchObject([{ name: "Ben Gil" }, { name: "Cy Gil" }]);
+  });
+
   test("words each of Google's relations by its label", async () => {
     const { people } = await parseLines(
       "First Name,Relation 1 - Label,Relation 1 - Value",
