@@ -64,6 +64,12 @@ test.each([
     Buffer.from(`Name,Phone${`\nAna${",".repeat(400)}`.repeat(10_000)}`),
     "4,000,000 cells",
   ],
+  [
+    "a cell of 100,002 names",
+    Buffer.from(`Name,Knows\nAna,${"Ben;".repeat(100_002)}`),
+    "100,000 connections",
+  ],
+  ["a cell of 2,001 groups", Buffer.from(`Name,Group\nAna,${"A;".repeat(2000)}A`), "2,000 groups"],
   ["more than 50 MB", new Uint8Array(50 * 2 ** 20 + 1), "larger than 50 MB"],
   ["20,001 rows", Buffer.from(`Name${"\nAna".repeat(20_001)}`), "more than 20,000 people"],
   ["20,001 cards", Buffer.from(CARD.repeat(20_001)), "more than 20,000 people"],

@@ -34,7 +34,11 @@ function findSliceEnd(text: string, start: number, length: number): number {
 function parseSlice(slice: string, { delimiter, isSingleColumn }: CsvDialect, isLast: boolean) {
   const linesEnd = isLast ? slice.length : slice.lastIndexOf("\n") + 1;
   const lines = slice.slice(0, linesEnd);
-  const text = trimQuotedCells(isSingleColumn ? removeTrailingDelimiters(lines) : lines, delimiter);
+  const text = trimQuotedCells(
+    isSingleColumn ? removeTrailingDelimiters(lines) : lines,
+    delimiter,
+    isLast,
+  );
   const parser = new Papa.Parser({ delimiter, newline: "\n" });
   const { data, errors, meta } = parser.parse(text, 0, !isLast) as Papa.ParseResult<string[]>;
   const errorsByRowIndex = groupBy(errors, (error) => error.row);

@@ -58,6 +58,7 @@ export function takeConnectionRow(row: Row, rowName: string): ConnectionRow {
 /** Returns a function that adds a valid connection to `connections`, and returns any warning. */
 export function createConnectionAdder(connections: ImportedConnection[]) {
   const pairKeys = new Set<string>();
+  let candidateCount = 0;
 
   return function addConnection(
     fromMatches: ImportedPerson[],
@@ -65,6 +66,7 @@ export function createConnectionAdder(connections: ImportedConnection[]) {
     cells: ConnectionCells,
     rowName: string,
   ): ImportWarning | undefined {
+    checkCount("connections", ++candidateCount);
     if (fromMatches.length === 0 || toMatches.length === 0) {
       return { kind: "incompleteConnection", subject: rowName };
     }
@@ -89,7 +91,6 @@ export function createConnectionAdder(connections: ImportedConnection[]) {
       label: cells.label || (relativeRole ? undefined : cells.role || undefined),
       ...createConnectionRole(relativeRole, aId, bId),
     });
-    checkCount("connections", connections.length);
     const isKnownStrength = cells.strength === "" || cells.strength === strength;
     return isKnownStrength ? undefined : { kind: "unknownStrength", subject: rowName };
   };

@@ -3,6 +3,7 @@ import { groupBy } from "@/utils/collections";
 
 import { isSystemGroupName, type CardPhone, type ContactCard } from "../contactCard";
 import { joinNameParts } from "../joinNameParts";
+import { checkCount } from "../limits";
 import type { ExportFormat } from "./exportFormats";
 import { OTHER_ADDRESS_WORD } from "./headings";
 import { takeCells, takeRemainingCells, takeValue, takeValues, type Cell, type Row } from "./row";
@@ -81,8 +82,9 @@ function convertCellToPhone({ label, value, ownLabel }: Cell): CardPhone {
 
 function splitGroupNames(cell: string, format: ExportFormat | undefined): string[] {
   if (format === "kithmap") return parseGroupNames(cell);
-  return cell
-    .split(format === "google" || cell.includes(":::") ? ":::" : /[,;|\n]/)
+  const names = cell.split(format === "google" || cell.includes(":::") ? ":::" : /[,;|\n]/);
+  checkCount("groups", names.length);
+  return names
     .map((name) => name.trim())
     .filter((name) => name !== "" && !isSystemGroupName(name))
     .map((name) => name.replace(GOOGLE_STAR, ""));

@@ -68,6 +68,7 @@ describe("a table of people", () => {
     ['Ben, "2 Oak, York"', "2 Oak, York"],
     ['Ben,  "2 Oak\nYork" , 555', "2 Oak\nYork"],
     ['Ben,"2, ""The Oak"", York"', '2, "The Oak", York'],
+    ['Ben, "The Oak, 555', '"The Oak'],
     ['Ben, "The Oak" York, 555', '"The Oak" York'],
   ])("reads the quotes in the row %j", async (row, expectedAddress) => {
     const { people } = await parseLines("Name, Address, Phone", row);

@@ -1,3 +1,4 @@
+import { checkCount } from "../limits";
 import { getNameKey } from "../samePerson";
 
 const NAME_SEPARATOR = /[;|\n]/;
@@ -16,6 +17,7 @@ function splitText(text: string, separator: RegExp | string): string[] {
 export function createNameSplitter(knownNames: string[]): (cell: string) => string[] {
   const commaCount = knownNames.filter((name) => name.includes(",")).length;
   const hasCommasInNames = commaCount > knownNames.length / 2;
+  let furtherNameCount = 0;
   let knownKeys: Set<string> | undefined;
 
   function isKnown(name: string): boolean {
@@ -34,5 +36,10 @@ export function createNameSplitter(knownNames: string[]): (cell: string) => stri
     return isList ? names : [text];
   }
 
-  return (cell) => splitText(cell, NAME_SEPARATOR).flatMap(splitAtCommas);
+  return (cell) => {
+    const names = splitText(cell, NAME_SEPARATOR).flatMap(splitAtCommas);
+    furtherNameCount += Math.max(names.length - 1, 0);
+    checkCount("connections", furtherNameCount);
+    return names;
+  };
 }
