@@ -3,6 +3,12 @@ import { computeTreeViewport } from "./treeViewport";
 const CANVAS_SIZE = { width: 416, height: 616 };
 
 test.each([
+  [
+    "a high, narrow tree is shown at full size",
+    [300, 3000],
+    [50, 700],
+    { x: 150, y: 700, zoom: 1 },
+  ],
   ["a tree that fits is centred", [400, 300], [50, 20], { x: 200, y: 150, zoom: 1 }],
   ["a small tree is enlarged to at most 1.25", [100, 100], [50, 20], { x: 50, y: 50, zoom: 1.25 }],
   [

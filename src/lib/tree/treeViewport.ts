@@ -16,6 +16,14 @@ export function computeFitZoom(treeSize: Size, canvasSize: Size): number {
   );
 }
 
+/** A tree that is too high to be readable as a whole fits by its width alone, up to full size. */
+function chooseZoom(treeSize: Size, canvasSize: Size): number {
+  const fitZoom = computeFitZoom(treeSize, canvasSize);
+  if (fitZoom >= MIN_READABLE_ZOOM) return Math.min(fitZoom, MAX_FIT_ZOOM);
+  const widthZoom = computeFitZoom(treeSize, { ...canvasSize, height: Infinity });
+  return clampNumber(widthZoom, MIN_READABLE_ZOOM, 1);
+}
+
 /** Returns the centre nearest to `target` that wastes no room beyond the tree's edges, on one axis. */
 function clampCenter(target: number, treeLength: number, visibleLength: number): number {
   const margin = Math.min(visibleLength / 2 - FIT_PADDING, treeLength / 2);
@@ -28,7 +36,7 @@ export function computeTreeViewport(
   focusId: string,
   canvasSize: Size,
 ): Viewport {
-  const zoom = clampNumber(computeFitZoom(layout, canvasSize), MIN_READABLE_ZOOM, MAX_FIT_ZOOM);
+  const zoom = chooseZoom(layout, canvasSize);
   const { x, y } = layout.cards.find(({ personId }) => personId === focusId) ?? layout.cards[0];
   return {
     x: clampCenter(x, layout.width, canvasSize.width / zoom),

@@ -59,6 +59,18 @@ export function TreeScreen({ navigation, route }: NetworksScreenProps<"Tree">) {
           )}
         </Header>
       }
+      footer={
+        isOnBranch &&
+        startPerson && (
+          <Button
+            label={`Back to ${formatSubject(startPerson, shortNames)}`}
+            icon="undo"
+            variant="outline"
+            size="small"
+            onPress={() => guardTap(closeBranch)}
+          />
+        )
+      }
     >
       <UnderlineTabs tabs={TABS} selectedValue={kind} onSelect={selectKind} />
       <View testID="tree-canvas" className="flex-1" onLayout={onCanvasLayout}>
@@ -70,15 +82,6 @@ export function TreeScreen({ navigation, route }: NetworksScreenProps<"Tree">) {
             tree={tree}
             canvasSize={frame.size}
             onCardPress={openCard}
-          />
-        )}
-        {isOnBranch && startPerson && (
-          <Button
-            label={`Back to ${formatSubject(startPerson, shortNames)}`}
-            icon="undo"
-            size="small"
-            className="absolute bottom-3 self-center"
-            onPress={() => guardTap(closeBranch)}
           />
         )}
       </View>
