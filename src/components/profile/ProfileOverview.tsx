@@ -35,6 +35,7 @@ export function ProfileOverview({ person, connections }: ProfileOverviewProps) {
 
   return (
     <View className="gap-2 px-4 pt-2">
+      <RelationshipCard person={person} />
       {connections.length > 0 && <StatsRow stats={getConnectionStats(connections)} />}
       <View className="flex-row flex-wrap gap-x-2">
         <Button
@@ -62,7 +63,6 @@ export function ProfileOverview({ person, connections }: ProfileOverviewProps) {
           onPress={() => navigation.navigate("Tree", { networkId, personId })}
         />
       </View>
-      <RelationshipCard person={person} />
       <DetailsCard person={person} />
       <View>
         <SectionHeader title="Connections">

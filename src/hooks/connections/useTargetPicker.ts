@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import { useNetworkPersonSearch } from "@/hooks/useNetworkPersonSearch";
 import { useSelection } from "@/hooks/useSelection";
@@ -72,10 +72,13 @@ export function useTargetPicker(person: Person, canGainRole: boolean) {
     setQuery("");
   }
 
-  function toggleRow(rowId: string) {
-    toggleId(rowId);
-    setIsQueryUsed(true);
-  }
+  const toggleRow = useCallback(
+    (rowId: string) => {
+      toggleId(rowId);
+      setIsQueryUsed(true);
+    },
+    [toggleId],
+  );
 
   function submitQuery() {
     if (pendingTarget) addTarget(pendingTarget);

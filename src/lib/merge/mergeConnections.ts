@@ -41,8 +41,8 @@ function hasLabelConflict(kept: Connection, moved: Connection): boolean {
 function getDroppedValues(kept: Connection, moved: Connection, original: Connection) {
   const isRoleDropped = hasRoleConflict(kept, moved);
   const isLabelDropped = hasLabelConflict(kept, moved);
-  const isSameLine = kept.typeId === moved.typeId && kept.strength === moved.strength;
-  if (isSameLine && !isRoleDropped && !isLabelDropped) return undefined;
+  const hasSameTypeAndStrength = kept.typeId === moved.typeId && kept.strength === moved.strength;
+  if (hasSameTypeAndStrength && !isRoleDropped && !isLabelDropped) return undefined;
   return {
     ...original,
     ...(!isRoleDropped && NO_ROLE),
