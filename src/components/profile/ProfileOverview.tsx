@@ -5,13 +5,13 @@ import { RelationshipCard } from "@/components/tree/RelationshipCard";
 import { Button } from "@/components/ui/Button";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StatsRow } from "@/components/ui/StatsRow";
-import { useGraphHighlight } from "@/hooks/explore/useGraphHighlight";
 import type { Connection, Person } from "@/types/entities";
 import type { NetworksScreenProps } from "@/types/routes";
 import { pluralizeNoun } from "@/utils/counts";
 
 import { AddRelativeButtons } from "./AddRelativeButtons";
 import { DetailsCard } from "./DetailsCard";
+import { ExploreButtons } from "./ExploreButtons";
 
 function getConnectionStats(connections: Connection[]) {
   const strongCount = connections.filter(({ strength }) => strength === "strong").length;
@@ -31,38 +31,12 @@ interface ProfileOverviewProps {
 export function ProfileOverview({ person, connections }: ProfileOverviewProps) {
   const navigation = useNavigation<NetworksScreenProps<"Profile">["navigation"]>();
   const { id: personId, networkId } = person;
-  const openHighlight = useGraphHighlight(networkId);
 
   return (
     <View className="gap-2 px-4 pt-2">
       <RelationshipCard person={person} />
       {connections.length > 0 && <StatsRow stats={getConnectionStats(connections)} />}
-      <View className="flex-row flex-wrap gap-x-2">
-        <Button
-          label="Focus"
-          icon="center-focus-strong"
-          variant="outline"
-          size="small"
-          className="grow"
-          onPress={() => openHighlight({ kind: "focus", personId, stepCount: 1 })}
-        />
-        <Button
-          label="Find a path"
-          icon="route"
-          variant="outline"
-          size="small"
-          className="grow"
-          onPress={() => navigation.navigate("FindPath", { networkId, sourceId: personId })}
-        />
-        <Button
-          label="Tree"
-          icon="account-tree"
-          variant="outline"
-          size="small"
-          className="grow"
-          onPress={() => navigation.navigate("Tree", { networkId, personId })}
-        />
-      </View>
+      <ExploreButtons person={person} />
       <DetailsCard person={person} />
       <View>
         <SectionHeader title="Connections">
