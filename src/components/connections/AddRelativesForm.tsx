@@ -12,10 +12,9 @@ import { useRoleCycleError } from "@/hooks/connections/useRoleCycleError";
 import { useTargetPicker } from "@/hooks/connections/useTargetPicker";
 import type { RelativeRole } from "@/lib/model/roles";
 import { getRolePlural } from "@/lib/people/roleTexts";
-import { formatSentenceNames } from "@/lib/people/sentenceNames";
+import { formatPersonList, formatSentenceNames } from "@/lib/people/sentenceNames";
 import { addRelatives } from "@/redux/thunks/bulkConnectionThunks";
 import type { Person } from "@/types/entities";
-import { formatNameList } from "@/utils/formatNameList";
 
 import { TargetList } from "./TargetList";
 
@@ -62,7 +61,7 @@ export function AddRelativesForm({ person, relativeRole, onClose }: AddRelatives
       title={`Add ${personName}'s ${getRolePlural(relativeRole)}`}
       subtitle={
         targets.length > 0
-          ? formatNameList(formatSentenceNames(targets))
+          ? formatPersonList(targets)
           : "Tick people, or type a name and press Return"
       }
       onClose={onClose}

@@ -7,9 +7,8 @@ import { AvatarStack } from "@/components/people/AvatarStack";
 import type { AvatarSubject } from "@/components/people/PersonAvatar";
 import type { EditorHeaderProps } from "@/components/ui/EditorHeader";
 import { Text } from "@/components/ui/Text";
-import { formatSentenceNames } from "@/lib/people/sentenceNames";
+import { formatPersonList } from "@/lib/people/sentenceNames";
 import type { ConnectionFormValues } from "@/lib/validation/connectionSchema";
-import { formatNameList } from "@/utils/formatNameList";
 
 import { ConnectionFields } from "./ConnectionFields";
 
@@ -36,7 +35,7 @@ export function BulkConnectionSheet({
       <View className="items-center">
         <AvatarStack people={people} maxCount={MAX_SHOWN_PERSON_COUNT} size={56} />
         <Text variant="row" className="mt-1.5 max-w-full text-center">
-          {formatNameList(formatSentenceNames(people), MAX_SHOWN_PERSON_COUNT)}
+          {formatPersonList(people, MAX_SHOWN_PERSON_COUNT)}
         </Text>
         <Text variant="secondary" className="text-center" numberOfLines={3}>
           {summary}

@@ -3,8 +3,7 @@ import { View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { FieldError } from "@/components/ui/FieldError";
 import { FieldLabel } from "@/components/ui/FieldLabel";
-import { ROLE_ORDER } from "@/lib/model/connectedPeople";
-import { RELATIVE_ROLES, type RelativeRole } from "@/lib/model/roles";
+import { RELATIVE_ROLES, ROLE_ORDER, type RelativeRole } from "@/lib/model/roles";
 
 interface RoleFieldProps {
   /** The sentence that a role completes: "Rosa is Elena's…". */

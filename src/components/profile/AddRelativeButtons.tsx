@@ -1,6 +1,6 @@
 import { ScrollView } from "react-native";
 
-import { Button } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
 import { RELATIVE_ROLES, type RelativeRole } from "@/lib/model/roles";
 import { getRoleNoun } from "@/lib/people/roleTexts";
 
@@ -16,13 +16,12 @@ export function AddRelativeButtons({ onPress }: { onPress: (role: RelativeRole) 
       contentContainerClassName="gap-2 px-4"
     >
       {BUTTON_ROLES.map((relativeRole) => (
-        <Button
+        <Chip
           key={relativeRole}
           label={RELATIVE_ROLES[relativeRole].label}
           accessibilityLabel={`Add ${getRoleNoun(relativeRole)}`}
           icon="add"
-          variant="outline"
-          size="small"
+          role="button"
           onPress={() => onPress(relativeRole)}
         />
       ))}

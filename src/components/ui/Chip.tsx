@@ -10,6 +10,8 @@ import { CONTROL_FONT_SCALE_LIMIT } from "./Text";
 
 interface ChipProps {
   label: string;
+  /** Replaces `label` for screen readers, where the label alone is ambiguous. */
+  accessibilityLabel?: string;
   dotColor?: string;
   /** Replaces the dot. */
   icon?: IconName;
@@ -20,7 +22,15 @@ interface ChipProps {
 }
 
 /** Paper's chip is 34 pt high and has no checked state, so a Pressable around it supplies both. */
-export function Chip({ label, dotColor, icon, role, isSelected, onPress }: ChipProps) {
+export function Chip({
+  label,
+  accessibilityLabel = label,
+  dotColor,
+  icon,
+  role,
+  isSelected,
+  onPress,
+}: ChipProps) {
   const { colors } = useTheme();
   const dot = dotColor === undefined ? undefined : <ColorDot color={dotColor} />;
   const leading = icon ? (
@@ -31,7 +41,7 @@ export function Chip({ label, dotColor, icon, role, isSelected, onPress }: ChipP
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={isSelected}
       className="min-h-11 max-w-full justify-center py-1 active:opacity-70"
       onPress={() => onPress()}

@@ -8,11 +8,8 @@ import {
   type RelativeRole,
 } from "@/lib/model/roles";
 import { describeRoleCycle } from "@/lib/people/roleTexts";
-import { formatSentenceNames } from "@/lib/people/sentenceNames";
+import { formatSentenceNames, type NamedPerson } from "@/lib/people/sentenceNames";
 import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
-import type { Person } from "@/types/entities";
-
-type NamedPerson = Pick<Person, "id" | "name">;
 
 /**
  * Returns the reason why the first person of one of `pairs` cannot be the `relativeRole` of the

@@ -1,10 +1,9 @@
 import { getOtherPersonId, includesPerson, remapEndpoints } from "@/lib/model/connections";
 import { createRoleAcceptor } from "@/lib/model/roleCycles";
-import type { Connection, ConnectionRole } from "@/types/entities";
+import { NO_ROLE } from "@/lib/model/roles";
+import type { Connection } from "@/types/entities";
 
 import { getTextKey } from "./mergeDetails";
-
-const NO_ROLE: ConnectionRole = { role: undefined, fromPersonId: undefined };
 
 export interface MergedConnections {
   /** Connections of the merged person, rewritten to end at the kept person. */

@@ -3,9 +3,7 @@ import { groupBy } from "@/utils/collections";
 import { sortByName } from "@/utils/names";
 
 import { getOtherPersonId } from "./connections";
-import { getRelativeRole, RELATIVE_ROLES, type RelativeRole } from "./roles";
-
-export const ROLE_ORDER = Object.keys(RELATIVE_ROLES) as RelativeRole[];
+import { getRelativeRole, ROLE_ORDER, type RelativeRole } from "./roles";
 
 export interface ConnectedPerson {
   person: Person;

@@ -33,6 +33,10 @@ export const RELATIVE_ROLES: Record<RelativeRole, RelativeRoleDefinition> = {
   },
 };
 
+export const ROLE_ORDER = Object.keys(RELATIVE_ROLES) as RelativeRole[];
+
+export const NO_ROLE: ConnectionRole = { role: undefined, fromPersonId: undefined };
+
 /** True for the roles whose connection has a `fromPersonId`. */
 export function isDirectedRole(role: Role): boolean {
   return RELATIVE_ROLES[role].inverse !== role;

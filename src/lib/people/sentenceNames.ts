@@ -1,13 +1,15 @@
-import { abbreviateText } from "@/utils/graphemes";
+import type { Person } from "@/types/entities";
+import { formatInlineName, formatNameList } from "@/utils/nameList";
 import { createShortNames } from "@/utils/shortNames";
-import { isolateDirection } from "@/utils/textDirection";
 
-/** A longer name is abbreviated, so that the sentence around it stays visible. */
-const MAX_NAME_LENGTH = 20;
+export type NamedPerson = Pick<Person, "id" | "name">;
 
 /** Returns, in the order of `people`, the short names that tell them apart in one sentence. */
-export function formatSentenceNames(people: { id: string; name: string }[]): string[] {
-  return [...createShortNames(people).values()].map((name) =>
-    isolateDirection(abbreviateText(name, MAX_NAME_LENGTH)),
-  );
+export function formatSentenceNames(people: NamedPerson[]): string[] {
+  return [...createShortNames(people).values()].map(formatInlineName);
+}
+
+/** Returns a text such as "Anna M., Anna R. and 3 others". */
+export function formatPersonList(people: NamedPerson[], maxItemCount?: number): string {
+  return formatNameList([...createShortNames(people).values()], maxItemCount);
 }
