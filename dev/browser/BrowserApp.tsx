@@ -11,6 +11,7 @@ import type { AppServices, Confirmation, DialogService, SystemService } from "@/
 import { App } from "../../App";
 import { createScenarioServices } from "../scenarioServices";
 import { ConfirmationDialog, type ConfirmationDialogProps } from "./ConfirmationDialog";
+import { browserCaptureService } from "./browserCaptureService";
 import { browserDraftStore } from "./browserDraftStore";
 import { browserFileService } from "./browserFileService";
 import { browserPhotoPicker } from "./browserPhotoPicker";
@@ -30,6 +31,7 @@ function createBrowserServices(
     photoPicker: browserPhotoPicker,
     drafts: browserDraftStore,
     files: browserFileService,
+    capture: browserCaptureService,
     links: {
       ...linkService,
       openSystemSettings: async () => alert("On a phone, this opens Kithmap's page in Settings."),

@@ -1,3 +1,4 @@
+import type { CaptureService } from "./capture";
 import type { ContactSource } from "./contacts";
 import type { DraftStore } from "./drafts";
 import type { ThemePreference } from "./entities";
@@ -44,6 +45,7 @@ export interface AppServices {
   drafts: DraftStore;
   contacts: ContactSource;
   files: FileService;
+  capture: CaptureService;
   links: LinkService;
   dialogs: DialogService;
   system: SystemService;

@@ -5,6 +5,7 @@ import { FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
 import { createInMemoryDraftStore } from "./inMemoryDraftStore";
 import { createInMemoryPhotoStore } from "./inMemoryPhotoStore";
 import { createInMemoryRepository } from "./inMemoryRepository";
+import { createTestCaptureService } from "./testCaptureService";
 import { createTestContactSource } from "./testContactSource";
 import { createTestFileService } from "./testFileService";
 import { createTestPhotoPicker } from "./testPhotoPicker";
@@ -24,6 +25,7 @@ export function createTestServices(dataset = FIRST_LAUNCH_DATASET) {
     drafts: createInMemoryDraftStore(),
     contacts: createTestContactSource(),
     files: createTestFileService(),
+    capture: createTestCaptureService(),
     links: { openUrl: jest.fn(async () => {}), openSystemSettings: jest.fn(async () => {}) },
     dialogs: { requestConfirmation: jest.fn(async () => true) },
     system: {

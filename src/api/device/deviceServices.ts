@@ -2,6 +2,7 @@ import { Paths } from "expo-file-system";
 
 import type { AppServices } from "@/types/services";
 
+import { captureService } from "./captureService";
 import { contactSource } from "./contactSource";
 import { databaseFiles } from "./databaseFiles";
 import { dialogService } from "./dialogService";
@@ -22,6 +23,7 @@ export function createDeviceServices(): AppServices {
     drafts: draftStore,
     contacts: contactSource,
     files: fileService,
+    capture: captureService,
     links: linkService,
     dialogs: dialogService,
     system: systemService,
