@@ -20,15 +20,18 @@ export function buildEmphasis({ ringedPersonIds = [], personIds, connectionIds =
 }
 
 export function buildScene({ people, connections = [], groups = [], ...options }, cache) {
-  return createScene({
-    people,
-    connections,
-    groups,
-    typesById: TYPES_BY_ID,
-    colorScheme: "dark",
-    isFiltered: false,
-    ...options,
-  }, cache);
+  return createScene(
+    {
+      people,
+      connections,
+      groups,
+      typesById: TYPES_BY_ID,
+      colorScheme: "dark",
+      isFiltered: false,
+      ...options,
+    },
+    cache,
+  );
 }
 
 export function drawScene(scene, { x = 0, y = 0, zoom = 1, ...options } = {}) {

@@ -36,16 +36,17 @@ export const CanvasNode = memo(function CanvasNode(props: CanvasNodeProps) {
           scale: (getTextScale(zoom) * layoutScale) / zoom,
         };
   const style = { ...getCenteredStyle(props.person, diameter), opacity: isHidden ? 0 : 1 };
+  const testID = props.isDimmed ? "dimmed-node" : undefined;
   const figure = <NodeFigure {...figureProps} diameter={diameter} name={name} />;
 
   return counterScale ? (
-    <FixedSizeView style={style} counterScale={counterScale}>
+    <FixedSizeView testID={testID} style={style} counterScale={counterScale}>
       {figure}
     </FixedSizeView>
   ) : (
     <View
       cssInterop={false}
-      testID={props.isDimmed ? "dimmed-node" : undefined}
+      testID={testID}
       style={[style, { transform: [{ scale: 1 / layoutScale }] }]}
     >
       {figure}

@@ -12,7 +12,7 @@ import { FixedSizeView } from "./FixedSizeView";
 import { getCanvasButtonProps } from "./canvasButton";
 import { getCenteredStyle } from "./canvasStyles";
 
-const BACKING_TINT = 0.24;
+const BACKING_TINT = 0.36;
 
 /** The centre is in world space, and the size in screen points. */
 interface RegionNameProps extends Point, Size {

@@ -32,15 +32,20 @@ export function useScene(networkId: string, selectedPersonId: string | undefined
       selectedPersonId === undefined
         ? highlightEmphasis
         : { ...highlightEmphasis, ringedPersonIds: [selectedPersonId] };
-    return createScene({
-      people,
-      connections,
-      groups,
-      typesById,
-      colorScheme,
-      isFiltered,
-      emphasis }, cache);
-  }, [cache, 
+    return createScene(
+      {
+        people,
+        connections,
+        groups,
+        typesById,
+        colorScheme,
+        isFiltered,
+        emphasis,
+      },
+      cache,
+    );
+  }, [
+    cache,
     people,
     connections,
     groups,

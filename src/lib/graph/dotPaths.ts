@@ -1,5 +1,6 @@
 import { getAvatarColor } from "@/lib/theme/avatarColor";
-import type { ColorScheme } from "@/lib/theme/palettes";
+import { PALETTES } from "@/lib/theme/palettes";
+import { clampNumber } from "@/utils/clampNumber";
 import { groupBy } from "@/utils/collections";
 
 import { areAvatarsShown } from "./detailLevel";
@@ -9,29 +10,27 @@ import type { Scene, SceneNode } from "./scene";
 import { DOT_SEGMENT, type BatchedPath, type PathStyle } from "./svgPath";
 
 export const DIMMED_NODE_OPACITY = 0.25;
+// In screen points. Names cover larger dots only in part, which looks broken.
 const MIN_DOT_DIAMETER = 2;
-/** For a node without a `dotColor`. */
-export const NEUTRAL_DOT_COLORS: Record<ColorScheme, string> = {
-  dark: "#4B5563",
-  light: "#B4BAC4",
-};
+const MAX_DOT_DIAMETER = 9;
 
 export function getDotDiameter(zoom: number): number {
   "worklet";
-  return Math.max(NODE_DIAMETER * zoom, MIN_DOT_DIAMETER);
+  return clampNumber(NODE_DIAMETER * zoom, MIN_DOT_DIAMETER, MAX_DOT_DIAMETER);
 }
 
-/** Groups `nodes`, which are all dimmed or all not, by the colour of their dots. */
+/** Groups `nodes` by the colour of their dots. */
 export function batchDots(nodes: SceneNode[], scene: Scene, zoom: number, isDimmed = false) {
-  const neutralColor = NEUTRAL_DOT_COLORS[scene.colorScheme];
-  // Beside avatars, a dot has the colour of the avatar that replaces it after a pan.
-  const nodesByColor = areAvatarsShown(scene.undimmedCount, zoom)
+  const { neutralDot } = PALETTES[scene.colorScheme];
+  // Beside avatars, a dot has the colour and size of the avatar that replaces it after a pan.
+  const hasAvatars = areAvatarsShown(scene.undimmedCount, zoom);
+  const nodesByColor = hasAvatars
     ? groupBy(nodes, (node) => getAvatarColor(node.person.id))
-    : groupBy(nodes, (node) => node.dotColor ?? neutralColor);
+    : groupBy(nodes, (node) => node.dotColor ?? neutralDot);
   return Array.from(nodesByColor, ([color, batchedNodes]) => {
     const style: PathStyle = {
       stroke: color,
-      strokeWidth: getDotDiameter(zoom),
+      strokeWidth: hasAvatars ? NODE_DIAMETER * zoom : getDotDiameter(zoom),
       strokeOpacity: isDimmed ? DIMMED_NODE_OPACITY : 1,
       strokeLinecap: "round",
     };

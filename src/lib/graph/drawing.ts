@@ -52,6 +52,11 @@ function createPaths(dotNodes: SceneNode[], context: DrawingContext): BatchedPat
   ].filter(({ pathData }) => pathData !== "");
 }
 
+function sortBackToFront(rankedViews: NodeView[]): NodeView[] {
+  const undimmedViews = rankedViews.filter(({ node }) => !node.isDimmed);
+  return [...undimmedViews, ...rankedViews.filter(({ node }) => node.isDimmed)].reverse();
+}
+
 /** Computes a redraw, in time linear in the size of the scene. Names take their space first. */
 export function computeDrawing(scene: Scene, options: DrawingOptions): Drawing {
   const { viewport, canvasSize, showLabels, draggedNode } = options;
@@ -69,7 +74,7 @@ export function computeDrawing(scene: Scene, options: DrawingOptions): Drawing {
     surface,
     hasAvatars,
     paths,
-    nodeViews: nodeViews.reverse(),
+    nodeViews: sortBackToFront(nodeViews),
     dotNodes,
     groupNames,
     edgeLabels,

@@ -21,6 +21,8 @@ const MARGIN_PER_REGION = 0.1;
 const CENTER_OFFSETS = [0, -0.5, 0.5, -1, 1, -1.5, 1.5, -2, 2];
 /** The positions to try along each side of a hull. */
 const SIDE_FRACTIONS = [0.5, 0.15, 0.85];
+/** The part of the hull's padding at which a name is centred, just inside the border. */
+const BORDER_FRACTION = 0.85;
 
 /** The name of a group keeps its size on screen. */
 export interface GroupName extends PlacedText {
@@ -43,8 +45,8 @@ function listBorderPoints({ sides, bounds }: Hull): Point[] {
   return sides
     .flatMap(({ from, to, offset }) =>
       SIDE_FRACTIONS.map((fraction) => ({
-        x: from.x + (to.x - from.x) * fraction + offset.x,
-        y: from.y + (to.y - from.y) * fraction + offset.y,
+        x: from.x + (to.x - from.x) * fraction + offset.x * BORDER_FRACTION,
+        y: from.y + (to.y - from.y) * fraction + offset.y * BORDER_FRACTION,
       })),
     )
     .sort((first, second) => getCost(first) - getCost(second));
@@ -53,7 +55,9 @@ function listBorderPoints({ sides, bounds }: Hull): Point[] {
 /** Names each region, largest first: on its border among avatars, and at its centre among dots. */
 export function placeGroupNames(context: DrawingContext): GroupName[] {
   const { scene, zoom, hasAvatars, clipBounds, obstacles } = context;
-  const margin = hasAvatars ? MIN_MARGIN : clampNumber(MARGIN_PER_REGION * scene.regions.length, MIN_MARGIN, MAX_MARGIN);
+  const margin = hasAvatars
+    ? MIN_MARGIN
+    : clampNumber(MARGIN_PER_REGION * scene.regions.length, MIN_MARGIN, MAX_MARGIN);
   const isFree = (bounds: Bounds) => obstacles.isFree(inflateBounds(bounds, margin / zoom));
 
   return scene.regions.flatMap(({ group, hulls: [hull] }) => {

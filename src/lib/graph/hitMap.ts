@@ -3,6 +3,7 @@ import type { Bounds, Point } from "@/types/geometry";
 import { getDotDiameter } from "./dotPaths";
 import type { Drawing } from "./drawing";
 import { containsPoint, getDistance } from "./geometry";
+import { NODE_RADIUS } from "./metrics";
 import { getOuterRadius } from "./names";
 
 /** The number of values that `HitMap.dots` holds for each dot. */
@@ -35,7 +36,7 @@ export function createHitMap({ nodeViews, dotNodes, surface }: Drawing): HitMap 
     const { index, x, y } = view.node;
     return { nodeIndex: index, x, y, radius: getOuterRadius(view), nameBounds: view.name?.bounds };
   });
-  return { views: views.reverse(), dots, dotRadius: getDotDiameter(zoom) / 2 / zoom };
+  return { views: views.reverse(), dots, dotRadius: Math.max(getDotDiameter(zoom) / 2 / zoom, NODE_RADIUS) };
 }
 
 /** Returns the frontmost view whose avatar or name is drawn at `point`. */
@@ -48,23 +49,13 @@ export function findViewAt({ views }: HitMap, point: Point): NodeHit | undefined
   );
 }
 
-/** Returns the nearest dot whose centre is within `maxDistance`, or that is drawn at `point`. */
-export function findNearestDot(
-  { dots, dotRadius }: HitMap,
-  point: Point,
-  maxDistance = 0,
-): NodeHit | undefined {
+export function listDots({ dots }: HitMap): NodeHit[] {
   "worklet";
-  let nearestDot: NodeHit | undefined;
-  let minDistance = Math.max(dotRadius, maxDistance);
+  const hits: NodeHit[] = [];
   for (let offset = 0; offset < dots.length; offset += DOT_STRIDE) {
-    const dot = { nodeIndex: dots[offset], x: dots[offset + 1], y: dots[offset + 2] };
-    const distance = getDistance(dot, point);
-    if (distance > minDistance) continue;
-    nearestDot = dot;
-    minDistance = distance;
+    hits.push({ nodeIndex: dots[offset], x: dots[offset + 1], y: dots[offset + 2] });
   }
-  return nearestDot;
+  return hits;
 }
 
 /** Returns the nearest of `nodes` whose centre is within `maxDistance`. */
@@ -92,8 +83,10 @@ export function findNodeNear(
   maxDistance: number,
 ): NodeHit | undefined {
   "worklet";
-  const drawnNode = findViewAt(hitMap, point) ?? findNearestDot(hitMap, point);
-  if (drawnNode) return drawnNode;
-  const dot = findNearestDot(hitMap, point, maxDistance);
-  return findNearestHit(dot ? [dot, ...hitMap.views] : hitMap.views, point, maxDistance);
+  const dots = listDots(hitMap);
+  return (
+    findViewAt(hitMap, point) ??
+    findNearestHit(dots, point, hitMap.dotRadius) ??
+    findNearestHit(dots.concat(hitMap.views), point, maxDistance)
+  );
 }

@@ -5,10 +5,10 @@ import type { Drawing } from "./drawing";
 import { containsPoint, getDistanceToSegment, inflateBounds } from "./geometry";
 import {
   createHitMap,
-  findNearestDot,
   findNearestHit,
   findNodeNear,
   findViewAt,
+  listDots,
   type NodeHit,
 } from "./hitMap";
 import { NODE_RADIUS } from "./metrics";
@@ -23,7 +23,7 @@ const GROUP_NAME_TOUCH_MARGIN = 13;
 /** In Connect mode, a tap this far outside an avatar still picks the person. */
 const CONNECT_TOUCH_MARGIN = 24;
 
-export type TapTarget =
+type TapTarget =
   | { kind: "person"; personId: string }
   | { kind: "group"; groupId: string }
   | { kind: "connection"; connection: Connection };
@@ -88,7 +88,7 @@ export function findTapTarget(
     toPerson(findViewAt(hitMap, point)) ??
     findGroup(0) ??
     label ??
-    toPerson(findNearestDot(hitMap, point)) ??
+    toPerson(findNearestHit(listDots(hitMap), point, hitMap.dotRadius)) ??
     toPerson(findNearestHit(hitMap.views, point, TOUCH_RADIUS / zoom)) ??
     findGroup(GROUP_NAME_TOUCH_MARGIN) ??
     toConnection(findNearestConnection(scene, drawing, point))

@@ -5,7 +5,7 @@ import type { Bounds, Point } from "@/types/geometry";
 import { computeBounds, containsPoint, getDistance, inflateBounds } from "./geometry";
 import { REGION_PADDING } from "./metrics";
 
-export interface HullSide {
+interface HullSide {
   from: Point;
   to: Point;
   /** Points outward, and has the length REGION_PADDING. */

@@ -110,8 +110,9 @@ export function placeShortestName(
 /** Names as many of `views` as possible: below their avatars, and failing that beside them. */
 export function placeShortestNames(views: NodeView[], context: DrawingContext): void {
   const unnamedViews = views.filter((view) => !placeShortestName(view, context));
-  for (const view of unnamedViews)
+  for (const view of unnamedViews) {
     placeShortestName(view, context, { directions: OTHER_DIRECTIONS });
+  }
 }
 
 /**
@@ -132,7 +133,9 @@ export function expandNames(views: NodeView[], context: DrawingContext): void {
     const shortNames = listShortNames(view.node.person);
     if (shortNames.findLast((name) => replaceName(view, name))) continue;
     // The name is truncated. It is better whole, even if that moves it.
-    placeName(view, layOutText(shortNames[0], NAME_METRICS), context, { directions: ALL_DIRECTIONS });
+    placeName(view, layOutText(shortNames[0], NAME_METRICS), context, {
+      directions: ALL_DIRECTIONS,
+    });
   }
   for (const view of namedViews) {
     const fullName = getFullName(view.node.person);

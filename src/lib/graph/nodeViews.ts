@@ -13,14 +13,14 @@ import {
   placeShortestNames,
   type NodeView,
 } from "./names";
-import type { SceneNode } from "./scene";
+import { isPinned, type SceneNode } from "./scene";
 
 /** Below this zoom, markers are only for what characterises the network. */
 const MIN_ANY_MARKER_ZOOM = 0.17;
 /** Up to this many candidates, every marker that fits is shown. */
 const MAX_UNSPACED_MARKER_COUNT = 40;
 /** In screen points. With more candidates, markers keep up to this distance, to leave dots visible. */
-const MAX_MARKER_SPACING = 18;
+const MAX_MARKER_SPACING = 14;
 const SPACING_PER_CANDIDATE = 0.15;
 /** In screen points. Of many candidates, only the first in each square of this size is tried. */
 const CANDIDATE_CELL_SIZE = 64;
@@ -44,8 +44,7 @@ function placeAvatars(surfaceNodes: SceneNode[], context: DrawingContext): Named
   }));
   for (const view of nodeViews) context.obstacles.addCircle(view.node, getOuterRadius(view), view);
   const namedViews = isOverview(context.zoom)
-    ? nodeViews.filter(({ node }) => !node.isDimmed)
-    : nodeViews;
+    ? nodeViews.filter(({ node }) => !node.isDimmed || isPinned(node)) : nodeViews;
   placeShortestNames(namedViews, context);
   expandNames(namedViews, context);
   return { nodeViews, groupNames: placeGroupNames(context) };
@@ -78,7 +77,9 @@ function listMarkerCandidates({ scene, zoom }: DrawingContext): SceneNode[] {
 function placeMarkers(context: DrawingContext): NamedElements {
   const { scene, obstacles, outcodes, zoom } = context;
   const radius = MARKER_DIAMETER / 2 / zoom;
-  const nodeViews = scene.pinnedNodes.filter(({ index }) => outcodes[index] === 0).map((node): NodeView => ({ node, radius }));
+  const nodeViews = scene.pinnedNodes
+    .filter(({ index }) => outcodes[index] === 0)
+    .map((node): NodeView => ({ node, radius }));
   for (const view of nodeViews) obstacles.addCircle(view.node, getOuterRadius(view), view);
   placeShortestNames(nodeViews, context);
   const groupNames = placeGroupNames(context);
@@ -105,7 +106,5 @@ function placeMarkers(context: DrawingContext): NamedElements {
 
 /** Chooses the nodes that get a view, and places their names and those of the groups. */
 export function placeNodeViews(surfaceNodes: SceneNode[], context: DrawingContext): NamedElements {
-  return context.hasAvatars
-    ? placeAvatars(surfaceNodes, context)
-    : placeMarkers(context);
+  return context.hasAvatars ? placeAvatars(surfaceNodes, context) : placeMarkers(context);
 }

@@ -1,8 +1,9 @@
+import { createSpatialGrid } from "@/utils/spatialGrid";
+
 import { getCenteredBounds, getDistance } from "./geometry";
 import { computeHull, isInsideHull, type Hull } from "./hull";
 import type { SceneGroup, SceneNode } from "./scene";
 import type { SceneCache } from "./sceneCache";
-import { createSpatialGrid } from "@/utils/spatialGrid";
 
 // In world units.
 /** The distances at which members are clustered, each when the one before it has failed. */
@@ -49,7 +50,11 @@ function findClusters(nodes: SceneNode[], maxDistance: number): SceneNode[][] {
  * Returns a region for each group with members. Where one hull would be mostly empty or would cover
  * a non-member, the members are divided into ever closer clusters, and at last into single people.
  */
-export function computeRegions(groups: SceneGroup[], nodes: SceneNode[], cache: SceneCache): Region[] {
+export function computeRegions(
+  groups: SceneGroup[],
+  nodes: SceneNode[],
+  cache: SceneCache,
+): Region[] {
   if (groups.length === 0) return [];
   const grid = createSpatialGrid<SceneNode>(GRID_CELL_SIZE);
   nodes.forEach(grid.addItem);

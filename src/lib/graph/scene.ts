@@ -1,5 +1,5 @@
-import { getVisibleColor } from "@/lib/theme/visibleColor";
 import type { ColorScheme } from "@/lib/theme/palettes";
+import { getVisibleColor } from "@/lib/theme/visibleColor";
 import type { Group, NetworkContent, Person, RelationshipType } from "@/types/entities";
 import type { Point } from "@/types/geometry";
 import type { GraphEmphasis } from "@/types/graphView";
@@ -62,8 +62,8 @@ export interface SceneInput extends NetworkContent {
 }
 
 /** A pinned node has an avatar and a name at every zoom. */
-export function isPinned({ isSelected, isDimmed, person }: SceneNode): boolean {
-  return isSelected || (person.isMe === true && !isDimmed);
+export function isPinned({ isSelected, person }: SceneNode): boolean {
+  return isSelected || person.isMe === true;
 }
 
 function createGroups({ groups, colorScheme, emphasis }: SceneInput): SceneGroup[] {
@@ -108,7 +108,11 @@ function getRank(node: SceneNode): number {
 export function createScene(input: SceneInput, cache = createSceneCache()): Scene {
   const groups = createGroups(input);
   const nodes = createNodes(input, groups);
-  const edgeBatches = createEdgeBatches(input, nodes, cache.getEndpoints(input.people, input.connections));
+  const edgeBatches = createEdgeBatches(
+    input,
+    nodes,
+    cache.getEndpoints(input.people, input.connections),
+  );
   const connectedUngroupedCount = nodes.filter((node) => !node.group && node.degree > 0).length;
   const groupedCount = groups.reduce((count, { members }) => count + members.length, 0);
   if (connectedUngroupedCount > 0) assignTypeColors(edgeBatches, nodes.length);

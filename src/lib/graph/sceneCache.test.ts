@@ -9,7 +9,9 @@ const [firstPerson, ...otherPeople] = people;
 
 function summarizeScene({ edgeBatches, regions }) {
   return {
-    edges: edgeBatches.flatMap(({ edges }) => edges.map(({ from, to }) => [from.person.id, to.person.id])),
+    edges: edgeBatches.flatMap(({ edges }) =>
+      edges.map(({ from, to }) => [from.person.id, to.person.id]),
+    ),
     bounds: regions.map(({ hulls }) => hulls.map(({ bounds }) => bounds)),
   };
 }

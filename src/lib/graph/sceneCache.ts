@@ -23,7 +23,11 @@ function arePositionsEqual(first: Point[], second: Point[]): boolean {
  * function returns the same with or without them.
  */
 export function createSceneCache() {
-  let previous = { people: [] as Person[], connections: [] as Connection[], endpoints: new Int32Array() };
+  let previous = {
+    people: [] as Person[],
+    connections: [] as Connection[],
+    endpoints: new Int32Array(),
+  };
   const hullsByGroupId = new Map<string, { members: Point[]; hull: Hull }>();
 
   /** Returns the indexes in `people` of `aId` and of `bId` of each connection, interleaved. */
@@ -49,7 +53,8 @@ export function createSceneCache() {
 
   function getHull(groupId: string, members: Point[]): Hull {
     const entry = hullsByGroupId.get(groupId);
-    const hull = entry && arePositionsEqual(entry.members, members) ? entry.hull : computeHull(members);
+    const hull =
+      entry && arePositionsEqual(entry.members, members) ? entry.hull : computeHull(members);
     hullsByGroupId.set(groupId, { members, hull });
     return hull;
   }

@@ -34,7 +34,11 @@ export interface EdgeBatch {
 type BatchTable = Record<Strength, Partial<Record<EdgeProminence, EdgeBatch>>>;
 
 /** Also counts the degree of each node. The loop runs after every edit, so it is a single pass. */
-export function createEdgeBatches(input: SceneInput, nodes: SceneNode[], endpoints: Int32Array): EdgeBatch[] {
+export function createEdgeBatches(
+  input: SceneInput,
+  nodes: SceneNode[],
+  endpoints: Int32Array,
+): EdgeBatch[] {
   const { connections, typesById, colorScheme, emphasis } = input;
   const emphasizedIds = emphasis?.subgraph?.connectionIds;
   const isDense = (emphasizedIds?.size ?? connections.length) > DENSE_EDGE_COUNT;

@@ -13,6 +13,8 @@ const DARK_PALETTE = {
   danger: "#F87171",
   dangerBackground: "#450A0A",
   dangerBorder: "#991B1B",
+  /** The dot of a person without a group or a connection. */
+  neutralDot: "#4B5563",
   // Fills behind `onFill` text.
   buttonBackground: "#2563EB",
   neutralFill: "#374151",
@@ -42,6 +44,7 @@ const LIGHT_PALETTE: Palette = {
   danger: "#B91C1C",
   dangerBackground: "#FEF2F2",
   dangerBorder: "#FCA5A5",
+  neutralDot: "#B4BAC4",
 };
 
 /** Tailwind, Paper, React Navigation and the canvas all read their colours from here. */
