@@ -36,7 +36,11 @@ export function createHitMap({ nodeViews, dotNodes, surface }: Drawing): HitMap 
     const { index, x, y } = view.node;
     return { nodeIndex: index, x, y, radius: getOuterRadius(view), nameBounds: view.name?.bounds };
   });
-  return { views: views.reverse(), dots, dotRadius: Math.max(getDotDiameter(zoom) / 2 / zoom, NODE_RADIUS) };
+  return {
+    views: views.reverse(),
+    dots,
+    dotRadius: Math.max(getDotDiameter(zoom) / 2 / zoom, NODE_RADIUS),
+  };
 }
 
 /** Returns the frontmost view whose avatar or name is drawn at `point`. */

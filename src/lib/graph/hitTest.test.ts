@@ -45,7 +45,8 @@ describe("at every zoom", () => {
   /** Paints the elements in the order of DrawingLayer, and returns the ids left visible at `point`. */
   function listVisibleIds(drawing, point) {
     const { zoom } = drawing.surface.viewport;
-    const isInDot = (node) => getDistance(node, point) <= Math.max(getDotDiameter(zoom) / 2 / zoom, 28);
+    const isInDot = (node) =>
+      getDistance(node, point) <= Math.max(getDotDiameter(zoom) / 2 / zoom, 28);
     let ids = drawing.dotNodes.filter(isInDot).map(({ person }) => person.id);
     for (const { bounds, connection } of drawing.edgeLabels) {
       if (containsPoint(bounds, point)) ids = [connection.id];

@@ -19,7 +19,7 @@ import type { Scene } from "./scene";
 export const TOUCH_RADIUS = 22;
 const EDGE_TOUCH_DISTANCE = 16;
 /** Makes the name of a group a full touch target. */
-const GROUP_NAME_TOUCH_MARGIN = 13;
+const GROUP_NAME_TOUCH_MARGIN = 14;
 /** In Connect mode, a tap this far outside an avatar still picks the person. */
 const CONNECT_TOUCH_MARGIN = 24;
 

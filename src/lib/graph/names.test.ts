@@ -59,7 +59,10 @@ test("the owner is marked You", () => {
 });
 
 test.each([0.1, 0.4])("the owner is named outside a highlight at zoom %d", (zoom) => {
-  const people = [buildPerson("Ana", { x: 0, y: 0, isMe: true }), buildPerson("Ben", { x: 0, y: 900 })];
+  const people = [
+    buildPerson("Ana", { x: 0, y: 0, isMe: true }),
+    buildPerson("Ben", { x: 0, y: 900 }),
+  ];
   const emphasis = buildEmphasis({ personIds: ["ben"] });
 
   expect(listNames(drawScene(buildScene({ people, emphasis }), { zoom }))).toContain("Ana (You)");

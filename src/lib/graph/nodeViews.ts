@@ -44,7 +44,8 @@ function placeAvatars(surfaceNodes: SceneNode[], context: DrawingContext): Named
   }));
   for (const view of nodeViews) context.obstacles.addCircle(view.node, getOuterRadius(view), view);
   const namedViews = isOverview(context.zoom)
-    ? nodeViews.filter(({ node }) => !node.isDimmed || isPinned(node)) : nodeViews;
+    ? nodeViews.filter(({ node }) => !node.isDimmed || isPinned(node))
+    : nodeViews;
   placeShortestNames(namedViews, context);
   expandNames(namedViews, context);
   return { nodeViews, groupNames: placeGroupNames(context) };

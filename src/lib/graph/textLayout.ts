@@ -44,8 +44,9 @@ function estimateWidth(line: string, fontSize: number): number {
   // Segmentation is slow, and only an emoji is much narrower than its code units together.
   const graphemes = /[\uD800-\uDBFF]/.test(line) ? [...splitGraphemes(line)] : line;
   let widthEm = 0;
-  for (let index = 0; index < graphemes.length; index++)
+  for (let index = 0; index < graphemes.length; index++) {
     widthEm += getGraphemeWidth(graphemes[index]);
+  }
   return widthEm * fontSize;
 }
 
