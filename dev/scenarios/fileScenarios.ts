@@ -31,6 +31,11 @@ export const FILE_SCENARIOS: ScenariosByName = {
       },
     }),
   },
+  "capture-slow": {
+    overrideServices: ({ capture }) => ({
+      capture: { captureView: addDelay(capture.captureView, 20_000) },
+    }),
+  },
   "folder-unwritable": {
     overrideServices: ({ files }) => ({
       files: { ...files, saveFile: createFailingOperation(new Error("EACCES: permission denied")) },

@@ -8,6 +8,7 @@ import { importStates } from "./importStates";
 import { networkStates } from "./networkStates";
 import { peopleStates } from "./peopleStates";
 import { personStates } from "./personStates";
+import { pictureStates } from "./pictureStates";
 import { settingsStates } from "./settingsStates";
 import { storageStates } from "./storageStates";
 import { treeStates } from "./treeStates";
@@ -25,6 +26,7 @@ export const SCREEN_STATES = [
   ...importStates,
   ...fileImportStates,
   ...exportStates,
+  ...pictureStates,
   ...backupStates,
   ...settingsStates,
   ...storageStates,

@@ -20,6 +20,7 @@ import { NetworkEditorScreen } from "@/screens/networks/NetworkEditorScreen";
 import { MergeScreen } from "@/screens/person/MergeScreen";
 import { PersonEditorScreen } from "@/screens/person/PersonEditorScreen";
 import { PhotoViewerScreen } from "@/screens/person/PhotoViewerScreen";
+import { PictureScreen } from "@/screens/picture/PictureScreen";
 import { TypeEditorScreen } from "@/screens/settings/TypeEditorScreen";
 import type { RootStackParams } from "@/types/routes";
 
@@ -66,6 +67,7 @@ export function RootNavigator() {
           <Stack.Screen name="ContactsImport" component={ContactsImportScreen} />
           <Stack.Screen name="FileImport" component={FileImportScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Picture" component={PictureScreen} />
           <Stack.Screen name="FindPath" component={FindPathScreen} />
           <Stack.Screen name="ConnectTo" component={ConnectToScreen} />
           <Stack.Screen name="CopyPeople" component={CopyPeopleScreen} />

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { PersonDraft } from "./entities";
 
 import type { RelativeRole } from "@/lib/model/roles";
+import type { TreeSubject } from "@/lib/picture/types";
 
 export type NetworksStackParams = {
   NetworkList: undefined;
@@ -53,6 +54,8 @@ export type RootStackParams = {
   ContactsImport: { networkId: string };
   FileImport: { networkId: string };
   Export: { networkId: string };
+  /** Without `tree`, the picture is of the Graph. */
+  Picture: { networkId: string; tree?: TreeSubject };
   FindPath: { networkId: string; sourceId?: string };
   /** With `relativeRole`, everyone who is picked becomes that to the person. */
   ConnectTo: { networkId: string; personId: string; relativeRole?: RelativeRole };

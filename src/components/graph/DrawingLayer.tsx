@@ -24,13 +24,16 @@ interface DrawingLayerProps {
   drawing: Drawing;
   liveViewport: SharedValue<Viewport>;
   draggedNode?: SceneNode;
+  /** Passed to SurfaceSvg. */
+  resolution?: number;
   onPersonActivate: (personId: string) => void;
   onGroupActivate: (groupId: string) => void;
 }
 
 /** Mounts a Drawing in world space. */
 export const DrawingLayer = memo(function DrawingLayer(props: DrawingLayerProps) {
-  const { drawing, liveViewport, draggedNode, onPersonActivate, onGroupActivate } = props;
+  const { drawing, liveViewport, draggedNode, resolution, onPersonActivate, onGroupActivate } =
+    props;
   const { colorScheme } = useTheme();
   const { zoom } = drawing.surface.viewport;
   const counterScale = useDerivedValue(() => 1 / liveViewport.get().zoom);
@@ -60,7 +63,7 @@ export const DrawingLayer = memo(function DrawingLayer(props: DrawingLayerProps)
   // One array lets a node keep its view when a highlight moves it behind the Svg.
   return [
     ...drawing.nodeViews.filter(({ node }) => node.isDimmed).map(renderNode),
-    <SurfaceSvg key="surface" surface={drawing.surface}>
+    <SurfaceSvg key="surface" surface={drawing.surface} resolution={resolution}>
       {drawing.paths.map(({ key, pathData, style }) => (
         <Path key={key} d={pathData} {...style} />
       ))}

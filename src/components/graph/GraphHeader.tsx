@@ -13,6 +13,7 @@ const MENU_ROUTES = [
   { label: "Insights", icon: "insights", routeName: "Insights" },
   { label: "Find a path", icon: "route", routeName: "FindPath" },
   { label: "Tree", icon: "account-tree", routeName: "Tree" },
+  { label: "Share as a picture", icon: "image", routeName: "Picture" },
   { label: "Import from a file", icon: "upload-file", routeName: "FileImport" },
   { label: "Export", icon: "ios-share", routeName: "Export" },
   { label: "Edit network", icon: "edit", routeName: "NetworkEditor" },

@@ -1,7 +1,8 @@
 import { Image } from "expo-image";
-import { memo, useState } from "react";
+import { memo, useContext, useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
+import { PhotoDisplayContext } from "@/context/PhotoDisplayContext";
 import { useServices } from "@/context/ServicesContext";
 import { useTheme } from "@/context/ThemeContext";
 import { getAvatarColor } from "@/lib/theme/avatarColor";
@@ -23,6 +24,7 @@ interface PersonAvatarProps {
 export const PersonAvatar = memo(function PersonAvatar({ person, size = 48 }: PersonAvatarProps) {
   const { photoStore } = useServices();
   const { colors } = useTheme();
+  const reportDisplay = useContext(PhotoDisplayContext);
   const [unreadablePath, setUnreadablePath] = useState<string>();
   const photoPath = person.photoUris?.at(person.mainPhotoIndex ?? 0);
   const circleStyle = { width: size, height: size, borderRadius: size / 2 };
@@ -51,7 +53,11 @@ export const PersonAvatar = memo(function PersonAvatar({ person, size = 48 }: Pe
           cachePolicy="memory"
           contentPosition="top"
           style={circleStyle}
-          onError={() => setUnreadablePath(photoPath)}
+          onDisplay={() => reportDisplay?.(person.id)}
+          onError={() => {
+            setUnreadablePath(photoPath);
+            reportDisplay?.(person.id);
+          }}
         />
       )}
     </View>

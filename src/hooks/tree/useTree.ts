@@ -51,6 +51,8 @@ export function useTree(networkId: string, personId: string | undefined) {
     /** The person from whom the tree started, or whose profile can add the first role. */
     startPerson: startId === undefined ? me : peopleById[startId],
     isOnBranch,
+    /** The people whom the trees before this branch showed. */
+    visitedIds: isOnBranch ? branchFocus.visitedIds : undefined,
     openBranch,
     closeBranch: () => setBranchFocus(undefined),
   };

@@ -15,7 +15,7 @@ import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { useTapGuard } from "@/hooks/useTapGuard";
 import { formatSubject } from "@/lib/kinship/describePath";
 import { describeTree } from "@/lib/tree/describeTree";
-import type { TreeCard } from "@/lib/tree/types";
+import type { Tree, TreeCard } from "@/lib/tree/types";
 import { selectShortNames } from "@/redux/selectors/personSelectors";
 import type { NetworksScreenProps } from "@/types/routes";
 
@@ -26,10 +26,8 @@ const TABS = [
 
 export function TreeScreen({ navigation, route }: NetworksScreenProps<"Tree">) {
   const { networkId, personId } = route.params;
-  const { tree, kind, selectKind, startPerson, isOnBranch, openBranch, closeBranch } = useTree(
-    networkId,
-    personId,
-  );
+  const { tree, kind, selectKind, startPerson, isOnBranch, visitedIds, openBranch, closeBranch } =
+    useTree(networkId, personId);
   const shortNames = useFocusedSelector((state) => selectShortNames(state, networkId));
   const { frame, onCanvasLayout } = useCanvasFrame();
   const canvasRef = useRef<TreeCanvasHandle>(null);
@@ -46,6 +44,11 @@ export function TreeScreen({ navigation, route }: NetworksScreenProps<"Tree">) {
     [guardTap, openBranch, navigation, networkId],
   );
 
+  function openPicture({ focusPerson }: Tree) {
+    const subject = { kind, personId: focusPerson.id, visitedIds: [...(visitedIds ?? [])] };
+    navigation.navigate("Picture", { networkId, tree: subject });
+  }
+
   return (
     <Screen
       header={
@@ -55,6 +58,13 @@ export function TreeScreen({ navigation, route }: NetworksScreenProps<"Tree">) {
               icon="center-focus-strong"
               label="Recenter"
               onPress={() => canvasRef.current?.recenter()}
+            />
+          )}
+          {tree && (
+            <IconButton
+              icon="ios-share"
+              label="Share as a picture"
+              onPress={() => openPicture(tree)}
             />
           )}
         </Header>

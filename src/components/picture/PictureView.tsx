@@ -1,0 +1,63 @@
+import { memo, type ComponentRef, type Ref } from "react";
+import { View } from "react-native";
+
+import { TreeDrawing } from "@/components/tree/TreeDrawing";
+import { useTheme } from "@/context/ThemeContext";
+import {
+  CAPTION_FONT,
+  FRAME_MARGIN,
+  SECTION_GAP,
+  TITLE_FONT,
+  type PictureLayout,
+} from "@/lib/picture/pictureLayout";
+import type { Figure } from "@/lib/picture/types";
+
+import { FrameText } from "./FrameText";
+import { NetworkFigure } from "./NetworkFigure";
+import { PictureLegend } from "./PictureLegend";
+
+interface PictureViewProps {
+  ref: Ref<ComponentRef<typeof View>>;
+  figure: Figure;
+  layout: PictureLayout;
+}
+
+/** The view that is captured: a heading, the figure and a legend. */
+export const PictureView = memo(function PictureView({ ref, figure, layout }: PictureViewProps) {
+  const { colors } = useTheme();
+  const { viewSize, figureScale, frameScale, title, subtitle, legendRows } = layout;
+  return (
+    <View
+      ref={ref}
+      testID="picture"
+      collapsable={false}
+      style={{
+        ...viewSize,
+        padding: FRAME_MARGIN * frameScale,
+        overflow: "hidden",
+        backgroundColor: colors.background,
+      }}
+    >
+      <FrameText
+        text={title.text}
+        font={TITLE_FONT}
+        scale={frameScale}
+        style={{ color: colors.textPrimary, fontWeight: "700" }}
+      />
+      <FrameText
+        text={subtitle.text}
+        font={CAPTION_FONT}
+        scale={frameScale}
+        style={{ color: colors.textSecondary }}
+      />
+      <View className="items-center" style={{ marginTop: SECTION_GAP * frameScale }}>
+        {figure.kind === "network" ? (
+          <NetworkFigure figure={figure} scale={figureScale} />
+        ) : (
+          <TreeDrawing tree={figure.tree} scale={figureScale} />
+        )}
+      </View>
+      {legendRows.length > 0 && <PictureLegend rows={legendRows} scale={frameScale} />}
+    </View>
+  );
+});
