@@ -9,7 +9,7 @@ function getCard(page, label) {
 test.beforeEach(async ({ page }) => {
   await openScenario(page, "family-25");
   await openGraphMenuItem(page, "Tree", "Family");
-  await getCard(page, "Tom Reed, you").waitFor();
+  await getCard(page, "Tom, you").waitFor();
   await waitForTransitions(page);
 });
 
@@ -31,7 +31,7 @@ test("all 25 cards are on screen at nearly full size", async ({ page }) => {
 });
 
 test("a pan that starts on a card moves the tree and opens no Profile", async ({ page }) => {
-  const card = getCard(page, "Tom Reed, you");
+  const card = getCard(page, "Tom, you");
   const from = await getCenter(card);
 
   await performTouchGesture(page, [{ from, to: { x: from.x, y: from.y + 120 } }]);

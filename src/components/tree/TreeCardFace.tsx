@@ -2,6 +2,7 @@ import { StyleSheet, Text, View } from "react-native";
 
 import { PersonAvatar } from "@/components/people/PersonAvatar";
 import { useTheme } from "@/context/ThemeContext";
+import { splitCardName } from "@/lib/tree/describeTree";
 import { CARD_HEIGHT } from "@/lib/tree/dimensions";
 import type { TreeCard } from "@/lib/tree/types";
 import { formatNumber } from "@/utils/counts";
@@ -41,8 +42,7 @@ interface TreeCardFaceProps {
 /** A person's avatar and name on two lines, or the "+ n more" of a hidden branch. */
 export function TreeCardFace({ card: { person, branch }, isFocus, scale }: TreeCardFaceProps) {
   const { colors } = useTheme();
-  const [firstName, ...otherNames] = person.name.trim().split(/\s+/);
-  const detail = person.isMe ? "You" : otherNames.join(" ");
+  const [firstName, detail] = splitCardName(person);
   const nameSize =
     firstName.length > MAX_REGULAR_NAME_LENGTH ? FONT_SIZES.longName : FONT_SIZES.name;
   const frameStyle = {

@@ -13,11 +13,20 @@ export function describeTree(tree: Tree, focusName: string): string {
   return `Around ${focusName} · ${prefix}${formatPersonCount(totalCount)}`;
 }
 
+/** Returns the two lines of a person's card. The second is empty for a name of one word. */
+export function splitCardName({ name, isMe }: Person): [string, string] {
+  const [firstName, ...otherNames] = name.trim().split(/\s+/);
+  return [firstName, isMe ? "You" : otherNames.join(" ")];
+}
+
 /** Returns what a screen reader says for `card`, such as "Mei Chen, your partner's sibling". */
 export function describeCard({ person, kinship, branch }: TreeCard, focusPerson: Person): string {
   const relationship =
     kinship && `${focusPerson.isMe ? "your" : `${focusPerson.name}'s`} ${kinship}`;
-  if (!branch) return joinLabelParts(person.name, person.isMe && "you", relationship);
+  if (!branch) {
+    const name = person.isMe ? `${splitCardName(person)[0]}, you` : person.name;
+    return joinLabelParts(name, relationship);
+  }
   const noun = pluralizeNoun(branch.personCount, "person", "people");
   return joinLabelParts(
     `${formatNumber(branch.personCount)} more ${noun}`,

@@ -63,7 +63,8 @@ function createLayout(cards: CardPosition[], lines: TreeLine[]): TreeLayout {
   const ys = points.map(({ y }) => y);
   const left = Math.min(...xs) - TREE_PADDING;
   const top = Math.min(...ys) - TREE_PADDING;
-  const translatePoint = ({ x, y }: Point) => ({ x: x - left, y: y - top });
+  // At whole coordinates, all lines cover the same number of pixels.
+  const translatePoint = ({ x, y }: Point) => ({ x: Math.round(x - left), y: Math.round(y - top) });
   const translatedLines = lines.map((line) => ({
     ...line,
     from: translatePoint(line.from),
