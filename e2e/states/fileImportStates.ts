@@ -90,7 +90,7 @@ export const fileImportStates = [
     enterState: (page) => chooseImportFile(page, "Tree.ged", "0 HEAD", "Couldn't import this file"),
   },
   createColumnsState("columns", "Staff list.xlsx", STAFF_WORKBOOK),
-  createColumnsState("columns-target", "Staff list.xlsx", STAFF_WORKBOOK, /^Line manager becomes/),
+  createColumnsState("columns-target", "Staff list.xlsx", STAFF_WORKBOOK, /^Line manager,/),
   createColumnsState("columns-headings", "Staff list.xlsx", STAFF_WORKBOOK, /^Headings/),
   createColumnsState("columns-sheets", "Club.xlsx", CLUB_WORKBOOK),
   createColumnsState("columns-extremes", "Autumn term sign-up form (responses).csv", EXTREMES_CSV),

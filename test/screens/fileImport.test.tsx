@@ -94,7 +94,7 @@ describe("Check the columns", () => {
   test("shows each heading with its target and its first three values", async () => {
     await chooseFiles("Name,Squad\nAna,A\nBen,\nCy,B\nDi,C\nEd,D");
 
-    expect(await screen.findByLabelText("Squad becomes Group, A, B, C")).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Squad, A, B, C, Group")).toBeOnTheScreen();
   });
 
   test("shows the first row as a person, with the name behind a manager's id", async () => {
@@ -105,7 +105,7 @@ describe("Check the columns", () => {
 
   test("imports with the target that the user chose", async () => {
     const services = await chooseFiles("Name,Kaisha\nAna,Acme");
-    await pressButton(/^Kaisha becomes/);
+    await pressButton(/^Kaisha,/);
     await pressControl("radio", "Workplace");
 
     await continueAndImport();
@@ -156,14 +156,14 @@ describe("Check the columns", () => {
 
   test("keeps the user's choice after Back from the list of people", async () => {
     await chooseFiles("Name,Desk\nAna,4");
-    await pressButton(/^Desk becomes/);
+    await pressButton(/^Desk,/);
     await pressControl("radio", "Leave out");
     await pressButton("Continue");
     await screen.findByRole("heading", { name: "Choose people" });
 
     await pressButton("Back");
 
-    expect(screen.getByLabelText("Desk becomes Leave out, 4")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Desk, 4, Leave out")).toBeOnTheScreen();
   });
 });
 
@@ -189,7 +189,7 @@ describe("Paste names", () => {
 
     await pressButton("Continue");
 
-    expect(await screen.findByLabelText(/^Column 2 becomes Phone/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText("Column 2, 0113 496 0000, Phone")).toBeOnTheScreen();
   });
 
   test("rejects a blank list", async () => {

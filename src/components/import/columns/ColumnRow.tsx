@@ -22,7 +22,7 @@ export function ColumnRow({ column: { title, samples }, target, onPress }: Colum
   return (
     <ListRow
       role="button"
-      aria-label={joinLabelParts(`${title} becomes ${TARGET_LABELS[target]}`, samples)}
+      aria-label={joinLabelParts(title, samples, TARGET_LABELS[target])}
       title={title}
       subtitle={samples}
       onPress={onPress}
