@@ -18,11 +18,13 @@ function* createLibraryGraph(graph: ConnectionGraph): TaskGenerator<UndirectedGr
   const { people, adjacencyList } = graph;
   const libraryGraph = new UndirectedGraph();
   for (let index = 0; index < people.length; index++) {
-    if (people[index].isMe) continue;
-    libraryGraph.addNode(index);
+    const { id, isMe } = people[index];
+    if (isMe) continue;
+    libraryGraph.addNode(id);
     for (const neighborIndex of adjacencyList[index]) {
       if (neighborIndex >= index) break;
-      if (!people[neighborIndex].isMe) libraryGraph.addEdge(neighborIndex, index);
+      const neighbor = people[neighborIndex];
+      if (!neighbor.isMe) libraryGraph.addEdge(neighbor.id, id);
     }
     yield;
   }
@@ -46,8 +48,8 @@ export function* findCommunities(graph: ConnectionGraph): TaskGenerator<Person[]
   }
 
   const membersByCommunity = new Map<number, Person[]>();
-  graph.people.forEach((person, index) => {
-    if (!person.isMe) addToGroup(membersByCommunity, bestResult.communities[index], person);
-  });
+  for (const person of graph.people) {
+    if (!person.isMe) addToGroup(membersByCommunity, bestResult.communities[person.id], person);
+  }
   return [...membersByCommunity.values()];
 }

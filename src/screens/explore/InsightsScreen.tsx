@@ -58,6 +58,7 @@ export function InsightsScreen({ navigation, route }: NetworksScreenProps<"Insig
             onArrange={hasNewGroups ? autoLayout.startLayout : undefined}
           />
         }
+        areSuggestionsFirst={insights.suggestedGroups.length > 0 || hasNewGroups}
         onPersonPress={(personId) => navigation.navigate("Profile", { networkId, personId })}
         onConnect={(pair) => navigation.navigate("ConnectionEditor", { networkId, ...pair })}
       />

@@ -13,6 +13,7 @@ import { SuggestedPairRow } from "./SuggestedPairRow";
 interface InsightListProps {
   insights: Insights;
   suggestedGroupsSection: ReactNode;
+  areSuggestionsFirst: boolean;
   onPersonPress: (personId: string) => void;
   onConnect: (pair: PersonPair) => void;
 }
@@ -20,6 +21,7 @@ interface InsightListProps {
 export function InsightList({
   insights,
   suggestedGroupsSection,
+  areSuggestionsFirst,
   onPersonPress,
   onConnect,
 }: InsightListProps) {
@@ -33,6 +35,7 @@ export function InsightList({
           { count: groups.length, label: pluralizeNoun(groups.length, "group") },
         ]}
       />
+      {areSuggestionsFirst && suggestedGroupsSection}
       <InsightSection
         title="Key people"
         items={insights.keyPeople}
@@ -41,7 +44,7 @@ export function InsightList({
           <KeyPersonRow key={keyPerson.person.id} {...keyPerson} onPress={onPersonPress} />
         )}
       />
-      {suggestedGroupsSection}
+      {!areSuggestionsFirst && suggestedGroupsSection}
       <InsightSection
         title="May know each other"
         items={insights.suggestedPairs}
