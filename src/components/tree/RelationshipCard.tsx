@@ -6,10 +6,10 @@ import { CardRow } from "@/components/ui/CardRow";
 import { IconDisc } from "@/components/ui/IconDisc";
 import { useGraphHighlight } from "@/hooks/explore/useGraphHighlight";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
-import { findMainPath } from "@/lib/analysis/findPaths";
 import { describeMissingPath, describeRelationship } from "@/lib/kinship/describePath";
+import { findRelationship } from "@/lib/kinship/findRelationship";
 import { selectConnectionsByPersonId } from "@/redux/selectors/connectionSelectors";
-import { selectMe, selectShortNames } from "@/redux/selectors/personSelectors";
+import { selectMe, selectNetworkPeople } from "@/redux/selectors/personSelectors";
 import type { Person } from "@/types/entities";
 import type { IconName } from "@/types/icons";
 import type { NetworksScreenProps } from "@/types/routes";
@@ -33,9 +33,11 @@ function PathCard({ me, person }: { me: Person; person: Person }) {
   const { networkId } = person;
   const openHighlight = useGraphHighlight(networkId);
   const index = useFocusedSelector((state) => selectConnectionsByPersonId(state, networkId));
-  const shortNames = useFocusedSelector((state) => selectShortNames(state, networkId));
-  const path = useMemo(() => findMainPath(index, me.id, person.id), [index, me.id, person.id]);
-  const subjects = { source: me, target: person, shortNames };
+  const people = useFocusedSelector((state) => selectNetworkPeople(state, networkId));
+  const { path, subjects } = useMemo(
+    () => findRelationship(index, people, me, person),
+    [index, people, me, person],
+  );
 
   if (!path) {
     return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/context/ThemeContext";
 import { useAppSelector } from "@/hooks/useStore";
 import { RELATIVE_ROLES } from "@/lib/model/roles";
+import { getVisibleColor } from "@/lib/theme/visibleColor";
 import type { TreeLayout } from "@/lib/tree/types";
 import { selectRelationshipTypesById } from "@/redux/selectors/relationshipTypeSelectors";
 
@@ -11,7 +12,7 @@ const SLASH_LENGTH = 14;
 
 /** Each line is a view, because on Android an Svg as large as the tree is a bitmap of that size. */
 export function TreeLines({ layout, scale }: { layout: TreeLayout; scale: number }) {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const typesById = useAppSelector(selectRelationshipTypesById);
 
   function createRectangle(x: number, y: number, width: number, height: number) {
@@ -31,7 +32,10 @@ export function TreeLines({ layout, scale }: { layout: TreeLayout; scale: number
           key={index}
           style={{
             ...createRectangle(from.x, from.y, to.x - from.x, to.y - from.y),
-            backgroundColor: typesById[RELATIVE_ROLES[role].typeId].colorHex,
+            backgroundColor: getVisibleColor(
+              typesById[RELATIVE_ROLES[role].typeId].colorHex,
+              colorScheme,
+            ),
           }}
         />
       ))}

@@ -1,10 +1,9 @@
-import { findMainPath } from "@/lib/analysis/findPaths";
 import { groupConnectionsByPerson } from "@/lib/model/connections";
-import { createShortNames } from "@/utils/shortNames";
 import { buildPerson } from "@test/factories";
 import { parseRoles } from "@test/roleConnections";
 
 import { describePath, describeRelationship } from "./describePath";
+import { findRelationship } from "./findRelationship";
 
 const PEOPLE = [
   buildPerson("Tom", { isMe: true }),
@@ -17,8 +16,13 @@ function createArguments(connections, sourceId, targetId) {
   const [source, target] = [sourceId, targetId].map((id) =>
     PEOPLE.find((person) => person.id === id),
   );
-  const path = findMainPath(groupConnectionsByPerson(connections), sourceId, targetId);
-  return [path, { source, target, shortNames: createShortNames(PEOPLE) }];
+  const { path, subjects } = findRelationship(
+    groupConnectionsByPerson(connections),
+    PEOPLE,
+    source,
+    target,
+  );
+  return [path, subjects];
 }
 
 test.each([
@@ -26,6 +30,7 @@ test.each([
   ["tom=maria maria~diego", "diego", "tom", "You are Diego's sibling's partner"],
   ["rosa>maria", "maria", "rosa", "Rosa is Maria's parent"],
   ["tom-mei", "tom", "mei", "You know Mei directly"],
+  ["tom-moss", "tom", "moss", "You know Anna M. directly"],
   ["tom=maria maria-mei", "tom", "mei", "You know Mei through Maria"],
   ["tom=maria maria-mei", "mei", "tom", "Mei knows you through Maria"],
   ["moss-mei mei-rosa rosa-reed", "moss", "reed", "Anna M. knows Anna R. through Mei and Rosa"],

@@ -2,7 +2,7 @@ import type { Path } from "@/lib/analysis/findPaths";
 import type { Person } from "@/types/entities";
 import { formatInlineName, formatNameList } from "@/utils/nameList";
 
-/** The two ends of a path, and the names of its network's people by id. */
+/** The two ends of a path, and by id the names of at least the people on it. */
 export interface PathSubjects {
   source: Person;
   target: Person;
