@@ -4,7 +4,7 @@ import { ImportError } from "./importError";
 
 export const MAX_IMPORT_MEGABYTES = 50;
 export const MAX_IMPORT_COUNTS = { people: 20_000, connections: 100_000, types: 100, groups: 2000 };
-export const MAX_UNPACKED_MEGABYTES = 32;
+const MAX_UNPACKED_MEGABYTES = 32;
 export const MAX_TABLE_COLUMNS = 500;
 /** These two count empty rows and cells too. */
 const MAX_TABLE_ROWS = 200_000;
