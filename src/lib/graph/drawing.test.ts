@@ -102,6 +102,18 @@ describe("edges", () => {
     expect(Math.max(...linePaths.map((path) => path.style.strokeWidth))).toBeLessThan(1 / 3);
   });
 
+  test.each([
+    ["omitted at 0.049×", 0.049, false, false],
+    ["drawn at 0.05×", 0.05, false, true],
+    ["drawn at 0.049× with a filter", 0.049, true, true],
+  ])("the hairlines of a grouped network are %s", (_name, zoom, isFiltered, expectedResult) => {
+    const dataset = generateDataset({ personCount: 400, connectionCount: 1200, seed: 1, groupCount: 8 });
+
+    const { paths } = drawScene(buildScene({ ...dataset, isFiltered }), { zoom });
+
+    expect(paths.some(({ style }) => style.stroke && !style.strokeLinecap)).toBe(expectedResult);
+  });
+
   test("the dragged node's edges and labels are omitted", () => {
     const scene = buildPairScene({ label: "cousin" });
 

@@ -11,8 +11,12 @@ import type { NodeView } from "./names";
 import { placeNodeViews } from "./nodeViews";
 import { createRegionPaths } from "./regionPaths";
 import type { Scene, SceneNode } from "./scene";
+import { isHairline } from "./sceneEdges";
 import { getSurfaceSize, type Surface } from "./surface";
 import type { BatchedPath } from "./svgPath";
+
+/** Below this zoom, hairlines between the dots of a group would only obscure its colour. */
+const MIN_GROUPED_HAIRLINE_ZOOM = 0.05;
 
 /** What the canvas mounts for one viewport. */
 export interface Drawing {
@@ -39,9 +43,10 @@ interface DrawingOptions {
 }
 
 function createPaths(dotNodes: SceneNode[], context: DrawingContext): BatchedPath[] {
-  const { scene, hasAvatars } = context;
+  const { scene, hasAvatars, zoom } = context;
+  const hasHairlines = zoom >= MIN_GROUPED_HAIRLINE_ZOOM || !scene.isMostlyGrouped;
   const dimmedBatches = scene.edgeBatches.filter(({ prominence }) => prominence === "dimmed");
-  const otherBatches = scene.edgeBatches.filter(({ prominence }) => prominence !== "dimmed");
+  const otherBatches = scene.edgeBatches.filter((batch) => batch.prominence !== "dimmed" && (hasHairlines || !isHairline(batch)));
   return [
     ...createRegionPaths(context),
     ...dimmedBatches.map((batch) => createEdgePath(batch, context)),

@@ -13,6 +13,7 @@ import {
 } from "./hitMap";
 import { NODE_RADIUS } from "./metrics";
 import type { Scene } from "./scene";
+import { isHairline } from "./sceneEdges";
 
 // In screen points.
 /** Half of the smallest touch target. */
@@ -35,11 +36,10 @@ function findNearestConnection(
 ): Connection | undefined {
   let nearestConnection: Connection | undefined;
   let minDistance = EDGE_TOUCH_DISTANCE / drawing.surface.viewport.zoom;
-  for (const { prominence, edges } of scene.edgeBatches) {
+  for (const batch of scene.edgeBatches) {
     // Among dots, hairlines cover the whole canvas, and would leave no background to double-tap.
-    const isHairline = !drawing.hasAvatars && (prominence === "thin" || prominence === "faint");
-    if (prominence === "dimmed" || isHairline) continue;
-    for (const edge of edges) {
+    if (batch.prominence === "dimmed" || (!drawing.hasAvatars && isHairline(batch))) continue;
+    for (const edge of batch.edges) {
       const distance = getDistanceToSegment(point, edge);
       if (distance > minDistance) continue;
       nearestConnection = edge.connection;

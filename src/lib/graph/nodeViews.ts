@@ -91,9 +91,10 @@ function placeMarkers(context: DrawingContext): NamedElements {
   const margin = clampNumber(spacing, 0, MAX_MARKER_SPACING) / zoom;
   const extent = 2 * (radius + margin);
   const surfaceCandidates = candidates.filter(({ index }) => outcodes[index] === 0);
-  for (const node of isCrowded
+  const spacedCandidates = isCrowded
     ? keepFirstInEachCell(surfaceCandidates, CANDIDATE_CELL_SIZE / zoom)
-    : surfaceCandidates) {
+    : surfaceCandidates;
+  for (const node of spacedCandidates) {
     if (nodeViews.length === MAX_NODE_VIEW_COUNT) break;
     const view = { node, radius };
     if (!obstacles.isFree(getCenteredBounds(node, extent, extent))) continue;

@@ -49,7 +49,7 @@ export interface Scene {
   edgeBatches: EdgeBatch[];
   /** By descending number of members. */
   regions: Region[];
-  /** Whether the names of the groups describe the network better than those of its people. */
+  /** Whether the groups can stand for their members from afar. Never with a highlight or filter. */
   isMostlyGrouped: boolean;
 }
 
@@ -128,6 +128,6 @@ export function createScene(input: SceneInput, cache = createSceneCache()): Scen
     undimmedCount: input.emphasis?.subgraph?.personIds.size ?? nodes.length,
     edgeBatches,
     regions: computeRegions(groups, nodes, cache),
-    isMostlyGrouped: !input.emphasis?.subgraph && groupedCount > connectedUngroupedCount,
+    isMostlyGrouped: !input.emphasis?.subgraph && !input.isFiltered && groupedCount > connectedUngroupedCount,
   };
 }

@@ -99,6 +99,10 @@ export function assignTypeColors(batches: EdgeBatch[], nodeCount: number): void 
   }
 }
 
+export function isHairline({ prominence }: EdgeBatch): boolean {
+  return prominence === "thin" || prominence === "faint";
+}
+
 export function isIncidentEdge({ from, to }: SceneEdge, node: SceneNode | undefined): boolean {
   return from === node || to === node;
 }
