@@ -4,9 +4,11 @@ import { SCREEN_STATES, showState } from "./states";
 import { switchColorScheme } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
-// An avatar has the role img, of the type "structure". Its initials are not a control's label.
 const AXE_OPTIONS = {
   checks: {
+    // Unlike ARIA, iOS and Android give a button a selected state, which the canvas's nodes use.
+    "aria-allowed-attr": { options: { button: ["aria-selected"] } },
+    // An avatar has the role img, of the type "structure". Its initials are not a control's label.
     "label-content-name-mismatch": {
       options: { excludedDescendantRoleTypesFromLabel: ["widget", "composite", "structure"] },
     },

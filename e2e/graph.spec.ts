@@ -107,3 +107,13 @@ test("a tap on a node opens the Profile", async ({ page }) => {
 
   await expect(getControl(page, "heading", "Priya Nair")).toBeVisible();
 });
+
+test("a double tap on the background doubles the size of a node", async ({ page }) => {
+  const node = getNode(page, "Tom Reed");
+  const { x, y, width } = await node.boundingBox();
+
+  await page.touchscreen.tap(x - 40, y + 40);
+  await page.touchscreen.tap(x - 40, y + 40);
+
+  await expect.poll(async () => (await node.boundingBox()).width).toBeCloseTo(2 * width, 0);
+});

@@ -39,8 +39,8 @@ function getButtonProps({ person, isSelected, isDimmed, onActivate }: NodeFigure
   const hints = [person.isMe && "This is you", isDimmed && "Not highlighted"].filter(Boolean);
   return {
     ...getCanvasButtonProps(person.name, () => onActivate(person.id)),
-    accessibilityState: { selected: isSelected },
-    accessibilityHint: hints.join(". "),
+    "aria-selected": isSelected,
+    accessibilityHint: hints.length > 0 ? hints.join(". ") : undefined,
   };
 }
 

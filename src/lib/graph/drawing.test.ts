@@ -107,7 +107,12 @@ describe("edges", () => {
     ["drawn at 0.05×", 0.05, false, true],
     ["drawn at 0.049× with a filter", 0.049, true, true],
   ])("the hairlines of a grouped network are %s", (_name, zoom, isFiltered, expectedResult) => {
-    const dataset = generateDataset({ personCount: 400, connectionCount: 1200, seed: 1, groupCount: 8 });
+    const dataset = generateDataset({
+      personCount: 400,
+      connectionCount: 1200,
+      seed: 1,
+      groupCount: 8,
+    });
 
     const { paths } = drawScene(buildScene({ ...dataset, isFiltered }), { zoom });
 

@@ -46,7 +46,9 @@ function createPaths(dotNodes: SceneNode[], context: DrawingContext): BatchedPat
   const { scene, hasAvatars, zoom } = context;
   const hasHairlines = zoom >= MIN_GROUPED_HAIRLINE_ZOOM || !scene.isMostlyGrouped;
   const dimmedBatches = scene.edgeBatches.filter(({ prominence }) => prominence === "dimmed");
-  const otherBatches = scene.edgeBatches.filter((batch) => batch.prominence !== "dimmed" && (hasHairlines || !isHairline(batch)));
+  const otherBatches = scene.edgeBatches.filter(
+    (batch) => batch.prominence !== "dimmed" && (hasHairlines || !isHairline(batch)),
+  );
   return [
     ...createRegionPaths(context),
     ...dimmedBatches.map((batch) => createEdgePath(batch, context)),

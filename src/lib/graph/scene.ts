@@ -128,6 +128,7 @@ export function createScene(input: SceneInput, cache = createSceneCache()): Scen
     undimmedCount: input.emphasis?.subgraph?.personIds.size ?? nodes.length,
     edgeBatches,
     regions: computeRegions(groups, nodes, cache),
-    isMostlyGrouped: !input.emphasis?.subgraph && !input.isFiltered && groupedCount > connectedUngroupedCount,
+    isMostlyGrouped:
+      !input.emphasis?.subgraph && !input.isFiltered && groupedCount > connectedUngroupedCount,
   };
 }
