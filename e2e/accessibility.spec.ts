@@ -5,6 +5,8 @@ import { switchColorScheme } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
 const AXE_OPTIONS = {
+  // This rule asks for a tabindex, which only a browser's keyboard needs.
+  rules: { "scrollable-region-focusable": { enabled: false } },
   checks: {
     // Unlike ARIA, iOS and Android give a button a selected state, which the canvas's nodes use.
     "aria-allowed-attr": { options: { button: ["aria-selected"] } },

@@ -4,6 +4,7 @@ import { exploreStates } from "./exploreStates";
 import { exportStates } from "./exportStates";
 import { fileImportStates } from "./fileImportStates";
 import { graphStates } from "./graphStates";
+import { groupStates } from "./groupStates";
 import { importStates } from "./importStates";
 import { networkStates } from "./networkStates";
 import { peopleStates } from "./peopleStates";
@@ -22,6 +23,7 @@ export const SCREEN_STATES = [
   ...peopleStates,
   ...bulkConnectionStates,
   ...exploreStates,
+  ...groupStates,
   ...treeStates,
   ...importStates,
   ...fileImportStates,

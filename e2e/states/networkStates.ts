@@ -1,4 +1,3 @@
-import { groupStates } from "./groupStates";
 import { fillField, fillSearch, swipeNetworkRow, tapButton, tapControl } from "../support/actions";
 
 async function searchNetworks(page, query) {
@@ -7,7 +6,6 @@ async function searchNetworks(page, query) {
 }
 
 export const networkStates = [
-  ...groupStates,
   { name: "search", enterState: (page) => searchNetworks(page, "") },
   { name: "search-results", enterState: (page) => searchNetworks(page, "ac") },
   { name: "search-no-results", enterState: (page) => searchNetworks(page, "zanzibar") },

@@ -2,14 +2,13 @@
 // violate the unique index. To move a connection, remove it and append a copy with a new id.
 import { getPairKey } from "@/lib/model/connections";
 import { createRoleAcceptor } from "@/lib/model/roleCycles";
+import { NO_ROLE } from "@/lib/model/roles";
 import type {
   Connection,
   ConnectionDetails,
   ConnectionRole,
   NetworkContent,
 } from "@/types/entities";
-
-const NO_ROLE: ConnectionRole = { role: undefined, fromPersonId: undefined };
 
 /**
  * Appends the candidates that join two different, unconnected people of the network. A candidate

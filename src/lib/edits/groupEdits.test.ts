@@ -27,7 +27,9 @@ test("ensureGroups gives a new group an unused colour", () => {
 });
 
 test("addMembers keeps the group that a person is drawn in", () => {
-  expect(addMembers(CONTENT, "acme", ["ana"]).people[0].groupIds).toEqual(["choir", "acme"]);
+  expect(addMembers(CONTENT, [{ groupId: "acme", personIds: ["ana"] }]).people[0].groupIds).toEqual(
+    ["choir", "acme"],
+  );
 });
 
 test("removeGroup keeps its members in the network", () => {

@@ -1,6 +1,7 @@
 import { getGroupNameKey, suggestGroupColor } from "@/lib/model/groups";
 import type { GroupDetails } from "@/lib/validation/groupSchema";
 import type { Group, NetworkContent } from "@/types/entities";
+import { addToGroup } from "@/utils/collections";
 
 import { updatePeople } from "./personEdits";
 
@@ -50,15 +51,18 @@ export function updateGroup(
 /** A person who is already in another group stays drawn in that one. */
 export function addMembers(
   content: NetworkContent,
-  groupId: string,
-  personIds: string[],
+  memberships: { groupId: string; personIds: string[] }[],
 ): NetworkContent {
-  const memberIds = new Set(personIds);
-  return updatePeople(content, ({ id, groupIds }) =>
-    memberIds.has(id) && !groupIds.includes(groupId)
-      ? { groupIds: [...groupIds, groupId] }
-      : undefined,
-  );
+  const addedIdsByPersonId = new Map<string, string[]>();
+  for (const { groupId, personIds } of memberships) {
+    for (const personId of personIds) addToGroup(addedIdsByPersonId, personId, groupId);
+  }
+  return updatePeople(content, (person) => {
+    const groupIds = [
+      ...new Set([...person.groupIds, ...(addedIdsByPersonId.get(person.id) ?? [])]),
+    ];
+    return groupIds.length > person.groupIds.length ? { groupIds } : undefined;
+  });
 }
 
 export function removeMembers(

@@ -33,9 +33,9 @@ export function createGroups(
             networkId,
             createId,
           });
-          return drafts.reduce(
-            (result, { personIds }, index) => addMembers(result, groupIds[index], personIds),
+          return addMembers(
             content,
+            drafts.map(({ personIds }, index) => ({ groupId: groupIds[index], personIds })),
           );
         },
       }),
@@ -60,7 +60,11 @@ export function changeMembers(
     networkId: group.networkId,
     description: `change who is in ${formatStepName(group)}`,
     updateContent: (content) =>
-      removeMembers(addMembers(content, group.id, addedIds), group.id, removedIds),
+      removeMembers(
+        addMembers(content, [{ groupId: group.id, personIds: addedIds }]),
+        group.id,
+        removedIds,
+      ),
   });
 }
 

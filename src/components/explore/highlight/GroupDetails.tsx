@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { GroupIcon } from "@/components/groups/GroupIcon";
 import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { useMemberSummary } from "@/hooks/groups/useMemberSummary";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectHighlightedPeople } from "@/redux/selectors/graphViewSelectors";
@@ -26,7 +27,7 @@ export function GroupDetails({ networkId, groupId }: { networkId: string; groupI
         subtitle={summary}
         icon={<GroupIcon colorHex={group.colorHex} size={40} />}
       />
-      <View className="flex-row flex-wrap gap-x-2 px-4">
+      <View className="flex-row flex-wrap gap-x-2 pl-4 pr-1">
         {members.length > 0 && (
           <HighlightListButton networkId={networkId} label="Members" title={group.name} />
         )}
@@ -36,10 +37,10 @@ export function GroupDetails({ networkId, groupId }: { networkId: string; groupI
           size="small"
           onPress={() => navigation.navigate("GroupMembers", { networkId, groupId })}
         />
-        <Button
+        <IconButton
+          icon="edit"
           label="Edit"
-          variant="outline"
-          size="small"
+          className="ml-auto"
           onPress={() => navigation.navigate("GroupEditor", { networkId, groupId })}
         />
       </View>

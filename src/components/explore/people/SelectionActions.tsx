@@ -6,7 +6,6 @@ import { useGroupMenu } from "@/hooks/groups/useGroupMenu";
 import { useDeleteConfirmation } from "@/hooks/useDeleteConfirmation";
 import { useAppStore } from "@/hooks/useStore";
 import { MAX_CONNECT_GROUP_SIZE } from "@/lib/analysis/unconnectedPairs";
-import { formatStepName } from "@/lib/edits/formatStepName";
 import { deletePeople } from "@/redux/actions";
 import { selectSortedGroups } from "@/redux/selectors/groupSelectors";
 import { selectPeopleById } from "@/redux/selectors/personSelectors";
@@ -14,7 +13,7 @@ import { changeMembers } from "@/redux/thunks/groupThunks";
 import type { Group } from "@/types/entities";
 import type { NetworksScreenProps } from "@/types/routes";
 import { formatPersonCount } from "@/utils/counts";
-import { formatNameList } from "@/utils/formatNameList";
+import { formatNameList } from "@/utils/nameList";
 
 import { SelectionActionButton } from "./SelectionActionButton";
 
@@ -66,7 +65,7 @@ export function SelectionActions({ networkId, personIds }: SelectionActionsProps
   async function requestDeletion() {
     const countText = formatPersonCount(personIds.length);
     const peopleById = selectPeopleById(store.getState(), networkId);
-    const names = personIds.map((personId) => formatStepName(peopleById[personId]));
+    const names = personIds.map((personId) => peopleById[personId].name);
     const isConfirmed = await confirmDeletion(
       `Delete ${countText}?`,
       `You will lose ${formatNameList(names, MAX_LISTED_NAME_COUNT)}, with their connections and photos.`,
