@@ -1,9 +1,9 @@
 import { createSqliteRepository } from "@/api/sqlite/sqliteRepository";
 import { deleteNetwork } from "@/redux/actions";
-import { updateConnection } from "@/redux/slices/connectionsSlice";
-import { movePeople } from "@/redux/slices/peopleSlice";
 import { loadAppStore } from "@/redux/store";
-import { editPerson } from "@/redux/thunks/personThunks";
+import { saveConnection } from "@/redux/thunks/connectionThunks";
+import { applyLayout } from "@/redux/thunks/layoutThunks";
+import { editPerson, movePerson } from "@/redux/thunks/personThunks";
 import { saveUnsavedChanges } from "@/redux/thunks/storageThunks";
 import { openCountingDatabase } from "@test/countingDatabase";
 import { createTestServices } from "@test/testServices";
@@ -30,9 +30,9 @@ async function countWrites(action) {
 
 describe("with 5,000 people", () => {
   test.each([
-    ["editing a person", editPerson(PERSON.id, { ...PERSON, name: "Ana" })],
-    ["editing a connection", updateConnection({ id: CONNECTION.id, changes: { label: "choir" } })],
-    ["moving a person", movePeople([{ id: PERSON.id, x: 5, y: 6 }])],
+    ["editing a person", editPerson(PERSON.networkId, PERSON.id, { ...PERSON, name: "Ana" })],
+    ["editing a connection", saveConnection(PERSON.networkId, { ...CONNECTION, label: "choir" })],
+    ["moving a person", movePerson(PERSON.networkId, { id: PERSON.id, x: 5, y: 6 })],
   ])("%s writes one row", async (_description, action) => {
     const { writtenRowCount } = await countWrites(action);
 
@@ -42,7 +42,7 @@ describe("with 5,000 people", () => {
   test("saving a layout takes one statement for each 500 people", async () => {
     const positions = DATASET.people.map(({ id, x, y }) => ({ id, x: x + 1, y }));
 
-    const { statementCount } = await countWrites(movePeople(positions));
+    const { statementCount } = await countWrites(applyLayout(PERSON.networkId, positions));
 
     expect(statementCount).toBe(10 + TRANSACTION_STATEMENT_COUNT);
   });

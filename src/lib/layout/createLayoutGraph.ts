@@ -14,7 +14,7 @@ function sanitizeCoordinate(value: number): number {
   return Math.abs(value) <= MAX_COORDINATE ? value : 0;
 }
 
-export function createNode({ x, y }: Point, groupIndex?: number): LayoutNode {
+function createNode({ x, y }: Point, groupIndex?: number): LayoutNode {
   return {
     x: sanitizeCoordinate(x),
     y: sanitizeCoordinate(y),

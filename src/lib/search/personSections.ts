@@ -31,7 +31,7 @@ function getIndexLetter(person: Person): string {
 }
 
 /** Ignores case, accents and legal forms, and omits people without a workplace. The first spelling is kept. */
-export function groupByWorkplace(people: Person[]): PersonSection[] {
+function groupByWorkplace(people: Person[]): PersonSection[] {
   const peopleByWorkplace = groupBy(people, (person) => getWorkplaceKey(person.workplace ?? ""));
   return [...peopleByWorkplace.values()].flatMap((members) => {
     const name = members[0].workplace;
