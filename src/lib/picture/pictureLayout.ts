@@ -17,9 +17,9 @@ export const CAPTION_FONT = { fontSize: 14, lineHeight: 22 };
 export const SYMBOL_SIZE = { width: 24, height: 14 };
 export const SYMBOL_GAP = 7;
 export const ENTRY_GAP = 18;
-const MIN_CONTENT_WIDTH = 480;
+const MIN_CONTENT_WIDTH = 400;
 /** The frame grows with a figure whose mean side exceeds this, to stay legible in a thumbnail. */
-const UNSCALED_FIGURE_SIDE = 700;
+const UNSCALED_FIGURE_SIDE = 850;
 /** Leaves space for bold text, which is wider than the estimate of layOutText. */
 const TEXT_WIDTH_RATIO = 0.92;
 
@@ -58,7 +58,7 @@ function wrapLegend(legend: LegendEntry[], width: number): LegendEntry[][] {
   return rows;
 }
 
-/** Sizes a picture without measuring a view, so that no view is ever larger than MAX_PIXEL_SIDE. */
+/** Sizes a picture without measuring a view, so that no bitmap is ever larger than MAX_PIXEL_SIDE. */
 export function computePictureLayout(picture: Picture, pixelRatio: number): PictureLayout {
   const { size } = picture.figure;
   const frameUnit = Math.max(1, Math.sqrt(size.width * size.height) / UNSCALED_FIGURE_SIDE);
