@@ -32,7 +32,9 @@ const DATASET = buildDataset({
     buildConnection("ana", "cleo", { strength: "weak", label: "Choir" }),
   ],
 });
-const PHOTO_DATASET = buildDataset({ people: [buildPerson("Ana", { photoUris: ["photos/a.jpg"] })] });
+const PHOTO_DATASET = buildDataset({
+  people: [buildPerson("Ana", { photoUris: ["photos/a.jpg"] })],
+});
 
 async function launchGraph(dataset = DATASET) {
   const services = await launchApp(dataset);
@@ -125,7 +127,15 @@ test("Tree shares its own people, and names the user", async () => {
   await waitForCapture();
 
   expect(listPictureTexts()).toEqual(
-    ["💼 Work", "Around Ana · 2 people", "A", "Ana", "B", "Ben", "Parents, children and siblings"].sort(),
+    [
+      "💼 Work",
+      "Around Ana · 2 people",
+      "A",
+      "Ana",
+      "B",
+      "Ben",
+      "Parents, children and siblings",
+    ].sort(),
   );
 });
 

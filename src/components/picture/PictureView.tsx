@@ -15,6 +15,7 @@ import type { Figure } from "@/lib/picture/types";
 import { FrameText } from "./FrameText";
 import { NetworkFigure } from "./NetworkFigure";
 import { PictureLegend } from "./PictureLegend";
+import { ScaledView } from "./ScaledView";
 
 interface PictureViewProps {
   ref: Ref<ComponentRef<typeof View>>;
@@ -51,11 +52,14 @@ export const PictureView = memo(function PictureView({ ref, figure, layout }: Pi
         style={{ color: colors.textSecondary }}
       />
       <View className="items-center" style={{ marginTop: SECTION_GAP * frameScale }}>
-        {figure.kind === "network" ? (
-          <NetworkFigure figure={figure} scale={figureScale} />
-        ) : (
-          <TreeDrawing tree={figure.tree} scale={figureScale} />
-        )}
+        {/* A transform keeps the proportions, which layout would round at a small scale. */}
+        <ScaledView size={figure.size} scale={figureScale}>
+          {figure.kind === "network" ? (
+            <NetworkFigure figure={figure} resolution={figureScale} />
+          ) : (
+            <TreeDrawing tree={figure.tree} scale={1} />
+          )}
+        </ScaledView>
       </View>
       {legendRows.length > 0 && <PictureLegend rows={legendRows} scale={frameScale} />}
     </View>

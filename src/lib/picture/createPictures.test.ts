@@ -1,7 +1,13 @@
 import { getFullName } from "@/lib/graph/names";
 import { BUILT_IN_TYPES } from "@/lib/model/defaults";
 import { runInSlices } from "@/utils/tasks";
-import { buildConnection, buildContent, buildGroup, buildNetwork, buildPerson } from "@test/factories";
+import {
+  buildConnection,
+  buildContent,
+  buildGroup,
+  buildNetwork,
+  buildPerson,
+} from "@test/factories";
 
 import { createNetworkPicture } from "./createPictures";
 import { computePictureLayout } from "./pictureLayout";

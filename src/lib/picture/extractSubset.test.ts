@@ -57,9 +57,12 @@ test("a member of several groups is drawn in the highlighted one", () => {
 test.each([
   [NO_FILTER, "From Ana to Cleo"],
   [STRONG_FILTER, "Strong only"],
-])("the description names only people in the subset, with the filter %j", (filter, expectedText) => {
-  const highlight = { kind: "path", sourceId: "ana", targetId: "cleo", pathIndex: 0 };
-  const subset = extractSubset(content, pathEmphasis, filter);
+])(
+  "the description names only people in the subset, with the filter %j",
+  (filter, expectedText) => {
+    const highlight = { kind: "path", sourceId: "ana", targetId: "cleo", pathIndex: 0 };
+    const subset = extractSubset(content, pathEmphasis, filter);
 
-  expect(describeSubset(subset, highlight, filter, {})).toBe(expectedText);
-});
+    expect(describeSubset(subset, highlight, filter, {})).toBe(expectedText);
+  },
+);

@@ -1,9 +1,9 @@
+import type { SceneInput } from "@/lib/graph/scene";
 import { RELATIVE_ROLES } from "@/lib/model/roles";
 import { PALETTES, type ColorScheme } from "@/lib/theme/palettes";
 import { getVisibleColor } from "@/lib/theme/visibleColor";
 import type { Tree } from "@/lib/tree/types";
 import type { RelationshipType, Role } from "@/types/entities";
-import type { SceneInput } from "@/lib/graph/scene";
 
 import type { DrawnScene } from "./drawNetwork";
 import type { LegendEntry } from "./types";

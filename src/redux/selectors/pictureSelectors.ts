@@ -1,6 +1,6 @@
+import { isFilterActive } from "@/lib/analysis/connectionFilter";
 import { describeSubset } from "@/lib/picture/describeSubset";
 import { extractSubset } from "@/lib/picture/extractSubset";
-import { isFilterActive } from "@/lib/analysis/connectionFilter";
 
 import { createAppSelector } from "./createAppSelector";
 import { selectActiveHighlight, selectGraphEmphasis } from "./graphViewSelectors";
