@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync, renameSync, rmSync } from "node:fs";
+import { existsSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
@@ -26,6 +26,7 @@ export function setUpDatabaseDirectory() {
         await database.execAsync("PRAGMA synchronous = OFF").catch(() => {});
         return database;
       },
+      hasDatabase: (name) => existsSync(getPath(name)),
       deleteDatabase: async (name) => rmSync(getPath(name), { force: true }),
       renameDatabase: async (name, newName) => renameSync(getPath(name), getPath(newName)),
     };

@@ -9,6 +9,7 @@ function getDatabaseFile(name: string): File {
 }
 
 export const databaseFiles: DatabaseFiles = {
+  hasDatabase: (name) => getDatabaseFile(name).exists,
   openDatabase: (name) => openDatabaseAsync(name),
   async deleteDatabase(name) {
     if (getDatabaseFile(name).exists) await deleteDatabaseAsync(name);

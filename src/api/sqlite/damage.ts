@@ -1,3 +1,4 @@
+import { BUILT_IN_TYPES } from "@/lib/model/defaults";
 import type { Dataset } from "@/types/entities";
 import { DamagedDatabaseError } from "@/types/repository";
 import { classifyStorageError } from "@/utils/storageErrors";
@@ -38,12 +39,24 @@ export async function diagnoseError(database: Database, error: unknown): Promise
   return fault === undefined ? error : new DamagedDatabaseError(fault);
 }
 
-/** Removes the connections whose person or type was lost, which no database would accept. */
-export function removeDanglingConnections(dataset: Dataset): Dataset {
-  const personIds = new Set(dataset.people.map(({ id }) => id));
-  const typeIds = new Set(dataset.relationshipTypes.map(({ id }) => id));
-  const connections = dataset.connections.filter(
-    ({ aId, bId, typeId }) => personIds.has(aId) && personIds.has(bId) && typeIds.has(typeId),
-  );
-  return { ...dataset, connections };
+/** Restores each lost built-in type, and removes the references to every other lost record. */
+export function repairReferences(dataset: Dataset): Dataset {
+  const collectIds = (records: { id: string }[]) => new Set(records.map(({ id }) => id));
+  const storedTypeIds = collectIds(dataset.relationshipTypes);
+  const lostTypes = BUILT_IN_TYPES.filter(({ id }) => !storedTypeIds.has(id));
+  const relationshipTypes = [...dataset.relationshipTypes, ...lostTypes];
+  const typeIds = collectIds(relationshipTypes);
+  const personIds = collectIds(dataset.people);
+  const groupIds = collectIds(dataset.groups);
+  return {
+    ...dataset,
+    relationshipTypes,
+    people: dataset.people.map((person) => ({
+      ...person,
+      groupIds: person.groupIds.filter((id) => groupIds.has(id)),
+    })),
+    connections: dataset.connections.filter(
+      ({ aId, bId, typeId }) => personIds.has(aId) && personIds.has(bId) && typeIds.has(typeId),
+    ),
+  };
 }

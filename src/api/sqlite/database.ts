@@ -16,6 +16,7 @@ export interface ClosableDatabase extends Database {
 
 /** The directory of the databases. Only a closed database can be deleted or renamed. */
 export interface DatabaseFiles {
+  hasDatabase(name: string): boolean;
   /** Creates an empty file if there is none. */
   openDatabase(name: string): Promise<ClosableDatabase>;
   /** Deletes the journal and the log too. Does nothing if the file is missing. */

@@ -1,9 +1,16 @@
-import { readFileSync, rmSync, truncateSync, writeFileSync } from "node:fs";
+import {
+  copyFileSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  truncateSync,
+  writeFileSync,
+} from "node:fs";
 
 import { FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
 import { DamagedDatabaseError } from "@/types/repository";
 import { classifyStorageError } from "@/utils/storageErrors";
-import { buildConnection, buildDataset, buildPerson } from "@test/factories";
+import { buildConnection, buildDataset, buildGroup, buildPerson } from "@test/factories";
 import { createInMemoryPhotoStore } from "@test/inMemoryPhotoStore";
 import { openNodeDatabase } from "@test/nodeDatabase";
 import { setUpDatabaseDirectory } from "@test/nodeDatabaseFiles";
@@ -21,6 +28,7 @@ const NEW_PERSON_CHANGES = createUpsertChangeSet({
   people: [buildPerson("Zoe", { notes: "z".repeat(10 * PAGE_SIZE) })],
   connections: [buildConnection("ana", "zoe")],
 });
+const REPLACEMENT_NAME = "kithmap-replacement.db";
 const REPLACEMENT = buildDataset({ people: [buildPerson("Kim")] });
 
 const { getPath, listFileNames, openRepository } = setUpDatabaseDirectory();
@@ -83,8 +91,13 @@ describe.each([
   });
 });
 
-test("the error holds every record when only an index is damaged", async () => {
-  await overwriteRootPage("connectionsByPersonA");
+test.each([
+  "connectionsByPersonA",
+  "connectionsByPersonB",
+  "sqlite_autoindex_people_1",
+  "sqlite_autoindex_connections_1",
+])("the error holds every record when only the index %s is damaged", async (indexName) => {
+  await overwriteRootPage(indexName);
 
   expect((await readLoadError()).readableDataset).toEqual(DATASET);
 });
@@ -93,6 +106,22 @@ test("the readable records omit the connections of a lost person", async () => {
   await runSql("DELETE FROM people WHERE id = 'ben'");
 
   expect((await readLoadError()).readableDataset.connections).toEqual([]);
+});
+
+test("the readable records omit the memberships of a lost group", async () => {
+  const groups = [buildGroup("Band"), buildGroup("Club")];
+  const people = [buildPerson("Ana", { groupIds: ["band", "club"] })];
+  await openRepository().replaceDataset(buildDataset({ groups, people }));
+  await runSql("DELETE FROM groups WHERE id = 'band'");
+  await overwriteRootPage("connectionsByPersonA");
+
+  expect((await readLoadError()).readableDataset.people[0].groupIds).toEqual(["club"]);
+});
+
+test("the readable records keep the connections of a lost built-in type", async () => {
+  await runSql("DELETE FROM relationshipTypes WHERE id = 'personal'");
+
+  expect((await readLoadError()).readableDataset.connections).toEqual(DATASET.connections);
 });
 
 test("a file that opens and refuses every write is reported as damage", async () => {
@@ -147,6 +176,22 @@ describe("a replacement that fails", () => {
 
   test("leaves no second file", async () => {
     await replaceOnFullDisk();
+
+    expect(listFileNames()).toEqual(["kithmap.db"]);
+  });
+});
+
+describe("the launch after an interrupted replacement", () => {
+  test("opens the replacement when the old file was already deleted", async () => {
+    renameSync(getPath(), getPath(REPLACEMENT_NAME));
+
+    expect(await openRepository({ photoStore }).loadDataset()).toEqual(DATASET);
+  });
+
+  test("deletes the replacement when the old file still exists", async () => {
+    copyFileSync(getPath(), getPath(REPLACEMENT_NAME));
+
+    await openRepository().loadDataset();
 
     expect(listFileNames()).toEqual(["kithmap.db"]);
   });

@@ -2,8 +2,8 @@ import type { Dataset } from "@/types/entities";
 import type { PhotoStore } from "@/types/photos";
 import { DamagedDatabaseError, type Repository } from "@/types/repository";
 
-import type { ClosableDatabase, DatabaseFiles } from "./database";
 import { diagnoseError } from "./damage";
+import type { ClosableDatabase, DatabaseFiles } from "./database";
 import { hasSchema } from "./migrations";
 import { createSqliteRepository } from "./sqliteRepository";
 
@@ -23,6 +23,13 @@ async function writeReplacement(files: DatabaseFiles, dataset: Dataset): Promise
   }
 }
 
+/** A replacement is committed once the old file is deleted. Until then it can be incomplete. */
+async function applyOrDiscardReplacement(files: DatabaseFiles): Promise<void> {
+  if (!files.hasDatabase(REPLACEMENT_NAME)) return;
+  if (files.hasDatabase(DATABASE_NAME)) await files.deleteDatabase(REPLACEMENT_NAME);
+  else await files.renameDatabase(REPLACEMENT_NAME, DATABASE_NAME);
+}
+
 /** Adds to the SQLite repository what concerns its file: detecting a lost one, and replacing it. */
 export function createFileRepository(files: DatabaseFiles, photoStore: PhotoStore): Repository {
   // expo-sqlite counts the opens of a file, and deletes it only after as many closes.
@@ -30,6 +37,7 @@ export function createFileRepository(files: DatabaseFiles, photoStore: PhotoStor
   let repository = createSqliteRepository(openDatabase);
 
   async function openDatabase(): Promise<ClosableDatabase> {
+    await applyOrDiscardReplacement(files);
     const openedDatabase = (database ??= await files.openDatabase(DATABASE_NAME));
     const isEmpty = !(await hasSchema(openedDatabase).catch(async (error: unknown) => {
       throw await diagnoseError(openedDatabase, error);
@@ -52,7 +60,8 @@ export function createFileRepository(files: DatabaseFiles, photoStore: PhotoStor
       database = undefined;
       repository = createSqliteRepository(openDatabase);
       await files.deleteDatabase(DATABASE_NAME);
-      await files.renameDatabase(REPLACEMENT_NAME, DATABASE_NAME);
+      // A rejection would claim that nothing changed. The next operation repeats a failed rename.
+      await applyOrDiscardReplacement(files).catch(() => {});
     },
   };
 }

@@ -6,10 +6,10 @@ import {
   type TableChanges,
 } from "@/types/repository";
 
-import { diagnoseError, findDamage, removeDanglingConnections } from "./damage";
+import { diagnoseError, findDamage, repairReferences } from "./damage";
 import type { Database } from "./database";
 import { migrateDatabase } from "./migrations";
-import { deleteRows, readNetworkRows, readRows, upsertRows } from "./statements";
+import { deleteRows, readNetworkRows, readRows, upsertRows, type ReadOptions } from "./statements";
 import { RECORD_TABLES, settingsTable, type TableName, type TableRecord } from "./tables";
 
 // Foreign keys are off by default on each SQLite connection. secure_delete zeroes deleted rows.
@@ -25,7 +25,7 @@ const TABLE_NAMES = Object.keys(RECORD_TABLES) as TableName[];
 
 type RecordChanges = { [Name in TableName]: TableChanges<TableRecord<Name>> };
 
-async function readDataset(database: Database): Promise<Dataset> {
+async function readDataset(database: Database, options: ReadOptions): Promise<Dataset> {
   const [settings] = await readRows(database, settingsTable);
   const networks = await readRows(database, RECORD_TABLES.networks);
   const networkIds = networks.map((network) => network.id);
@@ -33,9 +33,9 @@ async function readDataset(database: Database): Promise<Dataset> {
     settings,
     networks,
     relationshipTypes: await readRows(database, RECORD_TABLES.relationshipTypes),
-    groups: await readNetworkRows(database, RECORD_TABLES.groups, networkIds),
-    people: await readNetworkRows(database, RECORD_TABLES.people, networkIds),
-    connections: await readNetworkRows(database, RECORD_TABLES.connections, networkIds),
+    groups: await readNetworkRows(database, RECORD_TABLES.groups, networkIds, options),
+    people: await readNetworkRows(database, RECORD_TABLES.people, networkIds, options),
+    connections: await readNetworkRows(database, RECORD_TABLES.connections, networkIds, options),
   };
 }
 
@@ -114,10 +114,10 @@ export function createSqliteRepository(openDatabase: () => Promise<Database>): R
   return {
     loadDataset: () =>
       runOperation(async (database) => {
-        const dataset = await readDataset(database);
         // A corrupt index can hide rows without an error, and their photos would then be deleted.
         const fault = await findDamage(database);
-        if (fault) throw new DamagedDatabaseError(fault, removeDanglingConnections(dataset));
+        const dataset = await readDataset(database, { shouldUseIndexes: !fault });
+        if (fault) throw new DamagedDatabaseError(fault, repairReferences(dataset));
         return dataset;
       }),
     async saveChanges(changes) {

@@ -72,12 +72,19 @@ export async function readRows<Entity>(
   return rows.map(table.fromRow);
 }
 
+export interface ReadOptions {
+  /** False scans the table for each network, which also finds the rows that a corrupt index lacks. */
+  shouldUseIndexes: boolean;
+}
+
 export async function readNetworkRows<Entity>(
   database: Database,
   table: Table<Entity>,
   networkIds: string[],
+  { shouldUseIndexes }: ReadOptions,
 ): Promise<Entity[]> {
-  const statement = `SELECT * FROM ${table.name} WHERE networkId = ? ORDER BY rowid`;
+  const source = shouldUseIndexes ? table.name : `${table.name} NOT INDEXED`;
+  const statement = `SELECT * FROM ${source} WHERE networkId = ? ORDER BY rowid`;
   const entities: Entity[] = [];
   for (const networkId of networkIds) {
     const rows = await database.getAllAsync<Row>(statement, [networkId]);
