@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import { buildDataset, buildNetwork, buildPerson } from "@test/factories";
 import { createTestStore } from "@test/testStore";
 
@@ -149,4 +151,16 @@ describe("commitActions", () => {
       people: [{ name: "Ana", x: 5, y: 6 }, { name: "Ben" }],
     });
   });
+});
+
+test("an edit is saved while the deletion of photo files is pending", async () => {
+  const { dispatch, services } = await createTestStore(DATASET);
+  jest.spyOn(services.photoStore, "deletePhotos").mockReturnValue(new Promise(() => {}));
+  dispatch(DELETE_ANA);
+  await setImmediate();
+
+  dispatch(movePerson("work", { id: "ben", x: 5, y: 6 }));
+  await setImmediate();
+
+  expect((await services.repository.loadDataset()).people[0]).toMatchObject({ x: 5, y: 6 });
 });

@@ -62,10 +62,10 @@ export function createPersistence(
     savedState = state;
   }
 
-  async function deleteUnreferencedPhotos(): Promise<void> {
+  function takeUnreferencedPhotoPaths(): string[] {
     const historyPaths = selectHistoryPhotoPaths(store.getState());
     const candidatePaths = [...removedPhotoPaths].filter((path) => !historyPaths.has(path));
-    if (candidatePaths.length === 0) return;
+    if (candidatePaths.length === 0) return [];
 
     const savedPaths = selectPhotoPaths(savedState);
     const currentPaths = selectPhotoPaths(store.getState());
@@ -74,19 +74,21 @@ export function createPersistence(
     );
     const restoredPaths = candidatePaths.filter((path) => currentPaths.has(path));
     for (const path of [...unreferencedPaths, ...restoredPaths]) removedPhotoPaths.delete(path);
-    await photoStore.deletePhotos(unreferencedPaths);
+    return unreferencedPaths;
   }
 
-  function saveState(): Promise<void> {
-    return enqueueWrite(async () => {
+  async function saveState(): Promise<void> {
+    const photoPaths = await enqueueWrite(async () => {
       try {
         await writeState(store.getState());
         store.dispatch(setSaveFailure(undefined));
       } catch (error) {
         store.dispatch(setSaveFailure(classifyStorageError(error)));
       }
-      await deleteUnreferencedPhotos();
+      return takeUnreferencedPhotoPaths();
     });
+    // Outside the queue: the deletion waits for timers, which Android stops in the background.
+    if (photoPaths.length > 0) await photoStore.deletePhotos(photoPaths);
   }
 
   function commitActions(createActions: ActionFactory): Promise<void> {
