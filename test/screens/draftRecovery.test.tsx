@@ -154,3 +154,15 @@ test.each([
 
   expect(getNetworkRow("Work")).toBeOnTheScreen();
 });
+
+test("a recovered draft omits a group that was never stored", async () => {
+  const services = await launchApp(buildDataset({ people: [buildPerson("Ana")] }));
+  await screen.unmount();
+  const values = { name: "Zoe", photoUris: [], mainPhotoIndex: 0, groupIds: ["band"] };
+  await services.drafts.saveDraft({ networkId: "work", values });
+  await renderApp(services);
+
+  await pressButton("Save");
+
+  expect((await loadPeople(services))[1]).toMatchObject({ name: "Zoe", groupIds: [] });
+});

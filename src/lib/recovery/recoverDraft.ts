@@ -37,5 +37,8 @@ export async function recoverDraft(
     maxCount: MAX_PHOTO_COUNT - photoUris.length,
     onPhoto: (photoPath) => photoUris.push(photoPath),
   });
-  return { ...draft, values: { ...draft.values, photoUris } };
+  const groupIds = draft.values.groupIds.filter((groupId) =>
+    dataset.groups.some(({ id }) => id === groupId),
+  );
+  return { ...draft, values: { ...draft.values, photoUris, groupIds } };
 }
