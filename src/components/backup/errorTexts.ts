@@ -33,7 +33,7 @@ export const RESTORE_ERROR_TEXTS: Record<BackupErrorCode, ErrorText> = {
   },
   limitExceeded: {
     title: "This file is too large",
-    message: `It unpacks to far more than a backup of its size would. ${USE_ORIGINAL_TEXT}`,
+    message: `Part of it is far larger than in a real backup. ${USE_ORIGINAL_TEXT}`,
   },
   unexpectedPath: {
     title: "This backup has been altered",

@@ -1,6 +1,6 @@
 // People and connections are stored as JSON Lines, so that they can be streamed in short steps.
 import { convertToBackupError } from "./backupError";
-import { checkBufferSize } from "./limits";
+import { checkLineSize } from "./limits";
 
 const LINE_FEED = 0x0a;
 const utf8Decoder = new TextDecoder("utf-8", { fatal: true });
@@ -34,7 +34,6 @@ export function createJsonLinesDecoder() {
   function appendChunk(chunk: Uint8Array): void {
     pendingChunks.push(chunk);
     pendingByteCount += chunk.length;
-    checkBufferSize(pendingByteCount);
   }
 
   function takePendingBytes(): Uint8Array {
@@ -54,6 +53,7 @@ export function createJsonLinesDecoder() {
     appendChunk(chunk.subarray(0, linesEnd));
     const values = isFinal || linesEnd > 0 ? decodeJsonLines(takePendingBytes()) : [];
     appendChunk(chunk.subarray(linesEnd));
+    checkLineSize(pendingByteCount);
     return values;
   };
 }

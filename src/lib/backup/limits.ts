@@ -1,8 +1,10 @@
 // These limits protect the reader's memory. A backup can have any number of records and photos.
 import { BackupError } from "./backupError";
 
-/** For what is in memory as a whole: the manifest, a photo, a line or the zip directory. */
+/** For what is in memory as a whole: the manifest, a photo or the zip directory. */
 export const MAX_BUFFER_BYTE_COUNT = 100e6;
+/** A person whose every text has its greatest length takes 1.3 MB. */
+export const MAX_LINE_BYTE_COUNT = 5e6;
 
 /** Records deflate to a third to a twentieth of their size, and a zip bomb to a thousandth. */
 const MAX_COMPRESSION_RATIO = 100;
@@ -17,6 +19,10 @@ function checkLimit(name: string, value: number, limit: number): void {
 
 export function checkBufferSize(byteCount: number): void {
   checkLimit("Buffer byteCount", byteCount, MAX_BUFFER_BYTE_COUNT);
+}
+
+export function checkLineSize(byteCount: number): void {
+  checkLimit("Line byteCount", byteCount, MAX_LINE_BYTE_COUNT);
 }
 
 export function checkCompressionRatio(byteCount: number, compressedByteCount: number): void {

@@ -1,11 +1,11 @@
-import { zipSync } from "fflate";
+import { strToU8, unzipSync, zipSync } from "fflate";
 
 import { buildConnection, buildDataset, buildNetwork, buildPerson } from "@test/factories";
 import { createBackupBytes, replaceEntryText, rezipArchive } from "@test/testBackups";
 import { buildPickedFile } from "@test/testFiles";
 
 import { BackupError } from "./backupError";
-import { MAX_BUFFER_BYTE_COUNT } from "./limits";
+import { MAX_BUFFER_BYTE_COUNT, MAX_LINE_BYTE_COUNT } from "./limits";
 import { pickBackup, readBackup, readBackupPhoto } from "./readBackup";
 
 const DATASET = buildDataset({
@@ -215,6 +215,15 @@ test.each([
   ["blank lines", "\n", "\n".repeat(3e6)],
 ])("a small file that unpacks to %s is refused", async (_description, pattern, replacement) => {
   const bytes = replaceEntryText(backupBytes, "people.jsonl", pattern, replacement);
+
+  expect(await getErrorCode(bytes)).toBe("limitExceeded");
+});
+
+test("an uncompressed line above the limit is refused", async () => {
+  const longName = "a".repeat(2 * MAX_LINE_BYTE_COUNT);
+  const entries = unzipSync(backupBytes);
+  const text = Buffer.from(entries["people.jsonl"]).toString().replace("Ana", longName);
+  const bytes = zipSync({ ...entries, "people.jsonl": strToU8(text) }, { level: 0 });
 
   expect(await getErrorCode(bytes)).toBe("limitExceeded");
 });

@@ -1,7 +1,6 @@
 import type { z } from "zod";
 
 import { getPairKey, includesPerson } from "@/lib/model/connections";
-import { getGroupNameKey } from "@/lib/model/groups";
 import { createRoleAcceptor } from "@/lib/model/roleCycles";
 import { isDirectedRole } from "@/lib/model/roles";
 import type { Connection, Person } from "@/types/entities";
@@ -64,11 +63,7 @@ function indexManifest({ networks, relationshipTypes, groups }: Manifest) {
   const networkIds = collectUniqueKeys(networks.map(getId), "Network id");
   const typeIds = collectUniqueKeys(relationshipTypes.map(getId), "Type id");
   collectUniqueKeys(groups.map(getId), "Group id");
-  const groupNameKeys = new Set<string>();
-  for (const { networkId, name } of groups) {
-    checkReference(networkIds, networkId, "networkId");
-    addUniqueKey(groupNameKeys, `${networkId}|${getGroupNameKey(name)}`, "Group name");
-  }
+  for (const { networkId } of groups) checkReference(networkIds, networkId, "networkId");
   const networkIdsByGroupId = new Map(groups.map(({ id, networkId }) => [id, networkId]));
   return { networkIds, typeIds, networkIdsByGroupId };
 }
