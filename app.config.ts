@@ -58,6 +58,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // The navigation bar takes the style that ThemeProvider sets only without the contrast scrim.
+    ["expo-navigation-bar", { enforceContrast: false }],
     [
       "expo-splash-screen",
       {

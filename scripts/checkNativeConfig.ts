@@ -121,6 +121,12 @@ await test("Android never mirrors the layout", async () => {
   assert.equal(application.$["android:supportsRtl"], "false");
 });
 
+await test("Android's navigation bar has no contrast scrim, so that it can follow the theme", () => {
+  const styles = readGeneratedFile("android/app/src/main/res/values/styles.xml");
+
+  assert.match(styles, /name="android:enforceNavigationBarContrast"[^>]*>false</);
+});
+
 await test("iOS has only the allowed usage descriptions", () => {
   assert.deepEqual([...readUsageDescriptions().keys()].sort(), ALLOWED_IOS_USAGE_KEYS);
 });
