@@ -31,8 +31,9 @@ export function appendConnections(
   for (const candidate of candidates) {
     const { aId, bId } = candidate;
     const pairKey = getPairKey(candidate);
-    if (aId === bId || !personIds.has(aId) || !personIds.has(bId) || pairKeys.has(pairKey))
+    if (aId === bId || !personIds.has(aId) || !personIds.has(bId) || pairKeys.has(pairKey)) {
       continue;
+    }
     pairKeys.add(pairKey);
     newConnections.push(acceptRole(candidate) ? candidate : { ...candidate, ...NO_ROLE });
   }
