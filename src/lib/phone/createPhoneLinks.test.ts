@@ -13,6 +13,16 @@ test.each([
   ["the optional 0 after 00", "0044 (0)20 7946 0958", "tel:00442079460958"],
   ["brackets around a country code", "(+44) 20 7946 0958", "tel:+442079460958"],
   ["words around the number", "Mobile: +1 555 0142 (evenings)", "tel:+15550142"],
+  ["the optional 0 between dashes", "+44-(0)20-7946-0958", "tel:+442079460958"],
+  ["the spaced slash after an area code", "0049 171 / 1234567", "tel:00491711234567"],
+  ["a remark with a digit", "Mobile: 555 0142 (2nd phone)", "tel:5550142"],
+  ["opening hours", "555 0142 (9-5)", "tel:5550142"],
+  ["a full stop", "555 0142.", "tel:5550142"],
+  ["a second number after a slash", "555 0142 / 555 0199", "tel:5550142"],
+  ["a second number after a comma", "555 0142, 555 0199", "tel:5550142"],
+  ["a second number after a comma without a space", "555 0142,555 0199", "tel:5550142"],
+  ["an unspaced second number after a comma", "5550142,5550199", "tel:5550142"],
+  ["a query string", "5550142?body=Hello", "tel:5550142"],
 ])("the call link omits %s", (_description, phone, expectedUrl) => {
   expect(createPhoneLinks(phone).callUrl).toBe(expectedUrl);
 });
@@ -50,16 +60,14 @@ test.each([
   "Room 101",
   "1-800-FLOWERS",
   "1 800 555 HELP",
-  "555 0142 (9-5)",
   "555 0142 (2)",
   "Room 101: 555 0142",
   "555 0142 555 0199",
   "+1 555 0142 555 0199",
   "07700 900123 07700 900124",
-  "555 0142 / 555 0199",
-  "555 0142, 555 0199",
   "555 0142/43",
-  "5550142?body=Hello",
+  "0049 171 / 12",
+  "555 0142 2nd phone",
 ])("%s has no links", (phone) => {
   expect(createPhoneLinks(phone)).toBeUndefined();
 });

@@ -13,20 +13,17 @@ const MIN_DIGIT_COUNTS = { alone: 3, besideWords: 7 };
 const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const INTERNATIONAL_PREFIX = /^(\+|00|011)/;
 /** In "+44 (0)20" and "+44 (020)", the 0 is not dialled after the country code. Italy's is. */
-const TRUNK_ZERO = /^(\(?(?:\+|00)(?!39)\d{1,3}\)? ?\()0/;
+const TRUNK_ZERO = /^(\(?(?:\+|00)(?!39)\d{1,3}\)?[ .-]?\( ?)0/;
 
-const NUMBER = String.raw`(?:\(\+\d+\)|\+)?(?:[\d*# ./-]|\(\d+\))*?[\d*#]`;
-const EXTENSION = String.raw`[ ,;(]*(?:extension|ext\.?|x)[ :=]*| #`;
-const PAUSED_CODE = String.raw`[,;][\d*#,;]*[\d#]`;
-/** The whole text: words, the number, an extension or a code, and words. Words have no digits. */
-const PHONE_TEXT = new RegExp(
-  String.raw`^(\D*?)(${NUMBER})(?:(?:${EXTENSION})(\d+)\)?|(${PAUSED_CODE}))?([ ,(]\D*)?$`,
-  "i",
-);
-/** A slash before a short ending gives an alternative, as in "555 0142/43". */
-const ALTERNATIVE_ENDING = /\/(\D*\d){0,4}$/;
-/** Capitals after the digits can be the keys of a number, as in "1 800 555 HELP". */
-const KEYPAD_LETTERS = /^ [A-Z]{2}/;
+/** The first run of keys, separators and bracketed digits. It never ends in a separator. */
+const FIRST_NUMBER = /(?:^#|\+ ?)?(?:[ ./-]*(?:[\d*]#?|\( ?\+?\d+ ?\)))+/;
+const EXTENSION = /^(?:[ ,;(]*(?:extension|ext\.?|x)[ :=]*| #)(\d+#?)/i;
+/** Excludes a second number, as in "555 0142,5550199" and "555 0142,555 0199". */
+const PAUSED_CODE = /^(?:,, ?|[,;](?!\d{7}))[\d*#,;]*[\d#](?! ?\d)/;
+/** The end of the number is unclear in "555 0142/43" and "555 0142 (2)". */
+const AMBIGUOUS_ENDING = /\/(\D*\d){0,4}$|\)$/;
+/** Letters can continue a number, as in "555 0142 2nd" and "1 800 555 HELP". */
+const ADJACENT_LETTERS = /^(\p{L}|[ -][A-Z]{2})/u;
 
 function normalizePhoneText(phone: string): string {
   return (
@@ -53,25 +50,46 @@ function hasPlausibleLength(number: string, hasWords: boolean): boolean {
   );
 }
 
-/**
- * Returns links only when every digit of the free text `phone` belongs to one number or to its
- * extension. Only dial characters reach a link.
- */
-export function createPhoneLinks(phone: string): PhoneLinks | undefined {
-  const match = PHONE_TEXT.exec(normalizePhoneText(phone));
-  if (!match) return undefined;
-  const [, textBefore, writtenNumber, extension, pausedCode = "", textAfter = ""] = match;
-  if (ALTERNATIVE_ENDING.test(writtenNumber) || KEYPAD_LETTERS.test(textAfter)) return undefined;
-
+/** Returns the keys to dial for `writtenNumber`, or undefined unless it is clearly one number. */
+function parseNumber(writtenNumber: string, hasWords: boolean): string | undefined {
   const number = writtenNumber
     .trim()
     .replace(TRUNK_ZERO, "$1")
     .replace(/[^\d+*#]/g, "");
-  if (!hasPlausibleLength(number, textBefore + textAfter !== "")) return undefined;
-  // A comma makes the dialler pause before it sends the rest.
-  const dialSequence = number + (extension ? `,${extension}` : pausedCode);
+  const isClear = hasPlausibleLength(number, hasWords) && !AMBIGUOUS_ENDING.test(writtenNumber);
+  return isClear ? number : undefined;
+}
+
+/** Returns the first number of "555 0142 / 555 0199", where each part must be a whole number. */
+function parseFirstAlternative(digitRun: string): string | undefined {
+  const numbers = digitRun.split("/").map((part) => parseNumber(part, true));
+  return numbers.includes(undefined) ? undefined : numbers[0];
+}
+
+/** Returns the keys to send after the number. A comma makes the dialler pause. */
+function parseSuffix(textAfter: string): string {
+  const extension = EXTENSION.exec(textAfter)?.[1];
+  return extension ? `,${extension}` : (PAUSED_CODE.exec(textAfter)?.[0].replace(" ", "") ?? "");
+}
+
+/**
+ * Returns links to the first run of digits in the free text `phone`, if it is clearly one number.
+ * Only dial characters reach a link.
+ */
+export function createPhoneLinks(phone: string): PhoneLinks | undefined {
+  const text = normalizePhoneText(phone);
+  const match = FIRST_NUMBER.exec(text);
+  if (!match) return undefined;
+  const [digitRun] = match;
+  const textAfter = text.slice(match.index + digitRun.length);
+  const suffix = parseSuffix(textAfter);
+  if (suffix === "" && ADJACENT_LETTERS.test(textAfter)) return undefined;
+
+  const hasWords = match.index > 0 || (textAfter !== "" && suffix === "");
+  const number = parseNumber(digitRun, hasWords) ?? parseFirstAlternative(digitRun);
+  if (number === undefined) return undefined;
   return {
-    callUrl: `tel:${dialSequence.replaceAll("#", "%23")}`,
+    callUrl: `tel:${(number + suffix).replaceAll("#", "%23")}`,
     messageUrl: `sms:${number.replaceAll("#", "%23")}`,
   };
 }
