@@ -2,7 +2,8 @@
 import { getSignificantDigits } from "@/lib/phone/comparePhones";
 import { extractDigits } from "@/utils/normalizeText";
 
-const NUMBER = /\d[\d ().\/-]*/g;
+/** Contacts formats numbers with non-breaking spaces and hyphens. */
+const NUMBER = /\d[\d\p{Zs}\p{Pd}()./]*/gu;
 /** Precedes each number of an index, so that a key can require the start of a number. */
 const NUMBER_START = "|";
 const COUNTRY_CODE_LENGTHS = [1, 2, 3];

@@ -3,7 +3,7 @@ import type { Group } from "@/types/entities";
 import { listNumberKeys } from "./numberSearch";
 import { normalizeSearchText } from "./searchIndex";
 
-const NUMERIC_WORD = /^[\d+()./-]+$/;
+const NUMERIC_WORD = /^[\d+()./\p{Pd}]+$/u;
 
 /** One word of a query. */
 export interface SearchTerm {
@@ -15,7 +15,8 @@ export interface SearchTerm {
 }
 
 export function parseQuery(query: string, groups: Group[]): SearchTerm[] {
-  const words = normalizeSearchText(query)
+  // A number that was copied from Contacts has direction marks around it.
+  const words = normalizeSearchText(query.replace(/[\u200e\u200f\u202a-\u202e]/g, ""))
     .split(/\s+/)
     .filter((word) => word !== "");
   // The numeric words also match as one number, in which "+44" need not be found by itself.

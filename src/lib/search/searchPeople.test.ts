@@ -41,6 +41,16 @@ test.each([
   expect(searchNames(PEOPLE, query)).toEqual([expectedName]);
 });
 
+test("a number with the separators of Contacts is found by its digits", () => {
+  const people = [{ name: "Vic Lowe", phone: "(202)\u00a0555\u20110142" }];
+
+  expect(searchNames(people, "2025550142")).toEqual(["Vic Lowe"]);
+});
+
+test("a number that is pasted from Contacts finds its owner", () => {
+  expect(searchNames(PEOPLE, "\u202d07700\u00a0900\u2011123\u202c")).toEqual(["Tom Hale"]);
+});
+
 test("a blank query returns everyone", () => {
   expect(searchPeople(PEOPLE, "  ")).toBe(PEOPLE);
 });
