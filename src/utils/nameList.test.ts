@@ -10,5 +10,5 @@ test.each([
 });
 
 test("formatInlineName truncates a long name", () => {
-  expect(formatInlineName("W".repeat(200))).toBe(`${"W".repeat(18)}…`);
+  expect(formatInlineName("W".repeat(200))).toBe(`${"W".repeat(24)}…`);
 });

@@ -2,7 +2,7 @@ import { formatCount } from "./counts";
 import { abbreviateText } from "./graphemes";
 import { isolateDirection } from "./textDirection";
 
-const MAX_NAME_LENGTH = 18;
+const MAX_NAME_LENGTH = 24;
 
 /** Returns `name` for use in a sentence, truncated so that the words around it stay visible. */
 export function formatInlineName(name: string): string {
