@@ -17,6 +17,7 @@ test.each([
   ["the spaced slash after an area code", "0049 171 / 1234567", "tel:00491711234567"],
   ["a remark with a digit", "Mobile: 555 0142 (2nd phone)", "tel:5550142"],
   ["opening hours", "555 0142 (9-5)", "tel:5550142"],
+  ["the optional 0 after a word and 00", "Tel. 0044 (0)20 7946 0958", "tel:00442079460958"],
   ["a full stop", "555 0142.", "tel:5550142"],
   ["a second number after a slash", "555 0142 / 555 0199", "tel:5550142"],
   ["a second number after a comma", "555 0142, 555 0199", "tel:5550142"],

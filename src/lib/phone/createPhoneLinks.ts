@@ -13,7 +13,7 @@ const MIN_DIGIT_COUNTS = { alone: 3, besideWords: 7 };
 const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const INTERNATIONAL_PREFIX = /^(\+|00|011)/;
 /** In "+44 (0)20" and "+44 (020)", the 0 is not dialled after the country code. Italy's is. */
-const TRUNK_ZERO = /^(\(?(?:\+|00)(?!39)\d{1,3}\)?[ .-]?\( ?)0/;
+const TRUNK_ZERO = /^(\D*(?:\+|00)(?!39)\d{1,3}\)?[ .-]?\( ?)0/;
 
 /** The first run of keys, separators and bracketed digits. It never ends in a separator. */
 const FIRST_NUMBER = /(?:^#|\+ ?)?(?:[ ./-]*(?:[\d*]#?|\( ?\+?\d+ ?\)))+/;
@@ -52,12 +52,9 @@ function hasPlausibleLength(number: string, hasWords: boolean): boolean {
 
 /** Returns the keys to dial for `writtenNumber`, or undefined unless it is clearly one number. */
 function parseNumber(writtenNumber: string, hasWords: boolean): string | undefined {
-  const number = writtenNumber
-    .trim()
-    .replace(TRUNK_ZERO, "$1")
-    .replace(/[^\d+*#]/g, "");
-  const isClear = hasPlausibleLength(number, hasWords) && !AMBIGUOUS_ENDING.test(writtenNumber);
-  return isClear ? number : undefined;
+  if (AMBIGUOUS_ENDING.test(writtenNumber)) return undefined;
+  const number = writtenNumber.replace(TRUNK_ZERO, "$1").replace(/[^\d+*#]/g, "");
+  return hasPlausibleLength(number, hasWords) ? number : undefined;
 }
 
 /** Returns the first number of "555 0142 / 555 0199", where each part must be a whole number. */
