@@ -78,6 +78,14 @@ describe("from the Graph's chip", () => {
     expect((await loadGroupNames(services)).Cleo).toEqual(["Climbing"]);
   });
 
+  test("a group's row lists its members by name", async () => {
+    await launchGraph({ ...DATASET, people: DATASET.people.toReversed() });
+
+    await pressButton("2 groups");
+
+    expect(screen.getByText("2 people · Ana, Ben")).toBeOnTheScreen();
+  });
+
   test("a name that is in use is refused", async () => {
     await launchGroups();
     await pressButton("New group");

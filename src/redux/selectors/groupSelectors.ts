@@ -6,7 +6,7 @@ import { sortByName } from "@/utils/names";
 import type { RootState } from "../rootReducer";
 import { createAppSelector } from "./createAppSelector";
 import { selectNetworkContent } from "./networkSelectors";
-import { selectNetworkPeople } from "./personSelectors";
+import { selectSortedNetworkPeople } from "./personSelectors";
 
 export function selectNetworkGroups(state: RootState, networkId: string): Group[] {
   return selectNetworkContent(state, networkId).groups;
@@ -20,8 +20,8 @@ export const selectGroupsById = createAppSelector([selectNetworkGroups], (groups
   indexById(groups),
 );
 
-/** A group without members has no entry. */
+/** Members are sorted by name. A group without members has no entry. */
 export const selectMembersByGroupId = createAppSelector(
-  [selectNetworkPeople],
+  [selectSortedNetworkPeople],
   indexMembersByGroupId,
 );
