@@ -1,6 +1,7 @@
 import type { Person } from "@/types/entities";
 import { joinLabelParts } from "@/utils/accessibilityLabel";
 import { formatNumber, formatPersonCount, pluralizeNoun } from "@/utils/counts";
+import { listNameForms } from "@/utils/shortNames";
 
 import { listShownIds } from "./createTree";
 import type { Tree, TreeCard } from "./types";
@@ -15,8 +16,11 @@ export function describeTree(tree: Tree, focusName: string): string {
 
 /** Returns the two lines of a person's card. The second is empty for a name of one word. */
 export function splitCardName({ name, isMe }: Person): [string, string] {
-  const [firstName, ...otherNames] = name.trim().split(/\s+/);
-  return [firstName, isMe ? "You" : otherNames.join(" ")];
+  const words = name.trim().split(/\s+/);
+  // The first word is no form of the name if it is a title, as in "Dr. Ana Silva".
+  const firstWordCount = words.length > 2 && listNameForms(name)[0] !== words[0] ? 2 : 1;
+  const firstLine = words.slice(0, firstWordCount).join(" ");
+  return [firstLine, isMe ? "You" : words.slice(firstWordCount).join(" ")];
 }
 
 /** Returns what a screen reader says for `card`, such as "Mei Chen, your partner's sibling". */
