@@ -11,7 +11,7 @@ export function NoConnectionsCard() {
         <CardRow
           leading={<IconDisc icon="link" color="textSecondary" />}
           title="No connections yet"
-          subtitle="Add their family above, or tap “Connect to…” for anyone else."
+          subtitle="Add family or colleagues above, or tap “Connect to…” for anyone else."
         />
       </Card>
     </View>

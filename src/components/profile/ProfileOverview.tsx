@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 
-import { RelationshipCard } from "@/components/tree/RelationshipCard";
 import { Button } from "@/components/ui/Button";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { StatsRow } from "@/components/ui/StatsRow";
@@ -12,6 +11,7 @@ import { pluralizeNoun } from "@/utils/counts";
 import { AddRelativeButtons } from "./AddRelativeButtons";
 import { DetailsCard } from "./DetailsCard";
 import { ExploreButtons } from "./ExploreButtons";
+import { RelationshipCard } from "./RelationshipCard";
 
 function getConnectionStats(connections: Connection[]) {
   const strongCount = connections.filter(({ strength }) => strength === "strong").length;

@@ -19,7 +19,7 @@ const DEFAULT_MIN_ZOOM = 0.5;
 const MAGNIFIED_ZOOM = 1.5;
 
 export interface TreeCanvasHandle {
-  recenter: () => void;
+  recenterCamera: () => void;
 }
 
 interface TreeCanvasProps {
@@ -38,12 +38,12 @@ export function TreeCanvas({ ref, tree, canvasSize, onCardPress }: TreeCanvasPro
   const gesture = useSimultaneousGestures(pan, pinch);
   const [scale, setScale] = useState(1);
 
-  const recenter = useCallback(
+  const recenterCamera = useCallback(
     () => scheduleOnUI(animateCamera, camera, { x, y, zoom }),
     [camera, x, y, zoom],
   );
-  useEffect(recenter, [recenter]);
-  useImperativeHandle(ref, () => ({ recenter }), [recenter]);
+  useEffect(recenterCamera, [recenterCamera]);
+  useImperativeHandle(ref, () => ({ recenterCamera }), [recenterCamera]);
 
   useAnimatedReaction(
     () => (camera.viewport.get().zoom > MAGNIFIED_ZOOM ? 2 : 1),

@@ -5,7 +5,8 @@ import {
   type Route,
 } from "@/lib/analysis/routeSearch";
 import { getOtherPersonId, groupConnectionsByPerson } from "@/lib/model/connections";
-import { getRelativeRole, RELATIVE_ROLES, type RelativeRole } from "@/lib/model/roles";
+import { getRelativeRole, type RelativeRole } from "@/lib/model/roles";
+import { getRoleNoun } from "@/lib/people/roleTexts";
 import type { Connection } from "@/types/entities";
 
 import { formatBloodTerm } from "./bloodTerms";
@@ -61,7 +62,7 @@ function formatTerm(index: ConnectionIndex, { fromId, toId, roles }: Segment): s
   // A sibling is one generation up to a shared parent, recorded or not, and one down.
   const upCount = roles.filter((role) => role === "parent" || role === "sibling").length;
   const downCount = roles.filter((role) => role === "child" || role === "sibling").length;
-  if (upCount + downCount === 0) return RELATIVE_ROLES[roles[0]].label.toLowerCase();
+  if (upCount + downCount === 0) return getRoleNoun(roles[0]);
   const isHalf = upCount === 1 && downCount === 1 && areHalfSiblings(index, fromId, toId);
   return isHalf ? "half-sibling" : formatBloodTerm(upCount, downCount);
 }

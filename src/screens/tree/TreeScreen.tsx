@@ -57,7 +57,7 @@ export function TreeScreen({ navigation, route }: NetworksScreenProps<"Tree">) {
             <IconButton
               icon="center-focus-strong"
               label="Recenter"
-              onPress={() => canvasRef.current?.recenter()}
+              onPress={() => canvasRef.current?.recenterCamera()}
             />
           )}
           {tree && (
