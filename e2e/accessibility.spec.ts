@@ -1,7 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 
-import { SCREEN_STATES, showState } from "./states";
-import { switchColorScheme } from "./support/actions";
+import { SCREEN_STATES, showState, switchToLightTheme } from "./states";
 import { expect, test } from "./support/fixtures";
 
 const AXE_OPTIONS = {
@@ -32,7 +31,7 @@ for (const state of SCREEN_STATES) {
     await showState(page, state);
 
     const darkViolations = await findSeriousViolations(page);
-    await switchColorScheme(page, "light");
+    await switchToLightTheme(page, state);
     const lightViolations = await findSeriousViolations(page);
 
     expect({ darkViolations, lightViolations }).toEqual({

@@ -1,5 +1,4 @@
-import { SCREEN_STATES, showState } from "./states";
-import { switchColorScheme } from "./support/actions";
+import { SCREEN_STATES, showState, switchToLightTheme } from "./states";
 import { test } from "./support/fixtures";
 
 const VIEWPORTS = [
@@ -18,7 +17,7 @@ for (const viewport of VIEWPORTS) {
         await showState(page, state);
 
         await page.screenshot({ path: `${outputDirectory}/${state.name}-dark.png` });
-        await switchColorScheme(page, "light");
+        await switchToLightTheme(page, state);
         await page.screenshot({ path: `${outputDirectory}/${state.name}-light.png` });
       });
     }

@@ -13,9 +13,9 @@ import { pictureStates } from "./pictureStates";
 import { settingsStates } from "./settingsStates";
 import { storageStates } from "./storageStates";
 import { treeStates } from "./treeStates";
-import { openScenario, waitForTransitions } from "../support/actions";
+import { openScenario, switchColorScheme, waitForTransitions } from "../support/actions";
 
-/** Every screen in every state, as `{ name, scenario?, enterState? }`. */
+/** Every screen in every state, as `{ name, scenario?, enterState?, isResetByTheme? }`. */
 export const SCREEN_STATES = [
   ...networkStates,
   ...graphStates,
@@ -38,4 +38,10 @@ export async function showState(page, { scenario, enterState }) {
   await openScenario(page, scenario);
   await enterState?.(page);
   await waitForTransitions(page);
+}
+
+/** Switches a shown state to the light theme, and enters it again if the switch ends it. */
+export async function switchToLightTheme(page, state) {
+  await switchColorScheme(page, "light");
+  if (state.isResetByTheme) await showState(page, state);
 }

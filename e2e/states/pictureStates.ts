@@ -58,4 +58,4 @@ export const pictureStates = [
       await waitForHeading(page, "Couldn't share the picture");
     },
   },
-];
+].map((state) => ({ ...state, isResetByTheme: true }));
