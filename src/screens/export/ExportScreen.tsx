@@ -1,11 +1,11 @@
 import { ExportOverview } from "@/components/export/ExportOverview";
 import { ExportResult } from "@/components/export/ExportResult";
 import { FileDeliveryScreen } from "@/components/export/FileDeliveryScreen";
+import { NoPeopleScreen } from "@/components/export/NoPeopleScreen";
 import { describeDeliveryError } from "@/components/export/describeDeliveryError";
 import { Screen } from "@/components/layout/Screen";
 import { Button } from "@/components/ui/Button";
 import { Header } from "@/components/ui/Header";
-import { StatusMessage } from "@/components/ui/StatusMessage";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { getExportFileName } from "@/lib/export/fileName";
 import { selectNetwork } from "@/redux/selectors/networkSelectors";
@@ -23,19 +23,13 @@ export function ExportScreen({ navigation, route }: RootScreenProps<"Export">) {
 
   if (!hasPeople) {
     return (
-      <Screen header={header}>
-        <StatusMessage
-          icon="ios-share"
-          title="Nothing to export yet"
-          message="Once this network has people, you can save them as a spreadsheet."
-        >
-          <Button
-            label="Add a person"
-            icon="add"
-            onPress={() => navigation.replace("PersonEditor", { networkId })}
-          />
-        </StatusMessage>
-      </Screen>
+      <NoPeopleScreen
+        networkId={networkId}
+        header={header}
+        icon="ios-share"
+        title="Nothing to export yet"
+        message="Once this network has people, you can save them as a spreadsheet."
+      />
     );
   }
   return (

@@ -1,5 +1,6 @@
 import { useCallback, useState } from "react";
 
+import { NoPeopleScreen } from "@/components/export/NoPeopleScreen";
 import { Screen } from "@/components/layout/Screen";
 import { PictureSharing } from "@/components/picture/PictureSharing";
 import { Button } from "@/components/ui/Button";
@@ -49,19 +50,13 @@ export function PictureScreen({ navigation, route }: RootScreenProps<"Picture">)
 
   if (!hasPeople) {
     return (
-      <Screen header={header}>
-        <StatusMessage
-          icon="image"
-          title="Nothing to draw yet"
-          message="Once this network has people, you can share it as a picture."
-        >
-          <Button
-            label="Add a person"
-            icon="add"
-            onPress={() => navigation.replace("PersonEditor", { networkId })}
-          />
-        </StatusMessage>
-      </Screen>
+      <NoPeopleScreen
+        networkId={networkId}
+        header={header}
+        icon="image"
+        title="Nothing to draw yet"
+        message="Once this network has people, you can share it as a picture."
+      />
     );
   }
   if (subject === "subset" && subset?.content.people.length === 0) {
