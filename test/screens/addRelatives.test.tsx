@@ -55,6 +55,14 @@ test("a descendant is refused as a parent, with the reason", async () => {
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
 });
 
+test("a sibling is by default also the child of the person's parents", async () => {
+  const services = await launchForm("Add sibling", "ben>ana");
+
+  await submitName("Zoe");
+
+  expect(await saveAndListParentIds(services)).toEqual(["ben", "ben"]);
+});
+
 describe("a child", () => {
   test.each([
     ["the one current partner", "ana=ben ana/cy", ["ana", "ben"]],

@@ -46,15 +46,17 @@ interface AddRelativesFormProps {
 export function AddRelativesForm({ person, relativeRole, onClose }: AddRelativesFormProps) {
   const picker = useTargetPicker(person, true);
   const { targets } = picker;
-  const { partners, coParents, toggleCoParent } = useCoParents(person, relativeRole);
-  const people: [Person, ...Person[]] = [person, ...coParents];
-  const roleError = useRoleCycleError(
+  const { candidates, coParents, toggleCoParent } = useCoParents(person, relativeRole);
+  const pairWithTargets = (other: Person) => targets.map((target) => [target, other] as const);
+  const personError = useRoleCycleError(person.networkId, relativeRole, pairWithTargets(person));
+  const coParentError = useRoleCycleError(
     person.networkId,
-    relativeRole,
-    people.flatMap((other) => targets.map((target) => [target, other] as const)),
+    "child",
+    coParents.flatMap(pairWithTargets),
   );
+  const roleError = personError ?? coParentError;
   const saveConnections = useBulkConnectionSave(targets.length > 0);
-  const [personName, ...partnerNames] = formatSentenceNames([person, ...partners]);
+  const [personName, ...candidateNames] = formatSentenceNames([person, ...candidates]);
 
   const header = (
     <Header
@@ -70,18 +72,18 @@ export function AddRelativesForm({ person, relativeRole, onClose }: AddRelatives
   const footer = (
     <View className="gap-2">
       {roleError !== undefined && <FieldError message={roleError} />}
-      {partners.map((partner, index) => (
+      {candidates.map((candidate, index) => (
         <CoParentSwitch
-          key={partner.id}
-          name={partnerNames[index]}
-          isOn={coParents.includes(partner)}
-          onChange={() => toggleCoParent(partner.id)}
+          key={candidate.id}
+          name={candidateNames[index]}
+          isOn={coParents.includes(candidate)}
+          onChange={() => toggleCoParent(candidate.id)}
         />
       ))}
       <Button
         label="Save"
         isDisabled={!picker.canSave || roleError !== undefined}
-        onPress={() => saveConnections(addRelatives(people, targets, relativeRole))}
+        onPress={() => saveConnections(addRelatives(person, targets, relativeRole, coParents))}
       />
     </View>
   );

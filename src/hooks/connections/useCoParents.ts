@@ -6,9 +6,9 @@ import { selectPersonConnections } from "@/redux/selectors/connectionSelectors";
 import type { Person } from "@/types/entities";
 
 /**
- * `partners` are the current and former partners of `person` when `relativeRole` is "child", and
- * otherwise nobody. `coParents` are the selected ones: at first the current partner, if there is
- * exactly one.
+ * `candidates` are the further people whose child a new relative of `person` can be, and `coParents`
+ * the selected ones. For a child they are the current and former partners, with a sole current partner
+ * selected. For a sibling they are the parents, all selected.
  */
 export function useCoParents({ id: personId, networkId }: Person, relativeRole: RelativeRole) {
   const connections = useAppSelector((state) =>
@@ -20,12 +20,19 @@ export function useCoParents({ id: personId, networkId }: Person, relativeRole: 
     return connectedPeople.filter((item) => item.relativeRole === role).map((item) => item.person);
   }
 
-  const currentPartners = listPeople("partner");
-  const partners =
-    relativeRole === "child" ? [...currentPartners, ...listPeople("formerPartner")] : [];
-  const { selectedIds, toggleId } = useSelection(
-    currentPartners.length === 1 ? [currentPartners[0].id] : [],
-  );
-  const coParents = partners.filter(({ id }) => selectedIds.has(id));
-  return { partners, coParents, toggleCoParent: toggleId };
+  function listCandidates(): { candidates: Person[]; defaults: Person[] } {
+    if (relativeRole === "sibling")
+      return { candidates: listPeople("parent"), defaults: listPeople("parent") };
+    if (relativeRole !== "child") return { candidates: [], defaults: [] };
+    const partners = listPeople("partner");
+    return {
+      candidates: [...partners, ...listPeople("formerPartner")],
+      defaults: partners.length === 1 ? partners : [],
+    };
+  }
+
+  const { candidates, defaults } = listCandidates();
+  const { selectedIds, toggleId } = useSelection(defaults.map(({ id }) => id));
+  const coParents = candidates.filter(({ id }) => selectedIds.has(id));
+  return { candidates, coParents, toggleCoParent: toggleId };
 }

@@ -36,7 +36,7 @@ test("connectPersonToMany creates a new person near the person, not at the viewp
 
 test("one Undo reverts the new people, the new connections and the gained roles", async () => {
   const { dispatch, getDataset } = await createTestStore(DATASET);
-  dispatch(addRelatives([ANA], [BEN, CLEO, TYPED_NAME], "child"));
+  dispatch(addRelatives(ANA, [BEN, CLEO, TYPED_NAME], "child"));
 
   dispatch(undoStep());
 
@@ -46,7 +46,7 @@ test("one Undo reverts the new people, the new connections and the gained roles"
 test("addRelatives gives an existing connection the role and changes nothing else", async () => {
   const { dispatch, getDataset } = await createTestStore(DATASET);
 
-  dispatch(addRelatives([ANA], [BEN], "manager"));
+  dispatch(addRelatives(ANA, [BEN], "manager"));
 
   expect(getDataset().connections).toEqual([
     { ...DATASET.connections[0], role: "manager", fromPersonId: "ben" },
@@ -57,7 +57,7 @@ test("addRelatives leaves the role that a co-parent already has with the child",
   const connection = buildConnection("ben", "cleo", { role: "sibling" });
   const { dispatch, getDataset } = await createTestStore({ ...DATASET, connections: [connection] });
 
-  dispatch(addRelatives([ANA, BEN], [CLEO], "child"));
+  dispatch(addRelatives(ANA, [CLEO], "child", [BEN]));
 
   expect(getDataset().connections).toMatchObject([
     connection,

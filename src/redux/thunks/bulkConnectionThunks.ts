@@ -118,17 +118,28 @@ export function connectPersonToMany(
   };
 }
 
-/** Makes each of `targets` the `relativeRole` of each of `people`, with the role's own type. */
+function createRelativeDrafts(
+  personId: string,
+  targetIds: string[],
+  relativeRole: RelativeRole,
+): ConnectionDraft[] {
+  const details = { typeId: RELATIVE_ROLES[relativeRole].typeId, strength: "strong" } as const;
+  return createDrafts(personId, targetIds, details, relativeRole);
+}
+
+/** Makes each of `targets` the `relativeRole` of `person`, and a child of each of `coParents`. */
 export function addRelatives(
-  people: [Person, ...Person[]],
+  person: Person,
   targets: ConnectionTarget[],
   relativeRole: RelativeRole,
+  coParents: Person[] = [],
 ): AppThunk<string> {
   return (dispatch) => {
-    const [person] = people;
     const { newPeople, targetIds } = dispatch(buildTargets(person, targets));
-    const details = { typeId: RELATIVE_ROLES[relativeRole].typeId, strength: "strong" } as const;
-    const drafts = people.flatMap(({ id }) => createDrafts(id, targetIds, details, relativeRole));
+    const drafts = [
+      ...createRelativeDrafts(person.id, targetIds, relativeRole),
+      ...coParents.flatMap(({ id }) => createRelativeDrafts(id, targetIds, "child")),
+    ];
     const summary = formatRoleCount(targets.length, relativeRole);
     return dispatch(addConnections(person.networkId, drafts, newPeople, summary));
   };
