@@ -104,6 +104,14 @@ test("keeps quoted text that looks like a padded cell across slice boundaries", 
   expect(new Set(people.map((person) => person.notes))).toEqual(new Set([notes]));
 });
 
+test("keeps an unclosed quote after a space as text in a file of several slices", async () => {
+  const text = `Name, Notes\nBen, "5 foot${"\nAna, x".repeat(10_000)}`;
+
+  const { people } = await parseImportFile(Buffer.from(text));
+
+  expect(people[0].notes).toBe('"5 foot');
+});
+
 test("numbers rows correctly when slices end within CR LF", async () => {
   const text = `Name,Notes\r\n${"Ana,x\r\n".repeat(19_000)},x`;
 

@@ -31,7 +31,7 @@ function getUsualWidth(rows: string[][]): number {
 
 function rateDelimiter(sample: string, delimiter: string): Rating {
   const config = { delimiter, newline: "\n", preview: MAX_HEADING_ROW_COUNT } as const;
-  const rows = Papa.parse<string[]>(trimQuotedCells(sample, delimiter, true), config)
+  const rows = Papa.parse<string[]>(trimQuotedCells(sample, delimiter), config)
     .data.filter((cells) => !isBlankRow(cells))
     .map((cells) => cells.slice(0, MAX_TABLE_COLUMNS));
   const headingRowIndex = findHeadingRow(

@@ -30,19 +30,21 @@ function findSliceEnd(text: string, start: number, length: number): number {
   return end + (lineBreak?.[0].length ?? 0);
 }
 
-/** Unless `isLast`, the unfinished row at the end of `slice` is returned as `remainder`. */
-function parseSlice(slice: string, { delimiter, isSingleColumn }: CsvDialect, isLast: boolean) {
+/** Unless `nextSlice` is "", the unfinished row at the end of `slice` is returned as `remainder`. */
+function parseSlice(slice: string, nextSlice: string, { delimiter, isSingleColumn }: CsvDialect) {
+  const isLast = nextSlice === "";
   const linesEnd = isLast ? slice.length : slice.lastIndexOf("\n") + 1;
   const lines = slice.slice(0, linesEnd);
+  const lastLine = slice.slice(linesEnd);
   const text = trimQuotedCells(
     isSingleColumn ? removeTrailingDelimiters(lines) : lines,
     delimiter,
-    isLast,
+    lastLine + nextSlice,
   );
   const parser = new Papa.Parser({ delimiter, newline: "\n" });
   const { data, errors, meta } = parser.parse(text, 0, !isLast) as Papa.ParseResult<string[]>;
   const errorsByRowIndex = groupBy(errors, (error) => error.row);
-  return { data, errorsByRowIndex, remainder: text.slice(meta.cursor) + slice.slice(linesEnd) };
+  return { data, errorsByRowIndex, remainder: text.slice(meta.cursor) + lastLine };
 }
 
 /** Allows a stray quote within one line, as in `"Robert "Bob" Lee"`, which loses no row. */
@@ -68,7 +70,8 @@ export function* readCsvRows(text: string, dialect: CsvDialect): TaskGenerator<T
       );
     }
     const slice = remainder + normalizeLineEndings(text.slice(start, end));
-    const result = parseSlice(slice, dialect, end >= contentEnd);
+    const nextSlice = end < contentEnd ? text.slice(end, end + SLICE_LENGTH) : "";
+    const result = parseSlice(slice, nextSlice, dialect);
     result.data.forEach((cells, index) => {
       const errors = result.errorsByRowIndex.get(index);
       rowCount++;

@@ -1,16 +1,20 @@
 /** Commas and semicolons at the end of a line. The lookbehind keeps the search linear. */
 const TRAILING_DELIMITERS = /(?<![,; ])[,; ]+$/gm;
 
+/** The text between the quotes of a cell. */
+const QUOTED_TEXT = '[^"]*(?:""[^"]*)*';
+
 /**
- * Papa Parse reads a cell as quoted only if the quote is its first character. Unless `isComplete`,
- * a cell can still be open at the end of `text`.
+ * Papa Parse reads a cell as quoted only if the quote is its first character. A quote that is not
+ * closed in `text` or `followingText` keeps the space before it, and so stays text.
  */
-export function trimQuotedCells(text: string, delimiter: string, isComplete: boolean): string {
+export function trimQuotedCells(text: string, delimiter: string, followingText = ""): string {
   if (!text.includes(' "')) return text;
-  const closingQuote = `"(?= *(?:[${delimiter}]|$))`;
-  const cellEnd = isComplete ? closingQuote : `(?:${closingQuote}|(?![^]))`;
+  const closingQuote = `"(?= *(?:[${delimiter}\\r\\n]|$))`;
+  const isClosedLater = new RegExp(`^${QUOTED_TEXT}${closingQuote}`).test(followingText);
+  const cellEnd = isClosedLater ? `(?:${closingQuote}|(?![^]))` : closingQuote;
   // Cells without padding match too, so that the search never starts inside their quotes.
-  const quotedCell = new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*${cellEnd})`, "gm");
+  const quotedCell = new RegExp(`(^|[${delimiter}]) *("${QUOTED_TEXT}${cellEnd})`, "gm");
   return text.replace(quotedCell, "$1$2");
 }
 
