@@ -1,8 +1,7 @@
-import { unzipSync } from "fflate";
-
 import { MANIFEST_PATH } from "@/lib/backup/format";
 
 import { ImportError } from "./importError";
+import { listZipEntries } from "./xlsx/listZipEntries";
 
 const SIGNATURE_LENGTH = 64;
 const ZIP_SIGNATURE = /^PK(\x03\x04|\x05\x06)/;
@@ -11,9 +10,6 @@ const WORKBOOK_PATH = "xl/workbook.xml";
 const CHOOSE_ADVICE = "Choose a contacts file (.vcf) or a spreadsheet (.xlsx or .csv).";
 const PASTE_ADVICE = "Open it, copy the names or the table, then use Paste names.";
 const SAVE_ADVICE = "Open it in Excel, Numbers or Google Sheets, and save a copy as .xlsx.";
-
-export const DAMAGED_ZIP_MESSAGE =
-  "This Excel or zip file is damaged or incomplete. Download or save it again.";
 
 /** Formats that are not read, by their first bytes after a byte-order mark. */
 const MESSAGES_BY_SIGNATURE: [RegExp, string][] = [
@@ -47,21 +43,6 @@ const MESSAGES_BY_PATH: [RegExp, string][] = [
   [/^content\.xml$/, `This is an OpenDocument (.ods or .odt) file. ${SAVE_ADVICE}`],
 ];
 
-function listZipPaths(bytes: Uint8Array): string[] {
-  const paths: string[] = [];
-  try {
-    unzipSync(bytes, {
-      filter({ name }) {
-        paths.push(name);
-        return false;
-      },
-    });
-  } catch {
-    throw new ImportError(DAMAGED_ZIP_MESSAGE);
-  }
-  return paths;
-}
-
 function describeZip(paths: string[]): string {
   if (paths.includes(MANIFEST_PATH)) return "This is a Kithmap backup. Use Restore in Settings.";
   const entry = MESSAGES_BY_PATH.find(([pattern]) => paths.some((path) => pattern.test(path)));
@@ -74,7 +55,7 @@ function describeZip(paths: string[]): string {
 export function detectFileFormat(bytes: Uint8Array): "workbook" | "text" {
   const firstBytes = String.fromCharCode(...bytes.subarray(0, SIGNATURE_LENGTH));
   if (ZIP_SIGNATURE.test(firstBytes)) {
-    const paths = listZipPaths(bytes);
+    const paths = listZipEntries(bytes).map(({ name }) => name);
     if (paths.includes(WORKBOOK_PATH)) return "workbook";
     throw new ImportError(describeZip(paths));
   }

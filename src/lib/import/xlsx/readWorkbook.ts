@@ -5,9 +5,9 @@ import type { TaskGenerator, TaskOptions } from "@/types/task";
 import { CancellationError } from "@/utils/cancellation";
 import { createStageOptions, runInSlices, yieldToInterface } from "@/utils/tasks";
 
-import { DAMAGED_ZIP_MESSAGE } from "../fileFormats";
 import { ImportError } from "../importError";
 import { checkSheetSizes } from "./checkSheetSizes";
+import { DAMAGED_ZIP_MESSAGE } from "./listZipEntries";
 import { unpackWorkbook } from "./unpackWorkbook";
 import { createRowCollector } from "../table/rowCollector";
 import type { Table } from "../table/types";

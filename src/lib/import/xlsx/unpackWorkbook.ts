@@ -1,8 +1,9 @@
-import { Unzip, UnzipInflate, unzipSync } from "fflate";
+import { Unzip, UnzipInflate } from "fflate";
 
 import type { TaskGenerator } from "@/types/task";
 
 import { checkUnpackedSize } from "../limits";
+import { listZipEntries } from "./listZipEntries";
 
 /** Deflate expands at most about 1,000 times, which bounds the output of one step. */
 const SLICE_LENGTH = 4096;
@@ -10,17 +11,6 @@ const SLICE_LENGTH = 4096;
 /** False for the images and other media of a workbook. */
 function isXmlPath(path: string): boolean {
   return /\.(xml|rels)$/.test(path);
-}
-
-function sumDeclaredSizes(bytes: Uint8Array): number {
-  let byteCount = 0;
-  unzipSync(bytes, {
-    filter({ name, originalSize }) {
-      if (isXmlPath(name)) byteCount += originalSize;
-      return false;
-    },
-  });
-  return byteCount;
 }
 
 function joinChunks(chunks: Uint8Array[]): Uint8Array {
@@ -38,7 +28,8 @@ function joinChunks(chunks: Uint8Array[]): Uint8Array {
  * and the actual size while unpacking.
  */
 export function* unpackWorkbook(bytes: Uint8Array): TaskGenerator<Record<string, Uint8Array>> {
-  checkUnpackedSize(sumDeclaredSizes(bytes));
+  const xmlEntries = listZipEntries(bytes).filter(({ name }) => isXmlPath(name));
+  checkUnpackedSize(xmlEntries.reduce((sum, { originalSize }) => sum + originalSize, 0));
   const entries: Record<string, Uint8Array> = {};
   let byteCount = 0;
 
