@@ -4,12 +4,7 @@ import { joinNonEmpty } from "@/utils/joinNonEmpty";
 import { convertCardToPerson } from "../contactCard";
 import type { ImportedPerson, ImportSource } from "../types";
 import type { ImportWarning } from "../warnings";
-import {
-  EMPTY_CONNECTION_CELLS,
-  takeConnectionCells,
-  takeConnectionRow,
-  type ConnectionRow,
-} from "./connectionRows";
+import { takeConnectionCells, takeConnectionRow, type ConnectionRow } from "./connectionRows";
 import { detectExportFormat } from "./exportFormats";
 import { listDataRows } from "./listDataRows";
 import type { PersonIndex } from "./personIndex";
@@ -42,15 +37,6 @@ interface TableContext {
 
 type PersonValues = Omit<ImportedPerson, "id">;
 
-function hasConflict(person: ImportedPerson, details: PersonValues): boolean {
-  const isDifferent = (first?: string, second?: string) =>
-    Boolean(first && second && first !== second);
-  return (
-    isDifferent(person.notes, details.notes) ||
-    isDifferent(person.groupNames?.join(), details.groupNames?.join())
-  );
-}
-
 /** Adds the notes and groups of a person's later row in a list of relations. */
 function mergeRepeatedRow(person: ImportedPerson, details: PersonValues): void {
   if (details.notes && !person.notes?.includes(details.notes)) {
@@ -76,20 +62,25 @@ export function* collectRows(
   const listsRelations = isRelationList(table.targets);
   const ignoredHeadings = new Set<string>();
 
-  /** Beside Knows, the notes can differ between one person's rows. Elsewhere that marks a namesake. */
-  function findEarlierPerson(details: PersonValues, fileId: string): ImportedPerson | undefined {
-    if (fileId) return personIndex.findByFileId(fileId)?.[0];
+  /**
+   * Returns the person whom an earlier row describes. A row with details of its own can be a
+   * namesake, and is left to the duplicate rule, except beside Knows, where names always repeat.
+   */
+  function findEarlierPerson(details: PersonValues, fileId: string, relationCount: number) {
     const matches = personIndex.findByName(details.name) ?? [];
-    const hasKnows = table.targets.includes("knows");
-    return matches.length === 1 && (hasKnows || !hasConflict(matches[0], details))
-      ? matches[0]
-      : undefined;
+    if (fileId) return personIndex.findByFileId(fileId)?.find((match) => matches.includes(match));
+    const hasOwnDetails = relationCount > 1 || Boolean(details.notes ?? details.groupNames);
+    const canRepeat = !hasOwnDetails || table.targets.includes("knows");
+    return canRepeat && matches.length === 1 ? matches[0] : undefined;
   }
 
   function collectPerson(row: Row, rowName: string): void {
     const fileId = hasReferences ? takeValue(row, "id") : (row.get("id")?.[0].value ?? "");
     const relationCells = takeRelationCells(row);
-    const connectionCells = listsRelations ? takeConnectionCells(row) : EMPTY_CONNECTION_CELLS;
+    // Without a connection to describe, these cells stay in `row` and go into the notes.
+    const connectionCells = takeConnectionCells(
+      listsRelations && row.has("knows") ? row : new Map(),
+    );
     const isMe = AFFIRMATIVE_VALUE.test(takeValue(row, "me"));
     const details = convertCardToPerson(takeContactCard(row, format));
     if (!details) {
@@ -99,7 +90,9 @@ export function* collectRows(
     if (SCIENTIFIC_NOTATION.test(details.phone ?? "")) {
       warnings.push({ kind: "roundedPhone", subject: details.name });
     }
-    const earlierPerson = listsRelations ? findEarlierPerson(details, fileId) : undefined;
+    const earlierPerson = listsRelations
+      ? findEarlierPerson(details, fileId, relationCells.length)
+      : undefined;
     if (earlierPerson) mergeRepeatedRow(earlierPerson, details);
     const person = earlierPerson ?? personIndex.addPerson(details, fileId);
     if (isMe) person.isMe = true;

@@ -51,8 +51,8 @@ function* connectRows(collected: CollectedRows): TaskGenerator<ImportedConnectio
     }
   }
   for (const row of relationRows) {
-    for (const { from, to, role } of resolveRelations(row, personIndex, splitNames)) {
-      const warning = addConnection([from], [to], { ...row.connectionCells, role }, row.rowName);
+    for (const knownPerson of resolveRelations(row, personIndex, splitNames)) {
+      const warning = addConnection([row.person], [knownPerson], row.connectionCells, row.rowName);
       // Two people's rows usually both state their relation.
       if (warning && warning.kind !== "repeatedConnection") warnings.push(warning);
     }

@@ -1,4 +1,5 @@
 import { parseGroupNames } from "@/lib/export/groupNames";
+import { sanitizeText } from "@/lib/validation/textSchemas";
 import { groupBy } from "@/utils/collections";
 
 import { isSystemGroupName, type CardPhone, type ContactCard } from "../contactCard";
@@ -81,11 +82,11 @@ function convertCellToPhone({ label, value, ownLabel }: Cell): CardPhone {
 }
 
 function splitGroupNames(cell: string, format: ExportFormat | undefined): string[] {
-  if (format === "kithmap") return parseGroupNames(cell);
+  if (format === "kithmap") return parseGroupNames(cell).map(sanitizeText).filter(Boolean);
   const names = cell.split(format === "google" || cell.includes(":::") ? ":::" : /[,;|\n]/);
   checkCount("groups", names.length);
   return names
-    .map((name) => name.trim())
+    .map(sanitizeText)
     .filter((name) => name !== "" && !isSystemGroupName(name))
     .map((name) => name.replace(GOOGLE_STAR, ""));
 }

@@ -159,6 +159,7 @@ describe("a table of people", () => {
   test.each([
     [{ Groups: "Choir; Gym, Street" }, ["Choir", "Gym", "Street"]],
     [{ Labels: "Friends, old ::: * myContacts ::: * starred" }, ["Friends, old"]],
+    [{ Groups: "Choir,\u200F" }, ["Choir"]],
   ])("reads the groups of %j", async (record, groupNames) => {
     expect(await parseRecord({ Name: "Ana", ...record })).toMatchObject({ groupNames });
   });
@@ -268,6 +269,12 @@ describe("a table of people", () => {
     const { notes } = await parseRecord({ Name: "Ana", From: "2019", To: "2022" });
 
     expect(notes).toBe("From: 2019\nTo: 2022");
+  });
+
+  test("reads a dash or N/A as empty, except in the notes", async () => {
+    const person = await parseRecord({ Name: "Ana", Group: "-", Email: "N/A", Table: "-" });
+
+    expect(person).toEqual({ id: "0", name: "Ana", notes: "Table: -" });
   });
 
   test("keeps a cell without a heading in the notes", async () => {

@@ -22,24 +22,28 @@ export type Row = Map<ColumnTarget, Cell[]>;
 /** A formula such as `="0113"`, which keeps a leading zero in a spreadsheet. */
 const TEXT_FORMULA = /^ *="([^"]*)" *$/;
 /** A quote, the suffix of Google's "Phone 1 - Value", a final colon, or its star of "* Home". */
-const LABEL_DECORATION = /"| - value$|:$|^\* /g;
+const HEADING_DECORATION = /"| - value$|:$|^\* /g;
 /** The columns of these targets are read by the rank of their headings, and the others in order. */
 const RANKED_TARGETS: ColumnTarget[] = ["phone", "workplace", "notes"];
+/** What people type in a cell that they have no value for. */
+const PLACEHOLDER_VALUE = /^([-–—?]+|n\/a)$/i;
+/** A placeholder in one of these columns is kept: "RSVP: ?", or a person called "?". */
+const LITERAL_TARGETS: ColumnTarget[] = ["notes", "label", "name", "from", "to"];
 const GOOGLE_VALUE_SEPARATOR = " ::: ";
 
 function readCell(cell: string | undefined): string {
   return cell ? sanitizeText(TEXT_FORMULA.exec(cell)?.[1] ?? unescapeCell(cell)) : "";
 }
 
-function formatLabel(heading: string): string {
-  const words = heading.trim().toLowerCase().replaceAll("_", " ").replace(LABEL_DECORATION, "");
+function formatHeading(heading: string): string {
+  const words = heading.trim().toLowerCase().replaceAll("_", " ").replace(HEADING_DECORATION, "");
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
 function listReadColumns(table: MappedTable) {
   const { targets } = table;
   const headings = listHeadings(table);
-  const isOutlookExport = detectExportFormat(headings) === "outlook";
+  const format = detectExportFormat(headings);
   const columns = headings.map((heading, index) => {
     const target = targets[index];
     const headingKey = getHeadingKey(heading);
@@ -50,12 +54,13 @@ function listReadColumns(table: MappedTable) {
       target,
       headingKey,
       // A heading such as "Comments" adds nothing to a line of the notes.
-      label: definition?.target === "notes" ? "" : formatLabel(heading),
+      label: definition?.target === "notes" ? "" : formatHeading(heading),
       rank: RANKED_TARGETS.includes(target) ? headingRank : 0,
       hasLabelColumn: targets[index - 1] === "nextHeading",
       // Only Google's numbered columns hold several values.
       isMultiValued: /\d(value|formatted)$/.test(headingKey),
-      defaultValue: isOutlookExport ? OUTLOOK_DEFAULT_VALUES.get(headingKey) : undefined,
+      ignoresPlaceholders: format === undefined && !LITERAL_TARGETS.includes(target),
+      defaultValue: format === "outlook" ? OUTLOOK_DEFAULT_VALUES.get(headingKey) : undefined,
     };
   });
   return columns
@@ -71,9 +76,10 @@ export function createRowReader(table: MappedTable): (cells: string[]) => Row {
     for (const column of columns) {
       const text = readCell(cells[column.index]);
       if (text === "" || text.toLowerCase() === column.defaultValue) continue;
+      if (column.ignoresPlaceholders && PLACEHOLDER_VALUE.test(text)) continue;
       const { target, headingKey, hasLabelColumn } = column;
       const ownLabel = hasLabelColumn ? readCell(cells[column.index - 1]) : "";
-      const label = ownLabel === "" ? column.label : formatLabel(ownLabel);
+      const label = ownLabel === "" ? column.label : formatHeading(ownLabel);
       for (const value of column.isMultiValued ? text.split(GOOGLE_VALUE_SEPARATOR) : [text]) {
         addToGroup(row, target, { label, ownLabel, headingKey, value: value.trim() });
       }

@@ -2,6 +2,7 @@ import { checkCount } from "../limits";
 import { getNameKey } from "../samePerson";
 
 const NAME_SEPARATOR = /[;|\n]/;
+const CONJUNCTION = / (?:and|&) /;
 
 function splitText(text: string, separator: RegExp | string): string[] {
   return text
@@ -36,8 +37,17 @@ export function createNameSplitter(knownNames: string[]): (cell: string) => stri
     return isList ? names : [text];
   }
 
+  /** Keeps "Tom & Lucy Hart" whole, because "Tom" is not a full name. */
+  function splitAtConjunctions(text: string): string[] {
+    if (!CONJUNCTION.test(text) || isKnown(text)) return [text];
+    const names = splitText(text, CONJUNCTION);
+    return names.every((name) => name.includes(" ") || isKnown(name)) ? names : [text];
+  }
+
   return (cell) => {
-    const names = splitText(cell, NAME_SEPARATOR).flatMap(splitAtCommas);
+    const names = splitText(cell, NAME_SEPARATOR)
+      .flatMap(splitAtCommas)
+      .flatMap(splitAtConjunctions);
     furtherNameCount += Math.max(names.length - 1, 0);
     checkCount("connections", furtherNameCount);
     return names;
