@@ -11,7 +11,7 @@ import {
   returnAppToForeground,
   typeText,
 } from "@test/app";
-import { buildDataset, buildPerson } from "@test/factories";
+import { buildConnection, buildDataset, buildPerson } from "@test/factories";
 import { UNREADABLE_IMAGE_URI } from "@test/inMemoryPhotoStore";
 
 const CONTACTS = [
@@ -20,8 +20,8 @@ const CONTACTS = [
   { id: "C3", name: "Ben" },
 ];
 
-async function launchWithContacts({ people = [], permission = "granted" } = {}) {
-  const services = await launchApp(buildDataset({ people }));
+async function launchWithContacts({ permission = "granted", ...records } = {}) {
+  const services = await launchApp(buildDataset(records));
   services.contacts.getPermission.mockResolvedValue(permission);
   services.contacts.listContacts.mockResolvedValue(CONTACTS);
   await openNetwork();
@@ -30,6 +30,10 @@ async function launchWithContacts({ people = [], permission = "granted" } = {}) 
 
 async function openImport() {
   await chooseMenuItem("Add person", "Import from Contacts");
+}
+
+async function setSwitch(name, isOn) {
+  await fireEvent(screen.getByRole("switch", { name }), "valueChange", isOn);
 }
 
 test("two fast taps on Import add the selected contact once, and return to the Graph", async () => {
@@ -177,21 +181,32 @@ test("with its switch off, an import adds no group", async () => {
   await openImport();
   await pressButton("Select all");
 
-  await fireEvent(screen.getByRole("switch", { name: "Add 1 group" }), "valueChange", false);
+  await setSwitch("Add 1 group", false);
   await pressButton("Import 1 person");
 
   expect(await repository.loadDataset()).toMatchObject({ people: [{ name: "Ben" }], groups: [] });
+});
+
+test("Fill in missing details can add only a role", async () => {
+  const { contacts, repository } = await launchWithContacts({
+    people: [buildPerson("Ana"), buildPerson("Ben", { sourceContactId: "C1" })],
+    connections: [buildConnection("ana", "ben")],
+  });
+  const relations = [{ label: "sister", name: "Ana" }];
+  contacts.listContacts.mockResolvedValue([{ id: "C1", name: "Ben", relations }]);
+  await openImport();
+
+  await setSwitch("Fill in missing details", true);
+  await pressButton("Update 2 people");
+
+  expect((await repository.loadDataset()).connections).toMatchObject([{ role: "sibling" }]);
 });
 
 test("Fill in missing details completes a person who was typed in", async () => {
   const { repository } = await launchWithContacts({ people: [buildPerson("Maya Ortiz")] });
   await openImport();
 
-  await fireEvent(
-    screen.getByRole("switch", { name: "Fill in missing details" }),
-    "valueChange",
-    true,
-  );
+  await setSwitch("Fill in missing details", true);
   await pressButton("Update 1 person");
 
   expect((await repository.loadDataset()).people).toMatchObject([{ phone: "555 0142" }]);

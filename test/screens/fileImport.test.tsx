@@ -1,7 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { chooseMenuItem, launchApp, openNetwork, pressButton, typeText } from "@test/app";
-import { buildDataset } from "@test/factories";
+import { buildDataset, buildPerson } from "@test/factories";
+import { getNodePosition, launchGraph, panCanvas, waitForAnimations } from "@test/graph";
 import { buildPickedFile } from "@test/testFiles";
 
 import { buildWorkbook } from "../../dev/samples/buildWorkbook";
@@ -87,6 +88,40 @@ describe("Import from a file", () => {
     await pressButton("Check columns");
 
     expect(screen.getByRole("heading", { name: "Check the columns" })).toBeOnTheScreen();
+  });
+});
+
+describe("Undo after an import", () => {
+  const DATASET = buildDataset({ people: [buildPerson("Ana")] });
+
+  async function importAndUndo({ files }) {
+    files.pickFiles.mockResolvedValue([buildPickedFile("list", "From,To,Type\nBen,Cy,Band")]);
+    await chooseMenuItem("More", "Import from a file");
+    await pressButton(/^Choose a file/);
+    await continueAndImport();
+    await waitForAnimations();
+    await pressButton("Undo");
+    await waitForAnimations();
+  }
+
+  test("removes its people, connections and types", async () => {
+    const services = await launchGraph(DATASET);
+
+    await importAndUndo(services);
+
+    const { people, connections, relationshipTypes } = DATASET;
+    const dataset = await services.repository.loadDataset();
+    expect(dataset).toMatchObject({ people, connections, relationshipTypes });
+  });
+
+  test("restores the view", async () => {
+    const services = await launchGraph(DATASET);
+    await panCanvas({ x: 50, y: 30 });
+    const expectedPosition = getNodePosition("Ana");
+
+    await importAndUndo(services);
+
+    expect(getNodePosition("Ana")).toEqual(expectedPosition);
   });
 });
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -17,7 +17,10 @@ interface ImportFooterProps {
 
 /** The counts change with the selection. Above the list, they would shift the rows. */
 export function ImportFooter({ plan, verb, structureRow, onReview, onImport }: ImportFooterProps) {
-  const actionLabel = describeChanges(countChanges(plan), verb, "Update");
+  const actionLabel = useMemo(
+    () => describeChanges(countChanges(plan), verb, "Update"),
+    [plan, verb],
+  );
   return (
     <View>
       {structureRow ? (

@@ -49,7 +49,8 @@ export function ImportSelection({
   const { search, plan, selectedIds, choices, updateChoices } = selection;
   const [isReviewing, setIsReviewing] = useState(false);
   const { progress, failure, startTask, cancelTask, clearFailure } = useRetryableTask(
-    async (options) => onImported(await dispatch(runPlan(networkId, plan, options))),
+    async (options) =>
+      onImported(await dispatch(runPlan(networkId, selection.getCurrentPlan(), options))),
   );
   useBackPress(failure !== undefined, clearFailure);
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 
 import { usePersonSearch } from "@/hooks/usePersonSearch";
 import { useSelection } from "@/hooks/useSelection";
@@ -16,9 +16,11 @@ export function useImportSelection(preview: ImportPreview, isPreselected: boolea
   const listedNewIds = useMemo(() => listNewCandidateIds(search.results), [search.results]);
   const { selectedIds, setSelectedIds, toggleId } = useSelection(isPreselected ? listedNewIds : []);
   const [choices, setChoices] = useState(DEFAULT_IMPORT_CHOICES);
+  // Planning takes longer than a frame, so a tap renders its checkbox first and the counts after.
+  const plannedIds = useDeferredValue(selectedIds);
   const plan = useMemo(
-    () => planImport(preview, selectedIds, choices),
-    [preview, selectedIds, choices],
+    () => planImport(preview, plannedIds, choices),
+    [preview, plannedIds, choices],
   );
   const matchCount = useMemo(
     () =>
@@ -28,7 +30,10 @@ export function useImportSelection(preview: ImportPreview, isPreselected: boolea
 
   return {
     search,
+    /** Can lag behind `selectedIds` by one render. */
     plan,
+    getCurrentPlan: () =>
+      plannedIds === selectedIds ? plan : planImport(preview, selectedIds, choices),
     selectedIds,
     choices,
     matchCount,

@@ -1,12 +1,14 @@
 import { appendConnections } from "@/lib/edits/connectionEdits";
 import { ensureGroups } from "@/lib/edits/groupEdits";
 import { appendPeople, updatePeople } from "@/lib/edits/personEdits";
-import { remapEndpoints } from "@/lib/model/connections";
+import { addMissingRoles } from "@/lib/edits/roleEdits";
 import { pickPersonDetails } from "@/lib/model/personFields";
 import type { PhotoSet } from "@/lib/model/photoSet";
 import type { Connection, NetworkContent, Person } from "@/types/entities";
 import type { Point } from "@/types/geometry";
+import type { TaskOptions } from "@/types/task";
 import { groupBy } from "@/utils/collections";
+import { forEachInSlices } from "@/utils/tasks";
 
 import type { ImportPlan, PersonUpdate } from "./types";
 
@@ -37,20 +39,47 @@ function createPeople({ people }: ImportPlan, context: PlanContext): Person[] {
   }));
 }
 
+/** Returns the records of `plan.connections`, which can be too many to create in one step. */
+export async function createConnections(
+  plan: ImportPlan,
+  { networkId, createId, timestamp, placements, typeIdsByName }: PlanContext,
+  options: TaskOptions,
+): Promise<Connection[]> {
+  const recordIdsByPlanId = new Map(plan.people.map(({ id }, index) => [id, placements[index].id]));
+  const getRecordId = (planId: string) => recordIdsByPlanId.get(planId) ?? planId;
+  const connections: Connection[] = [];
+  await forEachInSlices(plan.connections, options, (connection) => {
+    const { aId, bId, role, fromPersonId, strength, label, typeName = "" } = connection;
+    connections.push({
+      id: createId(),
+      networkId,
+      aId: getRecordId(aId),
+      bId: getRecordId(bId),
+      typeId: typeIdsByName.get(typeName) ?? connection.defaultTypeId,
+      strength,
+      label,
+      role,
+      fromPersonId: fromPersonId && getRecordId(fromPersonId),
+      createdAt: timestamp,
+    });
+  });
+  return connections;
+}
+
 /** Returns the values of `updates` for the fields that `person` has no value for. */
 function collectMissingDetails(person: Person, updates: PersonUpdate[]): PersonUpdate["details"] {
   const entries = updates.flatMap(({ details }) => Object.entries(details)).reverse();
   return Object.fromEntries(entries.filter(([key]) => person[key as keyof Person] === undefined));
 }
 
-/** Adds the people, groups and connections of `plan`. It replaces no value that `content` has. */
+/** Adds `plan` and the records of its `connections`. It replaces no value that `content` has. */
 export function applyPlan(
   content: NetworkContent,
   plan: ImportPlan,
+  connections: Connection[],
   context: PlanContext,
 ): NetworkContent {
-  const { networkId, createId, timestamp, placements, typeIdsByName, photoSetsById } = context;
-  const recordIdsByPlanId = new Map(plan.people.map(({ id }, index) => [id, placements[index].id]));
+  const { timestamp, placements, photoSetsById } = context;
   const planIdsByRecordId = new Map(plan.people.map(({ id }, index) => [placements[index].id, id]));
   const updatesByPlanId = groupBy(plan.updates, ({ personId }) => personId);
   const { content: contentWithGroups, groupIds } = ensureGroups(content, plan.groups, context);
@@ -70,23 +99,10 @@ export function applyPlan(
     };
   }
 
-  const connections = plan.connections.map(
-    ({ aId, bId, role, fromPersonId, strength, label, typeName = "", defaultTypeId }) => {
-      const connection: Connection = {
-        id: createId(),
-        networkId,
-        aId,
-        bId,
-        typeId: typeIdsByName.get(typeName) ?? defaultTypeId,
-        strength,
-        label,
-        role,
-        fromPersonId,
-        createdAt: timestamp,
-      };
-      return remapEndpoints(connection, (planId) => recordIdsByPlanId.get(planId) ?? planId);
-    },
-  );
   const contentWithPeople = appendPeople(contentWithGroups, createPeople(plan, context));
-  return appendConnections(updatePeople(contentWithPeople, getChanges), connections);
+  const updatedContent = addMissingRoles(
+    updatePeople(contentWithPeople, getChanges),
+    plan.roleUpdates,
+  );
+  return appendConnections(updatedContent, connections);
 }

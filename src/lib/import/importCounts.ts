@@ -15,12 +15,17 @@ function countNewGroups({ groups }: ImportStructure): number {
   return groups.filter(({ isNew }) => isNew).length;
 }
 
-export function countChanges(plan: ImportPlan): ImportCounts {
-  const { people, updates, groupsByPersonId, connections } = plan;
-  const updatedIds = new Set([
+/** Returns the ids of the people who gain something from "Fill in missing details". */
+function listFilledIds({ updates, roleUpdates }: ImportPlan): string[] {
+  return [
     ...updates.map(({ personId }) => personId),
-    ...groupsByPersonId.keys(),
-  ]);
+    ...roleUpdates.flatMap(({ aId, bId }) => [aId, bId]),
+  ];
+}
+
+export function countChanges(plan: ImportPlan): ImportCounts {
+  const { people, groupsByPersonId, connections } = plan;
+  const updatedIds = new Set([...listFilledIds(plan), ...groupsByPersonId.keys()]);
   for (const { id } of people) updatedIds.delete(id);
   return {
     personCount: people.length,
@@ -56,9 +61,9 @@ export function describeStructure(preview: ImportPreview, structure: ImportStruc
 }
 
 /** Returns the line below "Fill in missing details". */
-export function describeFill(matchCount: number, { updates }: ImportPlan, isOn: boolean): string {
+export function describeFill(matchCount: number, plan: ImportPlan, isOn: boolean): string {
   if (!isOn) return `From ${formatCount(matchCount, "match", "matches")}. Nothing is replaced.`;
-  const personCount = new Set(updates.map(({ personId }) => personId)).size;
+  const personCount = new Set(listFilledIds(plan)).size;
   if (personCount === 0) return "No details are missing.";
   return `For ${formatPersonCount(personCount)}. Nothing is replaced.`;
 }

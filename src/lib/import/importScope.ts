@@ -2,6 +2,7 @@ import type { ImportPreview, PersonCandidate } from "./types";
 
 /** The user's selection, and the people for whom the candidates stand because of it. */
 export interface ImportScope {
+  shouldFillDetails: boolean;
   isSelected: (personId: string) => boolean;
   /**
    * Returns the id of a selected candidate or of a person of the network. An unselected duplicate
@@ -13,7 +14,7 @@ export interface ImportScope {
 }
 
 export function createImportScope(
-  { candidatesById, isAddressBook }: ImportPreview,
+  { people, candidatesById, isAddressBook }: ImportPreview,
   selectedIds: ReadonlySet<string>,
   shouldFillDetails: boolean,
 ): ImportScope {
@@ -21,16 +22,23 @@ export function createImportScope(
     return selectedIds.has(personId) && candidatesById.get(personId)?.status !== "added";
   }
 
-  function resolveId(personId: string): string | undefined {
-    const candidate = candidatesById.get(personId);
-    if (!candidate || isSelected(personId)) return personId;
-    return candidate.original ? resolveId(candidate.original.id) : candidate.existingPerson?.id;
+  function findPersonId({ id, original, existingPerson }: PersonCandidate): string | undefined {
+    if (isSelected(id)) return id;
+    return original ? findPersonId(original) : existingPerson?.id;
+  }
+
+  // Computed once for each candidate, because each is resolved for every one of their connections.
+  const personIdsByCandidateId = new Map<string, string | undefined>();
+  for (const candidate of people) personIdsByCandidateId.set(candidate.id, findPersonId(candidate));
+
+  function resolveId(id: string): string | undefined {
+    return personIdsByCandidateId.get(id) ?? (candidatesById.has(id) ? undefined : id);
   }
 
   function isIncluded({ id }: PersonCandidate): boolean {
     const personId = resolveId(id);
-    return personId !== undefined && (isSelected(personId) || shouldFillDetails || !isAddressBook);
+    return personId !== undefined && (!isAddressBook || shouldFillDetails || isSelected(personId));
   }
 
-  return { isSelected, resolveId, isIncluded };
+  return { shouldFillDetails, isSelected, resolveId, isIncluded };
 }

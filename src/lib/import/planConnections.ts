@@ -1,52 +1,65 @@
 import { getPairKey, remapEndpoints } from "@/lib/model/connections";
 import { createRoleAcceptor } from "@/lib/model/roleCycles";
-import type { ConnectionRole, PersonPair } from "@/types/entities";
+import { NO_ROLE } from "@/lib/model/roles";
+import type { Connection, PersonPair } from "@/types/entities";
 
 import type { ImportScope } from "./importScope";
-import type { ImportPreview, ProposedConnection, ProposedRelation } from "./types";
+import type { ImportPlan, ImportPreview, ProposedConnection, ProposedRelation } from "./types";
 import type { ImportWarning } from "./warnings";
 
-interface ConnectionPlan {
-  connections: ProposedConnection[];
+interface ConnectionPlan extends Pick<ImportPlan, "connections" | "roleUpdates" | "warnings"> {
   /** The relations that no connection expresses in full, and that belong in the notes. */
   remainingRelations: ProposedRelation[];
-  warnings: ImportWarning[];
 }
 
-type RolePair = PersonPair & ConnectionRole;
-
 /** Two entries that name each other, such as those of an aunt and her niece, state one relation. */
-function isSameRelation(earlier: RolePair, later: RolePair): boolean {
+function isSameRelation(earlier: ProposedConnection, later: ProposedConnection): boolean {
   if (later.role === undefined) return earlier.aId !== later.aId;
   return earlier.role === later.role && earlier.fromPersonId === later.fromPersonId;
 }
 
 /** Returns the new connections among the people of `scope`, at most one for each pair. */
 export function planConnections(preview: ImportPreview, scope: ImportScope): ConnectionPlan {
-  const plan: ConnectionPlan = { connections: [], remainingRelations: [], warnings: [] };
   const { candidatesById, existingConnectionsByPairKey, network } = preview;
+  const warnings: ImportWarning[] = [];
   const plannedByPairKey = new Map<string, ProposedConnection>();
+  const roleUpdatesByConnection = new Map<Connection, ProposedConnection>();
   const acceptRole = createRoleAcceptor(network.connections);
+  // A duplicate that the user selects is a namesake, so the name no longer identifies its original.
+  const ambiguousIds = new Set(
+    preview.people
+      .filter(({ id, original }) => original && scope.isSelected(id))
+      .map(({ original }) => original?.id),
+  );
 
   function addWarning(kind: ImportWarning["kind"], { aId, bId }: PersonPair, relativeName = "") {
     const names = [aId, bId].map((id) => candidatesById.get(id)?.name ?? relativeName);
-    plan.warnings.push({ kind, subject: names.join(" – ") });
+    warnings.push({ kind, subject: names.join(" – ") });
   }
 
   function resolveConnection(connection: ProposedConnection): ProposedConnection | undefined {
-    const [aId, bId] = [scope.resolveId(connection.aId), scope.resolveId(connection.bId)];
+    const aId = scope.resolveId(connection.aId);
+    const bId = scope.resolveId(connection.bId);
     if (aId === undefined || bId === undefined || aId === bId) return undefined;
     if (aId === connection.aId && bId === connection.bId) return connection;
     return remapEndpoints(connection, (id) => (id === connection.aId ? aId : bId));
   }
 
   /** Returns false if `resolved` is added without its role. */
-  function addConnection(resolved: ProposedConnection): boolean {
+  function addConnection(pairKey: string, resolved: ProposedConnection): boolean {
     const hasRole = acceptRole(resolved);
-    const added = hasRole ? resolved : { ...resolved, role: undefined, fromPersonId: undefined };
-    plan.connections.push(added);
-    plannedByPairKey.set(getPairKey(added), added);
+    plannedByPairKey.set(pairKey, hasRole ? resolved : { ...resolved, ...NO_ROLE });
     return hasRole;
+  }
+
+  /** Returns true if `existing` lacks a role and is given that of `resolved`. */
+  function fillRole(existing: Connection, resolved: ProposedConnection): boolean {
+    const hasRole = existing.role !== undefined || roleUpdatesByConnection.has(existing);
+    if (!scope.shouldFillDetails || hasRole || !resolved.role || !acceptRole(resolved)) {
+      return false;
+    }
+    roleUpdatesByConnection.set(existing, resolved);
+    return true;
   }
 
   function reportAmbiguousEndpoint({ aId, bId }: PersonPair): void {
@@ -55,30 +68,44 @@ export function planConnections(preview: ImportPreview, scope: ImportScope): Con
       .map((id) => candidatesById.get(id))
       .at(0);
     if (candidate?.status !== "possibleDuplicate" || candidate.original) return;
-    plan.warnings.push({ kind: "ambiguousName", subject: candidate.name });
+    warnings.push({ kind: "ambiguousName", subject: candidate.name });
   }
 
   function planListedConnection(connection: ProposedConnection): void {
     const resolved = resolveConnection(connection);
     if (!resolved) return reportAmbiguousEndpoint(connection);
     const pairKey = getPairKey(resolved);
-    if (existingConnectionsByPairKey.has(pairKey)) addWarning("existingConnection", connection);
+    const existing = existingConnectionsByPairKey.get(pairKey);
+    if (existing && fillRole(existing, resolved)) return;
+    if (existing) addWarning("existingConnection", connection);
     else if (plannedByPairKey.has(pairKey)) addWarning("repeatedConnection", connection);
-    else if (!addConnection(resolved)) addWarning("roleCycle", connection);
+    else if (!addConnection(pairKey, resolved)) addWarning("roleCycle", connection);
     else if (connection.isTruncated) addWarning("truncatedValue", connection);
   }
 
   /** Returns true if a connection expresses the relation in full. */
-  function planRelation({ candidate, connection, name }: ProposedRelation): boolean {
-    const resolved = connection && resolveConnection(connection);
+  function planRelation({ candidate, connection, name, personId }: ProposedRelation): boolean {
+    if (!connection || (personId === undefined && ambiguousIds.has(connection.bId))) return false;
+    const resolved = resolveConnection(connection);
     if (!resolved || !(scope.isIncluded(candidate) || scope.isSelected(resolved.bId))) return false;
     const pairKey = getPairKey(resolved);
-    if (existingConnectionsByPairKey.has(pairKey)) return true;
+    const existing = existingConnectionsByPairKey.get(pairKey);
+    if (existing) {
+      fillRole(existing, resolved);
+      return true;
+    }
     const earlier = plannedByPairKey.get(pairKey);
-    if (earlier && isSameRelation(earlier, resolved)) return true;
-    if (earlier && (resolved.role === undefined || earlier.role !== resolved.role)) return false;
-    // An earlier connection that remains has the same role in the opposite direction.
-    if (!earlier && addConnection(resolved)) return !resolved.isTruncated;
+    const { role, fromPersonId, defaultTypeId } = resolved;
+    if (!earlier) {
+      if (addConnection(pairKey, resolved)) return !resolved.isTruncated;
+    } else if (isSameRelation(earlier, resolved)) {
+      return true;
+    } else if (role !== undefined && earlier.role === undefined) {
+      if (addConnection(pairKey, { ...earlier, role, fromPersonId, defaultTypeId })) return true;
+    } else if (role === undefined || role !== earlier.role) {
+      return false;
+    }
+    // The role was not accepted, or the pair has it in the opposite direction.
     addWarning("roleCycle", connection, name);
     return false;
   }
@@ -90,6 +117,10 @@ export function planConnections(preview: ImportPreview, scope: ImportScope): Con
     ...preview.relations.filter(({ connection }) => connection?.role === undefined),
   ];
   const expressedRelations = new Set(relations.filter(planRelation));
-  plan.remainingRelations = preview.relations.filter((item) => !expressedRelations.has(item));
-  return plan;
+  return {
+    connections: [...plannedByPairKey.values()],
+    roleUpdates: [...roleUpdatesByConnection.values()],
+    remainingRelations: preview.relations.filter((relation) => !expressedRelations.has(relation)),
+    warnings,
+  };
 }

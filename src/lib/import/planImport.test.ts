@@ -156,6 +156,14 @@ describe("stated relations", () => {
     expect(plan.connections).toHaveLength(1);
   });
 
+  test("a repeated entry that the user selects makes its name ambiguous", async () => {
+    const preview = await previewEntries([SPOUSES[0], { name: "Ben" }, { name: "Ben" }]);
+
+    const plan = planImport(preview, new Set(preview.people.map(({ id }) => id)));
+
+    expect([plan.people[0].notes, plan.connections]).toEqual(["Spouse: Ben", []]);
+  });
+
   test("a son can name the father whose name he has", async () => {
     const plan = await planEntries([
       { ...buildEntry("Ben", "Father", "Ben"), phone: "555 0100" },

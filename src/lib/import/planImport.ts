@@ -19,7 +19,7 @@ import type {
 export interface ImportChoices {
   /** Adds groups and connections. Without it, every stated relation goes into the notes. */
   shouldAddStructure: boolean;
-  /** Gives the people whom unselected duplicates match the values that they lack. */
+  /** Gives the people whom unselected duplicates match the values and the roles that they lack. */
   shouldFillDetails: boolean;
 }
 
@@ -83,7 +83,10 @@ export function planImport(
 ): ImportPlan & { availableStructure: ImportStructure } {
   const scope = createImportScope(preview, selectedIds, shouldFillDetails);
   const { groups, groupsByPersonId } = planGroups(preview, scope);
-  const { connections, remainingRelations, warnings } = planConnections(preview, scope);
+  const { connections, roleUpdates, remainingRelations, warnings } = planConnections(
+    preview,
+    scope,
+  );
   const appendNotes = createNoteAppender(
     shouldAddStructure ? remainingRelations : preview.relations,
     scope,
@@ -99,8 +102,8 @@ export function planImport(
     people,
     updates,
     ...(shouldAddStructure
-      ? { groups, groupsByPersonId, connections }
-      : { groups: [], groupsByPersonId: new Map(), connections: [] }),
+      ? { groups, groupsByPersonId, connections, roleUpdates }
+      : { groups: [], groupsByPersonId: new Map(), connections: [], roleUpdates: [] }),
     warnings: [...preview.warnings, ...personWarnings, ...(shouldAddStructure ? warnings : [])],
     availableStructure: { groups, connections },
   };

@@ -108,6 +108,9 @@ export interface PersonUpdate {
   photoSource?: PersonCandidate;
 }
 
+/** The role that the source gives a pair who are connected without one. */
+export type RoleUpdate = PersonPair & ConnectionRole;
+
 export interface PlannedGroup extends GroupRequest {
   isNew: boolean;
 }
@@ -124,12 +127,13 @@ export interface ImportPlan extends GroupPlan {
   people: PersonCandidate[];
   updates: PersonUpdate[];
   connections: ProposedConnection[];
+  roleUpdates: RoleUpdate[];
   warnings: ImportWarning[];
 }
 
 export interface ImportCounts {
   personCount: number;
-  /** The people who were in the network before, and gain details or a group. */
+  /** The people who were in the network before, and gain details, a role or a group. */
   updatedCount: number;
   groupCount: number;
   connectionCount: number;

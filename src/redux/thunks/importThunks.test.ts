@@ -346,6 +346,26 @@ describe("filling in missing details", () => {
     expect(await store.services.photoStore.listPhotos()).toEqual(["photos/ana.jpg"]);
   });
 
+  test.each([
+    ["gives a connection its missing role", "Name,Mother\nBen,Ana", {}, true, "parent"],
+    ["takes a role from a list", "From,To,Role\nAna,Ben,Parent", {}, true, "parent"],
+    ["replaces no role", "Name,Mother\nBen,Ana", { role: "sibling" }, true, "sibling"],
+    ["adds no role until it is chosen", "Name,Mother\nBen,Ana", {}, false, undefined],
+  ])("%s", async (_name, text, existingRole, shouldFillDetails, expectedRole) => {
+    const store = await createStoreWith({
+      people: [buildPerson("Ana"), buildPerson("Ben")],
+      connections: [buildConnection("ben", "ana", existingRole)],
+    });
+
+    await importFileContent(store, text, { shouldFillDetails });
+
+    const [{ role, fromPersonId }] = store.getDataset().connections;
+    expect([role, fromPersonId]).toEqual([
+      expectedRole,
+      expectedRole === "parent" ? "ana" : undefined,
+    ]);
+  });
+
   test("completes a new person from their repeated entry", async () => {
     const store = await createTestStore();
     const text = `${CARD}\n${buildVCard("3.0", "FN:Ana", "TITLE:Chef")}`;

@@ -1,6 +1,6 @@
 import { arrangePeople } from "@/lib/graph/arrangePeople";
 import { addJitter, findFreePositions } from "@/lib/graph/placement";
-import { applyPlan, type PlanContext } from "@/lib/import/applyPlan";
+import { applyPlan, createConnections, type PlanContext } from "@/lib/import/applyPlan";
 import { countChanges } from "@/lib/import/importCounts";
 import { resolveTypes } from "@/lib/import/resolveTypes";
 import { storePhotos } from "@/lib/import/storePhotos";
@@ -27,11 +27,6 @@ interface PlanCommit {
   description: string | undefined;
   /** Runs Auto Layout on the new people, from `positions`. */
   shouldArrange?: boolean;
-}
-
-function arrangeNewPeople(plan: ImportPlan, context: PlanContext, options: TaskOptions) {
-  const { people, connections } = applyPlan(EMPTY_CONTENT, plan, context);
-  return arrangePeople(people, connections, options);
 }
 
 /** Stores the photos, then the records in one edit. When it rejects, nothing has changed. */
@@ -62,16 +57,18 @@ export function commitPlan(
         typeIdsByName,
         photoSetsById,
       };
+      const connections = await createConnections(plan, context, { signal: options.signal });
       if (shouldArrange) {
+        const { people } = applyPlan(EMPTY_CONTENT, plan, [], context);
         const layoutStage = createStageOptions(options, 0.5, 1);
-        context.placements = await arrangeNewPeople(plan, context, layoutStage);
+        context.placements = await arrangePeople(people, connections, layoutStage);
       }
 
       await dispatch(
         commitEdit(() => ({
           networkId,
           description,
-          updateContent: (content) => applyPlan(content, plan, context),
+          updateContent: (content) => applyPlan(content, plan, connections, context),
           createdTypes,
           shouldRestoreView: true,
         })),
@@ -84,10 +81,11 @@ export function commitPlan(
     });
 }
 
-/** Returns the ids in `plan` of the people who gain a connection, a group or details. */
-function listChangedIds({ connections, updates, groupsByPersonId }: ImportPlan): string[] {
+/** Returns the ids in `plan` of the people who gain a connection, a role, a group or details. */
+function listChangedIds(plan: ImportPlan): string[] {
+  const { connections, roleUpdates, updates, groupsByPersonId } = plan;
   return [
-    ...connections.flatMap(({ aId, bId }) => [aId, bId]),
+    ...[...connections, ...roleUpdates].flatMap(({ aId, bId }) => [aId, bId]),
     ...updates.map(({ personId }) => personId),
     ...groupsByPersonId.keys(),
   ];

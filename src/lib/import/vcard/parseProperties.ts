@@ -158,8 +158,9 @@ export function parseProperties(cardText: string): CardProperty[] {
   const entries = listLines(cardText).map(parseLine);
   const labelsByGroup = new Map<string | undefined, string>();
   for (const { group, property } of entries) {
-    if (group && property.name === "x-ablabel")
-      {labelsByGroup.set(group, formatLabel(property.text));}
+    if (group && property.name === "x-ablabel") {
+      labelsByGroup.set(group, formatLabel(property.text));
+    }
   }
   for (const { group, property } of entries) property.label = labelsByGroup.get(group) ?? "";
   return entries

@@ -122,8 +122,9 @@ function repairSplitName(properties: CardProperty[]): CardProperty[] {
   const index = properties.findIndex(({ name }) => name === "fn");
   const nextProperty = index === -1 ? undefined : properties.at(index + 1);
   const nameParts = properties.find(({ name }) => name === "n")?.text;
-  if (nextProperty?.name !== STRAY_LINE || !nameParts?.includes(nextProperty.text))
-    {return properties;}
+  if (nextProperty?.name !== STRAY_LINE || !nameParts?.includes(nextProperty.text)) {
+    return properties;
+  }
   return properties.filter(
     (property) => property !== properties[index] && property !== nextProperty,
   );
