@@ -22,7 +22,20 @@ function isWorklet(node) {
   return hasWorkletDirective(node) || WORKLET_CALLEE_PATTERN.test(calleeName);
 }
 
+/** True inside an interface tagged `@worklet`, whose functions must all be worklets. */
+function isInWorkletInterface(declaration) {
+  const hasTag = (node) => ts.getJSDocTags(node).some(({ tagName }) => tagName.text === "worklet");
+  return Boolean(
+    ts.findAncestor(declaration, (node) => ts.isInterfaceDeclaration(node) && hasTag(node)),
+  );
+}
+
+function getFunctionDeclaration(type) {
+  return type?.getNonNullableType().getCallSignatures()[0]?.declaration;
+}
+
 function runsOnUiRuntime(declaration) {
+  if (isInWorkletInterface(declaration)) return true;
   const { fileName } = declaration.getSourceFile();
   return UI_RUNTIME_PATH_PATTERN.test(fileName) || Boolean(ts.findAncestor(declaration, isWorklet));
 }
@@ -56,12 +69,20 @@ module.exports = {
     const checker = program.getTypeChecker();
 
     return {
+      "ObjectExpression > Property"(node) {
+        const value = esTreeNodeToTSNodeMap.get(node.value);
+        const expectedDeclaration = getFunctionDeclaration(checker.getContextualType(value));
+        if (!expectedDeclaration || !isInWorkletInterface(expectedDeclaration)) return;
+        const declaration = getFunctionDeclaration(checker.getTypeAtLocation(value));
+        if (declaration && !runsOnUiRuntime(declaration)) {
+          context.report({ node, data: { name: node.key.name }, messageId: "notWorklet" });
+        }
+      },
       CallExpression(node) {
         const call = esTreeNodeToTSNodeMap.get(node);
         const worklet = ts.findAncestor(call, isWorklet);
         for (const expression of listInvokedExpressions(call, worklet !== undefined)) {
-          const type = checker.getTypeAtLocation(expression).getNonNullableType();
-          const declaration = type.getCallSignatures()[0]?.declaration;
+          const declaration = getFunctionDeclaration(checker.getTypeAtLocation(expression));
           if (!declaration) continue;
 
           const data = { name: expression.getText() };

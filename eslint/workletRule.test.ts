@@ -48,3 +48,20 @@ test("the rule accepts calls of earlier worklets and of scheduleOnRN", () => {
 
   expect(lintSource(source)).toStrictEqual([]);
 });
+
+describe("an interface tagged @worklet", () => {
+  const INTERFACE = "\n/** @worklet */\ninterface Handlers { onDrag: () => void }\n";
+
+  test("can be called from a worklet", () => {
+    const source = `function runFrame(handlers: Handlers) { "worklet"; handlers.onDrag(); }`;
+
+    expect(lintSource(INTERFACE + source)).toEqual([]);
+  });
+
+  test.each([
+    ["an inline function", "const handlers: Handlers = { onDrag: () => {} };"],
+    ["a named function", "function onDrag() {} const handlers: Handlers = { onDrag };"],
+  ])("refuses %s that is not a worklet", (_description, source) => {
+    expect(lintSource(INTERFACE + source)).toEqual(["notWorklet"]);
+  });
+});

@@ -9,8 +9,11 @@ import { flingCamera, isCameraFlinging, stopCamera, writeViewport, type Camera }
 /** A touch that moves further than this many points is a pan or a drag, not a tap. */
 export const TOUCH_SLOP = 8;
 
-/** Worklets through which a one-finger pan can drag an object instead. Points are in screen space. */
-export interface DragHandlers {
+/**
+ * Lets a one-finger pan drag an object instead. Points are in screen space.
+ * @worklet
+ */
+interface DragHandlers {
   onTouchStart: (point: Point) => void;
   /** Starts a drag if the touch started on an object that can be dragged. */
   onPanStart: () => void;

@@ -71,6 +71,7 @@ export function useGraphCamera(network: Network, frame: CanvasFrame | undefined)
     lastFitRef.current =
       request.kind === "fit" ? { positions: request.positions, frame } : undefined;
     if (request.kind === "transition") {
+      // eslint-disable-next-line react-hooks/set-state-in-effect -- It needs the live viewport, which a render must not read.
       setTransition({
         previousPositionsById: indexById(request.previousPeople),
         previousViewport,
