@@ -23,6 +23,7 @@ import {
   InjectedWriteError,
   undoableEditArbitrary,
 } from "@test/reliabilityEdits";
+import { createBackupBytes } from "@test/testBackups";
 import { createTestServices } from "@test/testServices";
 
 import { createUpsertChangeSet } from "../dev/upsertChangeSet";
@@ -154,6 +155,16 @@ describe("after random undoable edits with random write failures", () => {
         ...lastRecords,
         networks: expect.any(Array),
       });
+    }));
+
+  test("every state of the history can be backed up", () =>
+    checkScenarios(6, async (app) => {
+      async function checkBackup() {
+        await expect(createBackupBytes(selectDataset(app.getState()))).resolves.toBeDefined();
+      }
+
+      await checkBackup();
+      await repeatStep(app, undoStep, Infinity, checkBackup);
     }));
 
   test("every state of the history is stored with all its photos", () =>
