@@ -32,8 +32,9 @@ export function planRestore(restored: Dataset, existing: Records): RestorePlan {
     const matchedType = existingType ?? findTypeByName(newTypes, type.name);
     if (matchedType) {
       matchedTypeIds.set(type.id, matchedType.id);
-      if (isFresh && existingType)
-        {recoloredTypes.push({ ...existingType, colorHex: type.colorHex });}
+      if (isFresh && existingType) {
+        recoloredTypes.push({ ...existingType, colorHex: type.colorHex });
+      }
     } else if (isFresh || usedTypeIds.has(type.id)) {
       newTypes.push({ ...type, builtIn: false });
     }
