@@ -54,10 +54,10 @@ export function editNetwork(edit: NetworkEdit): AppThunk {
 }
 
 /**
- * Like editNetwork, but stores the edit first. When it rejects, nothing has changed. `createEdit` runs
- * again if the state changes during the write.
+ * Like editNetwork, but stores the edit first. When it rejects, nothing has changed. `updateContent`
+ * runs again if the state changes during the write.
  */
-export function commitEdit(createEdit: (state: RootState) => NetworkEdit): AppThunk<Promise<void>> {
+export function commitEdit(edit: NetworkEdit): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { getPersistence }) =>
-    getPersistence().commitActions((state) => createEditActions(state, createEdit(state)));
+    getPersistence().commitActions((state) => createEditActions(state, edit));
 }

@@ -65,13 +65,13 @@ export function commitPlan(
       }
 
       await dispatch(
-        commitEdit(() => ({
+        commitEdit({
           networkId,
           description,
           updateContent: (content) => applyPlan(content, plan, connections, context),
           createdTypes,
           shouldRestoreView: true,
-        })),
+        }),
       );
       return {
         personIds: context.placements.map(({ id }) => id),
