@@ -4,7 +4,12 @@ import { joinNonEmpty } from "@/utils/joinNonEmpty";
 import { convertCardToPerson } from "../contactCard";
 import type { ImportedPerson, ImportSource } from "../types";
 import type { ImportWarning } from "../warnings";
-import { takeConnectionCells, takeConnectionRow, type ConnectionRow } from "./connectionRows";
+import {
+  EMPTY_CONNECTION_CELLS,
+  takeConnectionCells,
+  takeConnectionRow,
+  type ConnectionRow,
+} from "./connectionRows";
 import { detectExportFormat } from "./exportFormats";
 import { listDataRows } from "./listDataRows";
 import type { PersonIndex } from "./personIndex";
@@ -78,9 +83,8 @@ export function* collectRows(
     const fileId = hasReferences ? takeValue(row, "id") : (row.get("id")?.[0].value ?? "");
     const relationCells = takeRelationCells(row);
     // Without a connection to describe, these cells stay in `row` and go into the notes.
-    const connectionCells = takeConnectionCells(
-      listsRelations && row.has("knows") ? row : new Map(),
-    );
+    const hasConnections = listsRelations && relationCells.some(({ target }) => target === "knows");
+    const connectionCells = hasConnections ? takeConnectionCells(row) : EMPTY_CONNECTION_CELLS;
     const isMe = AFFIRMATIVE_VALUE.test(takeValue(row, "me"));
     const details = convertCardToPerson(takeContactCard(row, format));
     if (!details) {

@@ -26,6 +26,14 @@ export interface ConnectionRow extends ConnectionCells {
   to: PersonReference;
 }
 
+export const EMPTY_CONNECTION_CELLS: ConnectionCells = {
+  typeName: "",
+  typeColorHex: "",
+  strength: "",
+  label: "",
+  role: "",
+};
+
 export function takeConnectionCells(row: Row): ConnectionCells {
   const typeName = takeValue(row, "type");
   const typeColorHex = takeValue(row, "typeColor");
