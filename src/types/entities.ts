@@ -58,6 +58,9 @@ export interface PersonPair {
 
 export type Role = "parent" | "sibling" | "partner" | "formerPartner" | "manager";
 
+/** What one person is to another: a Role, or the inverse of a Role that has a direction. */
+export type RelativeRole = Role | "child" | "directReport";
+
 export interface ConnectionRole {
   role?: Role;
   /** The endpoint who is the parent or the manager. Undefined for any other role. */

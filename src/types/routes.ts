@@ -1,10 +1,8 @@
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { PersonDraft } from "./entities";
-
-import type { RelativeRole } from "@/lib/model/roles";
-import type { TreeSubject } from "@/lib/picture/types";
+import type { PersonDraft, RelativeRole } from "./entities";
+import type { TreeSubject } from "./tree";
 
 export type NetworksStackParams = {
   NetworkList: undefined;

@@ -62,7 +62,7 @@ describe("the People list", () => {
 
     await typeText("Search", "TUESDAY");
 
-    expect(getRowLabels()).toEqual(["Tom, Climbs on Tuesdays"]);
+    expect(getRowLabels()).toEqual(["Tom, Notes: Climbs on Tuesdays"]);
   });
 
   test("brings a located person into view on the Graph", async () => {

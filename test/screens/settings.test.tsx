@@ -123,6 +123,6 @@ describe("the Type editor", () => {
     await pressButton("Delete type");
 
     const [{ message }] = dialogs.requestConfirmation.mock.lastCall;
-    expect(message).toBe("Its 2 connections would become Acquaintance.");
+    expect(message).toBe("Its 2 connections would become Acquaintance. This can't be undone.");
   });
 });

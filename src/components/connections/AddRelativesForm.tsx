@@ -10,11 +10,10 @@ import { useBulkConnectionSave } from "@/hooks/connections/useBulkConnectionSave
 import { useCoParents } from "@/hooks/connections/useCoParents";
 import { useRoleCycleError } from "@/hooks/connections/useRoleCycleError";
 import { useTargetPicker } from "@/hooks/connections/useTargetPicker";
-import type { RelativeRole } from "@/lib/model/roles";
 import { getRolePlural } from "@/lib/people/roleTexts";
 import { formatPersonList, formatSentenceNames } from "@/lib/people/sentenceNames";
 import { addRelatives } from "@/redux/thunks/bulkConnectionThunks";
-import type { Person } from "@/types/entities";
+import type { Person, RelativeRole } from "@/types/entities";
 
 import { TargetList } from "./TargetList";
 

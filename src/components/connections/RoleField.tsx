@@ -3,7 +3,8 @@ import { View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { FieldError } from "@/components/ui/FieldError";
 import { FieldLabel } from "@/components/ui/FieldLabel";
-import { RELATIVE_ROLES, ROLE_ORDER, type RelativeRole } from "@/lib/model/roles";
+import { RELATIVE_ROLES, ROLE_ORDER } from "@/lib/model/roles";
+import type { RelativeRole } from "@/types/entities";
 
 interface RoleFieldProps {
   /** The sentence that a role completes: "Rosa is Elena's…". */

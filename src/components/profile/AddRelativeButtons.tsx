@@ -1,8 +1,9 @@
 import { ScrollView } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
-import { RELATIVE_ROLES, type RelativeRole } from "@/lib/model/roles";
+import { RELATIVE_ROLES } from "@/lib/model/roles";
 import { getRoleNoun } from "@/lib/people/roleTexts";
+import type { RelativeRole } from "@/types/entities";
 
 const BUTTON_ROLES = ["parent", "partner", "child", "sibling", "manager", "directReport"] as const;
 

@@ -4,10 +4,10 @@ import { AddPeopleMessage } from "@/components/explore/AddPeopleMessage";
 import { Button } from "@/components/ui/Button";
 import { StatusMessage } from "@/components/ui/StatusMessage";
 import { useAppSelector } from "@/hooks/useStore";
-import type { TreeKind } from "@/lib/tree/types";
 import { selectNetworkPeople } from "@/redux/selectors/personSelectors";
 import type { Person } from "@/types/entities";
 import type { NetworksScreenProps } from "@/types/routes";
+import type { TreeKind } from "@/types/tree";
 import { formatInlineName } from "@/utils/nameList";
 
 const TEXTS: Record<TreeKind, { title: string; roles: string }> = {

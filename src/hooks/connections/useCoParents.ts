@@ -1,9 +1,8 @@
 import { useConnectedPeople } from "@/hooks/person/useConnectedPeople";
 import { useSelection } from "@/hooks/useSelection";
 import { useAppSelector } from "@/hooks/useStore";
-import type { RelativeRole } from "@/lib/model/roles";
 import { selectPersonConnections } from "@/redux/selectors/connectionSelectors";
-import type { Person } from "@/types/entities";
+import type { Person, RelativeRole } from "@/types/entities";
 
 /**
  * `candidates` are the further people whose child a new relative of `person` can be, and `coParents`
@@ -21,8 +20,9 @@ export function useCoParents({ id: personId, networkId }: Person, relativeRole: 
   }
 
   function listCandidates(): { candidates: Person[]; defaults: Person[] } {
-    if (relativeRole === "sibling")
+    if (relativeRole === "sibling") {
       return { candidates: listPeople("parent"), defaults: listPeople("parent") };
+    }
     if (relativeRole !== "child") return { candidates: [], defaults: [] };
     const partners = listPeople("partner");
     return {

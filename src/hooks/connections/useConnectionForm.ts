@@ -2,10 +2,10 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
 
 import { useAppSelector } from "@/hooks/useStore";
-import { RELATIVE_ROLES, type RelativeRole } from "@/lib/model/roles";
+import { RELATIVE_ROLES } from "@/lib/model/roles";
 import { connectionFormSchema, type ConnectionFormValues } from "@/lib/validation/connectionSchema";
 import { selectLastUsedTypeId } from "@/redux/selectors/relationshipTypeSelectors";
-import type { ConnectionDetails } from "@/types/entities";
+import type { ConnectionDetails, RelativeRole } from "@/types/entities";
 
 /** A form for an existing connection, or for a strong one of the type that was used last. */
 export function useConnectionForm(connection?: ConnectionDetails, initialRole?: RelativeRole) {

@@ -1,15 +1,11 @@
 import { useAppSelector } from "@/hooks/useStore";
 import { getPairKey } from "@/lib/model/connections";
 import { createRoleAcceptor } from "@/lib/model/roleCycles";
-import {
-  createConnectionRole,
-  isDirectedRole,
-  RELATIVE_ROLES,
-  type RelativeRole,
-} from "@/lib/model/roles";
+import { createConnectionRole, isDirectedRole, RELATIVE_ROLES } from "@/lib/model/roles";
 import { describeRoleCycle } from "@/lib/people/roleTexts";
 import { formatSentenceNames, type NamedPerson } from "@/lib/people/sentenceNames";
 import { selectNetworkConnections } from "@/redux/selectors/connectionSelectors";
+import type { RelativeRole } from "@/types/entities";
 
 /**
  * Returns the reason why the first person of one of `pairs` cannot be the `relativeRole` of the

@@ -3,9 +3,10 @@ import { useCallback, useMemo, useState } from "react";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { createTree, listShownIds } from "@/lib/tree/createTree";
 import { chooseInitialKind, countRoles, findDefaultFocusId } from "@/lib/tree/treeFocus";
-import type { HiddenBranch, TreeFocus, TreeKind } from "@/lib/tree/types";
+import type { HiddenBranch, TreeFocus } from "@/lib/tree/types";
 import { selectConnectionsByPersonId } from "@/redux/selectors/connectionSelectors";
 import { selectMe, selectPeopleById, selectPerson } from "@/redux/selectors/personSelectors";
+import type { TreeKind } from "@/types/tree";
 
 /** The state of the Tree screen. `tree` is undefined if its focus has no role of the tab's kind. */
 export function useTree(networkId: string, personId: string | undefined) {

@@ -1,5 +1,6 @@
 import { DEFAULT_TYPE_ID } from "@/lib/model/defaults";
-import { RELATIVE_ROLES, type RelativeRole } from "@/lib/model/roles";
+import { RELATIVE_ROLES } from "@/lib/model/roles";
+import type { RelativeRole } from "@/types/entities";
 import { normalizeText } from "@/utils/normalizeText";
 
 /** English, then German, French and Spanish. Each entry is a result of getWordingKey. */

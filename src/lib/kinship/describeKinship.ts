@@ -5,9 +5,9 @@ import {
   type Route,
 } from "@/lib/analysis/routeSearch";
 import { getOtherPersonId, groupConnectionsByPerson } from "@/lib/model/connections";
-import { getRelativeRole, type RelativeRole } from "@/lib/model/roles";
+import { getRelativeRole } from "@/lib/model/roles";
 import { getRoleNoun } from "@/lib/people/roleTexts";
-import type { Connection } from "@/types/entities";
+import type { Connection, RelativeRole } from "@/types/entities";
 
 import { formatBloodTerm } from "./bloodTerms";
 import { continuesTerm, findKinshipRoutes } from "./kinshipRoutes";

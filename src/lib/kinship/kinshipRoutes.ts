@@ -1,6 +1,7 @@
 import { findCheapestRoutes, type ConnectionIndex, type Route } from "@/lib/analysis/routeSearch";
 import { getOtherPersonId } from "@/lib/model/connections";
-import { getRelativeRole, type RelativeRole } from "@/lib/model/roles";
+import { getRelativeRole } from "@/lib/model/roles";
+import type { RelativeRole } from "@/types/entities";
 
 // One blood term covers any parents, then at most one sibling, then any children. Another sequence
 // proves no blood relation: a sibling's parent or sibling can belong to their other family.

@@ -1,9 +1,9 @@
-import type { Connection, Person, RelationshipType } from "@/types/entities";
+import type { Connection, Person, RelationshipType, RelativeRole } from "@/types/entities";
 import { groupBy } from "@/utils/collections";
 import { sortByName } from "@/utils/names";
 
 import { getOtherPersonId } from "./connections";
-import { getRelativeRole, ROLE_ORDER, type RelativeRole } from "./roles";
+import { getRelativeRole, ROLE_ORDER } from "./roles";
 
 export interface ConnectedPerson {
   person: Person;

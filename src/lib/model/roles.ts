@@ -1,7 +1,4 @@
-import type { ConnectionRole, Role } from "@/types/entities";
-
-/** What one person is to another: a Role, or the inverse of a Role that has a direction. */
-export type RelativeRole = Role | "child" | "directReport";
+import type { ConnectionRole, RelativeRole, Role } from "@/types/entities";
 
 interface RelativeRoleDefinition {
   label: string;

@@ -1,4 +1,5 @@
-import { RELATIVE_ROLES, type RelativeRole } from "@/lib/model/roles";
+import { RELATIVE_ROLES } from "@/lib/model/roles";
+import type { RelativeRole } from "@/types/entities";
 import { formatCount } from "@/utils/counts";
 
 export function getRoleNoun(relativeRole: RelativeRole): string {

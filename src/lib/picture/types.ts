@@ -1,13 +1,7 @@
 import type { Drawing } from "@/lib/graph/drawing";
-import type { Tree, TreeKind } from "@/lib/tree/types";
+import type { Tree } from "@/lib/tree/types";
 import type { Size, Viewport } from "@/types/geometry";
-
-/** A TreeFocus in one tab, in the serialisable form that a route needs. */
-export interface TreeSubject {
-  kind: TreeKind;
-  personId: string;
-  visitedIds: string[];
-}
+import type { TreeSubject } from "@/types/tree";
 
 /** "subset" is the part of the network that the Graph highlights or filters. */
 export type PictureSubject = "network" | "subset" | TreeSubject;

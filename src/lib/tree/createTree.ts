@@ -2,10 +2,11 @@ import type { ConnectionIndex } from "@/lib/analysis/routeSearch";
 import { findAllKinships } from "@/lib/kinship/describeKinship";
 import { groupConnectionsByPerson } from "@/lib/model/connections";
 import type { Person } from "@/types/entities";
+import type { TreeKind } from "@/types/tree";
 
 import { layOutTree } from "./layOutTree";
 import { selectNearestPeople } from "./selectNearestPeople";
-import type { Tree, TreeFocus, TreeKind } from "./types";
+import type { Tree, TreeFocus } from "./types";
 
 /** Returns the family or the reporting lines around `focus`. */
 export function createTree(

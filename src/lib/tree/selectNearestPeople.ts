@@ -2,9 +2,10 @@ import type { ConnectionIndex } from "@/lib/analysis/routeSearch";
 import { getOtherPersonId } from "@/lib/model/connections";
 import { getRelativeRole } from "@/lib/model/roles";
 import type { Connection } from "@/types/entities";
+import type { TreeKind } from "@/types/tree";
 
 import { isTreeConnection } from "./treeFocus";
-import type { HiddenBranch, TreeFocus, TreeKind } from "./types";
+import type { HiddenBranch, TreeFocus } from "./types";
 
 const MAX_PERSON_COUNT = 150;
 

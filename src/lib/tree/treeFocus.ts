@@ -1,7 +1,6 @@
 import type { ConnectionIndex } from "@/lib/analysis/routeSearch";
 import type { ConnectionRole } from "@/types/entities";
-
-import type { TreeKind } from "./types";
+import type { TreeKind } from "@/types/tree";
 
 export function isTreeConnection({ role }: ConnectionRole, kind: TreeKind): boolean {
   return role !== undefined && (role === "manager") === (kind === "work");

@@ -1,8 +1,6 @@
 import type { Person, Role } from "@/types/entities";
 import type { Point, Size } from "@/types/geometry";
 
-export type TreeKind = "family" | "work";
-
 /** The person in the middle of a tree. */
 export interface TreeFocus {
   personId: string;

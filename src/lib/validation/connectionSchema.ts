@@ -1,8 +1,7 @@
 import { z } from "zod";
 
 import { MAX_CONNECTION_LABEL_LENGTH } from "@/lib/model/limits";
-import type { RelativeRole } from "@/lib/model/roles";
-import type { ConnectionDetails } from "@/types/entities";
+import type { ConnectionDetails, RelativeRole } from "@/types/entities";
 
 import { createOptionalTextSchema } from "./textSchemas";
 

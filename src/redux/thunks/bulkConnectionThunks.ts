@@ -2,7 +2,7 @@
 import { appendConnections, updateConnection } from "@/lib/edits/connectionEdits";
 import { appendPeople } from "@/lib/edits/personEdits";
 import { getPairKey } from "@/lib/model/connections";
-import { createConnectionRole, RELATIVE_ROLES, type RelativeRole } from "@/lib/model/roles";
+import { createConnectionRole, RELATIVE_ROLES } from "@/lib/model/roles";
 import type { ConnectionTarget } from "@/lib/people/resolveTypedName";
 import { formatRoleCount } from "@/lib/people/roleTexts";
 import type {
@@ -12,6 +12,7 @@ import type {
   NetworkContent,
   Person,
   PersonPair,
+  RelativeRole,
 } from "@/types/entities";
 import { formatConnectionCount, formatPersonCount } from "@/utils/counts";
 
