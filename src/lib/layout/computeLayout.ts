@@ -17,11 +17,13 @@ import {
   MAX_SMALL_LINK_COUNT,
   MAX_SMALL_NODE_COUNT,
   MIN_ADJUST_MOBILITY,
+  RANDOM_SEED,
   REARRANGE_MOBILITY,
   TOTAL_ADJUST_MOBILITY,
 } from "./settings";
 import { simulateForces } from "./simulateForces";
 import { spreadNodes } from "./spreadNodes";
+import { placeInDepthFirstOrder, surroundWithIsolatedNodes } from "./startPositions";
 import type { Edge, GroupIndexes, LayoutGraph } from "./types";
 
 interface LayoutOptions extends TaskOptions {
@@ -38,6 +40,12 @@ const SIMULATION_END_PROGRESS = 0.9;
 function getAdjustMobility({ nodes, groups }: LayoutGraph): number {
   if (groups.length > 0) return GROUPED_ADJUST_MOBILITY;
   return Math.max(TOTAL_ADJUST_MOBILITY / nodes.length, MIN_ADJUST_MOBILITY);
+}
+
+/** Avoids the local minima in which the simulation most often ends. */
+function setStartPositions(graph: LayoutGraph, wasConverged: boolean): void {
+  if (graph.nodes.length > MAX_SMALL_NODE_COUNT) surroundWithIsolatedNodes(graph);
+  else if (!wasConverged) placeInDepthFirstOrder(graph, RANDOM_SEED);
 }
 
 /** Turns the equilibrium of the forces into positions with space for avatars and names. */
@@ -80,6 +88,7 @@ export async function computeLayout(
     hasConverged(graph),
     createStageOptions(options, 0, TRIAL_END_PROGRESS),
   );
+  setStartPositions(graph, wasConverged);
   const mobility = wasConverged ? getAdjustMobility(graph) : REARRANGE_MOBILITY;
   await runInSlices(
     simulateForces(graph, ITERATION_COUNT, mobility),

@@ -14,8 +14,14 @@ function crossesLine(segment: Pair<Point>, { first, second }: Pair<Point>): bool
 
 /** Counts the `others` that cross `segment`. Segments with a common end do not cross. */
 export function countCrossingsWith(segment: Pair<Point>, others: Pair<Point>[]): number {
+  const top = Math.min(segment.first.y, segment.second.y);
+  const bottom = Math.max(segment.first.y, segment.second.y);
   let crossingCount = 0;
-  for (const other of others) {
+  for (let index = 0; index < others.length; index++) {
+    const other = others[index];
+    const firstY = other.first.y;
+    const secondY = other.second.y;
+    if ((firstY < top && secondY < top) || (firstY > bottom && secondY > bottom)) continue;
     if (crossesLine(other, segment) && crossesLine(segment, other)) crossingCount++;
   }
   return crossingCount;

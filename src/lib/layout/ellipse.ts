@@ -9,6 +9,10 @@ export function getEllipseRadius({ x, y }: Point): number {
   return Math.hypot(x, y / ASPECT_RATIO);
 }
 
+export function getEllipsePoint(radius: number, angle: number): Point {
+  return { x: radius * Math.cos(angle), y: radius * Math.sin(angle) * ASPECT_RATIO };
+}
+
 export function getRadiusForArea(area: number): number {
   return Math.sqrt(area / (Math.PI * ASPECT_RATIO));
 }

@@ -4,9 +4,12 @@ import type { TaskGenerator } from "@/types/task";
 import { clampNumber } from "@/utils/clampNumber";
 
 import { countCrossings, countCrossingsWith } from "./crossings";
+import { assignPoints, copyPoints } from "./points";
 import { getSeparation } from "./removeOverlaps";
 import {
+  GROUP_SEPARATION,
   LINK_CLEARANCE,
+  MIN_RELAXATION_FORCE,
   PHONE_EXTENT,
   PHONE_NODE_CAPACITY,
   RELAXATION_PASS_COUNT,
@@ -38,8 +41,11 @@ function addForce(node: LayoutNode, forceX: number, forceY: number): void {
 /** Pushes each pair of nodes apart by the amount that it is too close. */
 function addNodeSeparation(nodes: LayoutNode[]): void {
   nodes.forEach((first, firstIndex) => {
+    const { y } = first;
     for (let secondIndex = 0; secondIndex < firstIndex; secondIndex++) {
       const second = nodes[secondIndex];
+      const deltaY = second.y - y;
+      if (deltaY > GROUP_SEPARATION || deltaY < -GROUP_SEPARATION) continue;
       const distance = getDistance(first, second);
       const depth = Math.max(getSeparation(first, second), SMALL_GRAPH_SEPARATION) - distance;
       if (depth <= 0 || distance === 0) continue;
@@ -88,18 +94,34 @@ function moveNode(node: LayoutNode, extent: Point, planarLinks: Link[]): void {
   if (hasCrossing) Object.assign(node, { x, y });
 }
 
+function isAtRest({ forceX, forceY }: LayoutNode): boolean {
+  return Math.abs(forceX) < MIN_RELAXATION_FORCE && Math.abs(forceY) < MIN_RELAXATION_FORCE;
+}
+
+function* relaxNodes(nodes: LayoutNode[], links: Link[], planarLinks: Link[]): TaskGenerator {
+  const extent = getExtent(nodes.length);
+  for (let pass = 0; pass < RELAXATION_PASS_COUNT; pass++) {
+    addNodeSeparation(nodes);
+    for (const link of links) addLinkClearance(link, nodes);
+    const isLastPass = nodes.every(isAtRest);
+    for (const node of nodes) moveNode(node, extent, planarLinks);
+    if (isLastPass) return;
+    yield;
+  }
+}
+
 /**
  * Spaces the nodes of a small graph evenly in an area that fits a phone's canvas, so that every
  * name has space, and moves them off `links`. Links without a crossing do not gain one.
  */
 export function* fitToScreen(nodes: LayoutNode[], links: Link[]): TaskGenerator {
-  const extent = getExtent(nodes.length);
-  compressToExtent(nodes, extent);
-  const planarLinks = countCrossings(links) === 0 ? links : [];
-  for (let pass = 0; pass < RELAXATION_PASS_COUNT; pass++) {
-    addNodeSeparation(nodes);
-    for (const link of links) addLinkClearance(link, nodes);
-    for (const node of nodes) moveNode(node, extent, planarLinks);
-    yield;
+  compressToExtent(nodes, getExtent(nodes.length));
+  const startPositions = copyPoints(nodes);
+  const wasPlanar = countCrossings(links) === 0;
+  // Testing each move for a crossing takes most of the time, and is rarely necessary.
+  yield* relaxNodes(nodes, links, []);
+  if (wasPlanar && countCrossings(links) > 0) {
+    assignPoints(nodes, startPositions);
+    yield* relaxNodes(nodes, links, links);
   }
 }

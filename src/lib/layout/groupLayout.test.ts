@@ -68,8 +68,11 @@ test("a group that is added to a converged layout gets an area of its own", asyn
   expect(countIntruders(layout, newIndexes)).toBe(0);
 });
 
-test("nodes with neither group nor edge surround the groups", async () => {
-  const layout = await computeLayout(positions, [], { groupIndexes: createGroupIndexes(200, 25) });
+test.each([
+  ["among", positions],
+  ["below", [...positions].sort((first, second) => first.y - second.y)],
+])("nodes with neither group nor edge that start %s the groups surround them", async (_, start) => {
+  const layout = await computeLayout(start, [], { groupIndexes: createGroupIndexes(200, 25) });
 
   const hull = polygonHull(layout.slice(200).map(({ x, y }) => [x, y]));
   const centroids = [...Array(8).keys()].map((index) =>

@@ -90,11 +90,16 @@ export const EXPANSION_FACTOR = 1.05;
 
 export const MAX_SMALL_NODE_COUNT = 40;
 export const MAX_SMALL_LINK_COUNT = 80;
-export const MAX_RESTART_COUNT = 8;
+/** More restarts remove few crossings from a graph that must have some. */
+export const MAX_RESTART_COUNT = 3;
+/** A sparse graph has no more links than nodes. Like a tree or a cycle, it rarely needs a crossing. */
+export const MAX_SPARSE_RESTART_COUNT = 10;
+export const RESTART_ITERATION_COUNT = 45;
+/** For a sparse or grouped graph. A long cycle or interleaved groups converge slowly. */
+export const LONG_RESTART_ITERATION_COUNT = 150;
+export const RESTART_MOBILITY = 0.09;
 /** A restart replaces a converged layout only below this fraction of its crossings. */
 export const CONVERGED_CROSSING_RATIO = 0.5;
-export const RESTART_ITERATION_COUNT = 150;
-export const RESTART_MOBILITY = 0.06;
 /** Half the size of the area that fits the canvas of a 390 × 844 phone at zoom 0.5. */
 export const PHONE_EXTENT = { x: 276, y: 405 };
 /** The number of nodes that fit in PHONE_EXTENT. The area grows in proportion beyond it. */
@@ -104,3 +109,5 @@ export const SMALL_GRAPH_SEPARATION = 150;
 /** The distance that a link keeps from the centre of an unrelated node. */
 export const LINK_CLEARANCE = 46;
 export const RELAXATION_PASS_COUNT = 30;
+/** The passes end early once no force exceeds this value on either axis. */
+export const MIN_RELAXATION_FORCE = 2;
