@@ -14,6 +14,7 @@ interface HullSide {
 
 /** A convex hull, padded by REGION_PADDING. Around a single position it has no sides. */
 export interface Hull {
+  vertices: Point[];
   /** Anticlockwise on screen. */
   sides: HullSide[];
   /** Includes the padding. */
@@ -36,7 +37,8 @@ export function computeHull(points: Point[]): Hull {
     sides.push({ from, to, offset: { x: (from.y - to.y) * scale, y: (to.x - from.x) * scale } });
     perimeter += length;
   });
-  return { sides, bounds: inflateBounds(computeBounds(vertices), REGION_PADDING), perimeter };
+  const bounds = inflateBounds(computeBounds(vertices), REGION_PADDING);
+  return { vertices, sides, bounds, perimeter };
 }
 
 /** Treats the rounded corners as mitred, so it can also be true just outside one. */

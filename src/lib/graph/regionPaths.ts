@@ -4,7 +4,7 @@ import type { Point } from "@/types/geometry";
 import { groupBy } from "@/utils/collections";
 
 import type { DrawingContext } from "./drawingContext";
-import { areBoundsIntersecting, getBoundsCenter } from "./geometry";
+import { areBoundsIntersecting } from "./geometry";
 import type { Hull } from "./hull";
 import { REGION_PADDING } from "./metrics";
 import type { SceneNode } from "./scene";
@@ -26,7 +26,8 @@ export function getBackdropColor({ group }: SceneNode, colorScheme: ColorScheme)
 }
 
 /** Returns one filled path for each colour. Overlapping hulls in one path do not blend twice. */
-export function createRegionPaths({ scene, surface, clipBounds, zoom }: DrawingContext) {
+export function createRegionPaths(context: DrawingContext): BatchedPath[] {
+  const { scene, surface, clipBounds, zoom, hasAvatars } = context;
   const radius = REGION_PADDING * zoom;
   const arcCommand = `A${formatPoint({ x: radius, y: radius })} 0 0 0 `;
 
@@ -34,10 +35,15 @@ export function createRegionPaths({ scene, surface, clipBounds, zoom }: DrawingC
     return formatWorldPoint({ x: x + offset.x, y: y + offset.y }, surface);
   }
 
-  function formatHull({ sides, bounds }: Hull): string {
-    if (!areBoundsIntersecting(bounds, clipBounds)) return "";
+  /** A dot has its group's colour, so a member who is apart from the others needs no hull. */
+  function isVisible({ sides, bounds }: Hull, index: number): boolean {
+    const isRedundant = !hasAvatars && index > 0 && sides.length === 0;
+    return !isRedundant && areBoundsIntersecting(bounds, clipBounds);
+  }
+
+  function formatHull({ vertices, sides }: Hull): string {
     if (sides.length === 0) {
-      const center = getBoundsCenter(bounds);
+      const [center] = vertices;
       const left = formatOffsetPoint(center, { x: -REGION_PADDING, y: 0 });
       const right = formatOffsetPoint(center, { x: REGION_PADDING, y: 0 });
       return `M${left}${arcCommand}${right}${arcCommand}${left}Z`;
@@ -59,7 +65,7 @@ export function createRegionPaths({ scene, surface, clipBounds, zoom }: DrawingC
     return {
       key,
       style: { fill: color, fillOpacity: isDimmed ? DIMMED_REGION_OPACITY : REGION_OPACITY },
-      pathData: regions.flatMap(({ hulls }) => hulls.map(formatHull)).join(""),
+      pathData: regions.flatMap(({ hulls }) => hulls.filter(isVisible).map(formatHull)).join(""),
     };
   });
 }

@@ -1,13 +1,11 @@
 import { createSpatialGrid } from "@/utils/spatialGrid";
 
-import { getCenteredBounds, getDistance } from "./geometry";
-import { computeHull, isInsideHull, type Hull } from "./hull";
+import { splitCluster, type Cluster } from "./clusters";
+import { isInsideHull, type Hull } from "./hull";
 import type { SceneGroup, SceneNode } from "./scene";
 import type { SceneCache } from "./sceneCache";
 
 // In world units.
-/** The distances at which members are clustered, each when the one before it has failed. */
-const CLUSTER_DISTANCES = [280, 170];
 /** Times the square root of the member count. Auto Layout gives a group about 420. */
 const MAX_PERIMETER_FACTOR = 560;
 const GRID_CELL_SIZE = 400;
@@ -19,31 +17,8 @@ export interface Region {
   hulls: Hull[];
 }
 
-interface Cluster {
-  hull: Hull;
-  memberCount: number;
-}
-
-/** Returns the connected components of `nodes`, where two within `maxDistance` are linked. */
-function findClusters(nodes: SceneNode[], maxDistance: number): SceneNode[][] {
-  const grid = createSpatialGrid<SceneNode>(2 * maxDistance);
-  for (const node of nodes) grid.addItem(node);
-  const remainingNodes = new Set(nodes);
-  const clusters: SceneNode[][] = [];
-  for (const firstNode of remainingNodes) {
-    const cluster = [firstNode];
-    remainingNodes.delete(firstNode);
-    for (const node of cluster) {
-      const searchBounds = getCenteredBounds(node, 2 * maxDistance, 2 * maxDistance);
-      for (const neighbor of grid.findItemsInBounds(searchBounds)) {
-        if (!remainingNodes.has(neighbor) || getDistance(node, neighbor) > maxDistance) continue;
-        remainingNodes.delete(neighbor);
-        cluster.push(neighbor);
-      }
-    }
-    clusters.push(cluster);
-  }
-  return clusters;
+function isSparse({ points, hull, depth }: Cluster): boolean {
+  return depth === 0 && hull.perimeter > MAX_PERIMETER_FACTOR * Math.sqrt(points.length);
 }
 
 /**
@@ -70,27 +45,21 @@ export function computeRegions(
       );
   }
 
-  function encloseMembers(members: SceneNode[], group: SceneGroup, depth: number): Cluster[] {
-    const hull = depth === 0 ? cache.getHull(group.group.id, members) : computeHull(members);
-    const memberCount = members.length;
-    const isSparse = depth === 0 && hull.perimeter > MAX_PERIMETER_FACTOR * Math.sqrt(memberCount);
-    if (memberCount === 1 || !(isSparse || coversNonMember(hull, group))) {
-      return [{ hull, memberCount }];
+  function createRegion(group: SceneGroup): Region {
+    const clusters: Cluster[] = [];
+    function addCluster(cluster: Cluster): void {
+      const needsSplit =
+        cluster.points.length > 1 && (isSparse(cluster) || coversNonMember(cluster.hull, group));
+      if (needsSplit) splitCluster(cluster).forEach(addCluster);
+      else clusters.push(cluster);
     }
-    const clusters =
-      depth < CLUSTER_DISTANCES.length
-        ? findClusters(members, CLUSTER_DISTANCES[depth])
-        : members.map((member) => [member]);
-    return clusters.flatMap((cluster) => encloseMembers(cluster, group, depth + 1));
+    addCluster(cache.getCluster(group.group.id, group.members));
+    clusters.sort((first, second) => second.points.length - first.points.length);
+    return { group, hulls: clusters.map(({ hull }) => hull) };
   }
 
   return groups
     .filter(({ members }) => members.length > 0)
     .sort((first, second) => second.members.length - first.members.length)
-    .map((group) => ({
-      group,
-      hulls: encloseMembers(group.members, group, 0)
-        .sort((first, second) => second.memberCount - first.memberCount)
-        .map(({ hull }) => hull),
-    }));
+    .map(createRegion);
 }

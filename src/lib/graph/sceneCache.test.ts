@@ -18,6 +18,10 @@ function summarizeScene({ edgeBatches, regions }) {
 
 test.each([
   ["a move", { people: [{ ...firstPerson, y: firstPerson.y - 50 }, ...otherPeople] }],
+  [
+    "a move into another group",
+    { people: [{ ...firstPerson, x: people[11].x + 1, y: people[11].y }, ...otherPeople] },
+  ],
   ["a change of group", { people: [{ ...firstPerson, groupIds: [] }, ...otherPeople] }],
   ["a new order of people", { people: [...otherPeople, firstPerson] }],
   ["a deleted connection", { connections: connections.slice(1) }],

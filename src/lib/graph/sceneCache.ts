@@ -1,7 +1,7 @@
 import type { Connection, Person } from "@/types/entities";
 import type { Point } from "@/types/geometry";
 
-import { computeHull, type Hull } from "./hull";
+import { createCluster, type Cluster } from "./clusters";
 
 export type SceneCache = ReturnType<typeof createSceneCache>;
 
@@ -28,7 +28,7 @@ export function createSceneCache() {
     connections: [] as Connection[],
     endpoints: new Int32Array(),
   };
-  const hullsByGroupId = new Map<string, { members: Point[]; hull: Hull }>();
+  const clustersByGroupId = new Map<string, Cluster>();
 
   /** Returns the indexes in `people` of `aId` and of `bId` of each connection, interleaved. */
   function getEndpoints(people: Person[], connections: Connection[]): Int32Array {
@@ -51,13 +51,15 @@ export function createSceneCache() {
     return endpoints;
   }
 
-  function getHull(groupId: string, members: Point[]): Hull {
-    const entry = hullsByGroupId.get(groupId);
-    const hull =
-      entry && arePositionsEqual(entry.members, members) ? entry.hull : computeHull(members);
-    hullsByGroupId.set(groupId, { members, hull });
-    return hull;
+  function getCluster(groupId: string, members: Point[]): Cluster {
+    let cluster = clustersByGroupId.get(groupId);
+    if (!cluster || !arePositionsEqual(cluster.points, members)) {
+      // The copies keep no node of an earlier scene alive.
+      cluster = createCluster(members.map(({ x, y }) => ({ x, y })));
+      clustersByGroupId.set(groupId, cluster);
+    }
+    return cluster;
   }
 
-  return { getEndpoints, getHull };
+  return { getEndpoints, getCluster };
 }
