@@ -2,11 +2,10 @@ import { useEffect, useState } from "react";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import type { Camera } from "@/hooks/camera/camera";
 import { isOutsideSurfaceMargin } from "@/lib/graph/surface";
 import { areViewportsEqual } from "@/lib/graph/viewport";
 import type { Size, Viewport } from "@/types/geometry";
-
-import type { Camera } from "@/hooks/camera/camera";
 
 /** Returns the viewport to draw. It updates when the camera stops or leaves the margin. */
 export function useDrawnViewport(

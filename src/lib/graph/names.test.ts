@@ -1,4 +1,4 @@
-import { buildConnection, buildPerson } from "@test/factories";
+import { buildConnection, buildGroup, buildPerson } from "@test/factories";
 import { buildEmphasis, buildPeopleAt, buildScene, drawScene } from "@test/scenes";
 
 import { getTextScale } from "./detailLevel";
@@ -46,10 +46,18 @@ test("names that would collide are shortened", () => {
   expect(listNames(drawPeople(people, 0.5))).toEqual(["Anna M.", "Ben F.", "Cy W."]);
 });
 
-test("a name moves beside its avatar when another avatar is below it", () => {
+test("a name moves above its avatar when another avatar is below it", () => {
   const { nodeViews } = drawPeople(buildPeopleAt({ Ana: [0, 0], Ben: [0, 64] }), 1);
 
-  expect(nodeViews.find(({ node }) => node.person.id === "ana").name.bounds.x).toBeGreaterThan(28);
+  expect(nodeViews.find(({ node }) => node.person.id === "ana").name.bounds.y).toBeLessThan(-28);
+});
+
+test("the owner's name is shortened rather than cut before its mark", () => {
+  const name = "Maximiliana Wolfeschlegel Featherstonehaugh Montgomery";
+
+  const drawing = drawPeople([buildPerson(name, { x: 0, y: 0, isMe: true })], 1);
+
+  expect(listNames(drawing)).toEqual(["Maximiliana (You)"]);
 });
 
 test("the owner is marked You", () => {
@@ -184,6 +192,21 @@ describe("after Auto Layout, at 390 × 844,", () => {
       ).toHaveLength(30);
     }
   });
+
+  test.each(["アレクサンダー", "Владимир Петров", "MAXWELL WOODHAMS"])(
+    "a group of 30 who are all called %s names everyone above its card",
+    async (name) => {
+      const people = Array.from({ length: 30 }, (_, index) =>
+        buildPerson(`P${index}`, { name, x: index, y: index % 5, groupIds: ["acme"] }),
+      );
+      const records = await applyLayout({ people, connections: [], groups: [buildGroup("Acme")] });
+      const frame = { ...PHONE_FRAME, bottomInset: CARD_INSET };
+
+      const drawing = drawOnPhone(records, computeRevealViewport(records.people, frame));
+
+      expect(listNames(drawing)).toHaveLength(30);
+    },
+  );
 
   test("a fitted address book names its ten largest groups", () => {
     const { groupNames } = drawOnPhone(

@@ -1,31 +1,35 @@
 import type { Person } from "@/types/entities";
 import type { Bounds, Point } from "@/types/geometry";
-import { abbreviateText } from "@/utils/graphemes";
 import { listNameForms } from "@/utils/shortNames";
 
 import type { DrawingContext } from "./drawingContext";
 import { inflateBounds } from "./geometry";
 import { NAME_GAP, NAME_METRICS, NODE_DIAMETER, RING_DIAMETER } from "./metrics";
 import { isPinned, type SceneNode } from "./scene";
-import { layOutText, type PlacedText, type TextBlock } from "./textLayout";
+import { layOutText, truncateLine, type PlacedText, type TextBlock } from "./textLayout";
 
-/** The shortest form of a name has at most this many characters. */
-const MIN_NAME_LENGTH = 7;
+// In points, at a text scale of 1.
+/** Each name first reserves at most this width, at which a fitted group of 30 names everyone. */
+const SHORTEST_NAME_WIDTH = 44;
+/** A first name that has no space to show whole is tried again at this width. */
+const TRUNCATED_NAME_WIDTH = 60;
 /** A full name that collides on one line is tried again at this width. */
 const NARROW_WRAP_WIDTH = 84;
-
-/** In points, at a text scale of 1. A name grows only if it keeps this distance from the others. */
+/** A name grows only if it keeps this distance from the others. */
 const EXPANSION_MARGIN = 2;
 
+const OWNER_MARK = "(You)";
+
 // From an avatar to its name, in order of preference. At ±1 the name is clear of the avatar.
+// A fraction shifts it by that part of the avatar's radius, so that it stays within a fitted view.
 const BELOW: Point = { x: 0, y: 1 };
-const OTHER_DIRECTIONS: Point[] = [
-  { x: 0.3, y: 1 },
-  { x: -0.3, y: 1 },
-  { x: 1, y: 0 },
-  { x: -1, y: 0 },
+const OTHER_VERTICAL_DIRECTIONS: Point[] = [
+  { x: 0.6, y: 1 },
+  { x: -0.6, y: 1 },
   { x: 0, y: -1 },
 ];
+const OTHER_DIRECTIONS = [...OTHER_VERTICAL_DIRECTIONS, { x: 1, y: 0 }, { x: -1, y: 0 }];
+const VERTICAL_DIRECTIONS = [BELOW, ...OTHER_VERTICAL_DIRECTIONS];
 const ALL_DIRECTIONS = [BELOW, ...OTHER_DIRECTIONS];
 
 /** A node that is mounted as a view. */
@@ -42,13 +46,13 @@ export function getOuterRadius({ node, radius }: NodeView): number {
 }
 
 export function getFullName({ name, isMe }: Person): string {
-  return isMe ? `${name} (You)` : name;
+  return isMe ? `${name} ${OWNER_MARK}` : name;
 }
 
 /** Returns the first name, and the first name with an initial, where the name has them. */
 function listShortNames({ name, isMe }: Person): string[] {
   const forms = listNameForms(name);
-  return isMe ? ["You", `${forms[0]} (You)`] : forms.slice(0, 2);
+  return isMe ? ["You", `${forms[0]} ${OWNER_MARK}`] : forms.slice(0, 2);
 }
 
 function getNameBounds(
@@ -61,8 +65,8 @@ function getNameBounds(
   const height = block.height * textUnit;
   const distance = getOuterRadius(view) + NAME_GAP * textUnit;
   return {
-    x: view.node.x + direction.x * (distance + width / 2) - width / 2,
-    y: view.node.y + direction.y * (distance + height / 2) - height / 2,
+    x: view.node.x + direction.x * distance + ((Math.trunc(direction.x) - 1) * width) / 2,
+    y: view.node.y + direction.y * distance + ((direction.y - 1) * height) / 2,
     width,
     height,
   };
@@ -102,7 +106,8 @@ export function placeShortestName(
   placement: NamePlacement = {},
 ): boolean {
   const [shortestName] = listShortNames(view.node.person);
-  const block = layOutText(abbreviateText(shortestName, MIN_NAME_LENGTH), NAME_METRICS);
+  const text = truncateLine(shortestName, NAME_METRICS.fontSize, SHORTEST_NAME_WIDTH);
+  const block = layOutText(text, NAME_METRICS);
   const pinnedPlacement = { directions: ALL_DIRECTIONS, isRequired: true };
   return placeName(view, block, context, isPinned(view.node) ? pinnedPlacement : placement);
 }
@@ -125,6 +130,7 @@ export function expandNames(views: NodeView[], context: DrawingContext): void {
   function replaceName(view: NodeView, text: string, wrapWidth?: number): boolean {
     if (!view.name || view.name.text === text) return true;
     const block = layOutText(text, NAME_METRICS, wrapWidth);
+    if (view.node.person.isMe && !block.text.endsWith(OWNER_MARK)) return false;
     return placeName(view, block, context, { directions: [view.name.direction], margin });
   }
 
@@ -132,10 +138,10 @@ export function expandNames(views: NodeView[], context: DrawingContext): void {
   for (const view of namedViews) {
     const shortNames = listShortNames(view.node.person);
     if (shortNames.findLast((name) => replaceName(view, name))) continue;
-    // The name is truncated. It is better whole, even if that moves it.
-    placeName(view, layOutText(shortNames[0], NAME_METRICS), context, {
-      directions: ALL_DIRECTIONS,
-    });
+    // The name is better whole, even if that moves it. Beside its avatar it could leave the screen.
+    const block = layOutText(shortNames[0], NAME_METRICS);
+    if (placeName(view, block, context, { directions: VERTICAL_DIRECTIONS })) continue;
+    replaceName(view, truncateLine(shortNames[0], NAME_METRICS.fontSize, TRUNCATED_NAME_WIDTH));
   }
   for (const view of namedViews) {
     const fullName = getFullName(view.node.person);

@@ -36,7 +36,7 @@ function limitViewCount(nodes: SceneNode[], { canvasBounds }: DrawingContext): S
   return limitItems(nodes, MAX_NODE_VIEW_COUNT, (node) => containsPoint(canvasBounds, node));
 }
 
-/** Gives each node an avatar. People are named first, and groups in the space that remains. */
+/** Gives each node an avatar. People get their shortest names first, and longer ones after the groups. */
 function placeAvatars(surfaceNodes: SceneNode[], context: DrawingContext): NamedElements {
   const nodeViews = limitViewCount(surfaceNodes, context).map((node): NodeView => ({
     node,
@@ -47,8 +47,9 @@ function placeAvatars(surfaceNodes: SceneNode[], context: DrawingContext): Named
     ? nodeViews.filter(({ node }) => !node.isDimmed || isPinned(node))
     : nodeViews;
   placeShortestNames(namedViews, context);
+  const groupNames = placeGroupNames(context);
   expandNames(namedViews, context);
-  return { nodeViews, groupNames: placeGroupNames(context) };
+  return { nodeViews, groupNames };
 }
 
 /** The cells are fixed in world space, so that a pan keeps the same candidates. */

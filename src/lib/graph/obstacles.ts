@@ -1,5 +1,4 @@
 import type { Bounds, Point } from "@/types/geometry";
-
 import { createSpatialGrid } from "@/utils/spatialGrid";
 
 /** In screen points: about the size of a name. */

@@ -128,3 +128,28 @@ describe("the drawing", () => {
     expect(groupNames.map(({ text }) => text)).toEqual(["Choir"]);
   });
 });
+
+test.each([0.4, 0.6, 1, 2])("a group of one is named at zoom %d", (zoom) => {
+  const scene = buildScene({ people: buildMembers([[0, 0]], ["acme"]), groups: GROUPS });
+
+  expect(drawScene(scene, { zoom }).groupNames).toHaveLength(1);
+});
+
+test("the name of a group at the side of the canvas stays on it", () => {
+  const people = [...buildMembers([[-320, 0]], ["acme"]), ...buildMembers([[-320, -100]], [])];
+
+  const { groupNames } = drawScene(buildScene({ people, groups: GROUPS }), { zoom: 0.5 });
+
+  expect(groupNames[0].bounds.x).toBeGreaterThanOrEqual(-400);
+});
+
+test.each([
+  [0.5, 2],
+  [0.2, 1],
+])("at zoom %d, a group with one distant member has %i outlines", (zoom, expectedCount) => {
+  const people = buildMembers([[-550, -800], ...SQUARE], ["acme"]);
+
+  const { paths } = drawScene(buildScene({ people, groups: GROUPS }), { zoom });
+
+  expect(paths[0].pathData.match(/M/g)).toHaveLength(expectedCount);
+});

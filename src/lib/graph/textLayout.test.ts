@@ -1,7 +1,7 @@
 import { MAX_CONNECTION_LABEL_LENGTH } from "@/lib/model/limits";
 
 import { LABEL_METRICS, NAME_METRICS } from "./metrics";
-import { layOutText } from "./textLayout";
+import { layOutText, truncateLine } from "./textLayout";
 
 test.each([
   ["a short name stays on one line", "Ana Silva", "Ana Silva"],
@@ -28,4 +28,12 @@ test.each(["W", "김"])("the longest label of %s shows whole", (character) => {
   const label = character.repeat(MAX_CONNECTION_LABEL_LENGTH);
 
   expect(layOutText(label, LABEL_METRICS).text.replaceAll("\n", "")).toBe(label);
+});
+
+test.each([
+  ["Anna", "Anna"],
+  ["Christopher", "Chri…"],
+  ["アレクサンダー", "アレ…"],
+])("truncateLine fits %s in 44 pt as %s", (line, expectedText) => {
+  expect(truncateLine(line, 13, 44)).toBe(expectedText);
 });

@@ -15,6 +15,8 @@ export interface PlacedText {
   bounds: Bounds;
 }
 
+const ELLIPSIS = "…";
+
 // Widths in em, slightly above those of the system fonts at medium weight.
 const DEFAULT_WIDTH = 0.57;
 const ASCII_WIDTHS = new Float32Array(128).fill(DEFAULT_WIDTH);
@@ -50,6 +52,19 @@ function estimateWidth(line: string, fontSize: number): number {
   return widthEm * fontSize;
 }
 
+/** Ends `line` in an ellipsis where it exceeds `maxWidth`. It keeps at least one grapheme. */
+export function truncateLine(line: string, fontSize: number, maxWidth: number): string {
+  if (estimateWidth(line, fontSize) <= maxWidth) return line;
+  let text = "";
+  let width = estimateWidth(ELLIPSIS, fontSize);
+  for (const grapheme of splitGraphemes(line)) {
+    width += getGraphemeWidth(grapheme) * fontSize;
+    if (width > maxWidth && text !== "") break;
+    text += grapheme;
+  }
+  return text.trimEnd() + ELLIPSIS;
+}
+
 /** Splits after spaces and hyphens, and into graphemes where a word exceeds a whole line. */
 function splitAtBreaks(text: string, { fontSize, maxLineWidth }: TextMetrics): string[] {
   const words = text.match(/[^ -]+[ -]*|[ -]+/g) ?? [];
@@ -63,7 +78,7 @@ function wrapLines(text: string, metrics: TextMetrics, wrapWidth: number): strin
   let line = "";
   for (const part of splitAtBreaks(text, metrics)) {
     if (line !== "" && estimateWidth((line + part).trimEnd(), metrics.fontSize) > wrapWidth) {
-      if (lines.length + 1 === metrics.maxLineCount) return [...lines, `${line.trimEnd()}…`];
+      if (lines.length + 1 === metrics.maxLineCount) return [...lines, line.trimEnd() + ELLIPSIS];
       lines.push(line.trimEnd());
       line = "";
     }
