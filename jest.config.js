@@ -69,6 +69,9 @@ module.exports = {
   projects: [unitProject, createNativeProject("ios"), createNativeProject("android")],
   // The default leaves one core idle, which doubles the time on two cores.
   maxWorkers: "100%",
+  // A worker keeps each test file's copy of React Native, and frees it too slowly to exit in 0.5 s.
+  workerIdleMemoryLimit: "1GB",
+  workerGracefulExitTimeout: 5000,
   // The first render of App in a cold run transpiles React Native.
   testTimeout: 120_000,
 };

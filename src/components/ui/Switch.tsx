@@ -19,6 +19,7 @@ export function Switch({ label, isOn, onChange }: SwitchProps) {
       onPress={() => onChange(!isOn)}
     >
       <PaperSwitch
+        accessible
         accessibilityLabel={label}
         value={isOn}
         onValueChange={onChange}

@@ -109,7 +109,7 @@ export interface PersonUpdate {
 }
 
 /** The role that the source gives a pair who are connected without one. */
-export type RoleUpdate = PersonPair & ConnectionRole;
+type RoleUpdate = PersonPair & ConnectionRole;
 
 export interface PlannedGroup extends GroupRequest {
   isNew: boolean;

@@ -5,7 +5,7 @@ interface LabelledPhone {
 
 const MOBILE_LABEL = /mobil|m[oó]vil|cell|iphone|handy|portable/i;
 
-export function isFaxLabel(label: string): boolean {
+function isFaxLabel(label: string): boolean {
   return /fax/i.test(label);
 }
 
