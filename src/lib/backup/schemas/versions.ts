@@ -25,7 +25,11 @@ const SCHEMAS_BY_VERSION: Record<number, FormatSchemas | undefined> = {
     personSchema: version1.personSchema.transform((person) => ({ ...person, groupIds: [] })),
     connectionSchema: version1.connectionSchema,
   },
-  2: version2,
+  2: {
+    manifestSchema: version2.manifestSchema,
+    personSchema: version2.personSchema,
+    connectionSchema: version2.connectionSchema,
+  },
 };
 
 export function getFormatSchemas(version: number): FormatSchemas {
