@@ -129,8 +129,9 @@ describe("the drawing", () => {
   });
 });
 
-test.each([0.4, 0.6, 1, 2])("a group of one is named at zoom %d", (zoom) => {
-  const scene = buildScene({ people: buildMembers([[0, 0]], ["acme"]), groups: GROUPS });
+test.each([0.4, 0.6, 1, 2])("a group of one below a name is named at zoom %d", (zoom) => {
+  const people = [...buildMembers([[0, 0]], ["acme"]), ...buildMembers([[0, -110]], [])];
+  const scene = buildScene({ people, groups: GROUPS });
 
   expect(drawScene(scene, { zoom }).groupNames).toHaveLength(1);
 });

@@ -94,7 +94,7 @@ function moveNode(node: LayoutNode, extent: Point, planarLinks: Link[]): void {
   if (hasCrossing) Object.assign(node, { x, y });
 }
 
-function isAtRest({ forceX, forceY }: LayoutNode): boolean {
+function hasNegligibleForce({ forceX, forceY }: LayoutNode): boolean {
   return Math.abs(forceX) < MIN_RELAXATION_FORCE && Math.abs(forceY) < MIN_RELAXATION_FORCE;
 }
 
@@ -103,7 +103,7 @@ function* relaxNodes(nodes: LayoutNode[], links: Link[], planarLinks: Link[]): T
   for (let pass = 0; pass < RELAXATION_PASS_COUNT; pass++) {
     addNodeSeparation(nodes);
     for (const link of links) addLinkClearance(link, nodes);
-    const isLastPass = nodes.every(isAtRest);
+    const isLastPass = nodes.every(hasNegligibleForce);
     for (const node of nodes) moveNode(node, extent, planarLinks);
     if (isLastPass) return;
     yield;
