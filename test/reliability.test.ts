@@ -9,6 +9,7 @@ import { loadAppStore } from "@/redux/store";
 import { redoStep, undoStep } from "@/redux/thunks/historyThunks";
 import { saveUnsavedChanges } from "@/redux/thunks/storageThunks";
 import { createSeededRandom } from "@/utils/random";
+import { applyEdit, editArbitrary, undoableEditArbitrary } from "@test/editArbitraries";
 import {
   buildConnection,
   buildCustomType,
@@ -17,12 +18,7 @@ import {
   buildPerson,
 } from "@test/factories";
 import { openNodeDatabase } from "@test/nodeDatabase";
-import {
-  applyEdit,
-  editArbitrary,
-  InjectedWriteError,
-  undoableEditArbitrary,
-} from "@test/reliabilityEdits";
+import { InjectedWriteError } from "@test/reliabilityEdits";
 import { createBackupBytes } from "@test/testBackups";
 import { createTestServices } from "@test/testServices";
 

@@ -1,11 +1,8 @@
-import * as fc from "fast-check";
-
 import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
 import { findTypeByName } from "@/lib/model/relationshipTypes";
-import { createConnectionRole, RELATIVE_ROLES } from "@/lib/model/roles";
+import { createConnectionRole } from "@/lib/model/roles";
 import { personDetailsSchema } from "@/lib/validation/personSchema";
 import { deleteNetwork, deletePeople } from "@/redux/actions";
-import { selectDataset } from "@/redux/selectors/datasetSelectors";
 import { selectMergePlan } from "@/redux/selectors/mergeSelectors";
 import { openNetwork } from "@/redux/slices/historySlice";
 import { reorderNetworks, setViewport, updateNetwork } from "@/redux/slices/networksSlice";
@@ -26,16 +23,6 @@ import {
   deleteRelationshipType,
 } from "@/redux/thunks/relationshipTypeThunks";
 
-import {
-  connectionDetailsArbitrary,
-  networkDetailsArbitrary,
-  personDetailsArbitrary,
-  pickItem,
-  pointArbitrary,
-  settingsArbitrary,
-  typeDetailsArbitrary,
-  viewportArbitrary,
-} from "./arbitraries";
 import { restoreBytes } from "./testBackups";
 import { recordSharedFiles } from "./testFiles";
 import { copyNewPeople, importNewPeople, previewFileContent } from "./testImports";
@@ -60,7 +47,7 @@ function importPreview({ dispatch, network }, preview) {
 // Each key lists the edits that need that kind of record, or "app" for none.
 
 /** The edits that are steps of the history, and Undo and Redo. */
-const UNDOABLE_EDITS = {
+export const UNDOABLE_EDITS = {
   app: {
     undo: ({ dispatch }) => dispatch(undoStep()),
     undoTwice({ dispatch }) {
@@ -158,7 +145,7 @@ const UNDOABLE_EDITS = {
   },
 };
 
-const FINAL_EDITS = {
+export const FINAL_EDITS = {
   app: {
     createNetwork: ({ dispatch, values }) => dispatch(createNetwork(values.network)),
     reorderNetworks: ({ dispatch, networks }) =>
@@ -202,63 +189,3 @@ const FINAL_EDITS = {
       dispatch(deletePeople({ networkId: person.networkId, personIds: [person.id] })),
   },
 };
-
-function createEditArbitrary(editTables, networkIndexArbitrary) {
-  const edits = editTables.flatMap((table) =>
-    Object.entries(table).flatMap(([targetKind, editsByName]) =>
-      Object.entries(editsByName).map(([name, runEdit]) => ({ name, targetKind, runEdit })),
-    ),
-  );
-  return fc.record({
-    edit: fc.constantFrom(...edits),
-    targetIndices: fc.record({
-      network: networkIndexArbitrary,
-      group: fc.nat(),
-      person: fc.nat(),
-      otherPerson: fc.nat(),
-      connection: fc.nat(),
-      type: fc.nat(),
-    }),
-    values: fc.record({
-      network: networkDetailsArbitrary,
-      viewport: viewportArbitrary,
-      person: personDetailsArbitrary,
-      position: pointArbitrary,
-      connection: connectionDetailsArbitrary,
-      type: typeDetailsArbitrary,
-      settings: settingsArbitrary,
-      relativeRole: fc.constantFrom(undefined, ...Object.keys(RELATIVE_ROLES)),
-      contactId: fc.constantFrom("C1", "C2", "C3"),
-    }),
-  });
-}
-
-export const editArbitrary = createEditArbitrary(
-  [UNDOABLE_EDITS, FINAL_EDITS],
-  fc.constantFrom(0, 0, 0, 1, 2),
-);
-/** Edits only the first network, so that one history holds all the steps. */
-export const undoableEditArbitrary = createEditArbitrary([UNDOABLE_EDITS], fc.constant(0));
-
-function pickTargets(dataset, indices) {
-  const network = pickItem(dataset.networks, indices.network);
-  const isInNetwork = ({ networkId }) => networkId === network.id;
-  const people = dataset.people.filter(isInNetwork);
-  return {
-    networks: dataset.networks,
-    network,
-    people,
-    person: pickItem(people, indices.person),
-    otherPerson: pickItem(people, indices.otherPerson),
-    connection: pickItem(dataset.connections.filter(isInNetwork), indices.connection),
-    group: pickItem(dataset.groups.filter(isInNetwork), indices.group),
-    types: dataset.relationshipTypes,
-    type: pickItem(dataset.relationshipTypes, indices.type),
-  };
-}
-
-/** Applies a value of an edit arbitrary. Does nothing when the state has no record to apply it to. */
-export async function applyEdit(app, { edit: { targetKind, runEdit }, targetIndices, values }) {
-  const targets = pickTargets(selectDataset(app.getState()), targetIndices);
-  if (targetKind === "app" || targets[targetKind]) await runEdit({ ...app, ...targets, values });
-}

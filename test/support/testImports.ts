@@ -1,7 +1,7 @@
 import { parseImportFile } from "@/lib/import/parseImportFile";
 import { DEFAULT_IMPORT_CHOICES, listNewCandidateIds, planImport } from "@/lib/import/planImport";
 import { copyPeople, previewCopy } from "@/redux/thunks/copyPeopleThunks";
-import { previewSource } from "@/redux/thunks/importPreviewThunks";
+import { previewContacts, previewSource } from "@/redux/thunks/importPreviewThunks";
 import { runImport } from "@/redux/thunks/importThunks";
 
 import { NETWORK_ID } from "./factories";
@@ -24,6 +24,11 @@ export function importNewPeople(
   { networkId = NETWORK_ID, signal, ...choices } = {},
 ) {
   return dispatch(runImport(networkId, planNewPeople(preview, choices), { signal }));
+}
+
+export async function importContacts(store, contacts, options) {
+  store.services.contacts.listContacts.mockResolvedValue(contacts);
+  return importNewPeople(store, await store.dispatch(previewContacts(NETWORK_ID, {})), options);
 }
 
 export async function importFileContent(store, content, choices) {

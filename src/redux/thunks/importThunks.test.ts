@@ -1,39 +1,14 @@
 import { getDistance } from "@/lib/graph/geometry";
-import { planImport } from "@/lib/import/planImport";
 import { CancellationError } from "@/utils/cancellation";
-import {
-  buildConnection,
-  buildDataset,
-  buildGroup,
-  buildNetwork,
-  buildPerson,
-  NETWORK_ID,
-} from "@test/factories";
+import { buildDataset, buildGroup, buildPerson } from "@test/factories";
 import { buildVCard } from "@test/importFixtures";
 import { UNREADABLE_IMAGE_URI } from "@test/inMemoryPhotoStore";
-import {
-  copyNewPeople,
-  importFileContent,
-  importNewPeople,
-  previewFileContent,
-} from "@test/testImports";
+import { importContacts, importFileContent } from "@test/testImports";
 import { createTestStore } from "@test/testStore";
 
 import { undoStep } from "./historyThunks";
-import { previewContacts } from "./importPreviewThunks";
-import { runImport } from "./importThunks";
-import { selectCameraRequest } from "../slices/graphViewSlice";
 
 const FULL_DISK_ERROR = new Error("ENOSPC: No space left on device");
-
-async function importContacts(store, contacts, options) {
-  store.services.contacts.listContacts.mockResolvedValue(contacts);
-  return importNewPeople(store, await store.dispatch(previewContacts(NETWORK_ID, {})), options);
-}
-
-function createStoreWith(records) {
-  return createTestStore(buildDataset(records));
-}
 
 describe("importing contacts", () => {
   test("names a nameless contact after its phone, or Unnamed", async () => {
@@ -51,7 +26,9 @@ describe("importing contacts", () => {
   });
 
   test("keeps people who share a phone separate", async () => {
-    const store = await createStoreWith({ people: [buildPerson("Mum", { phone: "555" })] });
+    const store = await createTestStore(
+      buildDataset({ people: [buildPerson("Mum", { phone: "555" })] }),
+    );
     const contacts = ["Dad", "Gran"].map((name) => ({ id: name, name, phone: "555" }));
 
     await importContacts(store, contacts);
@@ -60,7 +37,7 @@ describe("importing contacts", () => {
   });
 
   test("gives each person a distinct position", async () => {
-    const store = await createStoreWith({ people: [buildPerson("Mum")] });
+    const store = await createTestStore(buildDataset({ people: [buildPerson("Mum")] }));
 
     await importContacts(store, [
       { id: "1", name: "Ana" },
@@ -141,125 +118,6 @@ describe("importing a file", () => {
   });
 });
 
-describe("importing connections", () => {
-  const RECORDS = {
-    people: [buildPerson("Ana", { phone: "555" }), buildPerson("Ben"), buildPerson("Cy")],
-    connections: [buildConnection("ana", "ben")],
-  };
-  const NEW_CONNECTIONS = "From,To,Type\nAna,Cy,Band\nAna,Dev,band";
-
-  test("connects people of the network by name, with an existing type", async () => {
-    const store = await createStoreWith(RECORDS);
-
-    await importFileContent(store, "From,To,Type\nana,Cy,FAMILY");
-
-    expect(store.getDataset().connections[1]).toMatchObject({
-      aId: "ana",
-      bId: "cy",
-      typeId: "family",
-    });
-  });
-
-  test("creates a missing type once", async () => {
-    const store = await createStoreWith(RECORDS);
-
-    await importFileContent(store, NEW_CONNECTIONS);
-
-    const customTypes = store.getDataset().relationshipTypes.filter(({ builtIn }) => !builtIn);
-    expect(customTypes).toMatchObject([{ name: "Band" }]);
-  });
-
-  test("saves people, types and connections in one transaction", async () => {
-    const store = await createStoreWith(RECORDS);
-
-    await importFileContent(store, NEW_CONNECTIONS);
-    await store.flushWrites();
-
-    expect(store.services.repository.saveChanges).toHaveBeenCalledTimes(1);
-  });
-
-  test("asks the Graph to show the new people and the newly connected ones", async () => {
-    const store = await createStoreWith(RECORDS);
-
-    await importFileContent(store, NEW_CONNECTIONS);
-
-    const { positions } = selectCameraRequest(store.getState(), NETWORK_ID);
-    expect(positions.map(({ name }) => name)).toEqual(["Ana", "Cy", "Dev"]);
-  });
-
-  test("reports a pair that is already connected", async () => {
-    const result = await importFileContent(
-      await createStoreWith(RECORDS),
-      "From,To,Type\nBen,Ana,Band",
-    );
-
-    expect(result).toMatchObject({
-      connectionCount: 0,
-      warnings: [{ kind: "existingConnection" }],
-    });
-  });
-
-  test("connects a new person when a possible duplicate is selected", async () => {
-    const store = await createStoreWith(RECORDS);
-    const preview = await previewFileContent(store, "From,To\nAna,Ben");
-
-    const plan = planImport(preview, new Set([preview.people[0].id]));
-    const { personIds } = await store.dispatch(runImport(NETWORK_ID, plan, {}));
-
-    expect(store.getDataset().connections[1]).toMatchObject({ aId: personIds[0], bId: "ben" });
-  });
-
-  test("leaves out the connections of an unselected person", async () => {
-    const preview = await previewFileContent(await createStoreWith(RECORDS), "From,To\nAna,Dev");
-
-    expect(planImport(preview, new Set()).connections).toEqual([]);
-  });
-
-  test("reports a name that matches two people of the network", async () => {
-    const store = await createStoreWith({
-      people: [buildPerson("Alex"), buildPerson("Alex", { id: "alex-2" })],
-    });
-
-    const result = await importFileContent(store, "From,To\nAlex,Ben");
-
-    expect(result).toMatchObject({
-      connectionCount: 0,
-      warnings: [{ kind: "ambiguousName", subject: "Alex" }],
-    });
-  });
-
-  test("shortens an over-long label and reports it", async () => {
-    const store = await createTestStore();
-
-    const { warnings } = await importFileContent(store, `From,To,Label\nAna,Ben,${"x".repeat(41)}`);
-
-    expect(store.getDataset().connections[0].label).toHaveLength(40);
-    expect(warnings).toEqual([{ kind: "truncatedValue", subject: "Ana – Ben" }]);
-  });
-
-  test("Undo removes the new people, connections and types", async () => {
-    const store = await createStoreWith(RECORDS);
-    await importFileContent(store, NEW_CONNECTIONS);
-
-    store.dispatch(undoStep());
-
-    expect(store.getDataset()).toEqual(buildDataset(RECORDS));
-  });
-
-  test("Undo keeps a new type that another network has since used", async () => {
-    const people = ["Eva", "Flo"].map((name) => buildPerson(name, { networkId: "home" }));
-    const networks = [buildNetwork(), buildNetwork("Home", { order: 1 })];
-    const store = await createStoreWith({ networks, people: [...RECORDS.people, ...people] });
-    const { personIds } = await importFileContent(store, NEW_CONNECTIONS);
-    const request = { sourceNetworkId: NETWORK_ID, targetNetworkId: "home" };
-    await copyNewPeople(store, { ...request, personIds: ["ana", ...personIds] });
-
-    store.dispatch(undoStep());
-
-    expect(store.getDataset().relationshipTypes.at(-1).name).toBe("Band");
-  });
-});
-
 describe("building a map", () => {
   const CONTACTS = ["Choir", "Rowing"].flatMap((groupName) =>
     ["Ana", "Ben", "Cy", "Dev"].map((givenName) => ({
@@ -294,7 +152,7 @@ describe("building a map", () => {
 
   test("a network with people keeps their positions", async () => {
     const people = [buildPerson("Mum", { x: 7, y: 9 })];
-    const store = await createStoreWith({ people });
+    const store = await createTestStore(buildDataset({ people }));
 
     await importContacts(store, CONTACTS);
 
@@ -313,7 +171,7 @@ describe("building a map", () => {
   });
 
   test("a label joins the network's group of that name", async () => {
-    const store = await createStoreWith({ groups: [buildGroup("CHOIR")] });
+    const store = await createTestStore(buildDataset({ groups: [buildGroup("CHOIR")] }));
 
     await importContacts(store, CONTACTS.slice(0, 1));
 
@@ -321,58 +179,6 @@ describe("building a map", () => {
       groups: [{ id: "choir" }],
       people: [{ groupIds: ["choir"] }],
     });
-  });
-});
-
-describe("filling in missing details", () => {
-  const CARD = buildVCard("3.0", "FN:Ana", "ORG:Acme", "TEL:555 0100", "PHOTO;ENCODING=b:/9gA");
-
-  test("adds the missing values and replaces none", async () => {
-    const store = await createStoreWith({ people: [buildPerson("ana", { workplace: "Mill" })] });
-
-    await importFileContent(store, CARD, { shouldFillDetails: true });
-
-    expect(store.getDataset().people).toMatchObject([
-      { name: "ana", workplace: "Mill", phone: "555 0100", photoUris: [expect.any(String)] },
-    ]);
-  });
-
-  test("stores no photo for a person who has one", async () => {
-    const people = [buildPerson("Ana", { photoUris: ["photos/ana.jpg"] })];
-    const store = await createStoreWith({ people });
-
-    await importFileContent(store, CARD, { shouldFillDetails: true });
-
-    expect(await store.services.photoStore.listPhotos()).toEqual(["photos/ana.jpg"]);
-  });
-
-  test.each([
-    ["gives a connection its missing role", "Name,Mother\nBen,Ana", {}, true, "parent"],
-    ["takes a role from a list", "From,To,Role\nAna,Ben,Parent", {}, true, "parent"],
-    ["replaces no role", "Name,Mother\nBen,Ana", { role: "sibling" }, true, "sibling"],
-    ["adds no role until it is chosen", "Name,Mother\nBen,Ana", {}, false, undefined],
-  ])("%s", async (_name, text, existingRole, shouldFillDetails, expectedRole) => {
-    const store = await createStoreWith({
-      people: [buildPerson("Ana"), buildPerson("Ben")],
-      connections: [buildConnection("ben", "ana", existingRole)],
-    });
-
-    await importFileContent(store, text, { shouldFillDetails });
-
-    const [{ role, fromPersonId }] = store.getDataset().connections;
-    expect([role, fromPersonId]).toEqual([
-      expectedRole,
-      expectedRole === "parent" ? "ana" : undefined,
-    ]);
-  });
-
-  test("completes a new person from their repeated entry", async () => {
-    const store = await createTestStore();
-    const text = `${CARD}\n${buildVCard("3.0", "FN:Ana", "TITLE:Chef")}`;
-
-    await importFileContent(store, text, { shouldFillDetails: true });
-
-    expect(store.getDataset().people).toMatchObject([{ workplace: "Acme", jobTitle: "Chef" }]);
   });
 });
 
