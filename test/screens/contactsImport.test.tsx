@@ -55,17 +55,27 @@ test("two fast taps on Import add the selected contact once, and return to the G
   expect(screen.getByRole("button", { name: "Add person" })).toBeOnTheScreen();
 });
 
-test("Select all leaves out added contacts and possible duplicates", async () => {
-  await launchWithContacts({
-    people: [buildPerson("Maya", { sourceContactId: "C1" }), buildPerson("Ben")],
+describe("with an added contact and a possible duplicate,", () => {
+  beforeEach(async () => {
+    await launchWithContacts({
+      people: [buildPerson("Maya", { sourceContactId: "C1" }), buildPerson("Ben")],
+    });
+    await openImport();
   });
-  await openImport();
 
-  await pressButton("Select all");
+  test("Select all leaves out both", async () => {
+    await pressButton("Select all");
 
-  expect(screen.getByRole("checkbox", { checked: true })).toHaveAccessibleName("Zoë Lee");
-  expect(screen.getByRole("checkbox", { name: "Maya Ortiz, Brightline, Added" })).toBeDisabled();
-  expect(screen.getByRole("checkbox", { name: "Ben, Possible duplicate" })).toBeEnabled();
+    expect(screen.getByRole("checkbox", { checked: true })).toHaveAccessibleName("Zoë Lee");
+  });
+
+  test("the added contact cannot be selected", () => {
+    expect(screen.getByRole("checkbox", { name: "Maya Ortiz, Brightline, Added" })).toBeDisabled();
+  });
+
+  test("the possible duplicate can be selected", () => {
+    expect(screen.getByRole("checkbox", { name: "Ben, Possible duplicate" })).toBeEnabled();
+  });
 });
 
 test("Select all selects only the results of a search, which ignores case and accents", async () => {
