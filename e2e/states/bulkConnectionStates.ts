@@ -13,14 +13,14 @@ async function pickConnectionTargets(page) {
 }
 
 export const bulkConnectionStates = [
-  { name: "connect-group", enterState: (page) => applyToSelection(page, "Connect to each other") },
+  { name: "connect-pairs", enterState: (page) => applyToSelection(page, "Connect to each other") },
   {
-    name: "connect-group-extremes",
+    name: "connect-pairs-extremes",
     scenario: "extremes",
     enterState: (page) => applyToEveryone(page, EXTREMES_NETWORK, "Connect to each other"),
   },
   {
-    name: "connect-group-limit",
+    name: "connect-pairs-limit",
     scenario: "people-500",
     enterState: (page) => applyToEveryone(page, "Everyone", "Connect to each other"),
   },

@@ -6,7 +6,7 @@ import { useTheme } from "@/context/ThemeContext";
 import { useRecoveredDraftState } from "@/hooks/recovery/useRecoveredDraftState";
 import { BackupScreen } from "@/screens/backup/BackupScreen";
 import { RestoreScreen } from "@/screens/backup/RestoreScreen";
-import { ConnectGroupScreen } from "@/screens/connections/ConnectGroupScreen";
+import { ConnectPairsScreen } from "@/screens/connections/ConnectPairsScreen";
 import { ConnectToScreen } from "@/screens/connections/ConnectToScreen";
 import { ConnectionEditorScreen } from "@/screens/connections/ConnectionEditorScreen";
 import { CopyPeopleScreen } from "@/screens/explore/CopyPeopleScreen";
@@ -78,7 +78,7 @@ export function RootNavigator() {
         {/* Android cannot prevent the dismissal of a formSheet, so these draw their own sheet. */}
         <Stack.Group screenOptions={{ presentation: "transparentModal", animation: "fade" }}>
           <Stack.Screen name="ConnectionEditor" component={ConnectionEditorScreen} />
-          <Stack.Screen name="ConnectGroup" component={ConnectGroupScreen} />
+          <Stack.Screen name="ConnectPairs" component={ConnectPairsScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

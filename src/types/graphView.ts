@@ -24,7 +24,7 @@ export interface Subgraph {
 /** A GraphHighlight resolved against the current network: what the canvas draws. */
 export interface GraphEmphasis {
   /** People drawn with the selection ring. */
-  ringedPersonIds: string[];
+  selectedPersonIds: string[];
   /** When present, everything outside it is dimmed. */
   subgraph?: Subgraph;
   /** The highlighted group. */

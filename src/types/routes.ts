@@ -57,7 +57,7 @@ export type RootStackParams = {
   FindPath: { networkId: string; sourceId?: string };
   /** With `relativeRole`, everyone who is picked becomes that to the person. */
   ConnectTo: { networkId: string; personId: string; relativeRole?: RelativeRole };
-  ConnectGroup: { networkId: string; personIds: string[] };
+  ConnectPairs: { networkId: string; personIds: string[] };
   CopyPeople: { networkId: string; personIds: string[] };
   Merge: { networkId: string; personId: string };
   Backup: undefined;

@@ -21,7 +21,7 @@ test.each([
     ["Dr. Patel", "Aunt May"],
     ["Dr. Patel", "Aunt May"],
   ],
-])("%j are shortened to %j", (names, expectedNames) => {
+])("%j have the short names %j", (names, expectedNames) => {
   const shortNames = createShortNames(names.map((name) => ({ id: name, name })));
 
   expect([...shortNames.values()]).toEqual(expectedNames);

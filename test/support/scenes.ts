@@ -14,9 +14,9 @@ export function buildPeopleAt(positionsByName) {
   return Object.entries(positionsByName).map(([name, [x, y]]) => buildPerson(name, { x, y }));
 }
 
-export function buildEmphasis({ ringedPersonIds = [], personIds, connectionIds = [], groupId }) {
+export function buildEmphasis({ selectedPersonIds = [], personIds, connectionIds = [], groupId }) {
   const subgraph = { personIds: new Set(personIds), connectionIds: new Set(connectionIds) };
-  return { ringedPersonIds, subgraph, groupId };
+  return { selectedPersonIds, subgraph, groupId };
 }
 
 export function buildScene({ people, connections = [], groups = [], ...options }, cache) {

@@ -31,7 +31,7 @@ export function useScene(networkId: string, selectedPersonId: string | undefined
     const emphasis =
       selectedPersonId === undefined
         ? highlightEmphasis
-        : { ...highlightEmphasis, ringedPersonIds: [selectedPersonId] };
+        : { ...highlightEmphasis, selectedPersonIds: [selectedPersonId] };
     return createScene(
       {
         people,

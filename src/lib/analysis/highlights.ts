@@ -32,7 +32,7 @@ export function pruneHighlight(
 
 function emphasizePeople(personIds: string[], connections: Connection[]): GraphEmphasis {
   const subgraph = createSubgraph(personIds, findConnectionsAmong(connections, personIds));
-  return { ringedPersonIds: [], subgraph };
+  return { selectedPersonIds: [], subgraph };
 }
 
 /** `path` is the chosen path of a path highlight, and `memberIds` the members of a highlighted group. */
@@ -44,15 +44,15 @@ export function computeEmphasis(
 ): GraphEmphasis {
   switch (highlight.kind) {
     case "person":
-      return { ringedPersonIds: [highlight.personId] };
+      return { selectedPersonIds: [highlight.personId] };
     case "focus": {
       const subgraph = findNeighborhood(connections, highlight.personId, highlight.stepCount);
-      return { ringedPersonIds: [highlight.personId], subgraph };
+      return { selectedPersonIds: [highlight.personId], subgraph };
     }
     case "path": {
       const endpointIds = [highlight.sourceId, highlight.targetId];
       const subgraph = createSubgraph(path?.personIds ?? endpointIds, path?.connections ?? []);
-      return { ringedPersonIds: endpointIds, subgraph };
+      return { selectedPersonIds: endpointIds, subgraph };
     }
     case "group":
       return { ...emphasizePeople(memberIds, connections), groupId: highlight.groupId };

@@ -4,7 +4,7 @@ import type { Connection, PersonPair } from "@/types/entities";
 import { findConnectionsAmong } from "./subgraphs";
 
 /** The pair count is quadratic: 30 people have 435 pairs. */
-export const MAX_CONNECT_GROUP_SIZE = 30;
+export const MAX_PAIRWISE_PERSON_COUNT = 30;
 
 /** Returns each unordered pair of `personIds` that has no connection. */
 export function findUnconnectedPairs(connections: Connection[], personIds: string[]): PersonPair[] {

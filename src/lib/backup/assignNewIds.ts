@@ -3,7 +3,7 @@ import { replacePhotoPaths } from "@/lib/model/photoSet";
 import type { Dataset } from "@/types/entities";
 import { forEachInSlices } from "@/utils/tasks";
 
-import type { Stages } from "./stages";
+import type { StageOptionsByContent } from "./stages";
 
 /** Returns a function that creates a new id for an old id once, and returns the same one after. */
 function createIdMapper(createId: () => string) {
@@ -20,7 +20,7 @@ export async function assignNewIds(
   dataset: Dataset,
   newPhotoPaths: Map<string, string>,
   createId: () => string,
-  stages: Stages,
+  stages: StageOptionsByContent,
 ): Promise<Dataset> {
   const mapNetworkId = createIdMapper(createId);
   const mapPersonId = createIdMapper(createId);

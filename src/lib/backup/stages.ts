@@ -19,4 +19,4 @@ export function createStages(counts: ContentCounts, options: TaskOptions) {
   };
 }
 
-export type Stages = ReturnType<typeof createStages>;
+export type StageOptionsByContent = ReturnType<typeof createStages>;

@@ -17,13 +17,13 @@ const ROWS_PER_CHUNK = 50;
 const EMPTY_PERSON_CELLS = PERSON_HEADINGS.map(() => undefined);
 const EMPTY_CONNECTION_CELLS = CONNECTION_HEADINGS.map(() => undefined);
 
-type Row = (string | undefined)[];
+type CsvRow = (string | undefined)[];
 
 interface ExportSource extends NetworkContent {
   typesById: Record<string, RelationshipType>;
 }
 
-function formatRows(rows: Row[]): string {
+function formatRows(rows: CsvRow[]): string {
   const escapedRows = rows.map((row) =>
     EXPORT_HEADINGS.map((_heading, index) => escapeCell(row[index] ?? "")),
   );
@@ -37,7 +37,7 @@ function createRowBuilder({ people, groups, typesById }: ExportSource) {
   );
   const groupNamesById = Object.fromEntries(groups.map(({ id, name }) => [id, name]));
 
-  function buildPersonRow(person: Person): Row {
+  function buildPersonRow(person: Person): CsvRow {
     return [
       endpointsById[person.id].fileId,
       ...PERSON_FIELD_NAMES.map((fieldName) => person[fieldName]),
@@ -46,7 +46,7 @@ function createRowBuilder({ people, groups, typesById }: ExportSource) {
     ];
   }
 
-  function buildConnectionRow(connection: Connection): Row {
+  function buildConnectionRow(connection: Connection): CsvRow {
     const from = endpointsById[connection.aId];
     const to = endpointsById[connection.bId];
     const type = typesById[connection.typeId];
@@ -65,7 +65,7 @@ function createRowBuilder({ people, groups, typesById }: ExportSource) {
     ];
   }
 
-  return function buildRow(record: Person | Connection | Group): Row {
+  return function buildRow(record: Person | Connection | Group): CsvRow {
     if ("groupIds" in record) return buildPersonRow(record);
     if ("aId" in record) return buildConnectionRow(record);
     return [...EMPTY_PERSON_CELLS, ...EMPTY_CONNECTION_CELLS, record.name, record.colorHex];

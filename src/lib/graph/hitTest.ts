@@ -62,11 +62,11 @@ export function findTapTarget(
   const { zoom } = drawing.surface.viewport;
   const hitMap = createHitMap(drawing);
 
-  function toPerson(hit: NodeHit | undefined): TapTarget | undefined {
+  function createPersonTarget(hit: NodeHit | undefined): TapTarget | undefined {
     return hit && { kind: "person", personId: scene.nodes[hit.nodeIndex].person.id };
   }
 
-  function toConnection(connection: Connection | undefined): TapTarget | undefined {
+  function createConnectionTarget(connection: Connection | undefined): TapTarget | undefined {
     return connection && { kind: "connection", connection };
   }
 
@@ -77,20 +77,22 @@ export function findTapTarget(
     return name && { kind: "group", groupId: name.group.group.id };
   }
 
-  const label = toConnection(
+  const label = createConnectionTarget(
     drawing.edgeLabels.find(({ bounds }) => containsPoint(bounds, point))?.connection,
   );
   if (isConnectModeActive) {
-    const person = toPerson(findNodeNear(hitMap, point, NODE_RADIUS + CONNECT_TOUCH_MARGIN / zoom));
-    return person ?? label ?? toConnection(findNearestConnection(scene, drawing, point));
+    const person = createPersonTarget(
+      findNodeNear(hitMap, point, NODE_RADIUS + CONNECT_TOUCH_MARGIN / zoom),
+    );
+    return person ?? label ?? createConnectionTarget(findNearestConnection(scene, drawing, point));
   }
   return (
-    toPerson(findViewAt(hitMap, point)) ??
+    createPersonTarget(findViewAt(hitMap, point)) ??
     findGroup(0) ??
     label ??
-    toPerson(findNearestHit(listDots(hitMap), point, hitMap.dotRadius)) ??
-    toPerson(findNearestHit(hitMap.views, point, TOUCH_RADIUS / zoom)) ??
+    createPersonTarget(findNearestHit(listDots(hitMap), point, hitMap.dotRadius)) ??
+    createPersonTarget(findNearestHit(hitMap.views, point, TOUCH_RADIUS / zoom)) ??
     findGroup(GROUP_NAME_TOUCH_MARGIN) ??
-    toConnection(findNearestConnection(scene, drawing, point))
+    createConnectionTarget(findNearestConnection(scene, drawing, point))
   );
 }

@@ -36,7 +36,7 @@ test("with room, a long name wraps and shows whole", () => {
   expect(listNames(drawing)).toEqual(["Christopher\nAnderson"]);
 });
 
-test("names that would collide are shortened", () => {
+test("names that would collide use their short forms", () => {
   const people = buildPeopleAt({
     "Anna Montgomery": [-100, 0],
     "Ben Featherstone": [0, 0],
@@ -52,7 +52,7 @@ test("a name moves above its avatar when another avatar is below it", () => {
   expect(nodeViews.find(({ node }) => node.person.id === "ana").name.bounds.y).toBeLessThan(-28);
 });
 
-test("the owner's name is shortened rather than cut before its mark", () => {
+test("the owner's name uses a short form rather than being truncated before its mark", () => {
   const name = "Maximiliana Wolfeschlegel Featherstonehaugh Montgomery";
 
   const drawing = drawPeople([buildPerson(name, { x: 0, y: 0, isMe: true })], 1);
@@ -86,7 +86,7 @@ describe("among dots", () => {
     ["of two colliding people, the better connected is named", undefined, ["Ben", "Cy"]],
     [
       "selected people are named even when they collide",
-      { ringedPersonIds: ["ana", "ben"] },
+      { selectedPersonIds: ["ana", "ben"] },
       ["Ana", "Ben", "Cy"],
     ],
     ["a dimmed person is not named", buildEmphasis({ personIds: ["ana"] }), ["Ana"]],

@@ -87,12 +87,12 @@ function placeMarkers(context: DrawingContext): NamedElements {
   const groupNames = placeGroupNames(context);
 
   const candidates = listMarkerCandidates(context);
-  const isCrowded = candidates.length > MAX_NODE_VIEW_COUNT;
+  const exceedsViewLimit = candidates.length > MAX_NODE_VIEW_COUNT;
   const spacing = SPACING_PER_CANDIDATE * (candidates.length - MAX_UNSPACED_MARKER_COUNT);
   const margin = clampNumber(spacing, 0, MAX_MARKER_SPACING) / zoom;
   const extent = 2 * (radius + margin);
   const surfaceCandidates = candidates.filter(({ index }) => outcodes[index] === 0);
-  const spacedCandidates = isCrowded
+  const spacedCandidates = exceedsViewLimit
     ? keepFirstInEachCell(surfaceCandidates, CANDIDATE_CELL_SIZE / zoom)
     : surfaceCandidates;
   for (const node of spacedCandidates) {

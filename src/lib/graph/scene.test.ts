@@ -11,7 +11,7 @@ const RECORDS = {
   ],
 };
 const EMPHASIS = buildEmphasis({
-  ringedPersonIds: ["di"],
+  selectedPersonIds: ["di"],
   personIds: ["cy", "di"],
   connectionIds: ["ben-di"],
 });
@@ -37,7 +37,7 @@ test("a subgraph makes its edges bold and dims the others", () => {
 });
 
 test("a ring without a subgraph dims no node", () => {
-  const { nodes } = buildScene({ ...RECORDS, emphasis: { ringedPersonIds: ["ana"] } });
+  const { nodes } = buildScene({ ...RECORDS, emphasis: { selectedPersonIds: ["ana"] } });
 
   expect(nodes.filter((node) => node.isDimmed)).toEqual([]);
 });

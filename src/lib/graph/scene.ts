@@ -77,7 +77,7 @@ function createGroups({ groups, colorScheme, emphasis }: SceneInput): SceneGroup
 
 function createNodes({ people, emphasis }: SceneInput, groups: SceneGroup[]): SceneNode[] {
   const groupsById = new Map(groups.map((sceneGroup) => [sceneGroup.group.id, sceneGroup]));
-  const selectedIds = emphasis && new Set(emphasis.ringedPersonIds);
+  const selectedIds = emphasis && new Set(emphasis.selectedPersonIds);
   const emphasizedIds = emphasis?.subgraph?.personIds;
 
   return people.map((person, index) => {

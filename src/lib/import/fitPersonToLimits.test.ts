@@ -2,12 +2,12 @@ import { fitPersonToLimits } from "./fitPersonToLimits";
 
 const LONG_PHONE = "5".repeat(31);
 
-test("an over-long value is shortened and kept whole in the notes", () => {
+test("an over-long value is truncated and kept whole in the notes", () => {
   expect(fitPersonToLimits({ name: "Ana", phone: LONG_PHONE, notes: "Hi" })).toEqual({
     name: "Ana",
     phone: "5".repeat(30),
     notes: `Hi\nFull phone: ${LONG_PHONE}`,
-    warning: { kind: "shortenedValue", subject: "Ana" },
+    warning: { kind: "valueCopiedToNotes", subject: "Ana" },
   });
 });
 

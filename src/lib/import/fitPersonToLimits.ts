@@ -30,7 +30,7 @@ export function fitPersonToLimits<Details extends PersonDetails>(
     );
     if (isWithinGraphemeLimit(notes, PERSON_FIELDS.notes.maxLength)) {
       fittedDetails.notes = notes;
-      warningKind ??= "shortenedValue";
+      warningKind ??= "valueCopiedToNotes";
     } else {
       warningKind = "truncatedValue";
     }

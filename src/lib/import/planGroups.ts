@@ -15,7 +15,7 @@ interface GroupTally extends PlannedGroup {
   memberIds: Set<string>;
 }
 
-interface Entry extends Pick<PersonCandidate, "workplace" | "groupNames"> {
+interface MembershipSource extends Pick<PersonCandidate, "workplace" | "groupNames"> {
   personId: string;
 }
 
@@ -39,7 +39,7 @@ export function planGroups(preview: ImportPreview, scope: ImportScope): GroupPla
   }
 
   /** A workplace joins the group that has its name, however few people share it. */
-  function addWorkplaceMembers(entries: Entry[]): void {
+  function addWorkplaceMembers(entries: MembershipSource[]): void {
     const groupsByWorkplaceKey = new Map(
       [...groupsByNameKey.values()].map((group) => [getWorkplaceKey(group.name), group]),
     );

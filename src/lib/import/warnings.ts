@@ -24,7 +24,7 @@ const WARNING_TITLES = {
   unknownStrength: "Set to Strong: Strength wasn't Strong or Weak",
   roundedPhone: "A spreadsheet has rounded the phone number",
   undecodableText: "Some characters couldn't be read",
-  shortenedValue: "Shortened: the full text is in Notes",
+  valueCopiedToNotes: "Shortened: the full text is in Notes",
   truncatedValue: "Too long, so the end was cut off",
   linkedPhoto: "No photo: the file only links to it",
   failedPhoto: "No photo: it couldn't be read",

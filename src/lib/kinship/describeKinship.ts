@@ -21,14 +21,14 @@ export interface Kinship extends ConnectionPath {
 }
 
 /** The steps of a path that one term describes. */
-interface Segment {
+interface TermSegment {
   fromId: string;
   toId: string;
   roles: RelativeRole[];
 }
 
-function splitIntoSegments({ personIds, connections }: ConnectionPath): Segment[] {
-  const segments: Segment[] = [];
+function splitIntoSegments({ personIds, connections }: ConnectionPath): TermSegment[] {
+  const segments: TermSegment[] = [];
   connections.forEach((connection, index) => {
     const toId = personIds[index + 1];
     const role = getRelativeRole(connection, toId);
@@ -58,7 +58,7 @@ function areHalfSiblings(index: ConnectionIndex, firstId: string, secondId: stri
   return firstParentIds.length >= 2 && secondParentIds.length >= 2 && sharedCount === 1;
 }
 
-function formatTerm(index: ConnectionIndex, { fromId, toId, roles }: Segment): string {
+function formatTerm(index: ConnectionIndex, { fromId, toId, roles }: TermSegment): string {
   // A sibling is one generation up to a shared parent, recorded or not, and one down.
   const upCount = roles.filter((role) => role === "parent" || role === "sibling").length;
   const downCount = roles.filter((role) => role === "child" || role === "sibling").length;

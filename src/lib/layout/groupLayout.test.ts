@@ -15,7 +15,7 @@ import { getCentroid } from "./points";
 const { positions, edges, groupIndexes } = generateLayoutInput(300, 900, { groupCount: 12 });
 
 /** Counts the nodes that lie in the convex hull of a group that they are not a member of. */
-function countIntruders(layout, indexes) {
+function countEnclosedNonMembers(layout, indexes) {
   const nodes = layout.map(({ x, y }, index) => ({ point: [x, y], groupIndex: indexes[index] }));
   const groups = [...groupBy(nodes, ({ groupIndex }) => groupIndex)];
   return groups.flatMap(([groupIndex, members]) => {
@@ -47,7 +47,7 @@ test("no node lies inside another group", async () => {
 
   const layout = await computeLayout(positions, edges, { groupIndexes: indexes });
 
-  expect(countIntruders(layout, indexes)).toBe(0);
+  expect(countEnclosedNonMembers(layout, indexes)).toBe(0);
 });
 
 test("a node that is connected to everyone lies inside no group", async () => {
@@ -55,7 +55,7 @@ test("a node that is connected to everyone lies inside no group", async () => {
 
   const layout = await computeLayout(positions, hubEdges, { groupIndexes });
 
-  expect(countIntruders(layout, groupIndexes)).toBe(0);
+  expect(countEnclosedNonMembers(layout, groupIndexes)).toBe(0);
 });
 
 test("a group that is added to a converged layout gets an area of its own", async () => {
@@ -65,7 +65,7 @@ test("a group that is added to a converged layout gets an area of its own", asyn
 
   const layout = await computeLayout(oldLayout, [], { groupIndexes: newIndexes });
 
-  expect(countIntruders(layout, newIndexes)).toBe(0);
+  expect(countEnclosedNonMembers(layout, newIndexes)).toBe(0);
 });
 
 test.each([
@@ -109,5 +109,5 @@ test("groups that cut across the edges of a small graph stay separate", async ()
 
   const layout = await computeLayout(input.positions, input.edges, { groupIndexes: indexes });
 
-  expect(countIntruders(layout, indexes)).toBe(0);
+  expect(countEnclosedNonMembers(layout, indexes)).toBe(0);
 });

@@ -21,7 +21,7 @@ const content = buildContent({
 
 function buildEmphasis(personIds, connectionIds, groupId) {
   const subgraph = { personIds: new Set(personIds), connectionIds: new Set(connectionIds) };
-  return { ringedPersonIds: [], subgraph, groupId };
+  return { selectedPersonIds: [], subgraph, groupId };
 }
 
 function listIds({ people, connections }) {

@@ -152,7 +152,7 @@ describe("the emphasis", () => {
       showHighlight(NETWORK_ID, { kind: "person", personId: "tom" }),
     );
 
-    expect(selectGraphEmphasis(state, NETWORK_ID)).toEqual({ ringedPersonIds: ["tom"] });
+    expect(selectGraphEmphasis(state, NETWORK_ID)).toEqual({ selectedPersonIds: ["tom"] });
   });
 
   test("is fitted into view", async () => {

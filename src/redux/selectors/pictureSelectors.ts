@@ -24,7 +24,7 @@ export const selectPictureSubset = createAppSelector(
     return {
       isHighlight,
       content,
-      ringedPersonIds: isHighlight ? emphasis.ringedPersonIds : [],
+      selectedPersonIds: isHighlight ? emphasis.selectedPersonIds : [],
       description: describeSubset(content, highlight, filter, typesById),
     };
   },

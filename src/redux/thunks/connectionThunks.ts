@@ -1,6 +1,6 @@
 import { appendConnections, removeConnection, updateConnection } from "@/lib/edits/connectionEdits";
-import { formatStepName } from "@/lib/edits/formatStepName";
 import type { Connection, ConnectionDraft, PersonPair } from "@/types/entities";
+import { formatInlineName } from "@/utils/nameList";
 
 import type { RootState } from "../rootReducer";
 import { selectPairConnection } from "../selectors/connectionSelectors";
@@ -22,7 +22,7 @@ export function buildConnections(
 
 function formatPairNames(state: RootState, networkId: string, { aId, bId }: PersonPair): string {
   const peopleById = selectPeopleById(state, networkId);
-  return `${formatStepName(peopleById[aId])} and ${formatStepName(peopleById[bId])}`;
+  return `${formatInlineName(peopleById[aId].name)} and ${formatInlineName(peopleById[bId].name)}`;
 }
 
 /** Connects the two people of `draft`, or changes the connection that they have. */

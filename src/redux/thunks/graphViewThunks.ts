@@ -32,7 +32,7 @@ export function showHighlight(networkId: string, highlight: GraphHighlight): App
     dispatch(setHighlight({ networkId, highlight }));
     const emphasis = selectGraphEmphasis(getState(), networkId);
     if (!emphasis) return;
-    const personIds = emphasis.subgraph?.personIds ?? new Set(emphasis.ringedPersonIds);
+    const personIds = emphasis.subgraph?.personIds ?? new Set(emphasis.selectedPersonIds);
     const people = selectNetworkPeople(getState(), networkId);
     const fittedIds =
       highlight.kind === "group" ? narrowToRegion(personIds, highlight.groupId, people) : personIds;

@@ -1,4 +1,3 @@
-import { formatStepName } from "@/lib/edits/formatStepName";
 import {
   addMembers,
   ensureGroups,
@@ -10,6 +9,7 @@ import {
 import type { GroupDetails } from "@/lib/validation/groupSchema";
 import type { Group } from "@/types/entities";
 import { formatCount } from "@/utils/counts";
+import { formatInlineName } from "@/utils/nameList";
 
 import type { AppThunk } from "../store";
 import { editNetwork } from "./editThunks";
@@ -22,7 +22,7 @@ export function createGroups(
   return (dispatch, _getState, { system: { createId } }) => {
     const subject =
       drafts.length === 1
-        ? `the group ${formatStepName(drafts[0])}`
+        ? `the group ${formatInlineName(drafts[0].name)}`
         : formatCount(drafts.length, "group");
     dispatch(
       editNetwork({
@@ -46,7 +46,7 @@ export function createGroups(
 export function editGroup(group: Group, details: GroupDetails): AppThunk {
   return editNetwork({
     networkId: group.networkId,
-    description: `edit the group ${formatStepName(group)}`,
+    description: `edit the group ${formatInlineName(group.name)}`,
     updateContent: (content) => updateGroup(content, group.id, details),
   });
 }
@@ -58,7 +58,7 @@ export function changeMembers(
 ): AppThunk {
   return editNetwork({
     networkId: group.networkId,
-    description: `change who is in ${formatStepName(group)}`,
+    description: `change who is in ${formatInlineName(group.name)}`,
     updateContent: (content) =>
       removeMembers(
         addMembers(content, [{ groupId: group.id, personIds: addedIds }]),
@@ -71,7 +71,7 @@ export function changeMembers(
 export function deleteGroup(group: Group): AppThunk {
   return editNetwork({
     networkId: group.networkId,
-    description: `delete the group ${formatStepName(group)}`,
+    description: `delete the group ${formatInlineName(group.name)}`,
     updateContent: (content) => removeGroup(content, group.id),
   });
 }

@@ -104,7 +104,7 @@ test("reports a name that matches two people of the network", async () => {
   });
 });
 
-test("shortens an over-long label and reports it", async () => {
+test("truncates an over-long label and reports it", async () => {
   const store = await createTestStore();
 
   const { warnings } = await importFileContent(store, `From,To,Label\nAna,Ben,${"x".repeat(41)}`);

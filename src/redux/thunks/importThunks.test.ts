@@ -96,7 +96,7 @@ describe("importing a file", () => {
     );
   });
 
-  test("adds nothing the second time, even where a value was shortened", async () => {
+  test("adds nothing the second time, even where a value was truncated", async () => {
     const store = await createTestStore();
     const text = `Name,Phone\nAna,${"5".repeat(40)}\nBen,`;
     await importFileContent(store, text);

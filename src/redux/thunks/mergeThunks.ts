@@ -1,8 +1,8 @@
 import { appendConnections, updateConnection } from "@/lib/edits/connectionEdits";
-import { formatStepName } from "@/lib/edits/formatStepName";
 import { removePeople, updatePerson } from "@/lib/edits/personEdits";
 import { MAX_PHOTO_COUNT } from "@/lib/model/limits";
 import type { NetworkContent, PersonDraft } from "@/types/entities";
+import { formatInlineName } from "@/utils/nameList";
 
 import { selectMergePlan } from "../selectors/mergeSelectors";
 import type { AppThunk } from "../store";
@@ -38,7 +38,7 @@ export function mergePeople(
       return appendConnections(content, newConnections);
     }
 
-    const description = `merge ${formatStepName(mergedPerson)} into ${formatStepName(keptPerson)}`;
+    const description = `merge ${formatInlineName(mergedPerson.name)} into ${formatInlineName(keptPerson.name)}`;
     dispatch(editNetwork({ networkId, description, updateContent }));
   };
 }

@@ -1,10 +1,10 @@
-import { formatStepName } from "@/lib/edits/formatStepName";
 import { appendPeople, setMe, setPositions, updatePerson } from "@/lib/edits/personEdits";
 import type { PersonPosition } from "@/lib/graph/arrangePeople";
 import { getDistance } from "@/lib/graph/geometry";
 import { addJitter, findFreePositions } from "@/lib/graph/placement";
 import type { Person, PersonDraft } from "@/types/entities";
 import type { Point } from "@/types/geometry";
+import { formatInlineName } from "@/utils/nameList";
 
 import { selectNetwork } from "../selectors/networkSelectors";
 import { selectNetworkPeople } from "../selectors/personSelectors";
@@ -51,7 +51,7 @@ export function buildPeople(
 export function createPerson(networkId: string, draft: PersonDraft): AppThunk<Person> {
   return (dispatch, getState) => {
     const [person] = dispatch(buildPeople(networkId, [draft]));
-    const description = `add ${formatStepName(person)}`;
+    const description = `add ${formatInlineName(person.name)}`;
     dispatch(
       editNetwork({
         networkId,
@@ -73,7 +73,7 @@ export function createPerson(networkId: string, draft: PersonDraft): AppThunk<Pe
 export function editPerson(networkId: string, personId: string, draft: PersonDraft): AppThunk {
   return editNetwork({
     networkId,
-    description: `edit ${formatStepName(draft)}`,
+    description: `edit ${formatInlineName(draft.name)}`,
     updateContent: (content) =>
       updatePerson(content, personId, { ...draft, updatedAt: new Date().toISOString() }),
   });
@@ -84,7 +84,7 @@ export function movePerson(networkId: string, position: PersonPosition): AppThun
   return (dispatch, getState) => {
     const person = selectNetworkPeople(getState(), networkId).find(({ id }) => id === position.id);
     if (!person) return;
-    const description = `move ${formatStepName(person)}`;
+    const description = `move ${formatInlineName(person.name)}`;
     dispatch(
       editNetwork({
         networkId,
@@ -99,7 +99,7 @@ export function movePerson(networkId: string, position: PersonPosition): AppThun
 export function toggleMe(person: Person): AppThunk {
   return editNetwork({
     networkId: person.networkId,
-    description: `${person.isMe ? "unmark" : "mark"} ${formatStepName(person)} as you`,
+    description: `${person.isMe ? "unmark" : "mark"} ${formatInlineName(person.name)} as you`,
     updateContent: (content) => setMe(content, person.isMe ? undefined : person.id),
   });
 }

@@ -38,7 +38,7 @@ export function computePicture(
       typesById,
       colorScheme,
       isFiltered: false,
-      emphasis: subset && { ringedPersonIds: subset.ringedPersonIds },
+      emphasis: subset && { selectedPersonIds: subset.selectedPersonIds },
     };
     return runInSlices(createNetworkPicture(network, input, subset?.description), { signal });
   };

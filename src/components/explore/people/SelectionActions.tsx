@@ -5,7 +5,7 @@ import { useSnackbar } from "@/context/SnackbarContext";
 import { useGroupMenu } from "@/hooks/groups/useGroupMenu";
 import { useDeleteConfirmation } from "@/hooks/useDeleteConfirmation";
 import { useAppStore } from "@/hooks/useStore";
-import { MAX_CONNECT_GROUP_SIZE } from "@/lib/analysis/unconnectedPairs";
+import { MAX_PAIRWISE_PERSON_COUNT } from "@/lib/analysis/unconnectedPairs";
 import { deletePeople } from "@/redux/actions";
 import { selectSortedGroups } from "@/redux/selectors/groupSelectors";
 import { selectPeopleById } from "@/redux/selectors/personSelectors";
@@ -31,7 +31,7 @@ export function SelectionActions({ networkId, personIds }: SelectionActionsProps
   const { showSnackbar } = useSnackbar();
   const showGroupMenu = useGroupMenu(networkId);
 
-  function addToGroup(group: Group) {
+  function addSelectionToGroup(group: Group) {
     const previousContents = store.getState().contents;
     store.dispatch(changeMembers(group, personIds));
     showSnackbar(
@@ -48,16 +48,16 @@ export function SelectionActions({ networkId, personIds }: SelectionActionsProps
     showGroupMenu({
       groups: selectSortedGroups(store.getState(), networkId),
       personIds,
-      onSelect: addToGroup,
+      onSelect: addSelectionToGroup,
     });
   }
 
-  function openConnectGroup() {
-    if (personIds.length <= MAX_CONNECT_GROUP_SIZE) {
-      navigation.navigate("ConnectGroup", { networkId, personIds });
+  function openConnectPairs() {
+    if (personIds.length <= MAX_PAIRWISE_PERSON_COUNT) {
+      navigation.navigate("ConnectPairs", { networkId, personIds });
     } else {
       showSnackbar({
-        message: `Select up to ${MAX_CONNECT_GROUP_SIZE} people to connect to each other`,
+        message: `Select up to ${MAX_PAIRWISE_PERSON_COUNT} people to connect to each other`,
       });
     }
   }
@@ -81,7 +81,7 @@ export function SelectionActions({ networkId, personIds }: SelectionActionsProps
         label="Connect to each other"
         icon="link"
         isDisabled={personIds.length < 2}
-        onPress={openConnectGroup}
+        onPress={openConnectPairs}
       />
       <SelectionActionButton
         label="Add to a group"

@@ -17,19 +17,19 @@ export interface CsvDialect {
   isSingleColumn: boolean;
 }
 
-interface Rating {
+interface DelimiterRating {
   delimiter: string;
   knownCount: number;
   width: number;
 }
 
 /** Returns the width that more than half of `rows` have, or 1. */
-function getUsualWidth(rows: string[][]): number {
+function getMajorityWidth(rows: string[][]): number {
   const groups = [...groupBy(rows, (cells) => cells.length)];
   return groups.find(([, group]) => group.length > rows.length / 2)?.[0] ?? 1;
 }
 
-function rateDelimiter(sample: string, delimiter: string): Rating {
+function rateDelimiter(sample: string, delimiter: string): DelimiterRating {
   const config = { delimiter, newline: "\n", preview: MAX_HEADING_ROW_COUNT } as const;
   const rows = Papa.parse<string[]>(trimQuotedCells(sample, delimiter), config)
     .data.filter((cells) => !isBlankRow(cells))
@@ -39,11 +39,11 @@ function rateDelimiter(sample: string, delimiter: string): Rating {
   );
   const headings = headingRowIndex === undefined ? [] : rows[headingRowIndex];
   const knownCount = countKnownTargets(headings);
-  const width = knownCount > 0 ? listFilledCells(headings).length : getUsualWidth(rows);
+  const width = knownCount > 0 ? listFilledCells(headings).length : getMajorityWidth(rows);
   return { delimiter, knownCount, width };
 }
 
-function isBetterRating(rating: Rating, best: Rating): boolean {
+function isBetterRating(rating: DelimiterRating, best: DelimiterRating): boolean {
   if (rating.knownCount !== best.knownCount) return rating.knownCount > best.knownCount;
   return rating.width > best.width && (rating.knownCount > 0 || best.width === 1);
 }

@@ -50,7 +50,7 @@ function takeFullName(row: Row): string {
 }
 
 /** Returns a key that is equal for the parts of one address, and "" for the home address. */
-function getAddressKey({ headingKey }: Cell): string {
+function getAddressColumnKey({ headingKey }: Cell): string {
   const match = NUMBERED_ADDRESS_PREFIX.exec(headingKey) ?? OTHER_ADDRESS_WORD.exec(headingKey);
   return match?.[0] ?? "";
 }
@@ -65,7 +65,7 @@ function joinAddressParts(parts: Cell[]): string[] {
 /** Returns the home address first. */
 function takeAddresses(row: Row): string[] {
   const parts = ADDRESS_TARGETS.flatMap((target) => takeCells(row, target));
-  const partsByKey = groupBy(parts, getAddressKey);
+  const partsByKey = groupBy(parts, getAddressColumnKey);
   return [...partsByKey.keys()]
     .sort()
     .flatMap((key) => joinAddressParts(partsByKey.get(key) ?? []));

@@ -20,7 +20,7 @@ const NON_NAME_KINDS: ValueKind[] = ["date", "phone", "email", "number", "honori
 /** A heading that means the name only in a table without another: beside one, it is a companion. */
 const SECONDARY_NAME_RANK = lookUpHeading("contact name")?.rank ?? 0;
 
-interface Column {
+interface ColumnSample {
   target: ColumnTarget;
   /** Infinity for a heading that is not in the table of headings. */
   rank: number;
@@ -28,12 +28,12 @@ interface Column {
   kind: ValueKind;
 }
 
-function listTargets(columns: Column[]): ColumnTarget[] {
+function listTargets(columns: ColumnSample[]): ColumnTarget[] {
   return columns.map(({ target }) => target);
 }
 
 function replaceTargets(
-  columns: Column[],
+  columns: ColumnSample[],
   oldTargets: readonly ColumnTarget[],
   target: ColumnTarget,
 ): void {
@@ -41,14 +41,14 @@ function replaceTargets(
 }
 
 /** Leaves `target` only to the columns with the heading of the lowest rank. */
-function keepBestHeading(columns: Column[], target: ColumnTarget): void {
+function keepBestHeading(columns: ColumnSample[], target: ColumnTarget): void {
   const candidates = columns.filter((column) => column.target === target);
   const bestRank = Math.min(...candidates.map(({ rank }) => rank));
   for (const column of candidates) if (column.rank > bestRank) column.target = "notes";
 }
 
 /** Corrects the headings that the values contradict, such as "Contact" above phone numbers. */
-function applyValueKinds(columns: Column[]): void {
+function applyValueKinds(columns: ColumnSample[]): void {
   const hasKnownHeading = columns.some(({ rank }) => rank < Infinity);
   for (const column of columns) {
     const { target, kind } = column;
@@ -62,7 +62,7 @@ function applyValueKinds(columns: Column[]): void {
 }
 
 /** "Guest,From,To" lists people, but "From,To,Contact" lists connections. */
-function removeSecondaryNames(columns: Column[]): void {
+function removeSecondaryNames(columns: ColumnSample[]): void {
   const targets = listTargets(columns);
   columns.forEach((column, index) => {
     if (column.target !== "name" || column.rank < SECONDARY_NAME_RANK) return;
@@ -78,7 +78,7 @@ function isConnectionTable(targets: ColumnTarget[]): boolean {
 }
 
 /** Takes the first column of text without a known heading, or two adjacent columns of words. */
-function chooseNameColumns(columns: Column[], hasHeadings: boolean): void {
+function chooseNameColumns(columns: ColumnSample[], hasHeadings: boolean): void {
   const candidates = columns.filter(
     ({ rank, kind, values }) =>
       rank === Infinity && !NON_NAME_KINDS.includes(kind) && /^\D+$/.test(values.at(0) ?? ""),
@@ -94,7 +94,7 @@ function chooseNameColumns(columns: Column[], hasHeadings: boolean): void {
   }
 }
 
-function adjustPeopleTable(columns: Column[], hasHeadings: boolean): void {
+function adjustPeopleTable(columns: ColumnSample[], hasHeadings: boolean): void {
   replaceTargets(columns, ENDPOINT_TARGETS, "notes");
   // Kumu and Gephi call the name of a node its label.
   if (!hasPeople(listTargets(columns))) replaceTargets(columns, ["label"], "name");
@@ -113,7 +113,7 @@ export function suggestTargets(
 ): ColumnTarget[] {
   const headings = listHeadings({ rows, headingRowIndex });
   const sampledRows = listBodyRows({ rows, headingRowIndex }).slice(0, SAMPLED_ROW_COUNT);
-  const columns = headings.map((heading, index): Column => {
+  const columns = headings.map((heading, index): ColumnSample => {
     const { target = "notes", rank = Infinity } = lookUpHeading(heading) ?? {};
     const values = listColumnValues(sampledRows, index, SAMPLED_VALUE_COUNT);
     return { target, rank, values, kind: getMajorityKind(values) };

@@ -32,7 +32,7 @@ const COMPACT_DATE = /^(?:(\d{4})|(-)-)(\d\d)(\d\d)(T.*)?$/;
 /** The year that Apple writes in a date without one. */
 const PLACEHOLDER_YEAR = /^1604-/;
 
-function formatDate(text: string): string {
+function formatCardDate(text: string): string {
   return text.replace(COMPACT_DATE, "$1$2-$3-$4").replace(PLACEHOLDER_YEAR, "--");
 }
 
@@ -57,7 +57,7 @@ export function readNoteValue(property: CardProperty): LabelledValue[] {
   return [
     {
       label: label || (LABELS_BY_NAME.get(name) ?? formatLabel(words)),
-      value: DATE_PROPERTY.test(name) ? formatDate(text) : text,
+      value: DATE_PROPERTY.test(name) ? formatCardDate(text) : text,
     },
   ];
 }

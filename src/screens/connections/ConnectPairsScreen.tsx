@@ -18,7 +18,7 @@ function describeNewConnections(newCount: number, personCount: number): string {
   return newCount === pairCount ? countText : `${countText}.\nExisting ones stay as they are.`;
 }
 
-export function ConnectGroupScreen({ navigation, route }: RootScreenProps<"ConnectGroup">) {
+export function ConnectPairsScreen({ navigation, route }: RootScreenProps<"ConnectPairs">) {
   const { networkId, personIds } = route.params;
   const peopleById = useAppSelector((state) => selectPeopleById(state, networkId));
   const connections = useAppSelector((state) => selectNetworkConnections(state, networkId));
