@@ -73,7 +73,7 @@ describe("suggested groups", () => {
     const repository = await openInsights();
     await fireEvent.press(screen.getByRole("button", { name: "Save Acme" }));
 
-    await pressButton("Save 1 Elm Row");
+    await pressButton("Save Dev's household");
 
     expect((await repository.loadDataset()).groups).toHaveLength(1);
   });

@@ -56,7 +56,7 @@ test("an address is shared whatever its case, punctuation and line breaks", asyn
     c: { address: "3 Park Road\nLeeds" },
   };
 
-  expect(await listSuggestions("a b c", detailsById)).toEqual([["31 Park Road, Leeds", "ab"]]);
+  expect(await listSuggestions("a b c", detailsById)).toEqual([["a's household", "ab"]]);
 });
 
 describe("communities", () => {

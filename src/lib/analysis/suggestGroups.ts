@@ -15,6 +15,13 @@ export interface SuggestedGroup {
   members: Person[];
 }
 
+interface SuggestionInput {
+  people: Person[];
+  groups: Group[];
+  communities: Person[][];
+  shortNames: ReadonlyMap<string, string>;
+}
+
 const MIN_MEMBER_COUNTS = { workplace: 3, address: 2, connections: 3 };
 /** Two sets of people are the same group when they share more than this part of their union. */
 const MAX_JACCARD_INDEX = 0.5;
@@ -37,12 +44,13 @@ function getAddressKey({ address = "" }: Person): string {
   );
 }
 
-function listAddressCandidates(people: Person[]): SuggestedGroup[] {
+/** The name omits the address, because a shared picture shows the names of groups. */
+function listAddressCandidates({ people, shortNames }: SuggestionInput): SuggestedGroup[] {
   const membersByKey = groupBy(people, getAddressKey);
   membersByKey.delete("");
   return [...membersByKey.values()].map((members) => ({
     source: "address",
-    name: (members[0].address ?? "").replace(/[\s,]*\n\s*/g, ", "),
+    name: `${shortNames.get(members[0].id)}'s household`,
     members,
   }));
 }
@@ -64,13 +72,6 @@ function createMembershipIndex() {
   };
 }
 
-interface SuggestionInput {
-  people: Person[];
-  groups: Group[];
-  communities: Person[][];
-  shortNames: ReadonlyMap<string, string>;
-}
-
 /**
  * Returns workplaces, then addresses, then communities, each from the largest. It omits a candidate
  * whose name or members match a group or an earlier suggestion.
@@ -79,7 +80,7 @@ export function* suggestGroups(input: SuggestionInput): TaskGenerator<SuggestedG
   const { people, groups, communities, shortNames } = input;
   const workplaceCandidates = listWorkplaceCandidates(people);
   yield;
-  const addressCandidates = listAddressCandidates(people);
+  const addressCandidates = listAddressCandidates(input);
   yield;
   const communityCandidates = communities.map((members): SuggestedGroup => ({
     source: "connections",

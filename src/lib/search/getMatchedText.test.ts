@@ -28,7 +28,9 @@ test("matches in several fields are joined", () => {
 });
 
 test("a match in the workplace returns it with the job title", () => {
-  expect(getMatchedText({ ...PRIYA, jobTitle: "Designer" }, "acme")).toBe("Designer · Acme");
+  expect(getMatchedText({ ...PRIYA, jobTitle: "Head of product design" }, "acme")).toBe(
+    "Head of product design · Acme",
+  );
 });
 
 test("a match in a group returns the group", () => {

@@ -33,9 +33,11 @@ export function getMatchedText(
   if (terms.length === 0) return undefined;
 
   const excerpts = DETAIL_FIELD_NAMES.flatMap((fieldName) => {
-    const isOccupation = fieldName === "jobTitle" || fieldName === "workplace";
-    const lines = listExcerpts(isOccupation ? formatOccupation(person) : person[fieldName], terms);
-    return fieldName === "notes" && lines.length > 0 ? `Notes: ${lines.join(" · ")}` : lines;
+    const lines = listExcerpts(person[fieldName], terms);
+    if (lines.length === 0) return [];
+    if (fieldName === "jobTitle" || fieldName === "workplace")
+      return formatOccupation(person) ?? [];
+    return fieldName === "notes" ? `Notes: ${lines.join(" · ")}` : lines;
   });
   const groupNames = (person.groupIds ?? []).flatMap((groupId) =>
     terms.flatMap((term) => term.groupNamesById.get(groupId) ?? []),

@@ -37,7 +37,7 @@ export function SuggestedGroupsSection({
 
   function highlightMembers({ source, name, members }: SuggestedGroup) {
     // Without a title, the card shows the current name of the first member.
-    const title = source === "connections" ? undefined : name;
+    const title = source === "workplace" ? name : undefined;
     openHighlight({ kind: "people", personIds: members.map(({ id }) => id), title });
   }
 
