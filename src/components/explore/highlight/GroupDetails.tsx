@@ -27,20 +27,21 @@ export function GroupDetails({ networkId, groupId }: { networkId: string; groupI
         subtitle={summary}
         icon={<GroupIcon colorHex={group.colorHex} size={40} />}
       />
-      <View className="flex-row flex-wrap gap-x-2 pl-4 pr-1">
-        {members.length > 0 && (
-          <HighlightListButton networkId={networkId} label="Members" title={group.name} />
-        )}
-        <Button
-          label="Add people"
-          variant="outline"
-          size="small"
-          onPress={() => navigation.navigate("GroupMembers", { networkId, groupId })}
-        />
+      <View className="flex-row pl-4 pr-1">
+        <View className="flex-1 flex-row flex-wrap gap-x-2">
+          {members.length > 0 && (
+            <HighlightListButton networkId={networkId} label="Members" title={group.name} />
+          )}
+          <Button
+            label="Add people"
+            variant="outline"
+            size="small"
+            onPress={() => navigation.navigate("GroupMembers", { networkId, groupId })}
+          />
+        </View>
         <IconButton
           icon="edit"
           label="Edit"
-          className="ml-auto"
           onPress={() => navigation.navigate("GroupEditor", { networkId, groupId })}
         />
       </View>
