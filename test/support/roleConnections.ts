@@ -21,8 +21,14 @@ export function parseRoles(statements) {
       const [aIds, symbol, bIds] = statement.split(/([>~=/^-])/);
       const role = ROLES_BY_SYMBOL[symbol];
       const isDirected = role === "parent" || role === "manager";
-      return aIds.split(",").flatMap((aId) =>
-        bIds.split(",").map((bId) => buildConnection(aId, bId, { role, fromPersonId: isDirected ? aId : undefined })),
-      );
+      return aIds
+        .split(",")
+        .flatMap((aId) =>
+          bIds
+            .split(",")
+            .map((bId) =>
+              buildConnection(aId, bId, { role, fromPersonId: isDirected ? aId : undefined }),
+            ),
+        );
     });
 }
