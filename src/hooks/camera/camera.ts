@@ -29,8 +29,9 @@ export interface Camera {
 /** The only writer of `camera.viewport`. It ignores NaN, which in an SVG path crashes Android. */
 export function writeViewport(target: Camera["viewport"], viewport: Viewport): void {
   "worklet";
-  if (isFinitePoint(viewport) && Number.isFinite(viewport.zoom) && viewport.zoom > 0)
+  if (isFinitePoint(viewport) && Number.isFinite(viewport.zoom) && viewport.zoom > 0) {
     target.set(viewport);
+  }
 }
 
 export function stopCamera(camera: Camera): void {

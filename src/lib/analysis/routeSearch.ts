@@ -55,8 +55,9 @@ export function findCheapestRoutes(
     for (const route of pendingRoutesByCost.get(cost) ?? []) {
       const { personId, state } = route;
       if (bestRoutesByState[state].get(personId) !== route) continue;
-      if (isBetterRoute(route, routesByPersonId.get(personId)))
+      if (isBetterRoute(route, routesByPersonId.get(personId))) {
         routesByPersonId.set(personId, route);
+      }
       extendRoute(route, addRoute);
     }
     pendingRoutesByCost.delete(cost);

@@ -3,8 +3,9 @@ import type { NetworkContent, Person } from "@/types/entities";
 import { foldCase } from "@/utils/normalizeText";
 
 function isSamePerson(first: Person, second: Person): boolean {
-  if (first.sourceContactId !== undefined && first.sourceContactId === second.sourceContactId)
+  if (first.sourceContactId !== undefined && first.sourceContactId === second.sourceContactId) {
     return true;
+  }
   if (!(first.phone && second.phone) && !(first.email && second.email)) return false;
   if (foldCase(first.name) !== foldCase(second.name)) return false;
   const hasSamePhone = first.phone && second.phone && arePhonesEqual(first.phone, second.phone);

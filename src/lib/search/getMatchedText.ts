@@ -35,8 +35,9 @@ export function getMatchedText(
   const excerpts = DETAIL_FIELD_NAMES.flatMap((fieldName) => {
     const lines = listExcerpts(person[fieldName], terms);
     if (lines.length === 0) return [];
-    if (fieldName === "jobTitle" || fieldName === "workplace")
+    if (fieldName === "jobTitle" || fieldName === "workplace") {
       return formatOccupation(person) ?? [];
+    }
     return fieldName === "notes" ? `Notes: ${lines.join(" · ")}` : lines;
   });
   const groupNames = (person.groupIds ?? []).flatMap((groupId) =>

@@ -83,8 +83,9 @@ export const graphViewSlice = createSlice({
         if (!view) return;
         const { filter } = current(view);
         const { upserted } = diffEntities(previousContent.connections, content.connections);
-        if (upserted.some((connection) => !matchesFilter(connection, filter)))
+        if (upserted.some((connection) => !matchesFilter(connection, filter))) {
           view.filter = NO_FILTER;
+        }
         if (content.people.length > previousContent.people.length) view.highlight = undefined;
       }),
   selectors: {

@@ -9,8 +9,9 @@ export function ConnectToScreen({ navigation, route }: RootScreenProps<"ConnectT
   const person = useAppSelector((state) => selectPerson(state, networkId, personId));
   if (!person) return null;
 
-  if (relativeRole === undefined)
+  if (relativeRole === undefined) {
     return <ConnectToForm person={person} onClose={navigation.goBack} />;
+  }
   return (
     <AddRelativesForm person={person} relativeRole={relativeRole} onClose={navigation.goBack} />
   );

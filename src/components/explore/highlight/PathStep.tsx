@@ -72,7 +72,12 @@ export function PathStep({ networkId, personId, connection, width, onPress }: Pa
       )}
       <Pressable
         role="button"
-        aria-label={joinLabelParts(person.name, roleLabel, connectionText, connection?.label)}
+        aria-label={joinLabelParts(
+          person.isMe ? "You" : person.name,
+          roleLabel,
+          connectionText,
+          connection?.label,
+        )}
         className="items-center gap-1 px-1 pt-4 active:opacity-60"
         onPress={() => onPress(personId)}
       >
