@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
   getNetworkRow,
@@ -50,6 +50,15 @@ describe("the Networks list", () => {
     await performAccessibilityAction(getNetworkRow("Work"), "Delete");
 
     expect(getNetworkRow("Work")).toBeOnTheScreen();
+  });
+
+  test("offers only the actions of the row that was swiped last", async () => {
+    await launchApp(buildDataset({ networks: [buildNetwork("Work"), buildNetwork("Home")] }));
+    await fireEvent(getNetworkRow("Work"), "swipeableWillOpen");
+
+    await fireEvent(getNetworkRow("Home"), "swipeableWillOpen");
+
+    expect(screen.getByRole("button", { name: /^Delete / })).toHaveAccessibleName("Delete Home");
   });
 
   test("rewrites order as 0..n-1 after a reorder", async () => {

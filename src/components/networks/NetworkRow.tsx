@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import { Pressable } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -21,23 +21,32 @@ export interface NetworkRowHandlers {
 
 interface NetworkRowProps extends NetworkRowHandlers {
   network: Network;
+  isSwipedOpen: boolean;
   onMove: (indexOffset: -1 | 1) => void;
-  /** Receives the row when its actions start to show. */
-  onSwipeOpen: (row: SwipeableMethods | null) => void;
+  onSwipeOpen: () => void;
+  onSwipeClose: () => void;
 }
 
 export function NetworkRow({
   network,
+  isSwipedOpen,
   onOpen,
   onEdit,
   onDelete,
   onMove,
   onSwipeOpen,
+  onSwipeClose,
 }: NetworkRowProps) {
   const { system } = useServices();
   const sizeText = useNetworkSizeText(network.id);
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwipedOpen, setIsSwipedOpen] = useState(false);
+
+  // The row slides back when it is no longer the list's open row.
+  useEffect(() => {
+    if (!isSwipedOpen) return;
+    const swipeable = swipeableRef.current;
+    return () => swipeable?.close();
+  }, [isSwipedOpen]);
 
   const swipeActions: SwipeAction[] = [
     { name: "Edit", icon: "edit", className: "bg-neutralFill", onSelect: () => onEdit(network) },
@@ -63,14 +72,11 @@ export function NetworkRow({
           actions={swipeActions}
           networkName={network.name}
           isOpen={isSwipedOpen}
-          onClose={() => swipeableRef.current?.close()}
+          onClose={onSwipeClose}
         />
       )}
-      onSwipeableWillOpen={() => {
-        setIsSwipedOpen(true);
-        onSwipeOpen(swipeableRef.current);
-      }}
-      onSwipeableWillClose={() => setIsSwipedOpen(false)}
+      onSwipeableWillOpen={onSwipeOpen}
+      onSwipeableWillClose={onSwipeClose}
     >
       <Pressable
         role="button"

@@ -1,6 +1,5 @@
-import { useRef, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { AccessibilityInfo } from "react-native";
-import type { SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 
@@ -24,11 +23,11 @@ export function SortableNetworkList({
   const dispatch = useAppDispatch();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const shownCountRef = useRef(networks.length);
-  const openRowRef = useRef<SwipeableMethods>(null);
+  const [swipedNetworkId, setSwipedNetworkId] = useState<string>();
 
-  function closeOtherRow(row: SwipeableMethods | null) {
-    if (openRowRef.current !== row) openRowRef.current?.close();
-    openRowRef.current = row;
+  // A row also reports that it closes after another row has replaced it as the open one.
+  function closeRow(networkId: string) {
+    setSwipedNetworkId((currentId) => (currentId === networkId ? undefined : currentId));
   }
 
   // A new network is the last row, which can be below the screen.
@@ -54,8 +53,10 @@ export function SortableNetworkList({
         renderItem={({ item, index }) => (
           <NetworkRow
             network={item}
+            isSwipedOpen={item.id === swipedNetworkId}
             onMove={(indexOffset) => moveNetwork(index, index + indexOffset)}
-            onSwipeOpen={closeOtherRow}
+            onSwipeOpen={() => setSwipedNetworkId(item.id)}
+            onSwipeClose={() => closeRow(item.id)}
             {...rowHandlers}
           />
         )}
