@@ -4,7 +4,7 @@ import type { DrawingContext } from "./drawingContext";
 import { getCenteredBounds, getDistance } from "./geometry";
 import { NODE_RADIUS } from "./metrics";
 import type { SceneNode } from "./scene";
-import { isIncidentEdge, type EdgeBatch } from "./sceneEdges";
+import type { EdgeBatch } from "./sceneEdges";
 import { formatWorldPoint } from "./surface";
 import type { BatchedPath } from "./svgPath";
 
@@ -55,10 +55,7 @@ export function createArrowheadPath(
   context: DrawingContext,
 ): BatchedPath {
   const arrowheads = edges
-    .filter(
-      (edge) =>
-        edge.connection.fromPersonId !== undefined && !isIncidentEdge(edge, context.draggedNode),
-    )
+    .filter(({ connection }) => connection.fromPersonId !== undefined)
     .map(({ connection, from, to }) => {
       const [source, target] = connection.fromPersonId === connection.aId ? [from, to] : [to, from];
       return context.outcodes[target.index] === 0 ? formatArrowhead(source, target, context) : "";

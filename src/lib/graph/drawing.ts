@@ -11,7 +11,7 @@ import type { NodeView } from "./names";
 import { placeNodeViews } from "./nodeViews";
 import { createRegionPaths } from "./regionPaths";
 import type { Scene, SceneNode } from "./scene";
-import { isHairline } from "./sceneEdges";
+import { isHairline, isIncidentEdge, type EdgeBatch } from "./sceneEdges";
 import { getSurfaceSize, type Surface } from "./surface";
 import type { BatchedPath } from "./svgPath";
 
@@ -42,19 +42,36 @@ interface DrawingOptions {
   draggedNode?: SceneNode;
 }
 
-function createPaths(dotNodes: SceneNode[], context: DrawingContext): BatchedPath[] {
-  const { scene, hasAvatars, zoom } = context;
+/** Returns the edges that can reach the surface, without those that the drag overlay draws. */
+function listSurfaceBatches(surfaceNodeCount: number, context: DrawingContext): EdgeBatch[] {
+  const { scene, zoom, outcodes, draggedNode } = context;
   const hasHairlines = zoom >= MIN_GROUPED_HAIRLINE_ZOOM || !scene.isMostlyGrouped;
-  const dimmedBatches = scene.edgeBatches.filter(({ prominence }) => prominence === "dimmed");
-  const otherBatches = scene.edgeBatches.filter(
-    (batch) => batch.prominence !== "dimmed" && (hasHairlines || !isHairline(batch)),
-  );
+  const batches = scene.edgeBatches.filter((batch) => hasHairlines || !isHairline(batch));
+  const hasAllEdges = surfaceNodeCount === scene.nodes.length && !draggedNode;
+  if (hasAllEdges) return batches;
+  return batches.map((batch) => ({
+    ...batch,
+    edges: batch.edges.filter(
+      (edge) =>
+        (outcodes[edge.from.index] & outcodes[edge.to.index]) === 0 &&
+        !isIncidentEdge(edge, draggedNode),
+    ),
+  }));
+}
+
+function createPaths(
+  dotNodes: SceneNode[],
+  edgeBatches: EdgeBatch[],
+  context: DrawingContext,
+): BatchedPath[] {
+  const dimmedBatches = edgeBatches.filter(({ prominence }) => prominence === "dimmed");
+  const otherBatches = edgeBatches.filter(({ prominence }) => prominence !== "dimmed");
   return [
     ...createRegionPaths(context),
     ...dimmedBatches.map((batch) => createEdgePath(batch, context)),
     ...createDotPaths(dotNodes, true, context),
     ...otherBatches.map((batch) => createEdgePath(batch, context)),
-    ...(hasAvatars ? otherBatches.map((batch) => createArrowheadPath(batch, context)) : []),
+    ...(context.hasAvatars ? otherBatches.map((batch) => createArrowheadPath(batch, context)) : []),
     ...createDotPaths(dotNodes, false, context),
   ].filter(({ pathData }) => pathData !== "");
 }
@@ -75,8 +92,10 @@ export function computeDrawing(scene: Scene, options: DrawingOptions): Drawing {
   const { nodeViews, groupNames } = placeNodeViews(surfaceNodes, context);
   const viewNodes = new Set(nodeViews.map(({ node }) => node));
   const dotNodes = surfaceNodes.filter((node) => node !== draggedNode && !viewNodes.has(node));
-  const paths = createPaths(dotNodes, context);
-  const edgeLabels = showLabels && !isOverview(viewport.zoom) ? placeEdgeLabels(context) : [];
+  const edgeBatches = listSurfaceBatches(surfaceNodes.length, context);
+  const paths = createPaths(dotNodes, edgeBatches, context);
+  const hasLabels = showLabels && !isOverview(viewport.zoom);
+  const edgeLabels = hasLabels ? placeEdgeLabels(edgeBatches, context) : [];
   return {
     surface,
     hasAvatars,

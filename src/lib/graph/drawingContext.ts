@@ -21,7 +21,7 @@ export interface DrawingContext {
   clipBounds: Bounds;
   /** By node index, a bit for each side of `clipBounds` that the node is beyond. 0 inside. */
   outcodes: Uint8Array;
-  /** By node index, the formatted position of each node inside `clipBounds`. */
+  /** By node index, the formatted position of each node inside `clipBounds`, else "". */
   nodePoints: string[];
   /** Each step that places text avoids these, and adds its own. */
   obstacles: Obstacles;

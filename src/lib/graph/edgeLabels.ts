@@ -12,7 +12,7 @@ import {
 } from "./geometry";
 import { limitItems } from "./limitItems";
 import { LABEL_METRICS } from "./metrics";
-import { isIncidentEdge, type SceneEdge } from "./sceneEdges";
+import type { EdgeBatch, SceneEdge } from "./sceneEdges";
 import { layOutText, type PlacedText } from "./textLayout";
 
 /** The positions to try along an edge, as fractions of its length. */
@@ -46,13 +46,11 @@ function findFreeBounds(
 }
 
 /** Places each label at the free position nearest to its edge's midpoint, and omits it without one. */
-export function placeEdgeLabels(context: DrawingContext): EdgeLabel[] {
-  const { scene, clipBounds, canvasBounds, textUnit, obstacles, draggedNode } = context;
+export function placeEdgeLabels(batches: EdgeBatch[], context: DrawingContext): EdgeLabel[] {
+  const { clipBounds, canvasBounds, textUnit, obstacles } = context;
   const isLabeled = (edge: SceneEdge) =>
-    edge.connection.label !== undefined &&
-    !isIncidentEdge(edge, draggedNode) &&
-    containsPoint(clipBounds, getMidpoint(edge));
-  const candidates = scene.edgeBatches
+    edge.connection.label !== undefined && containsPoint(clipBounds, getMidpoint(edge));
+  const candidates = batches
     .filter(({ prominence }) => prominence !== "dimmed")
     .flatMap(({ edges, color }) => edges.filter(isLabeled).map((edge) => ({ edge, color })));
 

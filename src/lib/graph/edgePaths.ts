@@ -21,21 +21,17 @@ function formatClippedEdge(edge: SceneEdge, context: DrawingContext, dashLength?
 }
 
 export function createEdgePath(batch: EdgeBatch, context: DrawingContext): BatchedPath {
-  const { zoom, outcodes, nodePoints, draggedNode } = context;
+  const { zoom, nodePoints } = context;
   const style = getEdgeStyle(batch, zoom);
   const dashLength = style.strokeDasharray?.[0];
   const parts: string[] = [];
-  batch.edges.forEach((edge) => {
-    const { from, to } = edge;
-    if (from === draggedNode || to === draggedNode) return;
-    const fromOutcode = outcodes[from.index];
-    const toOutcode = outcodes[to.index];
-    if ((fromOutcode | toOutcode) === 0) {
-      parts.push("M", nodePoints[from.index], "L", nodePoints[to.index]);
-    } else if ((fromOutcode & toOutcode) === 0) {
-      parts.push(formatClippedEdge(edge, context, dashLength));
-    }
-  });
+  for (let index = 0; index < batch.edges.length; index++) {
+    const edge = batch.edges[index];
+    const fromPoint = nodePoints[edge.from.index];
+    const toPoint = nodePoints[edge.to.index];
+    if (fromPoint && toPoint) parts.push("M", fromPoint, "L", toPoint);
+    else parts.push(formatClippedEdge(edge, context, dashLength));
+  }
   // On iOS, a mounted Path keeps its dashes when strokeDasharray becomes undefined.
   const key = dashLength === undefined ? batch.key : `${batch.key} dashed`;
   return { key, pathData: parts.join(""), style };

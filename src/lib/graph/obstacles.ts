@@ -27,6 +27,8 @@ export function createObstacles(zoom: number) {
   const grid = createSpatialGrid<Obstacle>(CELL_SIZE / zoom);
   let maxExtentX = 0;
   let maxExtentY = 0;
+  // Successive queries try nearby positions, so one obstacle often blocks them all.
+  let lastBlocker: Obstacle | undefined;
 
   function addObstacle(obstacle: Obstacle): void {
     maxExtentX = Math.max(maxExtentX, obstacle.halfWidth + obstacle.radius);
@@ -46,15 +48,17 @@ export function createObstacles(zoom: number) {
 
   /** Ignores the obstacles that were added with the same `owner`. */
   function isFree(bounds: Bounds, owner?: object): boolean {
+    const isBlocking = (obstacle: Obstacle) =>
+      (!owner || obstacle.owner !== owner) && isOverlapping(obstacle, bounds);
+    if (lastBlocker && isBlocking(lastBlocker)) return false;
     const nearbyObstacles = grid.findItemsInBounds({
       x: bounds.x - maxExtentX,
       y: bounds.y - maxExtentY,
       width: bounds.width + 2 * maxExtentX,
       height: bounds.height + 2 * maxExtentY,
     });
-    return !nearbyObstacles.some(
-      (obstacle) => (!owner || obstacle.owner !== owner) && isOverlapping(obstacle, bounds),
-    );
+    lastBlocker = nearbyObstacles.find(isBlocking);
+    return !lastBlocker;
   }
 
   return { addCircle, addRectangle, isFree };

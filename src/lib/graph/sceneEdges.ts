@@ -22,7 +22,7 @@ export interface SceneEdge {
   to: SceneNode;
 }
 
-/** Edges of one type, strength and prominence. `edges` is never empty. */
+/** Edges of one type, strength and prominence. */
 export interface EdgeBatch {
   key: string;
   color: string;
@@ -53,7 +53,8 @@ export function createEdgeBatches(
     return batch;
   }
 
-  connections.forEach((connection, index) => {
+  for (let index = 0; index < connections.length; index++) {
+    const connection = connections[index];
     const from = nodes[endpoints[2 * index]];
     const to = nodes[endpoints[2 * index + 1]];
     from.degree++;
@@ -72,7 +73,7 @@ export function createEdgeBatches(
     const table = (tablesByTypeId[connection.typeId] ??= { strong: {}, weak: {} });
     const batch = (table[connection.strength][prominence] ??= addBatch(connection, prominence));
     batch.edges.push({ connection, from, to });
-  });
+  }
   return batches;
 }
 
@@ -91,7 +92,8 @@ export function assignTypeColors(batches: EdgeBatch[], nodeCount: number): void 
   for (const [color, colorBatches] of groupBy(batches, (batch) => batch.color)) {
     const edgeCounts = new Int32Array(nodeCount);
     for (const { edges } of colorBatches) {
-      for (const { from, to } of edges) {
+      for (let index = 0; index < edges.length; index++) {
+        const { from, to } = edges[index];
         if (!from.group) countEdge(from, color, edgeCounts);
         if (!to.group) countEdge(to, color, edgeCounts);
       }
