@@ -4,10 +4,15 @@ import { getDistance } from "@/lib/graph/geometry";
 import { groupBy } from "@/utils/collections";
 import {
   createImportedPositions,
+  createTreeEdges,
   generateLayoutInput,
   reassignEveryFifthNode,
 } from "@test/layoutInputs";
-import { getMinScreenDistance, getSameGroupNeighborRatio } from "@test/layoutQuality";
+import {
+  countEdgeCrossings,
+  getMinScreenDistance,
+  getSameGroupNeighborRatio,
+} from "@test/layoutQuality";
 
 import { computeLayout } from "./computeLayout";
 import { getCentroid } from "./points";
@@ -110,4 +115,18 @@ test("groups that cut across the edges of a small graph stay separate", async ()
   const layout = await computeLayout(input.positions, input.edges, { groupIndexes: indexes });
 
   expect(countEnclosedNonMembers(layout, indexes)).toBe(0);
+});
+
+test("a small tree whose branches are groups has no crossing", async () => {
+  const treeEdges = createTreeEdges(36, 267);
+  const branchIndexes = [0];
+  for (const [parent, child] of treeEdges) {
+    branchIndexes[child] = parent === 0 ? child : branchIndexes[parent];
+  }
+
+  const layout = await computeLayout(createImportedPositions(36), treeEdges, {
+    groupIndexes: branchIndexes,
+  });
+
+  expect(countEdgeCrossings(layout, treeEdges)).toBe(0);
 });

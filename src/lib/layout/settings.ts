@@ -28,7 +28,7 @@ export const REPULSION_STRENGTH = IDEAL_DISTANCE ** 2;
 export const BARNES_HUT_THETA = 1;
 export const MAX_LEAF_NODE_COUNT = 6;
 /** The repulsion of nodes that are closer than this is computed in every iteration. */
-export const NEAR_DISTANCE = 70;
+export const NEAR_DISTANCE = 40;
 /** The iteration count between two updates of the costly, slowly changing far repulsion. */
 export const FAR_UPDATE_INTERVAL = 15;
 
@@ -93,7 +93,7 @@ export const MAX_SMALL_LINK_COUNT = 80;
 /** More restarts remove few crossings from a graph that must have some. */
 export const MAX_RESTART_COUNT = 3;
 /** A sparse graph has no more links than nodes. Like a tree or a cycle, it rarely needs a crossing. */
-export const MAX_SPARSE_RESTART_COUNT = 10;
+export const MAX_SPARSE_RESTART_COUNT = 25;
 export const RESTART_ITERATION_COUNT = 45;
 /** For a sparse or grouped graph. A long cycle or interleaved groups converge slowly. */
 export const LONG_RESTART_ITERATION_COUNT = 150;
