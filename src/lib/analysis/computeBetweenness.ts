@@ -2,8 +2,8 @@ import type { TaskGenerator } from "@/types/task";
 
 import type { AdjacencyList } from "./connectionGraph";
 
-/** The number of edges that all searches together may visit. */
-const EDGE_BUDGET = 1_200_000;
+/** The number of nodes and edges that all searches together may visit. */
+const VISIT_BUDGET = 1_200_000;
 const MIN_SOURCE_COUNT = 20;
 const UNREACHED = -1;
 
@@ -98,12 +98,13 @@ export interface Betweenness {
 }
 
 /**
- * Computes betweenness centrality with Brandes' algorithm. It is exact while nodes × edges is within
- * EDGE_BUDGET. Beyond that, it extrapolates from sources at even intervals in each component.
+ * Computes betweenness centrality with Brandes' algorithm. It is exact if VISIT_BUDGET allows a search
+ * from every node. Beyond that, it extrapolates from sources at even intervals in each component.
  */
 export function* computeBetweenness(adjacencyList: AdjacencyList): TaskGenerator<Betweenness> {
   const edgeCount = adjacencyList.reduce((sum, neighbors) => sum + neighbors.length, 0) / 2;
-  const maxSourceCount = Math.max(Math.floor(EDGE_BUDGET / edgeCount), MIN_SOURCE_COUNT);
+  const visitCount = adjacencyList.length + edgeCount;
+  const maxSourceCount = Math.max(Math.floor(VISIT_BUDGET / visitCount), MIN_SOURCE_COUNT);
   const state = createSearchState(adjacencyList.length);
   const scores = adjacencyList.map(() => 0);
   let pairCount = 0;

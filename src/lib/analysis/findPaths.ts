@@ -33,14 +33,12 @@ function findKinshipPath(
   sourceId: string,
   targetId: string,
 ): Path | undefined {
-  const kinship = findKinship(index, sourceId, targetId);
   const isConnected = index
     .get(sourceId)
     ?.some((connection) => getOtherPersonId(connection, sourceId) === targetId);
   const maxTermCount = isConnected ? MAX_TERM_COUNT_WHEN_CONNECTED : MAX_TERM_COUNT;
-  return kinship && kinship.termPersonIds.length <= maxTermCount
-    ? { kind: "kinship", ...kinship }
-    : undefined;
+  const kinship = findKinship(index, sourceId, targetId, maxTermCount);
+  return kinship && { kind: "kinship", ...kinship };
 }
 
 function findCheapestPath(
@@ -52,6 +50,7 @@ function findCheapestPath(
   const getStepCost = STEP_COST_GETTERS[kind];
   function extendRoute(previous: Route, addRoute: (route: Route) => void): void {
     for (const connection of index.get(previous.personId) ?? []) {
+      if (connection === previous.connection) continue;
       const personId = getOtherPersonId(connection, previous.personId);
       const cost = previous.cost + getStepCost(connection.strength);
       addRoute({ personId, cost, state: 0, connection, previous });

@@ -30,8 +30,9 @@ function isBetterRoute(route: Route, other: Route | undefined): boolean {
 
 /**
  * Returns the cheapest route to each person, by Dijkstra's algorithm with a bucket for each cost.
- * `extendRoute` passes each costlier continuation of a route to `addRoute`. The search stops at
- * `targetId`. It runs on a plain index, because building a graphology graph takes longer.
+ * `extendRoute` passes each costlier continuation of a route to `addRoute`. With `targetId`, only
+ * that person's route is final. It runs on a plain index, because building a graphology graph takes
+ * longer.
  */
 export function findCheapestRoutes(
   sourceId: string,
@@ -41,8 +42,11 @@ export function findCheapestRoutes(
   const routesByPersonId = new Map<string, Route>();
   const bestRoutesByState: Map<string, Route>[] = [];
   const pendingRoutesByCost = new Map<number, Route[]>();
+  let targetCost = Infinity;
 
   function addRoute(route: Route): void {
+    if (route.personId === targetId) targetCost = Math.min(targetCost, route.cost);
+    else if (route.cost >= targetCost) return;
     const bestRoutes = (bestRoutesByState[route.state] ??= new Map<string, Route>());
     if (!isBetterRoute(route, bestRoutes.get(route.personId))) return;
     bestRoutes.set(route.personId, route);
@@ -58,10 +62,10 @@ export function findCheapestRoutes(
       if (isBetterRoute(route, routesByPersonId.get(personId))) {
         routesByPersonId.set(personId, route);
       }
-      extendRoute(route, addRoute);
+      if (cost < targetCost) extendRoute(route, addRoute);
     }
     pendingRoutesByCost.delete(cost);
-    if (targetId !== undefined && routesByPersonId.has(targetId)) break;
+    if (cost === targetCost) break;
   }
   return routesByPersonId;
 }

@@ -82,8 +82,9 @@ export function findKinship(
   index: ConnectionIndex,
   fromId: string,
   toId: string,
+  maxTermCount?: number,
 ): Kinship | undefined {
-  return createKinship(index, findKinshipRoutes(index, fromId, toId).get(toId));
+  return createKinship(index, findKinshipRoutes(index, fromId, toId, maxTermCount).get(toId));
 }
 
 /** Returns, by person id, the kinship to `fromId` of everyone whom roles link to that person. */

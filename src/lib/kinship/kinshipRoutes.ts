@@ -42,7 +42,9 @@ export function findKinshipRoutes(
   connectionsByPersonId: ConnectionIndex,
   fromId: string,
   toId?: string,
+  maxTermCount = Infinity,
 ): Map<string, Route> {
+  const costLimit = (maxTermCount + 1) * TERM_COST;
   function extendRoute(previous: Route, addRoute: (route: Route) => void): void {
     for (const connection of connectionsByPersonId.get(previous.personId) ?? []) {
       if (connection === previous.connection) continue;
@@ -52,7 +54,8 @@ export function findKinshipRoutes(
       const rule = STEP_RULES[role];
       const termCost = rule.continuedStates.includes(previous.state) ? 0 : TERM_COST;
       const cost = previous.cost + rule.cost + termCost;
-      addRoute({ personId, cost, state: rule.nextState, connection, previous });
+      if (cost < costLimit)
+        addRoute({ personId, cost, state: rule.nextState, connection, previous });
     }
   }
   return findCheapestRoutes(fromId, extendRoute, toId);
