@@ -2,17 +2,22 @@ import { findNumberIndex } from "./numberSearch";
 import { parseQuery, type SearchTerm } from "./parseQuery";
 import { normalizeSearchText } from "./searchIndex";
 
-/** Converts an index into the normalised text to an index into `characters`, by binary search. */
+/** Converts an index into the normalised text to an index into `characters`. */
 function findSourceIndex(characters: string[], normalizedIndex: number): number {
-  let low = 0;
-  let high = characters.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const prefixLength = normalizeSearchText(characters.slice(0, middle).join("")).length;
-    if (prefixLength < normalizedIndex) low = middle + 1;
-    else high = middle;
+  let sourceIndex = 0;
+  let remainingLength = normalizedIndex;
+  // A binary search that normalises each slice once, so that its time is linear in a long note.
+  let sliceLength = characters.length;
+  while (remainingLength > 0 && sourceIndex < characters.length) {
+    const slice = characters.slice(sourceIndex, sourceIndex + sliceLength);
+    const normalizedLength = normalizeSearchText(slice.join("")).length;
+    if (normalizedLength < remainingLength || sliceLength === 1) {
+      sourceIndex += slice.length;
+      remainingLength -= normalizedLength;
+    }
+    sliceLength = Math.ceil(sliceLength / 2);
   }
-  return low;
+  return sourceIndex;
 }
 
 /**

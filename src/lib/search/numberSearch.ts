@@ -32,7 +32,14 @@ export function listNumberKeys(number: string): string[] {
     .map((nationalDigits) => NUMBER_START + nationalDigits);
   const significantKeys =
     significantDigits.length >= MIN_SHORTENED_DIGIT_COUNT ? [significantDigits] : [];
-  return [...new Set([digits, ...significantKeys, ...nationalKeys])];
+  return [digits, ...significantKeys, ...nationalKeys];
+}
+
+/** Omits each of `keys` that contains another, which matches wherever it does. */
+export function removeRedundantKeys(keys: string[]): string[] {
+  return [...new Set(keys)].filter(
+    (key) => !keys.some((other) => other !== key && key.includes(other)),
+  );
 }
 
 /** Returns the index in `text` of the first number that has one of `keys`, or -1. */
@@ -44,5 +51,5 @@ export function findNumberIndex(text: string, keys: string[]): number {
 }
 
 export function hasNumberKey(numbers: string, keys: string[]): boolean {
-  return keys.length > 0 && keys.some((key) => numbers.includes(key));
+  return keys.some((key) => numbers.includes(key));
 }

@@ -1,6 +1,6 @@
 import type { Group } from "@/types/entities";
 
-import { listNumberKeys } from "./numberSearch";
+import { listNumberKeys, removeRedundantKeys } from "./numberSearch";
 import { normalizeSearchText } from "./searchIndex";
 
 const NUMERIC_WORD = /^[\d+()./\p{Pd}]+$/u;
@@ -17,14 +17,14 @@ export interface SearchTerm {
 export function parseQuery(query: string, groups: Group[]): SearchTerm[] {
   // A number that was copied from Contacts has direction marks around it.
   const words = normalizeSearchText(query.replace(/[\u200e\u200f\u202a-\u202e]/g, ""))
-    .split(/\s+/)
+    .split(/[\s,]+/)
     .filter((word) => word !== "");
   // The numeric words also match as one number, in which "+44" need not be found by itself.
   const wholeNumberKeys = listNumberKeys(words.filter((word) => NUMERIC_WORD.test(word)).join(" "));
   return words.map((text) => ({
     text,
     numberKeys: NUMERIC_WORD.test(text)
-      ? [...new Set([...listNumberKeys(text), ...wholeNumberKeys])]
+      ? removeRedundantKeys([...listNumberKeys(text), ...wholeNumberKeys])
       : [],
     groupNamesById: new Map(
       groups

@@ -8,6 +8,8 @@ import { indexNumbers } from "./numberSearch";
 
 export const DETAIL_FIELD_NAMES = PERSON_FIELD_NAMES.filter((fieldName) => fieldName !== "name");
 
+const APOSTROPHE = /['‘’ʼ`´]/g;
+
 export interface SearchEntry {
   name: string;
   details: string;
@@ -17,7 +19,7 @@ export interface SearchEntry {
 
 /** Also removes apostrophes, so that "obrien" finds O’Brien. */
 export function normalizeSearchText(text: string): string {
-  return normalizeText(text).replaceAll("'", "");
+  return normalizeText(text.replace(APOSTROPHE, ""));
 }
 
 // People are immutable, so an edit invalidates only the entry of the edited person.

@@ -22,6 +22,7 @@ test.each([
   ["SOREN", "Søren Berg"],
   ["priya acme", "Priya Nair"],
   ["acme priya", "Priya Nair"],
+  ["Nair, Priya", "Priya Nair"],
   ["5550142", "Priya Shah"],
   ["(555) 01-42", "Priya Shah"],
   ["민지", "김민지"],
@@ -49,6 +50,10 @@ test("a number with the separators of Contacts is found by its digits", () => {
 
 test("a number that is pasted from Contacts finds its owner", () => {
   expect(searchNames(PEOPLE, "\u202d07700\u00a0900\u2011123\u202c")).toEqual(["Tom Hale"]);
+});
+
+test.each(["O'Shea", "O‘Shea", "OʼShea", "O`Shea", "O´Shea"])("oshea finds %s", (name) => {
+  expect(searchNames([{ name }], "oshea")).toEqual([name]);
 });
 
 test("a blank query returns everyone", () => {
