@@ -21,6 +21,10 @@ test.each([
     ["Dr. Patel", "Aunt May"],
     ["Dr. Patel", "Aunt May"],
   ],
+  [
+    ["Silva, Ana", "🚀 Zoe Fox", "J R Hartley"],
+    ["Silva, Ana", "🚀 Zoe Fox", "J R Hartley"],
+  ],
 ])("%j have the short names %j", (names, expectedNames) => {
   const shortNames = createShortNames(names.map((name) => ({ id: name, name })));
 

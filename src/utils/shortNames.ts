@@ -1,7 +1,9 @@
 import { truncateGraphemes } from "./graphemes";
 import { foldCase } from "./normalizeText";
 
-// A first word that names nobody. A first word that ends in a full stop counts as one too.
+/** Excludes "Dr.", an initial, an emoji and the surname of "Silva, Ana". */
+const GIVEN_NAME = /^\p{L}.*[\p{L}\p{M}]$/u;
+// First words that name nobody.
 const TITLES = new Set(
   `dr prof professor mr mrs ms miss mx sir dame rev father coach the aunt auntie aunty uncle cousin
    grandma grandpa granny grandad nana great great-aunt great-uncle`.split(/\s+/),
@@ -10,7 +12,7 @@ const TITLES = new Set(
 /** Returns the forms of `name` from the shortest: "Anna", "Anna M." and "Anna Moss". */
 export function listNameForms(name: string): string[] {
   const [firstWord, ...otherWords] = name.trim().split(/\s+/);
-  if (firstWord.endsWith(".") || TITLES.has(firstWord.toLowerCase())) return [name];
+  if (!GIVEN_NAME.test(firstWord) || TITLES.has(firstWord.toLowerCase())) return [name];
   const lastWord = otherWords.findLast((word) => /^\p{L}/u.test(word));
   if (lastWord === undefined) return [name];
   return [firstWord, `${firstWord} ${truncateGraphemes(lastWord, 1)}.`, name];
