@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
+import { getAnimatedStyle } from "react-native-reanimated";
 
 import {
   advanceTime,
@@ -10,6 +11,7 @@ import {
   pressTwiceInOneFrame,
 } from "@test/app";
 import { buildConnection, buildDataset, buildPerson } from "@test/factories";
+import { CANVAS_SIZE, layOutView, pinchCanvas } from "@test/graph";
 import { CAPTURED_BYTES } from "@test/testCaptureService";
 import { recordSharedFiles } from "@test/testFiles";
 
@@ -65,6 +67,17 @@ function listPictureTexts() {
 function getPhoto() {
   return within(screen.getByTestId("picture", HIDDEN)).getByLabelText("Photo of Ana", HIDDEN);
 }
+
+test("a pinch magnifies the preview", async () => {
+  await launchGraph();
+  await openPicture();
+  await layOutView("picture-preview", CANVAS_SIZE.height);
+
+  await pinchCanvas(3);
+
+  const { transform } = getAnimatedStyle(screen.getByTestId("zoomable-content"));
+  expect(transform).toContainEqual({ scale: 3 });
+});
 
 test("Share picture sends the capture as a PNG that is named after the network", async () => {
   const sharedFiles = recordSharedFiles(await launchGraph());

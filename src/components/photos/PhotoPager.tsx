@@ -11,6 +11,7 @@ interface PhotoPagerProps {
   person: Person;
   pageSize: Size;
   initialIndex?: number;
+  isSwipeEnabled?: boolean;
   /** With it, the photos are cropped to their pages, and a press opens the whole one. */
   onOpen?: (index: number) => void;
   onIndexChange: (index: number) => void;
@@ -21,6 +22,7 @@ export function PhotoPager({
   person,
   pageSize,
   initialIndex,
+  isSwipeEnabled = true,
   onOpen,
   onIndexChange,
 }: PhotoPagerProps) {
@@ -56,6 +58,7 @@ export function PhotoPager({
     <FlatList
       horizontal
       pagingEnabled
+      scrollEnabled={isSwipeEnabled}
       bounces={false}
       showsHorizontalScrollIndicator={false}
       data={photoPaths}

@@ -26,11 +26,18 @@ interface CameraGestureOptions {
   camera: Camera;
   canvasSize: Size;
   minZoom: number;
+  isPanEnabled?: boolean;
   drag?: DragHandlers;
 }
 
 /** Returns the pan and the pinch that move `camera`. Their callbacks run on the UI thread. */
-export function useCameraGestures({ camera, canvasSize, minZoom, drag }: CameraGestureOptions) {
+export function useCameraGestures({
+  camera,
+  canvasSize,
+  minZoom,
+  isPanEnabled = true,
+  drag,
+}: CameraGestureOptions) {
   // A touch that stops a fling is neither a tap nor the start of a drag.
   const hasStoppedFling = useSharedValue(false);
   // The pointer that remains after a pinch starts neither a drag nor a fling.
@@ -38,6 +45,7 @@ export function useCameraGestures({ camera, canvasSize, minZoom, drag }: CameraG
 
   const pan = usePanGesture({
     testID: "canvas-pan",
+    enabled: isPanEnabled,
     minDistance: TOUCH_SLOP,
     averageTouches: true,
     onBegin: (event) => {

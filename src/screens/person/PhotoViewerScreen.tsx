@@ -4,16 +4,17 @@ import { View } from "react-native";
 import { Screen } from "@/components/layout/Screen";
 import { PhotoPager } from "@/components/photos/PhotoPager";
 import { Header } from "@/components/ui/Header";
+import { ZoomableView } from "@/components/ui/ZoomableView";
+import { useCanvasFrame } from "@/hooks/graph/useCanvasFrame";
 import { useAppSelector } from "@/hooks/useStore";
 import { selectPerson } from "@/redux/selectors/personSelectors";
-import type { Size } from "@/types/geometry";
 import type { RootScreenProps } from "@/types/routes";
 
 export function PhotoViewerScreen({ navigation, route }: RootScreenProps<"PhotoViewer">) {
   const { networkId, personId, photoIndex } = route.params;
   const person = useAppSelector((state) => selectPerson(state, networkId, personId));
   const [pageIndex, setPageIndex] = useState(photoIndex);
-  const [pageSize, setPageSize] = useState<Size>();
+  const { frame, onCanvasLayout } = useCanvasFrame();
   const photoCount = person?.photoUris.length ?? 0;
   const subtitle = photoCount > 1 ? `${pageIndex + 1} of ${photoCount}` : undefined;
 
@@ -21,19 +22,20 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<"PhotoV
     <Screen
       header={<Header title={person?.name} subtitle={subtitle} onClose={navigation.goBack} />}
     >
-      <View
-        testID="photo-viewer"
-        className="flex-1"
-        onLayout={({ nativeEvent: { layout } }) =>
-          setPageSize({ width: layout.width, height: layout.height })
-        }
-      >
-        {person && pageSize && (
-          <PhotoPager
-            person={person}
-            pageSize={pageSize}
-            initialIndex={photoIndex}
-            onIndexChange={setPageIndex}
+      <View testID="photo-viewer" className="flex-1" onLayout={onCanvasLayout}>
+        {person && frame && (
+          <ZoomableView
+            size={frame.size}
+            contentSize={frame.size}
+            renderContent={(isZoomed) => (
+              <PhotoPager
+                person={person}
+                pageSize={frame.size}
+                initialIndex={photoIndex}
+                isSwipeEnabled={!isZoomed}
+                onIndexChange={setPageIndex}
+              />
+            )}
           />
         )}
       </View>
