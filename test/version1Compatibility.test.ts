@@ -2,7 +2,10 @@
 // them: a change that fails these tests needs a migration.
 import { readFileSync } from "node:fs";
 
+import { unzipSync, zipSync } from "fflate";
+
 import { createSqliteRepository } from "@/api/sqlite/sqliteRepository";
+import { MAX_LINE_BYTE_COUNT } from "@/lib/backup/limits";
 import { FIRST_LAUNCH_DATASET } from "@/lib/model/defaults";
 import { openNodeDatabase } from "@test/nodeDatabase";
 import { normalizeDataset, restoreBytes } from "@test/testBackups";
@@ -32,6 +35,20 @@ test("a version 1 backup restores every record", async () => {
   expect(await normalizeDataset(store.getDataset(), store.services.photoStore)).toMatchObject(
     await normalizeDataset(expectedDataset, createTestServices(expectedDataset).photoStore),
   );
+});
+
+test("a version 1 backup with a name of megabytes restores everyone, with that name truncated", async () => {
+  const store = await createTestStore(FIRST_LAUNCH_DATASET);
+  const entries = unzipSync(readFixture("backup.zip"));
+  const longName = `a${"\u0301".repeat(MAX_LINE_BYTE_COUNT * 0.6)}`;
+  const text = Buffer.from(entries["people.jsonl"]).toString();
+  entries["people.jsonl"] = Buffer.from(text.replace(/"name":"[^"]*"/, `"name":"${longName}"`));
+
+  await restoreBytes(store, zipSync(entries, { level: 0 }));
+
+  const [, ...otherNames] = version1Dataset.people.map(({ name }) => name);
+  const names = store.getDataset().people.map(({ name }) => name);
+  expect(names).toEqual([longName.slice(0, 6400), ...otherNames]);
 });
 
 async function loadVersion1Database(extraSql = "") {

@@ -27,7 +27,7 @@ function decodeJsonLines(bytes: Uint8Array): unknown[] {
 }
 
 /** Returns a function that takes the chunks of a file, and returns the values that each completes. */
-export function createJsonLinesDecoder() {
+export function createJsonLinesDecoder(maxLineByteCount: number) {
   let pendingChunks: Uint8Array[] = [];
   let pendingByteCount = 0;
 
@@ -53,7 +53,7 @@ export function createJsonLinesDecoder() {
     appendChunk(chunk.subarray(0, linesEnd));
     const values = isFinal || linesEnd > 0 ? decodeJsonLines(takePendingBytes()) : [];
     appendChunk(chunk.subarray(linesEnd));
-    checkLineSize(pendingByteCount);
+    checkLineSize(pendingByteCount, maxLineByteCount);
     return values;
   };
 }

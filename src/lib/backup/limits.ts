@@ -21,8 +21,8 @@ export function checkBufferSize(byteCount: number): void {
   checkLimit("Buffer byteCount", byteCount, MAX_BUFFER_BYTE_COUNT);
 }
 
-export function checkLineSize(byteCount: number): void {
-  checkLimit("Line byteCount", byteCount, MAX_LINE_BYTE_COUNT);
+export function checkLineSize(byteCount: number, maxByteCount: number): void {
+  checkLimit("Line byteCount", byteCount, maxByteCount);
 }
 
 export function checkCompressionRatio(byteCount: number, compressedByteCount: number): void {

@@ -26,10 +26,11 @@ async function readRecords<Item>(
   file: PickedFile,
   entry: ZipEntry,
   parseRecord: (value: unknown) => Item,
+  maxLineByteCount: number,
   options: TaskOptions,
 ): Promise<Item[]> {
   const records: Item[] = [];
-  const decodeChunk = createJsonLinesDecoder();
+  const decodeChunk = createJsonLinesDecoder(maxLineByteCount);
   try {
     await streamZipEntry(file, entry, options, (chunk, isFinal) => {
       for (const value of decodeChunk(chunk, isFinal)) records.push(parseRecord(value));
@@ -48,7 +49,7 @@ export async function readBackup(file: PickedFile, options: TaskOptions = {}): P
   const entries = await listZipEntries(file, options.signal);
   const manifestEntry = findManifestEntry(entries);
   // The version is checked before the layout, which a newer format may have changed.
-  const { manifest, parsePerson, parseConnection } = createRecordParser(
+  const { manifest, parsePerson, parseConnection, maxLineByteCount } = createRecordParser(
     decodeJson(await readZipEntry(file, manifestEntry, options.signal)),
   );
   const entriesByPath = indexEntries(entries, manifestEntry);
@@ -57,10 +58,16 @@ export async function readBackup(file: PickedFile, options: TaskOptions = {}): P
   const peopleEnd = peopleEntry.byteCount / (peopleEntry.byteCount + connectionsEntry.byteCount);
 
   const peopleOptions = createStageOptions(options, 0, peopleEnd);
-  const people = await readRecords(file, peopleEntry, parsePerson, peopleOptions);
+  const people = await readRecords(file, peopleEntry, parsePerson, maxLineByteCount, peopleOptions);
   for (const path of listPhotoPaths(people)) requireEntry(entriesByPath, path);
   const connectionOptions = createStageOptions(options, peopleEnd, 1);
-  const connections = await readRecords(file, connectionsEntry, parseConnection, connectionOptions);
+  const connections = await readRecords(
+    file,
+    connectionsEntry,
+    parseConnection,
+    maxLineByteCount,
+    connectionOptions,
+  );
   throwIfCancelled(options.signal);
 
   const dataset = {

@@ -115,5 +115,5 @@ export function createRecordParser(manifestValue: unknown) {
     return connection;
   }
 
-  return { manifest, parsePerson, parseConnection };
+  return { manifest, parsePerson, parseConnection, maxLineByteCount: schemas.maxLineByteCount };
 }

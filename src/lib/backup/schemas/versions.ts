@@ -4,6 +4,7 @@ import type { Connection, Person } from "@/types/entities";
 
 import { BackupError } from "../backupError";
 import { FORMAT_NAME, FORMAT_VERSION } from "../format";
+import { MAX_BUFFER_BYTE_COUNT, MAX_LINE_BYTE_COUNT } from "../limits";
 import * as version1 from "./version1";
 import * as version2 from "./version2";
 
@@ -14,6 +15,7 @@ export interface FormatSchemas {
   manifestSchema: z.ZodType<Manifest>;
   personSchema: z.ZodType<Person>;
   connectionSchema: z.ZodType<Connection>;
+  maxLineByteCount: number;
 }
 
 /** The fields that the manifest has in every version. */
@@ -24,11 +26,14 @@ const SCHEMAS_BY_VERSION: Record<number, FormatSchemas | undefined> = {
     manifestSchema: version1.manifestSchema.transform((manifest) => ({ ...manifest, groups: [] })),
     personSchema: version1.personSchema.transform((person) => ({ ...person, groupIds: [] })),
     connectionSchema: version1.connectionSchema,
+    // Release 1.0.0 limited the size of an entry, but not that of a grapheme.
+    maxLineByteCount: MAX_BUFFER_BYTE_COUNT,
   },
   2: {
     manifestSchema: version2.manifestSchema,
     personSchema: version2.personSchema,
     connectionSchema: version2.connectionSchema,
+    maxLineByteCount: MAX_LINE_BYTE_COUNT,
   },
 };
 
