@@ -4,6 +4,14 @@ test("truncateGraphemes keeps a joined emoji whole", () => {
   expect(truncateGraphemes("👩‍👩‍👧abc", 2)).toBe("👩‍👩‍👧a");
 });
 
+test.each([
+  ["Zoë Lee", "Zoë"],
+  ["Zoe\u0308 Lee", "Zoe\u0308"],
+  ["a\r\nbc", "a\r\nb"],
+])("truncateGraphemes keeps three characters of %j", (text, expectedText) => {
+  expect(truncateGraphemes(text, 3)).toBe(expectedText);
+});
+
 test("isWithinGraphemeLimit counts an emoji as one character", () => {
   expect(isWithinGraphemeLimit("💼", 1)).toBe(true);
 });
