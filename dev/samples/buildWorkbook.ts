@@ -4,15 +4,23 @@ const RELATIONSHIP_URL = "http://schemas.openxmlformats.org/officeDocument/2006/
 const MILLISECONDS_PER_DAY = 86_400_000;
 /** The serial number of 1970-01-01. */
 const UNIX_EPOCH_DAY = 25_569;
-/** Style 1 has the built-in date format. */
-const STYLES = '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>';
 
 type CellValue = string | number | Date | undefined;
 /** Rows of at most 26 cells, or the XML of the rows. */
 type SheetContent = CellValue[][] | string;
 
+/** Style 1 has the built-in date format, and style 2 has `numberFormat`. */
+function formatStyles(numberFormat: string): string {
+  const formatTag = `<numFmt numFmtId="164" formatCode="${numberFormat.replaceAll('"', "&quot;")}"/>`;
+  const styleTags = [0, 14, 164].map((id) => `<xf numFmtId="${id}"/>`).join("");
+  return `<styleSheet><numFmts>${formatTag}</numFmts><cellXfs>${styleTags}</cellXfs></styleSheet>`;
+}
+
 /** Returns the bytes of an .xlsx file with shared strings, as Excel writes it. */
-export function buildWorkbook(sheetsByName: Record<string, SheetContent>): Uint8Array {
+export function buildWorkbook(
+  sheetsByName: Record<string, SheetContent>,
+  numberFormat = "General",
+): Uint8Array {
   const stringIndexes = new Map<string, number>();
 
   function formatCell(value: CellValue, address: string): string {
@@ -33,7 +41,9 @@ export function buildWorkbook(sheetsByName: Record<string, SheetContent>): Uint8
     return `<row r="${rowIndex + 1}">${cells.join("")}</row>`;
   }
 
-  const entries: Record<string, Uint8Array> = { "xl/styles.xml": strToU8(STYLES) };
+  const entries: Record<string, Uint8Array> = {
+    "xl/styles.xml": strToU8(formatStyles(numberFormat)),
+  };
   let sheetTags = "";
   let relationshipTags = "";
   Object.entries(sheetsByName).forEach(([name, content], index) => {

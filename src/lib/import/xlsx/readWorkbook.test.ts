@@ -37,6 +37,32 @@ test.each([
   expect(tables).toEqual([{ name: "People", rows: [{ number: 1, cells: ["", expectedText] }] }]);
 });
 
+test.each([
+  ["00000000000", "<v>7700900101</v>", "07700900101"],
+  ["00000\\ 000000", "<v>7.700900101E9</v>", "07700 900101"],
+  ['0#" "##" "##" "##" "##', "<v>601020304</v>", "06 01 02 03 04"],
+  ["0##########", "<v>7700900101</v>", "07700900101"],
+  ["\\+0", "<v>447700900101</v>", "+447700900101"],
+  ['"0"#', "<v>7700900101</v>", "07700900101"],
+  ["00000", "<f>B1</f><v>2134</v>", "02134"],
+  ["00000", "<v>2.5</v>", "2.5"],
+  ["0.00", "<v>12</v>", "12"],
+])("reads a number of the format %s and the XML %s as %s", async (format, xml, expectedText) => {
+  const rows = `<row r="1"><c r="A1" s="2" t="n">${xml}</c></row>`;
+
+  const [table] = await readWorkbook(buildWorkbook({ People: rows }, format), {});
+
+  expect(table.rows[0].cells).toEqual([expectedText]);
+});
+
+test("keeps a text in a cell that has a number format", async () => {
+  const rows = '<row r="1"><c r="A1" s="2" t="s"><v>1</v></c></row>';
+
+  const tables = await readWorkbook(buildWorkbook({ People: PEOPLE, Other: rows }, "000"), {});
+
+  expect(tables[1].rows[0].cells).toEqual(["Name"]);
+});
+
 test("leaves out empty sheets", async () => {
   const tables = await readWorkbook(buildWorkbook({ Empty: [], People: PEOPLE }), {});
 

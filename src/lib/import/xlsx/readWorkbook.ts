@@ -6,6 +6,7 @@ import { CancellationError } from "@/utils/cancellation";
 import { createStageOptions, runInSlices, yieldToInterface } from "@/utils/tasks";
 
 import { ImportError } from "../importError";
+import { applyDigitFormats } from "./applyDigitFormats";
 import { checkSheetSizes } from "./checkSheetSizes";
 import { DAMAGED_ZIP_MESSAGE } from "./listZipEntries";
 import { unpackWorkbook } from "./unpackWorkbook";
@@ -22,7 +23,8 @@ function formatCell(value: unknown): string {
 
 async function parseSheets(bytes: Uint8Array, options: TaskOptions): Promise<Sheet[]> {
   const entries = await runInSlices(unpackWorkbook(bytes), createStageOptions(options, 0, 0.2));
-  await runInSlices(checkSheetSizes(entries), createStageOptions(options, 0.2, 0.4));
+  await runInSlices(checkSheetSizes(entries), createStageOptions(options, 0.2, 0.3));
+  await runInSlices(applyDigitFormats(entries), createStageOptions(options, 0.3, 0.4));
   // read-excel-file inflates a large entry in a Worker, which Hermes lacks.
   const uncompressedBytes = zipSync(entries, { level: 0 });
   options.onProgress?.(0.5);
