@@ -13,6 +13,7 @@ const WARNING_TITLES = {
   groupCard: "Skipped: a group with no members in this file",
   missingName: "Skipped: no name",
   extraCells: "Skipped: more cells than headings",
+  totalRow: "Skipped: a row of totals",
   incompleteConnection: "Not connected: From or To is missing",
   selfConnection: "Not connected: From and To are the same person",
   repeatedConnection: "Skipped: the pair is in an earlier row",

@@ -33,7 +33,7 @@ function rateDelimiter(sample: string, delimiter: string): DelimiterRating {
   const config = { delimiter, newline: "\n", preview: MAX_HEADING_ROW_COUNT } as const;
   const rows = Papa.parse<string[]>(trimQuotedCells(sample, delimiter), config)
     .data.filter((cells) => !isBlankRow(cells))
-    .map((cells) => cells.slice(0, MAX_TABLE_COLUMNS));
+    .map((cells) => cells.slice(0, MAX_TABLE_COLUMNS).map((cell) => cell.trim()));
   const headingRowIndex = findHeadingRow(
     rows.map((cells, index) => ({ number: index + 1, cells })),
   );

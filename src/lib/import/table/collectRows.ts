@@ -19,10 +19,13 @@ import { createRowReader, takeRemainingCells, takeValue, type Row } from "./row"
 import { listHeadings } from "./tableRows";
 import { ENDPOINT_TARGETS, hasEndpoints, hasPeople, isRelationList, NAME_TARGETS } from "./targets";
 import type { MappedTable } from "./types";
+import { getValueKind } from "./valueKinds";
 
 /** How a spreadsheet saves a phone that it read as a number, such as 4.47701E+11. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 const AFFIRMATIVE_VALUE = /^(yes|y|true|x|1|me)$/i;
+/** A text whose only word means a total. */
+const TOTAL_TEXT = /^\P{L}*(grand |sub-?)?(totals?|summe|gesamt)\P{L}*$/iu;
 
 /** The rows of all tables, before the references between them are resolved. */
 export interface CollectedRows {
@@ -50,6 +53,10 @@ function mergeRepeatedRow(person: ImportedPerson, details: PersonValues): void {
   if (details.groupNames) {
     person.groupNames = [...new Set([...(person.groupNames ?? []), ...details.groupNames])];
   }
+}
+
+function isTotalRow(cells: string[]): boolean {
+  return TOTAL_TEXT.test(cells.join(" ")) && !cells.map(getValueKind).includes("phone");
 }
 
 /** Adds each row of `table` to `collected`, as a person, a connection or a group. */
@@ -136,8 +143,9 @@ export function* collectRows(
   for (const [index, { cells, number }] of rows.entries()) {
     const rowName = tableName === "" ? `Row ${number}` : `${tableName} row ${number}`;
     // An unquoted delimiter shifts the later cells, which would put values in the wrong fields.
-    const hasExtraCells = cells.slice(headings.length).join("").trim() !== "";
+    const hasExtraCells = cells.slice(headings.length).some(Boolean);
     if (hasExtraCells) warnings.push({ kind: "extraCells", subject: rowName });
+    else if (!format && isTotalRow(cells)) warnings.push({ kind: "totalRow", subject: rowName });
     else collectRow(readRow(cells), rowName);
     yield index / rows.length;
   }

@@ -94,8 +94,8 @@ describe("a cell of several names", () => {
 });
 
 describe("the Role column", () => {
-  test("says what From is to To", async () => {
-    const source = await parseLines("From,To,Role", "Ana,Ben,Child");
+  test.each(["Child", "daughter of"])("says what From is to To with %j", async (role) => {
+    const source = await parseLines("From,To,Role", `Ana,Ben,${role}`);
 
     expect(describeConnections(source)).toEqual(["Ben is parent of Ana"]);
   });
@@ -119,6 +119,12 @@ describe("connections that refer to people by id", () => {
 
     expect(people).toMatchObject([{ name: "Ana" }, { name: "Ben" }, { name: "Ben" }]);
     expect(connections).toMatchObject([{ aId: "0", bId: "2" }]);
+  });
+
+  test("match an id with and without leading zeros", async () => {
+    const source = await parseFiles("Id,Label\n001,Ana\n2,Ben", "Source,Target\n1,002");
+
+    expect(describeConnections(source)).toEqual(["Ana – Ben"]);
   });
 
   test("report an id that no person has, with its file", async () => {

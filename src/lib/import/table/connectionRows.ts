@@ -81,7 +81,8 @@ export function createConnectionAdder(connections: ImportedConnection[]) {
     pairKeys.add(pairKey);
 
     const strength = cells.strength === "weak" ? "weak" : "strong";
-    const relativeRole = cells.role === "" ? undefined : findRelativeRole(cells.role);
+    const relativeRole =
+      cells.role === "" ? undefined : findRelativeRole(cells.role.replace(/ of$/i, ""));
     connections.push({
       aId,
       bId,

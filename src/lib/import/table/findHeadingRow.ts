@@ -71,7 +71,7 @@ function findUnknownHeadingRow(rows: TableRow[]): number | undefined {
   if (rowIndex === -1 || isDataRow(rows, rowIndex)) return undefined;
   const hasHeading = rows[rowIndex].cells.some((cell, columnIndex) => {
     const kind = getValueKind(cell);
-    if (cell.trim() === "" || VALUE_ONLY_KINDS.includes(kind)) return false;
+    if (cell === "" || VALUE_ONLY_KINDS.includes(kind)) return false;
     const kindBelow = getKindBelow(rows, rowIndex, columnIndex);
     const isAboveNames = kind === "word" && kindBelow === "fullName";
     return isAboveNames || VALUE_ONLY_KINDS.includes(kindBelow);

@@ -23,7 +23,7 @@ function findTableProblem(table: MappedTable): string | undefined {
   }
   const heading = findRepeatedHeading(table);
   if (heading === undefined) return undefined;
-  return `There is more than one “${heading.trim()}” column. Set the others to Leave out, or put everyone in one list.`;
+  return `There is more than one “${heading}” column. Set the others to Leave out, or put everyone in one list.`;
 }
 
 /** True for a list of connections that has no name in From and To. */

@@ -13,7 +13,7 @@ export interface ColumnSummary {
 
 /** Returns the start of each cell on one line. */
 export function formatSamples(cells: string[]): string {
-  return cells.map((cell) => cell.slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, " ").trim()).join(", ");
+  return cells.map((cell) => cell.slice(0, MAX_TEXT_LENGTH).replace(/\s+/g, " ")).join(", ");
 }
 
 /** Omits the columns without a value, of which an export can have dozens. */

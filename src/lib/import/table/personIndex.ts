@@ -15,6 +15,11 @@ export interface PersonReference {
 
 export type PersonIndex = ReturnType<typeof createPersonIndex>;
 
+/** A spreadsheet can show the id 7 as "007" in one column, and as "7" in another. */
+export function getFileIdKey(fileId: string): string {
+  return fileId.replace(/^0+(?=\d)/, "");
+}
+
 /** The people of an import, with look-up by the value of their ID column or by name. */
 export function createPersonIndex() {
   const people: ImportedPerson[] = [];
@@ -28,13 +33,13 @@ export function createPersonIndex() {
     addToGroup(peopleByName, getNameKey(person.name), person);
     if (fileId === "") return person;
     // A row that repeats an id does not describe a different person.
-    if (!peopleByFileId.has(fileId)) person.hasFileId = true;
-    addToGroup(peopleByFileId, fileId, person);
+    if (!findByFileId(fileId)) person.hasFileId = true;
+    addToGroup(peopleByFileId, getFileIdKey(fileId), person);
     return person;
   }
 
   function findByFileId(fileId: string): ImportedPerson[] | undefined {
-    return peopleByFileId.get(fileId);
+    return peopleByFileId.get(getFileIdKey(fileId));
   }
 
   function findByName(name: string): ImportedPerson[] | undefined {

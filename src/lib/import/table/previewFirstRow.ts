@@ -3,6 +3,7 @@ import { joinNonEmpty } from "@/utils/joinNonEmpty";
 import { convertCardToPerson } from "../contactCard";
 import { takeConnectionRow } from "./connectionRows";
 import { detectExportFormat } from "./exportFormats";
+import { getFileIdKey } from "./personIndex";
 import { takeContactCard } from "./personRow";
 import { takeRelationCells } from "./relationRows";
 import { createRowReader, type Row } from "./row";
@@ -32,10 +33,11 @@ function takePerson(table: MappedTable, row: Row) {
 
 /** Returns the name of the person whose ID is `value`, or else `value`. */
 function resolveName(value: string, tables: MappedTable[]): string {
+  const key = getFileIdKey(value);
   for (const table of tables) {
     const idIndex = table.targets.indexOf("id");
     if (!table.isIncluded || idIndex === -1) continue;
-    const row = listBodyRows(table).find(({ cells }) => cells.at(idIndex)?.trim() === value);
+    const row = listBodyRows(table).find(({ cells }) => getFileIdKey(cells[idIndex] ?? "") === key);
     if (row) return takePerson(table, createRowReader(table)(row.cells))?.name ?? value;
   }
   return value;

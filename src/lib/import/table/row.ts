@@ -20,7 +20,7 @@ export interface Cell extends LabelledValue {
 export type Row = Map<ColumnTarget, Cell[]>;
 
 /** A formula such as `="0113"`, which keeps a leading zero in a spreadsheet. */
-const TEXT_FORMULA = /^ *="([^"]*)" *$/;
+const TEXT_FORMULA = /^="([^"]*)"$/;
 /** A quote, the suffix of Google's "Phone 1 - Value", a final colon, or its star of "* Home". */
 const HEADING_DECORATION = /"| - value$|:$|^\* /g;
 /** The columns of these targets are read by the rank of their headings, and the others in order. */
@@ -36,7 +36,7 @@ function readCell(cell: string | undefined): string {
 }
 
 function formatHeading(heading: string): string {
-  const words = heading.trim().toLowerCase().replaceAll("_", " ").replace(HEADING_DECORATION, "");
+  const words = heading.toLowerCase().replaceAll("_", " ").replace(HEADING_DECORATION, "");
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 

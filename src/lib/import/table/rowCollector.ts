@@ -2,7 +2,7 @@ import { checkTableSize, MAX_TABLE_COLUMNS } from "../limits";
 import { isBlankRow } from "./tableRows";
 import type { TableRow } from "./types";
 
-/** Collects the rows of a table that are not blank. `addRow` throws once the table is too large. */
+/** Collects the rows that are not blank, with trimmed cells. `addRow` throws once the table is too large. */
 export function createRowCollector() {
   const rows: TableRow[] = [];
   let cellCount = 0;
@@ -14,7 +14,8 @@ export function createRowCollector() {
     const cells = isPadded ? allCells.slice(0, MAX_TABLE_COLUMNS) : allCells;
     cellCount += allCells.length;
     checkTableSize(number, cells.length, cellCount);
-    if (!isBlankRow(cells)) rows.push({ number, cells });
+    // Trimming also flattens a cell that unquoting built from many pieces, which take far more memory.
+    if (!isBlankRow(cells)) rows.push({ number, cells: cells.map((cell) => cell.trim()) });
   }
 
   return { rows, addRow };

@@ -10,7 +10,7 @@ export function isBlankRow(cells: string[]): boolean {
 }
 
 export function listFilledCells(cells: string[]): string[] {
-  return cells.filter((cell) => cell.trim() !== "");
+  return cells.filter(Boolean);
 }
 
 /** A table without headings has "" for each column. */
@@ -24,7 +24,7 @@ export function listBodyRows({ rows, headingRowIndex = -1 }: TableWithHeadings):
   return rows.slice(headingRowIndex + 1);
 }
 
-/** Returns the first `maxCount` filled cells of a column, trimmed. */
+/** Returns the first `maxCount` filled cells of a column. */
 export function listColumnValues(
   rows: TableRow[],
   columnIndex: number,
@@ -33,7 +33,7 @@ export function listColumnValues(
   const values: string[] = [];
   for (let index = 0; index < rows.length && values.length < maxCount; index++) {
     const cell = rows[index].cells[columnIndex];
-    if (cell && cell.trim() !== "") values.push(cell.trim());
+    if (cell) values.push(cell);
   }
   return values;
 }

@@ -105,3 +105,25 @@ test.each([
     warnings: [{ kind, subject: "Row 2" }],
   });
 });
+
+test.each([
+  "Name,Paid\nAna,20\nTotal,20",
+  "Name,Paid\nAna,20\nGRAND TOTAL:,£20.00",
+  "Table,Name\n1,Ana\nSubtotal,1",
+  "Name\nAna\nTotal: 1",
+  "Name;Beitrag\nAna;20\nSumme;20",
+  "From,To\nAna,Ben\nTotal,1",
+])("skips and reports the row of totals in %j", async (text) => {
+  const { warnings } = await parseLines(text);
+
+  expect(warnings).toEqual([{ kind: "totalRow", subject: "Row 3" }]);
+});
+
+test.each([
+  ["Company,Name\nTotal,Ana", "Ana"],
+  ["Name,Phone\nTotal,0113 496 0000", "Total"],
+  ["Name\nTotal Fitness", "Total Fitness"],
+  ["ID,Name,From ID,From,To ID,To,Type,Type colour\n1,Total", "Total"],
+])("reads %j as the person %s", async (text, name) => {
+  expect((await parseLines(text)).people).toMatchObject([{ name }]);
+});

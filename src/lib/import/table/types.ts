@@ -3,6 +3,7 @@ import type { ColumnTarget } from "./targets";
 export interface TableRow {
   /** As a spreadsheet numbers it: from 1, counting blank rows. */
   number: number;
+  /** Trimmed. */
   cells: string[];
 }
 

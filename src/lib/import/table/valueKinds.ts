@@ -15,7 +15,7 @@ const PATTERN_KINDS = Object.keys(PATTERNS_BY_KIND) as (keyof typeof PATTERNS_BY
 export type ValueKind = keyof typeof PATTERNS_BY_KIND | "other";
 
 export function getValueKind(value: string): ValueKind {
-  const text = value.slice(0, MAX_TESTED_LENGTH).trim();
+  const text = value.slice(0, MAX_TESTED_LENGTH);
   return PATTERN_KINDS.find((kind) => PATTERNS_BY_KIND[kind].test(text)) ?? "other";
 }
 
