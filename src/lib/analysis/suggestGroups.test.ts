@@ -59,6 +59,12 @@ test("an address is shared whatever its case, punctuation and line breaks", asyn
   expect(await listSuggestions("a b c", detailsById)).toEqual([["a's household", "ab"]]);
 });
 
+test("a town without a house number or postcode is no household", async () => {
+  const detailsById = { a: { address: "London" }, b: { address: "London" } };
+
+  expect(await listSuggestions("a b", detailsById)).toEqual([]);
+});
+
 describe("communities", () => {
   test("are sorted by size, and named after their best-connected member", async () => {
     expect(await listSuggestions("abc wxyz cz", { c: { name: "Cleo Diaz" } })).toEqual([

@@ -34,14 +34,15 @@ function listWorkplaceCandidates(people: Person[]): SuggestedGroup[] {
   }));
 }
 
-/** Returns a key that ignores case, accents, punctuation and line breaks. */
+/**
+ * Returns a key that ignores case, accents, punctuation and line breaks. It is empty for an address
+ * without a digit, such as "London", which identifies no home.
+ */
 function getAddressKey({ address = "" }: Person): string {
-  return (
-    address &&
-    normalizeText(address)
-      .replace(/[\s,.]+/g, " ")
-      .trim()
-  );
+  if (!/\p{Nd}/u.test(address)) return "";
+  return normalizeText(address)
+    .replace(/[\s,.]+/g, " ")
+    .trim();
 }
 
 /** The name omits the address, because a shared picture shows the names of groups. */
