@@ -63,6 +63,15 @@ describe("from Select in People", () => {
 
     expect((await loadGroupNames(services)).Cleo).toEqual(["Acme"]);
   });
+
+  test("the message counts only those who were not yet members", async () => {
+    await launchPeople(DATASET);
+    await selectPeople("Ana", "Cleo");
+
+    await chooseMenuItem("Add to a group", "Acme");
+
+    expect(screen.getByText("1 person added to Acme")).toBeOnTheScreen();
+  });
 });
 
 describe("from the Graph's chip", () => {

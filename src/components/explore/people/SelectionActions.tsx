@@ -32,13 +32,14 @@ export function SelectionActions({ networkId, personIds }: SelectionActionsProps
   const showGroupMenu = useGroupMenu(networkId);
 
   function addSelectionToGroup(group: Group) {
-    const previousContents = store.getState().contents;
-    store.dispatch(changeMembers(group, personIds));
+    const peopleById = selectPeopleById(store.getState(), networkId);
+    const addedIds = personIds.filter((id) => !peopleById[id].groupIds.includes(group.id));
+    store.dispatch(changeMembers(group, addedIds));
     showSnackbar(
-      store.getState().contents === previousContents
+      addedIds.length === 0
         ? { message: `Already in ${group.name}` }
         : {
-            message: `${formatPersonCount(personIds.length)} added to ${group.name}`,
+            message: `${formatPersonCount(addedIds.length)} added to ${group.name}`,
             canUndo: true,
           },
     );
