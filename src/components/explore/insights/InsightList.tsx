@@ -58,7 +58,7 @@ export function InsightList({
         )}
       />
       <InsightSection
-        title="No connections yet"
+        title="Unconnected"
         items={insights.unconnectedPeople}
         emptyMessage="Everyone is connected to someone."
         renderRow={(person) => (
