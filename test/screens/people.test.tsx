@@ -65,6 +65,14 @@ describe("the People list", () => {
     expect(getRowLabels()).toEqual(["Tom, Notes: Climbs on Tuesdays"]);
   });
 
+  test("emphasises the match in that text", async () => {
+    await launchPeople(DATASET);
+
+    await typeText("Search", "TUESDAY");
+
+    expect(screen.getByText("Tuesday")).toBeOnTheScreen();
+  });
+
   test("brings a located person into view on the Graph", async () => {
     await launchGraph(DATASET);
     await pressButton("Search people");
@@ -121,6 +129,19 @@ describe("copying a selection", () => {
     await pressButton("Copy");
 
     expect(await screen.findByText("1 person copied to “Home”")).toBeOnTheScreen();
+  });
+
+  test("selects a new target network among existing ones", async () => {
+    const networks = ["Work", "Club"].map((name, order) => buildNetwork(name, { order }));
+    await launchPeople({ ...DATASET, networks });
+    await selectPeople("Ana");
+    await pressButton("Copy to another network");
+
+    await pressButton("New network");
+    await typeText("Name", "Home");
+    await pressButton("Save");
+
+    expect(screen.getByRole("radio", { name: /^Home/ })).toBeChecked();
   });
 
   test("creates exactly one copy in the target network after a retry", async () => {

@@ -19,6 +19,7 @@ interface SelectablePersonRowProps extends PersonSummaryProps {
 export const SelectablePersonRow = memo(function SelectablePersonRow({
   person,
   subtitle,
+  query,
   badge,
   isSelected,
   isDisabled = false,
@@ -37,7 +38,7 @@ export const SelectablePersonRow = memo(function SelectablePersonRow({
       className="flex-row items-center gap-2 border-b border-divider px-4 active:opacity-60"
       onPress={() => onToggle(person.id)}
     >
-      <PersonSummary person={person} subtitle={subtitle}>
+      <PersonSummary person={person} subtitle={subtitle} query={query}>
         {badgeElement && isBadgeBelow && <View className="mt-1 items-start">{badgeElement}</View>}
       </PersonSummary>
       {!isBadgeBelow && badgeElement}

@@ -38,10 +38,16 @@ export function CopyPeopleScreen({ navigation, route }: RootScreenProps<"CopyPeo
   const { networkId: sourceNetworkId, personIds } = route.params;
   const dispatch = useAppDispatch();
   const { showSnackbar } = useSnackbar();
-  const [selectedId, setSelectedId] = useState<string>();
   const [previewToConfirm, setPreviewToConfirm] = useState<ImportPreview>();
   const networks = useAppSelector(selectNetworks).filter(({ id }) => id !== sourceNetworkId);
-  const target = networks.length === 1 ? networks[0] : networks.find(({ id }) => id === selectedId);
+  const [selectedId, setSelectedId] = useState(networks.length === 1 ? networks[0].id : undefined);
+  const target = networks.find(({ id }) => id === selectedId);
+  // A network that the user creates from this screen is the target.
+  const [networkCount, setNetworkCount] = useState(networks.length);
+  if (networks.length !== networkCount) {
+    setNetworkCount(networks.length);
+    setSelectedId(networks.at(-1)?.id);
+  }
 
   function finishCopy(result: ImportResult) {
     if (target) showSnackbar({ message: describeCopy(result, target.name) });

@@ -53,6 +53,7 @@ export function PeopleScreen({ navigation, route }: NetworksScreenProps<"People"
         <PeopleListRow
           person={person}
           matchedText={matchedText}
+          query={search.appliedQuery}
           isSelecting={isSelecting}
           isSelected={selectedIds.has(person.id)}
           onToggle={toggleId}

@@ -8,6 +8,7 @@ import type { Person } from "@/types/entities";
 interface PeopleListRowProps {
   person: Person;
   matchedText?: string;
+  query: string;
   isSelecting: boolean;
   isSelected: boolean;
   onToggle: (personId: string) => void;
@@ -18,6 +19,7 @@ interface PeopleListRowProps {
 export const PeopleListRow = memo(function PeopleListRow({
   person,
   matchedText,
+  query,
   isSelecting,
   isSelected,
   onToggle,
@@ -25,7 +27,11 @@ export const PeopleListRow = memo(function PeopleListRow({
   onLocate,
 }: PeopleListRowProps) {
   const description = usePersonDescription(person);
-  const summaryProps = { person, subtitle: matchedText ?? description };
+  const summaryProps = {
+    person,
+    subtitle: matchedText ?? description,
+    query: matchedText && query,
+  };
 
   if (isSelecting) {
     return <SelectablePersonRow {...summaryProps} isSelected={isSelected} onToggle={onToggle} />;
