@@ -148,6 +148,15 @@ describe("Check the columns", () => {
     expect(await loadPeople(services)).toMatchObject([{ name: "Ana", workplace: "Acme" }]);
   });
 
+  test("closes the choice of a column's target without a change", async () => {
+    await chooseFiles("Name,Desk\nAna,4");
+    await pressButton("Desk, 4, Notes");
+
+    await pressButton("Close");
+
+    expect(screen.getByRole("button", { name: "Desk, 4, Notes" })).toBeOnTheScreen();
+  });
+
   test("imports with the heading row that the user chose", async () => {
     const services = await chooseFiles("Dancer\nAna");
     await pressButton("Headings, None");

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { BottomSheet } from "@/components/ui/BottomSheet";
+import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { useBackPress } from "@/hooks/useBackPress";
 import { useScreenReaderFocus } from "@/hooks/useScreenReaderFocus";
@@ -20,15 +21,19 @@ export function ChoiceSheet({ title, subtitle, onDismiss, children }: ChoiceShee
   useBackPress(true, onDismiss);
 
   const header = (
-    <View className="border-b border-divider px-4 pb-3 pt-2">
-      <View {...focusProps} accessible role="heading">
-        <Text variant="section" numberOfLines={1}>
-          {title}
+    <View className="flex-row items-center border-b border-divider pb-3 pl-4 pr-1.5 pt-2">
+      <View className="flex-1">
+        <View {...focusProps} accessible role="heading">
+          <Text variant="section" numberOfLines={1}>
+            {title}
+          </Text>
+        </View>
+        <Text variant="secondary" numberOfLines={1}>
+          {subtitle}
         </Text>
       </View>
-      <Text variant="secondary" numberOfLines={1}>
-        {subtitle}
-      </Text>
+      {/* On a small phone the sheet covers the whole scrim. */}
+      <IconButton icon="close" label="Close" color="textSecondary" onPress={onDismiss} />
     </View>
   );
   return (
