@@ -52,7 +52,7 @@ export const HEADINGS_BY_TARGET: Partial<Record<ColumnTarget, string>> = {
   parent: `parent, parents, parent name, parent id, mother, mother's name, mother id, father,
     father's name, father id, eltern, mutter, vater, mère, père, madre, padre`,
   partner: `partner, partner name, partner id, spouse, spouse name, spouse id, husband, wife,
-    ehepartner, conjoint, cónyuge, pareja`,
+    married to, ehepartner, conjoint, cónyuge, pareja`,
   knows: `knows, connected to, connected with, linked to, related to, friends with, kennt, connaît,
     conoce a`,
   relation: "relation value, children, siblings, assistant's name, referred by",

@@ -24,6 +24,7 @@ test.each([
   ["Contact,Swimmer\nana@example.com,Ana Gil", ["email", "name"]],
   ["Title,Name\nDr,Ana Gil", ["notes", "name"]],
   ["Name,Phone,Phone type,Desk", ["name", "phone", "notes", "notes"]],
+  ["Name,Married to", ["name", "partner"]],
   ["Name,Role\nAna,Chef", ["name", "jobTitle"]],
   ["From,To,Since\nAna,Ben,2019", ["from", "to", "leaveOut"]],
   ["Nr,Nimi,Puhelin\n1,Ana Gil,040 123 4567", ["notes", "name", "phone"]],
