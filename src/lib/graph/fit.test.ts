@@ -56,8 +56,8 @@ test("computeMinZoom is the fit zoom for a large network", () => {
   expect(computeMinZoom(positions, FRAME)).toBe(computeFitViewport(positions, FRAME).zoom);
 });
 
-test("computeFitAboveSnackbar leaves 88 pt below a tall network", () => {
-  const viewport = computeFitAboveSnackbar([ORIGIN, { x: 0, y: -600 }], FRAME);
+test.each([600, 3000])("computeFitAboveSnackbar leaves 88 pt below a height of %d", (height) => {
+  const viewport = computeFitAboveSnackbar([ORIGIN, { x: 0, y: -height }], FRAME);
 
   const bottomEdge = convertWorldToScreen({ x: 0, y: NODE_RADIUS }, viewport, SIZE);
   expect(SIZE.height - bottomEdge.y).toBeCloseTo(88);

@@ -46,11 +46,12 @@ export function computeRevealViewport(positions: Point[], frame: CanvasFrame): V
   return computeFitViewport(positions, frame, MAX_REVEAL_ZOOM);
 }
 
-/** Fits the nodes above a snackbar, unless the zoom would then be too low to show labels. */
+/** Fits the nodes above a snackbar, unless only a fit that ignores it would show the labels. */
 export function computeFitAboveSnackbar(positions: Point[], frame: CanvasFrame): Viewport {
   const bottomInset = frame.bottomInset + SNACKBAR_INSET;
   const viewport = computeFitViewport(positions, { ...frame, bottomInset });
-  return isOverview(viewport.zoom) ? computeFitViewport(positions, frame) : viewport;
+  const fullViewport = computeFitViewport(positions, frame);
+  return isOverview(viewport.zoom) && !isOverview(fullViewport.zoom) ? fullViewport : viewport;
 }
 
 /** Returns the lower zoom limit of a pinch, at which all `positions` fit in `frame`. */

@@ -2,7 +2,7 @@ import { buildConnection, buildGroup, buildPerson } from "@test/factories";
 import { buildEmphasis, buildPeopleAt, buildScene, drawScene } from "@test/scenes";
 
 import { getTextScale } from "./detailLevel";
-import { computeFitViewport, computeRevealViewport } from "./fit";
+import { computeFitAboveSnackbar, computeFitViewport, computeRevealViewport } from "./fit";
 import { areBoundsIntersecting, getDistance } from "./geometry";
 import { NAME_METRICS } from "./metrics";
 import { generateAddressBook } from "../../../dev/samples/generateAddressBook";
@@ -162,7 +162,7 @@ describe("after Auto Layout, at 390 × 844,", () => {
     async (seed) => {
       const records = await applyLayout(generateLongNameNetwork(seed));
 
-      const drawing = drawOnPhone(records, computeFitViewport(records.people, PHONE_FRAME));
+      const drawing = drawOnPhone(records, computeFitAboveSnackbar(records.people, PHONE_FRAME));
 
       expect(listNames(drawing)).toHaveLength(30);
     },
