@@ -23,9 +23,9 @@ export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][
 
 /** Concatenates the groups from the highest key to the lowest, keeping the order within each. */
 export function flattenGroupsDescending<Item>(groups: Map<number, Item[]>): Item[] {
-  return [...groups]
-    .sort(([firstKey], [secondKey]) => secondKey - firstKey)
-    .flatMap(([, group]) => group);
+  const entries = [...groups].sort(([firstKey], [secondKey]) => secondKey - firstKey);
+  // Unlike flatMap, concat copies a group as one block.
+  return ([] as Item[]).concat(...entries.map(([, group]) => group));
 }
 
 export function indexById<Item extends { id: string }>(items: Item[]): Record<string, Item> {

@@ -29,7 +29,8 @@ export function getMatchedText(
   groups: Group[] = [],
 ): string | undefined {
   const entry = getSearchEntry(person);
-  const terms = parseQuery(query, groups).filter((term) => !entry.name.includes(term.text));
+  const personGroups = groups.filter(({ id }) => person.groupIds?.includes(id));
+  const terms = parseQuery(query, personGroups).filter((term) => !entry.name.includes(term.text));
   if (terms.length === 0) return undefined;
 
   const excerpts = DETAIL_FIELD_NAMES.flatMap((fieldName) => {
@@ -40,9 +41,7 @@ export function getMatchedText(
     }
     return fieldName === "notes" ? `Notes: ${lines.join(" · ")}` : lines;
   });
-  const groupNames = (person.groupIds ?? []).flatMap((groupId) =>
-    terms.flatMap((term) => term.groupNamesById.get(groupId) ?? []),
-  );
+  const groupNames = terms.flatMap((term) => [...term.groupNamesById.values()]);
   // A group that is named after the workplace would repeat it.
   const groupTexts = groupNames
     .filter((name) => name !== person.workplace)
