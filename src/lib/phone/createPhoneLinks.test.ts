@@ -9,6 +9,7 @@ test.each([
   ["the slash after an area code", "030/123456", "tel:030123456"],
   ["direction marks", "\u202a+44\u00a020\u20117946\u202c", "tel:+44207946"],
   ["the slash in an international number", "0049 171/1234567", "tel:00491711234567"],
+  ["the 0 of an area code after a country code", "+44 (020) 7946 0958", "tel:+442079460958"],
   ["the optional 0 after a spaced prefix", "00 44 (0)20 7946 0958", "tel:00442079460958"],
   ["the optional 0 after 011", "011 44 (0)20 7946 0958", "tel:011442079460958"],
   ["the optional 0 after 00", "0044 (0)20 7946 0958", "tel:00442079460958"],
@@ -39,7 +40,8 @@ test.each(["x12", " ext. 12", ", Extension 12", " (ext 12)", ";ext=12", ",12", "
 test.each([
   ["a code after two pauses", "555 0142,,12345678#", "tel:5550142,,12345678%23"],
   ["the 0 of a national number", "(020) 7946 0958", "tel:02079460958"],
-  ["a 0 without brackets", "+39 06 6988 4857", "tel:+390669884857"],
+  ["the 0 of an Italian area code", "+39 (06) 6988 4857", "tel:+390669884857"],
+  ["the 0 of an Ivorian number", "+225 (07) 12 34 56 78", "tel:+2250712345678"],
   ["a short number", "112", "tel:112"],
 ])("the call link keeps %s", (_description, phone, expectedUrl) => {
   expect(createPhoneLinks(phone).callUrl).toBe(expectedUrl);
@@ -70,9 +72,6 @@ test.each([
   "555 0142/43",
   "0049 171 / 12",
   "555 0142 2nd phone",
-  "+225 (07) 12 34 56 78",
-  "+44 (020) 7946 0958",
-  "+39 (06) 6988 4857",
 ])("%s has no links", (phone) => {
   expect(createPhoneLinks(phone)).toBeUndefined();
 });

@@ -12,10 +12,10 @@ const MIN_DIGIT_COUNTS = { alone: 3, besideWords: 7 };
 
 const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const INTERNATIONAL_PREFIX = /^(\+|00|011)/;
-/** "(0)" in "+44 (0)20" marks a 0 that is not dialled after the country code. */
-const OPTIONAL_ZERO = /(\d\D*)\( ?0 ?\)/;
-/** The 0 is dialled in "+225 (07)" but not in "+44 (020)": only the country's rules tell. */
-const AMBIGUOUS_ZERO = /\d\D*\( ?0\d/;
+/** In "+44 (0)20" and "+44 (020)", the 0 is not dialled after the country code. */
+const TRUNK_ZERO = /^(\D*(?:\+|00|011) ?(\d{1,3})\)?[ .-]?\( ?)0/;
+/** Italy, Côte d'Ivoire, Benin, Gabon, Congo and San Marino have no trunk 0: theirs is dialled. */
+const LEADING_ZERO_COUNTRY_CODES = ["39", "225", "229", "241", "242", "378"];
 
 /** The first run of keys, separators and bracketed digits. It never ends in a separator. */
 const FIRST_NUMBER = /(?:^#|\+ ?)?(?:[ ./-]*(?:[\d*]#?|\( ?\+?\d+ ?\)))+/;
@@ -52,10 +52,16 @@ function hasPlausibleLength(number: string, hasWords: boolean): boolean {
   );
 }
 
+function removeTrunkZero(writtenNumber: string): string {
+  return writtenNumber.replace(TRUNK_ZERO, (match, textBefore: string, countryCode: string) =>
+    LEADING_ZERO_COUNTRY_CODES.includes(countryCode) ? match : textBefore,
+  );
+}
+
 /** Returns the keys to dial for `writtenNumber`, or undefined unless it is clearly one number. */
 function parseNumber(writtenNumber: string, hasWords: boolean): string | undefined {
-  if (AMBIGUOUS_ENDING.test(writtenNumber) || AMBIGUOUS_ZERO.test(writtenNumber)) return undefined;
-  const number = writtenNumber.replace(OPTIONAL_ZERO, "$1").replace(/[^\d+*#]/g, "");
+  if (AMBIGUOUS_ENDING.test(writtenNumber)) return undefined;
+  const number = removeTrunkZero(writtenNumber).replace(/[^\d+*#]/g, "");
   return hasPlausibleLength(number, hasWords) ? number : undefined;
 }
 
