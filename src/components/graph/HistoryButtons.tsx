@@ -7,6 +7,8 @@ import { selectRedoStep, selectUndoStep } from "@/redux/slices/historySlice";
 
 /** The width of the buttons and the gap beside them, which a snackbar leaves free. */
 export const HISTORY_BUTTONS_WIDTH = 106;
+/** Together with the padding of a fit, this clears the buttons and the name below the lowest node. */
+export const HISTORY_BUTTONS_INSET = 48;
 
 /** Undo and Redo. They float above the right end of the controls whose height is `bottom`. */
 export function HistoryButtons({ bottom }: { bottom: number }) {

@@ -22,7 +22,7 @@ import { GraphCanvas } from "./GraphCanvas";
 import { GraphEmptyState } from "./GraphEmptyState";
 import { GraphHeader } from "./GraphHeader";
 import { GraphToolbar } from "./GraphToolbar";
-import { HISTORY_BUTTONS_WIDTH, HistoryButtons } from "./HistoryButtons";
+import { HISTORY_BUTTONS_INSET, HISTORY_BUTTONS_WIDTH, HistoryButtons } from "./HistoryButtons";
 import { LayoutProgressCard } from "./LayoutProgressCard";
 
 /** The canvas of one network, with the controls that overlay it. */
@@ -37,7 +37,9 @@ export function NetworkGraph({ network }: { network: Network }) {
     (state) => selectHistoryNetworkId(state) === networkId && selectHasHistory(state),
   );
   const { openProfile, openConnectionEditor } = useGraphNavigation(networkId);
-  const { frame, onCanvasLayout, onTopControlsLayout, onBottomControlsLayout } = useCanvasFrame();
+  const { frame, onCanvasLayout, onTopControlsLayout, onBottomControlsLayout } = useCanvasFrame(
+    hasHistory ? HISTORY_BUTTONS_INSET : 0,
+  );
   const { camera, transition, endTransition, fitNetwork, saveViewport } = useGraphCamera(
     network,
     frame,

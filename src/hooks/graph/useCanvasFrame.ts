@@ -17,13 +17,19 @@ function useMeasuredSize() {
 }
 
 /** Measures the canvas and the controls that overlay it. `frame` is undefined until layout. */
-export function useCanvasFrame() {
+export function useCanvasFrame(overlayInset = 0) {
   const [size, onCanvasLayout] = useMeasuredSize();
   const [topSize, onTopControlsLayout] = useMeasuredSize();
   const [bottomSize, onBottomControlsLayout] = useMeasuredSize();
   const frame = useMemo<CanvasFrame | undefined>(
-    () => size && { size, topInset: topSize?.height ?? 0, bottomInset: bottomSize?.height ?? 0 },
-    [size, topSize, bottomSize],
+    () =>
+      size && {
+        size,
+        topInset: topSize?.height ?? 0,
+        bottomInset: bottomSize?.height ?? 0,
+        overlayInset,
+      },
+    [size, topSize, bottomSize, overlayInset],
   );
   return { frame, onCanvasLayout, onTopControlsLayout, onBottomControlsLayout };
 }

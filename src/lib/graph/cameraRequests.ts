@@ -1,19 +1,14 @@
 import type { Point, Viewport } from "@/types/geometry";
 import type { CameraRequest } from "@/types/graphView";
 
-import {
-  computeFitAboveSnackbar,
-  computeFitViewport,
-  computeRevealViewport,
-  type CanvasFrame,
-} from "./fit";
+import { computeFitViewport, computeRevealViewport, type CanvasFrame } from "./fit";
 import { NODE_RADIUS } from "./metrics";
 import { convertWorldToScreen } from "./viewport";
 
 function isInView(
   position: Point,
   viewport: Viewport,
-  { size, topInset, bottomInset }: CanvasFrame,
+  { size, topInset, bottomInset, overlayInset = 0 }: CanvasFrame,
 ): boolean {
   const { x, y } = convertWorldToScreen(position, viewport, size);
   const radius = NODE_RADIUS * viewport.zoom;
@@ -21,7 +16,7 @@ function isInView(
     x >= radius &&
     x <= size.width - radius &&
     y >= topInset + radius &&
-    y <= size.height - bottomInset - radius
+    y <= size.height - bottomInset - overlayInset - radius
   );
 }
 
@@ -47,6 +42,6 @@ export function computeRequestedViewport(
         ? viewport
         : computeFitViewport(request.positions, frame, viewport.zoom);
     case "transition":
-      return request.viewport ?? computeFitAboveSnackbar(allPositions, frame);
+      return request.viewport ?? computeFitViewport(allPositions, frame);
   }
 }

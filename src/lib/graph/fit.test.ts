@@ -1,9 +1,4 @@
-import {
-  computeFitAboveSnackbar,
-  computeFitViewport,
-  computeMinZoom,
-  computeRevealViewport,
-} from "./fit";
+import { computeFitViewport, computeMinZoom, computeRevealViewport } from "./fit";
 import { ORIGIN } from "./geometry";
 import { NODE_RADIUS } from "./metrics";
 import { convertWorldToScreen } from "./viewport";
@@ -56,15 +51,20 @@ test("computeMinZoom is the fit zoom for a large network", () => {
   expect(computeMinZoom(positions, FRAME)).toBe(computeFitViewport(positions, FRAME).zoom);
 });
 
-test.each([600, 3000])("computeFitAboveSnackbar leaves 88 pt below a height of %d", (height) => {
-  const viewport = computeFitAboveSnackbar([ORIGIN, { x: 0, y: -height }], FRAME);
+test.each([600, 3000])("computeFitViewport clears overlayInset for a height of %d", (height) => {
+  const viewport = computeFitViewport([ORIGIN, { x: 0, y: -height }], {
+    ...FRAME,
+    overlayInset: 48,
+  });
 
   const bottomEdge = convertWorldToScreen({ x: 0, y: NODE_RADIUS }, viewport, SIZE);
   expect(SIZE.height - bottomEdge.y).toBeCloseTo(88);
 });
 
-test("computeFitAboveSnackbar ignores the snackbar when clearing it would hide the labels", () => {
+test("computeFitViewport ignores overlayInset when clearing it would hide the labels", () => {
   const positions = [ORIGIN, { x: 0, y: 950 }];
 
-  expect(computeFitAboveSnackbar(positions, FRAME)).toEqual(computeFitViewport(positions, FRAME));
+  expect(computeFitViewport(positions, { ...FRAME, overlayInset: 48 })).toEqual(
+    computeFitViewport(positions, FRAME),
+  );
 });

@@ -2,7 +2,7 @@ import { buildConnection, buildGroup, buildPerson } from "@test/factories";
 import { buildEmphasis, buildPeopleAt, buildScene, drawScene } from "@test/scenes";
 
 import { getTextScale } from "./detailLevel";
-import { computeFitAboveSnackbar, computeFitViewport, computeRevealViewport } from "./fit";
+import { computeFitViewport, computeRevealViewport } from "./fit";
 import { areBoundsIntersecting, getDistance } from "./geometry";
 import { NAME_METRICS } from "./metrics";
 import { generateAddressBook } from "../../../dev/samples/generateAddressBook";
@@ -10,6 +10,7 @@ import { generateDataset } from "../../../dev/samples/generateDataset";
 import { applyLayout, PHONE_FRAME } from "../../../dev/samples/generatedRecords";
 import { generateLongNameNetwork } from "../../../dev/samples/longNames";
 
+const FRAME_WITH_UNDO = { ...PHONE_FRAME, overlayInset: 48 };
 const ZOOMS = [0.05, 0.1, 0.2, 0.34, 0.35, 0.5, 1, 4];
 /** The height of the toolbar and of a group's card. */
 const CARD_INSET = 196;
@@ -162,7 +163,7 @@ describe("after Auto Layout, at 390 × 844,", () => {
     async (seed) => {
       const records = await applyLayout(generateLongNameNetwork(seed));
 
-      const drawing = drawOnPhone(records, computeFitAboveSnackbar(records.people, PHONE_FRAME));
+      const drawing = drawOnPhone(records, computeFitViewport(records.people, FRAME_WITH_UNDO));
 
       expect(listNames(drawing)).toHaveLength(30);
     },
@@ -184,7 +185,10 @@ describe("after Auto Layout, at 390 × 844,", () => {
     for (const { id: groupId } of records.groups) {
       const members = records.people.filter(({ groupIds }) => groupIds[0] === groupId);
       const emphasis = buildEmphasis({ personIds: members.map(({ id }) => id), groupId });
-      const viewport = computeRevealViewport(members, { ...PHONE_FRAME, bottomInset: CARD_INSET });
+      const viewport = computeRevealViewport(members, {
+        ...FRAME_WITH_UNDO,
+        bottomInset: CARD_INSET,
+      });
       const { nodeViews } = drawOnPhone({ ...records, emphasis }, viewport);
 
       expect(
@@ -200,7 +204,7 @@ describe("after Auto Layout, at 390 × 844,", () => {
         buildPerson(`P${index}`, { name, x: index, y: index % 5, groupIds: ["acme"] }),
       );
       const records = await applyLayout({ people, connections: [], groups: [buildGroup("Acme")] });
-      const frame = { ...PHONE_FRAME, bottomInset: CARD_INSET };
+      const frame = { ...FRAME_WITH_UNDO, bottomInset: CARD_INSET };
 
       const drawing = drawOnPhone(records, computeRevealViewport(records.people, frame));
 
