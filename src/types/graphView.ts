@@ -33,8 +33,8 @@ export interface GraphEmphasis {
 
 /** What another part of the app asks of the Graph's camera. */
 export type CameraRequest =
-  /** Centres `positions`, and zooms to them. */
-  | { kind: "fit"; positions: Point[] }
+  /** Centres `positions`, and zooms to them. It does not move while `unlessInView` is in view. */
+  | { kind: "fit"; positions: Point[]; unlessInView?: Point }
   /** Moves only if one of `positions` is out of view. */
   | { kind: "reveal"; positions: Point[] }
   /** Animates everyone from their previous position. Without `viewport`, it ends fitted. */

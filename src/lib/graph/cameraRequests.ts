@@ -5,18 +5,21 @@ import { computeFitViewport, computeRevealViewport, type CanvasFrame } from "./f
 import { NODE_RADIUS } from "./metrics";
 import { convertWorldToScreen } from "./viewport";
 
+/** In screen points: the space that a name needs around an avatar. */
+const NAME_MARGIN = 28;
+
 function isInView(
   position: Point,
   viewport: Viewport,
   { size, topInset, bottomInset, overlayInset = 0 }: CanvasFrame,
 ): boolean {
   const { x, y } = convertWorldToScreen(position, viewport, size);
-  const radius = NODE_RADIUS * viewport.zoom;
+  const margin = NODE_RADIUS * viewport.zoom + NAME_MARGIN;
   return (
-    x >= radius &&
-    x <= size.width - radius &&
-    y >= topInset + radius &&
-    y <= size.height - bottomInset - overlayInset - radius
+    x >= margin &&
+    x <= size.width - margin &&
+    y >= topInset + margin &&
+    y <= size.height - bottomInset - overlayInset - margin
   );
 }
 
@@ -34,7 +37,8 @@ export function computeRequestedViewport(
 ): Viewport {
   switch (request.kind) {
     case "fit":
-      return request.positions.length === 0
+      return request.positions.length === 0 ||
+        (request.unlessInView && isInView(request.unlessInView, viewport, frame))
         ? viewport
         : computeRevealViewport(request.positions, frame);
     case "reveal":

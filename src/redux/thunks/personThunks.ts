@@ -1,6 +1,5 @@
 import { appendPeople, setMe, setPositions, updatePerson } from "@/lib/edits/personEdits";
 import type { PersonPosition } from "@/lib/graph/arrangePeople";
-import { getDistance } from "@/lib/graph/geometry";
 import { addJitter, findFreePositions } from "@/lib/graph/placement";
 import type { Person, PersonDraft } from "@/types/entities";
 import type { Point } from "@/types/geometry";
@@ -12,8 +11,6 @@ import { requestCameraMove } from "../slices/graphViewSlice";
 import type { AppThunk } from "../store";
 import { editNetwork } from "./editThunks";
 
-/** A node within this many screen points of the canvas centre is visible on the smallest phone. */
-const VISIBLE_RADIUS = 130;
 /** This many people, as the app places them, fit on screen with their names. */
 const MAX_FITTED_PERSON_COUNT = 15;
 
@@ -60,12 +57,11 @@ export function createPerson(networkId: string, draft: PersonDraft): AppThunk<Pe
       }),
     );
 
-    const viewport = selectNetwork(getState(), networkId)?.viewport;
-    if (viewport && getDistance(person, viewport) * viewport.zoom > VISIBLE_RADIUS) {
-      const people = selectNetworkPeople(getState(), networkId);
-      const positions = people.length <= MAX_FITTED_PERSON_COUNT ? people : [person];
-      dispatch(requestCameraMove({ networkId, request: { kind: "fit", positions } }));
-    }
+    const people = selectNetworkPeople(getState(), networkId);
+    const positions = people.length <= MAX_FITTED_PERSON_COUNT ? people : [person];
+    dispatch(
+      requestCameraMove({ networkId, request: { kind: "fit", positions, unlessInView: person } }),
+    );
     return person;
   };
 }
