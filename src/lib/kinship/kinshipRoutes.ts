@@ -54,8 +54,9 @@ export function findKinshipRoutes(
       const rule = STEP_RULES[role];
       const termCost = rule.continuedStates.includes(previous.state) ? 0 : TERM_COST;
       const cost = previous.cost + rule.cost + termCost;
-      if (cost < costLimit)
+      if (cost < costLimit) {
         addRoute({ personId, cost, state: rule.nextState, connection, previous });
+      }
     }
   }
   return findCheapestRoutes(fromId, extendRoute, toId);
