@@ -7,7 +7,6 @@ import { launchGraph } from "@test/graph";
 import { submitName } from "@test/profile";
 import { parseRoles } from "@test/roleConnections";
 
-const TEST_TIMEOUT_MS = 120_000;
 const MAX_TAP_COUNT = 65;
 
 const FAMILY_ROLES = `
@@ -64,11 +63,9 @@ function describeRoles(connections) {
   return connections.map((item) => `${getPairKey(item)} ${item.role} ${item.fromPersonId}`).sort();
 }
 
-test(
-  "at most 65 taps store a three-generation family of 26, starting from an empty network",
-  async () => {
+describe("a three-generation family of 26, entered into an empty network,", () => {
+  test("is stored with every role and its direction", async () => {
     const { repository } = await launchGraph(buildDataset());
-    const pressSpy = jest.spyOn(fireEvent, "press");
 
     await enterFamily();
 
@@ -77,7 +74,14 @@ test(
     const namedConnections = connections.map((item) => remapEndpoints(item, getName));
     expect(people).toHaveLength(26);
     expect(describeRoles(namedConnections)).toEqual(describeRoles(parseRoles(FAMILY_ROLES)));
+  });
+
+  test("takes at most 65 taps", async () => {
+    await launchGraph(buildDataset());
+    const pressSpy = jest.spyOn(fireEvent, "press");
+
+    await enterFamily();
+
     expect(pressSpy.mock.calls.length).toBeLessThanOrEqual(MAX_TAP_COUNT);
-  },
-  TEST_TIMEOUT_MS,
-);
+  });
+});
