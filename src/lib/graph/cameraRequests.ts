@@ -37,10 +37,9 @@ export function computeRequestedViewport(
 ): Viewport {
   switch (request.kind) {
     case "fit":
-      return request.positions.length === 0 ||
-        (request.unlessInView && isInView(request.unlessInView, viewport, frame))
-        ? viewport
-        : computeRevealViewport(request.positions, frame);
+      if (request.positions.length === 0) return viewport;
+      if (request.unlessInView && isInView(request.unlessInView, viewport, frame)) return viewport;
+      return computeRevealViewport(request.positions, frame);
     case "reveal":
       return request.positions.every((position) => isInView(position, viewport, frame))
         ? viewport

@@ -68,3 +68,11 @@ test("computeFitViewport ignores overlayInset when clearing it would hide the la
     computeFitViewport(positions, FRAME),
   );
 });
+
+test("computeFitViewport ignores overlayInset when clearing it would hide the avatars", () => {
+  const positions = [ORIGIN, { x: 0, y: 1600 }];
+
+  expect(computeFitViewport(positions, { ...FRAME, overlayInset: 48 })).toEqual(
+    computeFitViewport(positions, FRAME),
+  );
+});
